@@ -1,0 +1,38 @@
+import type { Files } from '@field-agent/sync';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+
+type DeviceFiles = Files & {
+  /** Takes a file out of a folder that the system may purge. */
+  keep(name: string, temporaryUri: string): Promise<void>;
+  keepBase64(name: string, base64: string): Promise<void>;
+  /** For an `Image` to show. */
+  uriOf(name: string): Promise<string>;
+};
+
+// Only names are stored, because an update can move the app's folder on iOS.
+function fileNamed(name: string): File {
+  const folder = new Directory(Paths.document, 'proof');
+  folder.create({ idempotent: true });
+  return new File(folder, name);
+}
+
+export const files: DeviceFiles = {
+  keep: async (name, temporaryUri) => new File(temporaryUri).move(fileNamed(name)),
+  keepBase64: async (name, base64) => fileNamed(name).write(base64, { encoding: 'base64' }),
+  uriOf: async (name) => fileNamed(name).uri,
+  async upload(name, { url, token, signal, onProgress }) {
+    const { status, headers, body } = await fileNamed(name).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: name.endsWith('.png') ? 'image/png' : 'image/jpeg',
+      headers: { authorization: `Bearer ${token}` },
+      onProgress,
+      signal,
+    });
+    return { status, text: body, header: (field) => new Headers(headers).get(field) };
+  },
+  async remove(name) {
+    const file = fileNamed(name);
+    if (file.exists) file.delete();
+  },
+};

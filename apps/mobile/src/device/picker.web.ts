@@ -1,0 +1,30 @@
+import type * as Native from './picker';
+
+// Not Expo's web picker, which refuses a file that the browser gives no type, as several do for HEIC.
+export const pickImages: typeof Native.pickImages = async (source, most) => {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    multiple: most > 1,
+    hidden: true,
+  });
+  if (source === 'camera') input.setAttribute('capture', 'environment');
+  await new Promise((resolve) => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
+    document.body.append(input);
+    input.click();
+  });
+  input.remove();
+  return Promise.all([...(input.files ?? [])].map(measure));
+};
+
+async function measure(file: File): Promise<Native.PickedImage> {
+  const image = new Image();
+  await new Promise((resolve) => {
+    image.addEventListener('load', resolve);
+    image.addEventListener('error', resolve);
+    image.src = URL.createObjectURL(file);
+  });
+  return { uri: image.src, width: image.naturalWidth, height: image.naturalHeight };
+}

@@ -1,0 +1,45 @@
+import { join } from 'node:path';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { fleetAt, OFFICE_API_KEY, PASSWORD } from '../../../server/test/support/fleet.ts';
+import { runCommand } from '../../../server/test/support/process.ts';
+import { device, serverAddress } from './device';
+
+let command;
+afterEach(() => command?.stop('SIGKILL'));
+
+export async function givenServer() {
+  command = runCommand({ DATA_DIR: join(device.folder, 'server'), PORT: '0', OFFICE_API_KEY });
+  const { url } = await command.serving();
+  serverAddress.builtInServer = url;
+  return fleetAt(url);
+}
+
+export async function openApp(initialUrl = '/') {
+  await renderRouter('./app', { initialUrl });
+  // The router's helper turns fake timers on, and the real server does not follow them.
+  jest.useRealTimers();
+}
+
+export async function press(name) {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+let secondsSkipped = 0;
+
+/** Skips the time in which the app ignores a second tap. */
+export async function takeStep(name) {
+  const target = await screen.findByRole('button', { name, disabled: false });
+  const tapTime = performance.now() + ++secondsSkipped * 1000;
+  const later = jest.spyOn(performance, 'now').mockReturnValue(tapTime);
+  await fireEvent.press(target);
+  later.mockRestore();
+}
+
+export async function logIn(agent) {
+  await openApp('/log-in');
+  await fireEvent.changeText(await screen.findByLabelText('Email or mobile number'), agent.email);
+  await fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+  await press('Log in');
+  await screen.findByRole('switch', { name: 'Available' });
+}

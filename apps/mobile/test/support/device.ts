@@ -1,0 +1,148 @@
+import {
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+import { runInThisContext } from 'node:vm';
+
+// Expo's presets replace these with versions that need a phone.
+export const node = runInThisContext('({ fetch, WebSocket, FormData, Blob, AbortController })');
+const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
+
+export const ONE_PIXEL_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+export const device = { folder: '', online: true, keychain: new Map(), networkListeners: new Set() };
+export const serverAddress = { builtInServer: undefined };
+
+export function resetDevice() {
+  Object.assign(device, {
+    folder: mkdtempSync(join(tmpdir(), 'field-agent-phone-')),
+    online: true,
+    keychain: new Map(),
+  });
+  Object.assign(globalThis, node, { fetch: fetchIfOnline });
+}
+
+afterEach(() => rmSync(device.folder, { recursive: true, force: true }));
+
+export function setOnline(online) {
+  device.online = online;
+  device.networkListeners.forEach((listener) => listener({ isConnected: online }));
+}
+
+function fetchIfOnline(url, init) {
+  return device.online ? node.fetch(url, init) : Promise.reject(new Error('Network request failed'));
+}
+
+export const network = {
+  getNetworkStateAsync: async () => ({ isConnected: device.online }),
+  addNetworkStateListener(listener) {
+    device.networkListeners.add(listener);
+    return { remove: () => device.networkListeners.delete(listener) };
+  },
+};
+
+export const sqlite = {
+  async openDatabaseAsync(name) {
+    const database = new DatabaseSync(join(device.folder, name));
+    return {
+      execAsync: async (sql) => database.exec(sql),
+      runAsync: async (sql, values) => database.prepare(sql).run(...values),
+      getAllAsync: async (sql, values) => database.prepare(sql).all(...values),
+      async withTransactionAsync(work) {
+        database.exec('begin');
+        await work().catch((error) => {
+          database.exec('rollback');
+          throw error;
+        });
+        database.exec('commit');
+      },
+    };
+  },
+};
+
+export const secureStore = {
+  AFTER_FIRST_UNLOCK: 'after-first-unlock',
+  getItemAsync: async (key) => device.keychain.get(key)?.value ?? null,
+  async setItemAsync(key, value, options) {
+    if (!/^[\w.-]+$/.test(key) || value.length > 2048) throw new Error('SecureStore does not take this key or value');
+    device.keychain.set(key, { value, ...options });
+  },
+  deleteItemAsync: async (key) => device.keychain.delete(key),
+};
+
+class Entry {
+  constructor(...parts) {
+    this.uri = join(...parts.map((part) => part.uri ?? part));
+    this.name = basename(this.uri);
+  }
+}
+
+export const fileSystem = {
+  UploadType: { MULTIPART: 1 },
+  Paths: {
+    get document() {
+      return join(device.folder, 'documents');
+    },
+  },
+  Directory: class extends Entry {
+    create() {
+      mkdirSync(this.uri, { recursive: true });
+    }
+  },
+  File: class extends Entry {
+    get exists() {
+      return existsSync(this.uri);
+    }
+    get size() {
+      return statSync(this.uri).size;
+    }
+    delete() {
+      rmSync(this.uri);
+    }
+    async move(target) {
+      renameSync(this.uri, target.uri);
+    }
+    async write(content, { encoding }) {
+      writeFileSync(this.uri, content, encoding);
+    }
+    async upload(url, { uploadType, fieldName, headers }) {
+      const bytes = new node.Blob([readFileSync(this.uri)]);
+      const form = new node.FormData();
+      form.append(fieldName, bytes, this.name);
+      const response = await fetchIfOnline(url, { method: 'POST', headers, body: uploadType === 1 ? form : bytes });
+      return { status: response.status, headers: Object.fromEntries(response.headers), body: await response.text() };
+    }
+  },
+};
+
+async function pick() {
+  const uri = join(device.folder, 'picked.png');
+  writeFileSync(uri, ONE_PIXEL_PNG, 'base64');
+  return { canceled: false, assets: [{ uri, width: 4032, height: 3024 }] };
+}
+
+export const imagePicker = {
+  CameraType: { back: 'back' },
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(pick),
+  launchImageLibraryAsync: jest.fn(pick),
+};
+
+export const compressor = {
+  Image: {
+    compress: jest.fn(async (uri) => {
+      copyFileSync(uri, `${uri}.jpg`);
+      return `${uri}.jpg`;
+    }),
+  },
+};

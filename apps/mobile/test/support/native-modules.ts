@@ -1,0 +1,28 @@
+// Doubles for what only a phone has. Everything above them, the server included, is real.
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { resetDevice } from './device';
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-sqlite', () => require('./device').sqlite);
+jest.mock('expo-secure-store', () => require('./device').secureStore);
+jest.mock('expo-file-system', () => require('./device').fileSystem);
+jest.mock('expo-network', () => require('./device').network);
+jest.mock('expo-image-picker', () => require('./device').imagePicker);
+jest.mock('react-native-compressor', () => require('./device').compressor);
+jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: async () => ({ granted: false }),
+}));
+jest.mock('../../src/device/server-address', () => require('./device').serverAddress);
+
+// A list draws no rows until it has a size.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.measure.mockImplementation((answer) =>
+  answer(0, 0, 390, 120, 0, 0),
+);
+
+configure({ asyncUtilTimeout: 30_000 });
+beforeEach(resetDevice);

@@ -1,0 +1,81 @@
+import type { Tokens } from '@field-agent/contract';
+import { DAY, HOUR } from '@field-agent/domain';
+import { changeAgent } from '../agents/locks.ts';
+import type { Reader, Transaction } from '../db/database.ts';
+import { Refusal } from '../refusal.ts';
+import type { Needs } from '../services.ts';
+import type { Caller } from './callers.ts';
+import { hashToken, newToken } from './secrets.ts';
+import type { TokenRow } from './tables.ts';
+
+const LIFETIMES: Record<TokenRow['kind'], number> = { access: HOUR, refresh: 90 * DAY, hand_in: 365 * DAY };
+
+type Login = Pick<TokenRow, 'userId' | 'loginId'>;
+
+export async function issueToken(tx: Transaction, login: Login, kind: TokenRow['kind']): Promise<string> {
+  const token = newToken();
+  await tx.insertRows('tokens', [{ ...login, kind, hash: hashToken(token), expiresAt: tx.now + LIFETIMES[kind] }]);
+  return token;
+}
+
+export async function startLogin(tx: Transaction, login: Login): Promise<Tokens> {
+  return { accessToken: await issueToken(tx, login, 'access'), refreshToken: await issueToken(tx, login, 'refresh') };
+}
+
+/** Earlier access tokens stay valid, so requests that refresh side by side do not undo each other. */
+export function refreshLogin({ db }: Needs<'db'>, refreshToken: string): Promise<Tokens> {
+  return db.write(async (tx) => {
+    const login = await tx.query
+      .updateTable('tokens')
+      .set({ expiresAt: tx.now + LIFETIMES.refresh })
+      .where('hash', '=', hashToken(refreshToken))
+      .where('kind', '=', 'refresh')
+      .where('expiresAt', '>', tx.now)
+      .returning(['userId', 'loginId'])
+      .executeTakeFirst();
+    if (!login) throw new Refusal('login_ended');
+
+    await tx.query
+      .updateTable('tokens')
+      .set({ expiresAt: tx.now + LIFETIMES.hand_in })
+      .where((where) => where.and({ ...login, kind: 'hand_in' }))
+      .execute();
+    await tx.query.deleteFrom('tokens').where('userId', '=', login.userId).where('expiresAt', '<=', tx.now).execute();
+    return { accessToken: await issueToken(tx, login, 'access'), refreshToken };
+  });
+}
+
+/** Ends a user's logins, all of them or those picked, and says how many were live. Hand-in tokens stay. */
+export async function endLogins(
+  tx: Transaction,
+  userId: string,
+  [comparison, loginId]: ['=' | '!=', string] = ['!=', ''],
+): Promise<number> {
+  const tokens = tx.query.deleteFrom('tokens').where('userId', '=', userId).where('loginId', comparison, loginId);
+  // Refresh tokens go first: that waits for a refresh under way, whose new access token the second delete then sees.
+  const { numDeletedRows } = await tokens.where('kind', '=', 'refresh').executeTakeFirstOrThrow();
+  await tokens.where('kind', '=', 'access').execute();
+  tx.announce({ kind: 'access', userId });
+  return Number(numDeletedRows);
+}
+
+export function logOut({ db }: Needs<'db'>, caller: Caller): Promise<object> {
+  return db.write(async (tx) => {
+    const ended = await endLogins(tx, caller.id, ['=', caller.loginId]);
+    // A repeat must not take the agent off duty again after they have logged back in.
+    if (ended > 0 && (caller.role === 'agent' || caller.role === 'hand_in')) {
+      await changeAgent(tx, caller.id, { available: 0 });
+    }
+    return {};
+  });
+}
+
+export async function liveLoginIds(db: Reader, userIds: string[]): Promise<Set<string>> {
+  const rows = await db.query
+    .selectFrom('tokens')
+    .select('loginId')
+    .where(db.isAnyOf('userId', userIds))
+    .where('kind', '=', 'refresh')
+    .execute();
+  return new Set(rows.map((row) => row.loginId));
+}

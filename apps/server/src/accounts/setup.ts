@@ -1,0 +1,50 @@
+import type { BodyOf, Tokens } from '@field-agent/contract';
+import { readEmail } from '../http/typed-values.ts';
+import { invalidField, Refusal } from '../refusal.ts';
+import type { Needs } from '../services.ts';
+import { writeSettings } from '../settings/store.ts';
+import { startLogin } from './logins.ts';
+import { hashNewPassword, hashToken, newToken } from './secrets.ts';
+import { insertUser } from './sign-in.ts';
+
+/** Whoever can read the server's output may become its owner. Gives nothing once there is one. */
+export async function issueSetupToken({ db }: Needs<'db'>): Promise<string | undefined> {
+  const owner = await db.query.selectFrom('users').select('id').where('role', '=', 'owner').limit(1).executeTakeFirst();
+  if (owner) return undefined;
+  const token = newToken();
+  await db.query
+    .insertInto('setupTokens')
+    .values({ hash: hashToken(token) })
+    .execute();
+  return token;
+}
+
+export async function setUp(
+  { db, settings, newId }: Needs<'db' | 'settings' | 'newId'>,
+  form: BodyOf<'POST /office/setup'>,
+): Promise<Tokens> {
+  const email = readEmail('email', form.email);
+  if (!email) throw invalidField('email', 'is required');
+  const passwordHash = await hashNewPassword('password', form.password);
+
+  const tokens = await db.write(async (tx) => {
+    const issued = await tx.query.deleteFrom('setupTokens').returning('hash').execute();
+    if (!issued.some(({ hash }) => hash === hashToken(form.token))) throw new Refusal('setup_link_invalid');
+    const id = newId();
+    const name = form.name.trim();
+    await insertUser(tx, {
+      id,
+      side: 'office',
+      role: 'owner',
+      state: 'approved',
+      name,
+      email,
+      phone: null,
+      passwordHash,
+    });
+    await writeSettings(tx, () => form.business);
+    return startLogin(tx, { userId: id, loginId: newId() });
+  });
+  await settings.reload();
+  return tokens;
+}

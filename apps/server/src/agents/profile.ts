@@ -1,0 +1,83 @@
+import type { Agent, BodyOf, ProfileEdit, ReplyOf, Settings } from '@field-agent/contract';
+import type { Transaction } from '../db/database.ts';
+import { Refusal } from '../refusal.ts';
+import type { Needs } from '../services.ts';
+import { answerOf, checkReplay, findReceipts, newReceipt, receiptId } from '../tasks/receipts.ts';
+import { findUploads, requireUploads } from '../uploads/queries.ts';
+import { readAnswers } from './answers.ts';
+import { changeAgent, lockAgent } from './locks.ts';
+import { getAgent } from './queries.ts';
+import type { AgentRow } from './tables.ts';
+
+type OwnChange = BodyOf<'PATCH /me'>;
+
+export async function changeOwnProfile(
+  { db, settings }: Needs<'db' | 'settings'>,
+  agentId: string,
+  change: OwnChange,
+): Promise<ReplyOf<'PATCH /me'>> {
+  const { actionId } = change;
+  const outcome = await db.write(async (tx) => {
+    await lockAgent(tx, agentId);
+    const apply = (): Promise<void> => editProfile(tx, settings.current, agentId, change, dutyColumns(change, tx.now));
+    if (actionId === undefined) return apply().then(() => undefined);
+
+    const [known] = (await findReceipts(tx, [receiptId(agentId, actionId)])).values();
+    if (known) return checkReplay(known, change);
+    // The template may have changed while the edit waited on the phone. Only a receipt lets it leave the queue.
+    const refusal = await apply().then(() => undefined, keepIfInvalid);
+    const receipt = newReceipt({ agentId, actionId, body: change, refusal, now: tx.now });
+    await tx.insertRows('receipts', [receipt]);
+    return answerOf(receipt);
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return { ...(await getAgent(db, agentId)), receipt: outcome };
+}
+
+function keepIfInvalid(error: unknown): Refusal {
+  if (error instanceof Refusal && error.problem.code === 'invalid_fields') return error;
+  throw error;
+}
+
+function dutyColumns({ available, shiftEndsAt, timeZone }: OwnChange, now: number): Partial<AgentRow> {
+  const columns: Partial<AgentRow> = { timeZone };
+  if (available !== undefined) {
+    Object.assign(columns, { available: available ? 1 : 0, missedRequests: 0, idleSince: now, shiftEndsAt: null });
+  }
+  if (shiftEndsAt !== undefined) columns.shiftEndsAt = shiftEndsAt === null ? null : Date.parse(shiftEndsAt);
+  return columns;
+}
+
+/** Checks everything before it writes anything. The caller holds the agent's lock. */
+export async function editProfile(
+  tx: Transaction,
+  { signupTemplate, region }: Settings,
+  agentId: string,
+  edit: ProfileEdit,
+  otherColumns: Partial<AgentRow> = {},
+): Promise<void> {
+  const { name, photoKey, vehicleType, vehiclePlate, vehicleColour, templateAnswers: typed } = edit;
+  const answered = signupTemplate.fields.filter((field) => typed && field.key in typed);
+  const answers = readAnswers(answered, typed ?? {}, region);
+  const photoAnswers = answered.filter((field) => field.type === 'photo').map((field) => answers[field.key]);
+  const keys = [photoKey, ...photoAnswers].filter((key): key is string => Boolean(key));
+  requireUploads(await findUploads(tx, keys), agentId, keys);
+
+  const template = typed && {
+    templateId: signupTemplate.id,
+    templateAnswers: JSON.stringify({ ...(await getAgent(tx, agentId)).templateAnswers, ...answers }),
+  };
+  const vehicle = { vehicleType, vehiclePlate: vehiclePlate?.trim(), vehicleColour: vehicleColour?.trim() };
+  await changeAgent(tx, agentId, { photoKey, ...vehicle, ...template, ...otherColumns });
+  if (name) await tx.query.updateTable('users').set({ name: name.trim() }).where('id', '=', agentId).execute();
+}
+
+export function approveAgent({ db }: Needs<'db'>, agentId: string): Promise<Agent> {
+  return db.write(async (tx) => {
+    const { state } = await lockAgent(tx, agentId);
+    if (state === 'deleted') throw new Refusal('not_found', 'This agent has deleted their account');
+    await tx.query.updateTable('users').set({ state: 'approved' }).where('id', '=', agentId).execute();
+    await changeAgent(tx, agentId, {});
+    return getAgent(tx, agentId);
+  });
+}

@@ -1,0 +1,68 @@
+import type { Agent } from '@field-agent/contract';
+import { toIso } from '@field-agent/domain';
+import type { Reader, Transaction } from '../db/database.ts';
+import { notFound } from '../refusal.ts';
+import { announceAgent, MISSES_BEFORE_UNAVAILABLE } from './locks.ts';
+import type { AgentRow } from './tables.ts';
+
+export async function insertAgent(
+  tx: Transaction,
+  agent: Pick<AgentRow, 'id' | 'timeZone' | 'templateId' | 'templateAnswers'>,
+): Promise<void> {
+  await tx.insertRows('agents', [
+    {
+      ...agent,
+      photoKey: null,
+      vehicleType: 'bike',
+      vehiclePlate: '',
+      vehicleColour: '',
+      available: 0,
+      missedRequests: 0,
+      idleSince: tx.now,
+      shiftEndsAt: null,
+      changeCounter: 1,
+      version: 1,
+    },
+  ]);
+  announceAgent(tx, agent.id);
+}
+
+export async function getAgent(db: Reader, id: string): Promise<Agent> {
+  const [agent] = await listAgents(db, [id]);
+  if (!agent) throw notFound('agent');
+  return agent;
+}
+
+export async function listAgents(db: Reader, ids?: string[]): Promise<Agent[]> {
+  const everyone = db.query
+    .selectFrom('agents')
+    .innerJoin('users', 'users.id', 'agents.id')
+    .leftJoin('positions', 'positions.agentId', 'agents.id')
+    .selectAll('agents')
+    .select(['state', 'name', 'email', 'phone', 'createdAt', 'lat', 'lng', 'at'])
+    .orderBy('agents.id');
+  const rows = await (ids ? everyone.where(db.isAnyOf('agents.id', ids)) : everyone).execute();
+  return rows.map((row) => ({
+    id: row.id,
+    authUserId: row.id,
+    state: row.state,
+    name: row.name,
+    email: row.email,
+    phone: row.phone,
+    photoUrl: row.photoKey && `/uploads/${row.photoKey}`,
+    vehicleType: row.vehicleType,
+    vehiclePlate: row.vehiclePlate,
+    vehicleColour: row.vehicleColour,
+    available: row.available === 1,
+    unavailableReason: row.missedRequests >= MISSES_BEFORE_UNAVAILABLE && !row.available ? 'missed_requests' : null,
+    shiftEndsAt: toIso(row.shiftEndsAt),
+    timeZone: row.timeZone,
+    lastLat: row.lat,
+    lastLng: row.lng,
+    lastPositionAt: toIso(row.at),
+    templateId: row.templateId,
+    templateAnswers: JSON.parse(row.templateAnswers) as Agent['templateAnswers'],
+    createdAt: toIso(row.createdAt),
+    version: row.version,
+  }));
+}

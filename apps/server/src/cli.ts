@@ -1,0 +1,28 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { OperatorError } from './operator-error.ts';
+
+type Command = { summary: string; load(): Promise<{ run(args: string[]): Promise<void> }> };
+
+const commands: Record<string, Command> = {
+  serve: { summary: 'Serve the API, the app and the console (the default)', load: () => import('./commands/serve.ts') },
+};
+
+const [name = 'serve', ...args] = process.argv.slice(2);
+
+try {
+  if (existsSync('.env')) process.loadEnvFile();
+  const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
+  if (command) await (await command.load()).run(args);
+  else if (['help', '--help', '-h'].includes(name)) printHelp();
+  else throw new OperatorError(`"${name}" is not a command. Try ${Object.keys(commands).join(', ')} or help.`);
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(`field-agent: ${error.message}`);
+  process.exit(1);
+}
+
+function printHelp(): void {
+  console.log('Usage: field-agent [command]\n');
+  for (const [key, { summary }] of Object.entries(commands)) console.log(`  ${key.padEnd(16)}${summary}`);
+}

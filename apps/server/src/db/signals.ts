@@ -1,0 +1,13 @@
+/** Word of a commit, to every node. Signals only make things sooner: timers and syncs catch what a lost one misses. */
+export type Signal =
+  | { kind: 'agent'; agentId: string; taskId?: string; isRequest?: boolean }
+  | { kind: 'office'; topic: string; id: string }
+  /** A user's logins, keys or state changed. */
+  | { kind: 'access'; userId: string }
+  | { kind: 'settings' }
+  | { kind: 'jobs'; runAt: number }
+  | { kind: 'dispatch' }
+  /** This node could not listen for a while. */
+  | { kind: 'missed' };
+
+export type SignalEvents = { [Each in Signal as Each['kind']]: [signal: Each] };

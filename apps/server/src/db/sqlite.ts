@@ -1,0 +1,67 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  Kysely,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { columnsOf, type Engine, quoted } from './engine.ts';
+import type { Tables } from './tables.ts';
+
+class ImmediateDriver extends SqliteDriver {
+  // A plain BEGIN fails at its first write if another process, such as an import, wrote in between.
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class TransactionalAdapter extends SqliteAdapter {
+  // SQLite can undo schema changes. Told otherwise, Kysely leaves a failed migration half-applied.
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export function openSqlite(path: string): Engine {
+  const file = new Sqlite(path);
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (text) => file.prepare(text) });
+  const database = { prepare: (text: string) => statements.memo(text), close: () => void file.close() };
+  const dialect = Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new ImmediateDriver({ database }),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+  const query = new Kysely<Tables>({ dialect });
+
+  return {
+    name: 'sqlite',
+    query,
+    keyType: sql`text`,
+    isAnyOf: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+    lockRows: (select) => select,
+    // There is one connection, so these two run inside the caller's transaction.
+    async insertRows(_, table, rows) {
+      const columns = columnsOf(rows);
+      const insert = database.prepare(
+        `insert into ${quoted(table)} (${columns.map(quoted).join()}) values (${columns.map(() => '?').join()})`,
+      );
+      for (const row of rows) insert.run(columns.map((column) => row[column]));
+    },
+    async updateRows(_, table, rows) {
+      const columns = columnsOf(rows).filter((column) => column !== 'id');
+      const update = database.prepare(
+        `update ${quoted(table)} set ${columns.map((column) => `${quoted(column)} = ?`).join()} where id = ?`,
+      );
+      for (const row of rows) update.run([...columns.map((column) => row[column]), row.id]);
+    },
+    onOneNode: (_, work) => work(),
+    tellOtherNodes() {},
+    close: () => query.destroy(),
+  };
+}

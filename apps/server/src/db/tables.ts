@@ -1,0 +1,21 @@
+import { type AccountTables, createAccountTables } from '../accounts/tables.ts';
+import { type AgentTables, createAgentTables } from '../agents/tables.ts';
+import { createJobTables, type JobTables } from '../jobs/tables.ts';
+import { createPayTables, type PayTables } from '../pay/tables.ts';
+import { createSettingsTables, type SettingsTables } from '../settings/tables.ts';
+import { createTaskTables, type TaskTables } from '../tasks/tables.ts';
+import { createUploadTables, type UploadTables } from '../uploads/tables.ts';
+import type { SchemaTools } from './schema.ts';
+
+export type Tables = SettingsTables & AccountTables & AgentTables & TaskTables & UploadTables & PayTables & JobTables;
+
+/** The initial migration. Each subject keeps its part beside its queries. */
+export async function createTables(tools: SchemaTools): Promise<void> {
+  await createSettingsTables(tools);
+  await createAccountTables(tools);
+  await createAgentTables(tools);
+  await createTaskTables(tools);
+  await createUploadTables(tools);
+  await createPayTables(tools);
+  await createJobTables(tools);
+}

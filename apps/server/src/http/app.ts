@@ -1,0 +1,65 @@
+import fastifyMultipart from '@fastify/multipart';
+import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { accountRoutes } from '../accounts/routes.ts';
+import { agentRoutes } from '../agents/routes.ts';
+import { operationRoutes } from '../operations/routes.ts';
+import { payRoutes } from '../pay/routes.ts';
+import { notFound } from '../refusal.ts';
+import type { Services } from '../services.ts';
+import { settingsRoutes } from '../settings/routes.ts';
+import { syncRoutes } from '../sync/routes.ts';
+import { serveSockets } from '../sync/sockets.ts';
+import { officeTaskRoutes } from '../tasks/office/routes.ts';
+import { taskRoutes } from '../tasks/routes.ts';
+import { uploadRoutes } from '../uploads/routes.ts';
+import { pages } from './pages.ts';
+import { sendProblem } from './problems.ts';
+import { createRouter } from './router.ts';
+import { createValidatorCompiler } from './validation.ts';
+
+const SUBJECTS = [
+  accountRoutes,
+  agentRoutes,
+  officeTaskRoutes,
+  operationRoutes,
+  payRoutes,
+  settingsRoutes,
+  syncRoutes,
+  taskRoutes,
+  uploadRoutes,
+];
+
+export async function createApp(services: Services): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    // Fastify's own lines hold the whole URL, and some URLs hold a token.
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: sendProblem,
+  });
+  app.setValidatorCompiler(createValidatorCompiler());
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler((request, reply) => sendProblem(notFound('endpoint'), request, reply));
+  acceptEmptyJson(app);
+  if (services.log.isLevelEnabled('debug')) logRequests(app);
+
+  await app.register(fastifyMultipart);
+  await serveSockets(app, services);
+  await app.register(pages, { config: services.config });
+  const route = createRouter(app, services.callers);
+  for (const addRoutes of SUBJECTS) addRoutes(route, services);
+  return app;
+}
+
+/** Many clients label every POST as JSON, also one with nothing to say. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
+    void parse(request, text || '{}', done);
+  });
+}
+
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+    log.debug({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, 'Request answered');
+  });
+}

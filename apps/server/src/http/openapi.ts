@@ -1,0 +1,75 @@
+import { api, type Endpoint, Problem, type ProblemCode, PROBLEMS } from '@field-agent/contract';
+import type { TObject } from 'typebox';
+
+const INTRODUCTION = `
+Send \`Authorization: Bearer\` with an access token or an API key. Times are ISO 8601, and money is a decimal string.
+
+The WebSocket at \`/events\` takes \`{"token": "…"}\` as its first message, then says when there is something to fetch.
+
+Errors are RFC 9457 problems. Branch on their \`code\`, which is stable; each endpoint lists its own.`;
+
+export function describeApi(): object {
+  const paths: Record<string, Record<string, object>> = {};
+  for (const [route, endpoint] of Object.entries<Endpoint>(api)) {
+    const [method = '', path = ''] = route.split(' ');
+    paths[path] = { ...paths[path], [method.toLowerCase()]: describeEndpoint(path, endpoint) };
+  }
+  return {
+    openapi: '3.1.0',
+    info: {
+      title: 'Field Agent Delivery',
+      version: '1',
+      description: INTRODUCTION,
+      license: { name: 'MIT', identifier: 'MIT' },
+    },
+    paths,
+    components: { schemas: { Problem }, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+  };
+}
+
+function describeEndpoint(path: string, endpoint: Endpoint): object {
+  const { summary, description = '', access, params, query, body, reply, statuses = [200] } = endpoint;
+  const content = reply === 'bytes' ? { '*/*': {} } : { 'application/json': { schema: reply } };
+  return {
+    tags: [path.startsWith('/office/') ? `Back office: ${path.split('/')[2]}` : 'Agent and public'],
+    summary,
+    description: `${description}\n\nAccess: ${access === 'public' ? 'anybody' : access.join(', ')}.`.trim(),
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    parameters: [...describeParameters('path', params), ...describeParameters('query', query)],
+    requestBody: body && { required: true, content: describeBody(body) },
+    responses: {
+      ...Object.fromEntries(statuses.map((status) => [status, { description: 'Success', content }])),
+      ...describeProblems(endpoint),
+    },
+  };
+}
+
+function describeParameters(place: 'path' | 'query', parameters: object = {}): object[] {
+  const { properties = {}, required = [] } = parameters as { properties?: TObject['properties']; required?: string[] };
+  return Object.entries(properties).map(([name, schema]) => ({
+    name,
+    in: place,
+    required: required.includes(name),
+    schema,
+  }));
+}
+
+function describeBody(body: NonNullable<Endpoint['body']>): object {
+  if (body !== 'file') return { 'application/json': { schema: body } };
+  const file = { type: 'string', format: 'binary' };
+  return { 'multipart/form-data': { schema: { type: 'object', required: ['file'], properties: { file } } } };
+}
+
+function describeProblems({ access, params, query, body, problems = [] }: Endpoint): object {
+  const codes: ProblemCode[] = [...problems];
+  if (access !== 'public') codes.push('unauthenticated', 'forbidden');
+  if (params) codes.push('not_found');
+  if (query ?? body) codes.push('invalid_fields');
+  const content = { 'application/problem+json': { schema: { $ref: '#/components/schemas/Problem' } } };
+  return Object.fromEntries(
+    [...Map.groupBy(codes, (code) => PROBLEMS[code][0])].map(([status, sharing]) => [
+      status,
+      { description: sharing.map((code) => `\`${code}\`: ${PROBLEMS[code][1]}`).join('\n\n'), content },
+    ]),
+  );
+}

@@ -1,0 +1,32 @@
+import type { ProblemCode } from '@field-agent/contract';
+import { SERVER_MARK } from '@field-agent/contract/client';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from '../refusal.ts';
+import { refusalFor } from './validation.ts';
+
+const POSTGRES_DISK_FULL = '53100';
+const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', POSTGRES_DISK_FULL]);
+const CODES_BY_STATUS: Record<number, ProblemCode> = {
+  404: 'not_found',
+  413: 'too_large',
+  415: 'unsupported_media_type',
+};
+
+export function sendProblem(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
+  const { problem } = toRefusal(error);
+  if (problem.status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+  void reply
+    .code(problem.status)
+    .header(SERVER_MARK, '1')
+    .type('application/problem+json')
+    .send(JSON.stringify(problem));
+}
+
+function toRefusal(error: FastifyError | Refusal): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.validation) return refusalFor(error.validation);
+  if (DISK_FULL.has(error.code)) return new Refusal('storage_full');
+  const { statusCode = 500 } = error;
+  if (statusCode >= 500) return new Refusal('internal_error');
+  return new Refusal(CODES_BY_STATUS[statusCode] ?? 'malformed_request', error.message);
+}

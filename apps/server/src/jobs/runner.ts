@@ -1,0 +1,83 @@
+import { HOUR, MINUTE, SECOND } from '@field-agent/domain';
+import type { Services } from '../services.ts';
+import { JOB_HANDLERS } from './handlers.ts';
+import type { JobHandler, JobResult } from './job.ts';
+import { type Loop, startLoop } from './loop.ts';
+import type { JobRow } from './tables.ts';
+
+/** Longer than any handler takes. After it, a dead node's job is free again. */
+const CLAIM_TIME = MINUTE;
+
+export function startJobs(services: Services): Loop {
+  const { db, clock, log } = services;
+  const lanes = JOB_HANDLERS.map((handler) => ({ handler, running: new Set<Promise<void>>() }));
+
+  const loop = startLoop(log, 'Claiming jobs', async () => {
+    let rest = SECOND;
+    for (const { handler, running } of lanes) {
+      const room = handler.concurrency - running.size;
+      const wait = room > 0 ? (await nextRunAt(services, handler)) - clock() : Infinity;
+      rest = Math.min(rest, Math.max(wait, 10));
+      for (const job of wait <= 0 ? await claim(services, handler, room) : []) {
+        const run = runJob(services, handler, job).finally(() => {
+          if (running.size === handler.concurrency) loop.wake();
+          running.delete(run);
+        });
+        running.add(run);
+      }
+    }
+    return rest;
+  });
+  db.signals.on('jobs', ({ runAt }) => loop.wake(runAt - clock()));
+
+  return {
+    ...loop,
+    async stop() {
+      await loop.stop();
+      await Promise.all(lanes.flatMap((lane) => [...lane.running]));
+    },
+  };
+}
+
+/** Runs what is due and waits for it, for callers that move the clock themselves. */
+export async function runDueJobs(services: Services): Promise<void> {
+  for (const handler of JOB_HANDLERS) {
+    while ((await nextRunAt(services, handler)) <= services.clock()) {
+      const jobs = await claim(services, handler, handler.concurrency);
+      await Promise.all(jobs.map((job) => runJob(services, handler, job)));
+    }
+  }
+}
+
+async function nextRunAt({ db }: Services, { kind }: JobHandler<unknown>): Promise<number> {
+  const next = db.query.selectFrom('jobs').select('runAt').where('kind', '=', kind.name).orderBy('runAt').limit(1);
+  return (await next.executeTakeFirst())?.runAt ?? Infinity;
+}
+
+function claim({ db }: Services, { kind }: JobHandler<unknown>, most: number): Promise<JobRow[]> {
+  return db.write(async (tx) => {
+    const due = tx.query.selectFrom('jobs').selectAll().where('kind', '=', kind.name).where('runAt', '<=', tx.now);
+    const jobs = await tx.lockRows(due.orderBy('runAt').limit(most), { skipLocked: true }).execute();
+    for (const job of jobs) job.attempts++;
+    await tx.updateRows(
+      'jobs',
+      jobs.map(({ id, attempts }) => ({ id, attempts, runAt: tx.now + CLAIM_TIME })),
+    );
+    return jobs;
+  });
+}
+
+async function runJob(services: Services, handler: JobHandler<unknown>, job: JobRow): Promise<void> {
+  const { db, clock, log } = services;
+  const result = await handler.run(services, JSON.parse(job.payload), job).catch((err: unknown): JobResult => {
+    log.error({ err, kind: job.kind, attempts: job.attempts }, 'A job failed');
+    return { retryAt: clock() + Math.min(SECOND * 2 ** job.attempts, HOUR) };
+  });
+  const finish = result
+    ? db.query
+        .updateTable('jobs')
+        .set({ runAt: Math.round(result.retryAt) })
+        .where('id', '=', job.id)
+    : db.query.deleteFrom('jobs').where('id', '=', job.id);
+  await finish.execute().catch((err: unknown) => log.error({ err, kind: job.kind }, 'Could not finish a job'));
+}

@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import type { Config } from './config.ts';
+import { startDispatching } from './dispatch/rounds.ts';
+import { createApp } from './http/app.ts';
+import { startJobs } from './jobs/runner.ts';
+import { errorCode, errorMessage, OperatorError } from './operator-error.ts';
+import { openServices, type Services, type Surroundings } from './services.ts';
+
+export type Server = { url: string; services: Services; stop(): Promise<void> };
+
+export async function startServer(config: Config, surroundings: Partial<Surroundings> = {}): Promise<Server> {
+  let url = '';
+  const services = await openServices(config, { publicUrl: () => config.publicUrl ?? url, ...surroundings });
+  const app = await createApp(services);
+  try {
+    url = await listen(app, config);
+  } catch (error) {
+    await services.close();
+    throw error;
+  }
+  const loops = [startJobs(services), startDispatching(services)];
+
+  async function stop(): Promise<void> {
+    await app.close();
+    await Promise.all(loops.map((loop) => loop.stop()));
+    await services.close();
+    services.log.info('Server stopped');
+  }
+
+  let stopping: Promise<void> | undefined;
+  return { url, services, stop: () => (stopping ??= stop()) };
+}
+
+async function listen(app: FastifyInstance, { host, port }: Config): Promise<string> {
+  try {
+    return await app.listen({ host, port });
+  } catch (error) {
+    throw new OperatorError(
+      errorCode(error) === 'EADDRINUSE'
+        ? `Port ${port} is taken. Stop what uses it, or set PORT to another.`
+        : `Cannot listen on ${host}:${port} (${errorMessage(error)}). Check HOST and PORT.`,
+    );
+  }
+}

@@ -1,0 +1,75 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import type { Clock } from '@field-agent/domain';
+import { destination, type Logger, pino } from 'pino';
+import { v7 as uuid } from 'uuid';
+import { type Callers, createCallers } from './accounts/callers.ts';
+import { type Positions, startPositions } from './agents/positions.ts';
+import type { Config } from './config.ts';
+import { type Database, openDatabase } from './db/database.ts';
+import { errorCode, OperatorError } from './operator-error.ts';
+import { loadSettings, type SettingsStore } from './settings/store.ts';
+import { createDoor, type Door } from './tasks/door.ts';
+import { diskFiles, type FileStore } from './uploads/file-store.ts';
+
+/** What tests and the simulation put their own in place of. */
+export type Surroundings = {
+  clock: Clock;
+  /** Ids sort in the order in which they were made. */
+  newId: () => string;
+  log: Logger;
+  publicUrl: () => string;
+};
+
+/** A use case names the few of these that it needs, with `Needs`. */
+export type Services = Surroundings & {
+  config: Config;
+  db: Database;
+  files: FileStore;
+  settings: SettingsStore;
+  callers: Callers;
+  door: Door;
+  positions: Positions;
+  close(): Promise<void>;
+};
+
+export type Needs<Keys extends keyof Services> = Pick<Services, Keys>;
+
+export async function openServices(
+  config: Config,
+  surroundings: Partial<Surroundings> & Pick<Surroundings, 'publicUrl'>,
+): Promise<Services> {
+  const { clock = Date.now, newId = () => uuid(), publicUrl } = surroundings;
+  const log = surroundings.log ?? pino({ level: config.logLevel }, destination(process.stderr.fd));
+  await prepareDataDir(config.dataDir);
+  const db = await openDatabase(config, { clock, log });
+  const settings = await loadSettings({ db, log, newId });
+  const positions = startPositions({ db, clock, log });
+  return {
+    clock,
+    newId,
+    log,
+    publicUrl,
+    config,
+    db,
+    settings,
+    positions,
+    files: diskFiles(config.dataDir),
+    callers: createCallers({ db, clock, config }),
+    door: createDoor({ db, newId, settings }),
+    async close() {
+      await positions.stop();
+      await db.close();
+    },
+  };
+}
+
+async function prepareDataDir(dataDir: string): Promise<void> {
+  try {
+    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    await access(dataDir, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(
+      `Cannot write to ${dataDir} (${errorCode(error)}). Set DATA_DIR to a folder you can write to.`,
+    );
+  }
+}

@@ -1,0 +1,132 @@
+import type { Settings, Task, TaskDetails, TaskEdit, TaskTemplate } from '@field-agent/contract';
+import {
+  distanceMetres,
+  dropOf,
+  formatAmount,
+  HOUR,
+  minorUnits,
+  pickupOf,
+  type TaskPlaces,
+  toIso,
+} from '@field-agent/domain';
+import { readAmount, readEmail, readPhone } from '../http/typed-values.ts';
+import { invalidField } from '../refusal.ts';
+import type { DetailColumns } from './tables.ts';
+
+export function detailsOf(task: DetailColumns): TaskDetails {
+  return {
+    templateId: task.templateId,
+    customerName: task.customerName,
+    customerPhone: task.customerPhone,
+    customerAddress: task.customerAddress,
+    dropLat: task.dropLat,
+    dropLng: task.dropLng,
+    merchantName: task.merchantName,
+    merchantPhone: task.merchantPhone,
+    pickupAddress: task.pickupAddress,
+    pickupLat: task.pickupLat,
+    pickupLng: task.pickupLng,
+    scheduledStart: toIso(task.scheduledStart),
+    scheduledEnd: toIso(task.scheduledEnd),
+    readyAt: toIso(task.readyAt),
+    fee: formatAmount(task.fee, task.currency),
+    currency: task.currency,
+    dispatchNotes: task.dispatchNotes,
+  };
+}
+
+/** The assignment keeps its own copy of the template's name and kind, so history outlives the template. */
+export function detailsForAgent(
+  task: DetailColumns,
+  settings: Settings,
+): TaskDetails & Pick<Task, 'templateName' | 'serviceVisit'> {
+  const template = findTemplate(settings, task.templateId);
+  return { ...detailsOf(task), templateName: template?.name ?? null, serviceVisit: template?.serviceVisit ?? false };
+}
+
+function findTemplate(settings: Settings, id: string | null | undefined): TaskTemplate | undefined {
+  return settings.taskTemplates.find((template) => template.id === id);
+}
+
+/** Checks what the office sent, on top of the `stored` details for an edit, and fills in what it left out. */
+export function readDetails(sent: TaskEdit, settings: Settings, now: number, stored?: DetailColumns): DetailColumns {
+  const given = { ...(stored && whatStillHolds(stored, sent)), ...sent };
+  const template = findTemplate(settings, given.templateId);
+  if (given.templateId && !template && given.templateId !== stored?.templateId) {
+    throw invalidField('templateId', 'names no task template');
+  }
+  const places = readPlaces(given, settings.region);
+  const currency = given.currency ?? settings.currency;
+  const feeTemplate = currency === settings.currency ? template : undefined;
+  return {
+    templateId: given.templateId ?? null,
+    ...places,
+    ...readWindow(given, now),
+    readyAt: given.readyAt ? Date.parse(given.readyAt) : null,
+    fee: given.fee === undefined ? defaultFee(feeTemplate, places, currency) : readAmount('fee', given.fee, currency),
+    currency,
+    dispatchNotes: given.dispatchNotes?.trim() ?? '',
+    customerEmail: readEmail('customerEmail', given.customerEmail) ?? '',
+  };
+}
+
+/** A pin belongs to its address. Kept under a new one, it would send Directions to the old door. */
+function whatStillHolds(stored: DetailColumns, sent: TaskEdit): TaskEdit {
+  const changes = (field: 'customerAddress' | 'pickupAddress'): boolean =>
+    (sent[field]?.trim() ?? stored[field]) !== stored[field];
+  return {
+    ...detailsOf(stored),
+    customerEmail: stored.customerEmail,
+    ...(changes('customerAddress') && { dropLat: null, dropLng: null }),
+    ...(changes('pickupAddress') && { pickupLat: null, pickupLng: null }),
+  };
+}
+
+function readPlaces(given: TaskEdit, region: string): TaskPlaces {
+  const [dropLat, dropLng] = readCoordinates('drop', given.dropLat, given.dropLng);
+  const [pickupLat, pickupLng] = readCoordinates('pickup', given.pickupLat, given.pickupLng);
+  const customerAddress = given.customerAddress?.trim() ?? '';
+  if (!customerAddress && dropLat === null)
+    throw invalidField('customerAddress', 'is required when there are no drop coordinates');
+  return {
+    customerName: given.customerName?.trim() ?? '',
+    customerPhone: readPhone('customerPhone', given.customerPhone, region) ?? '',
+    customerAddress,
+    dropLat,
+    dropLng,
+    merchantName: given.merchantName?.trim() ?? '',
+    merchantPhone: readPhone('merchantPhone', given.merchantPhone, region) ?? '',
+    pickupAddress: given.pickupAddress?.trim() ?? '',
+    pickupLat,
+    pickupLng,
+  };
+}
+
+function readCoordinates(
+  stop: string,
+  lat: number | null = null,
+  lng: number | null = null,
+): [number | null, number | null] {
+  if (lat === null && lng !== null) throw invalidField(`${stop}Lat`, `is required with ${stop}Lng`);
+  if (lng === null && lat !== null) throw invalidField(`${stop}Lng`, `is required with ${stop}Lat`);
+  // Other systems send 0,0 for "not known", and nobody delivers to the open sea.
+  return lat === 0 && lng === 0 ? [null, null] : [lat, lng];
+}
+
+function readWindow(given: TaskEdit, now: number): Pick<DetailColumns, 'scheduledStart' | 'scheduledEnd'> {
+  const end = given.scheduledEnd === undefined ? undefined : Date.parse(given.scheduledEnd);
+  const scheduledStart =
+    given.scheduledStart === undefined ? Math.min(now, end ?? now) : Date.parse(given.scheduledStart);
+  const scheduledEnd = end ?? scheduledStart + HOUR;
+  if (scheduledEnd < scheduledStart) throw invalidField('scheduledEnd', 'must not be before scheduledStart');
+  return { scheduledStart, scheduledEnd };
+}
+
+function defaultFee(template: TaskTemplate | undefined, places: TaskPlaces, currency: string): number {
+  const { baseFee = '0', feePerKm = '0' } = template ?? {};
+  const [from, to] = [pickupOf(places)?.point, dropOf(places).point];
+  const kilometres = from && to ? distanceMetres(from, to) / 1000 : 0;
+  return (
+    minorUnits({ amount: baseFee, currency }) + Math.round(minorUnits({ amount: feePerKm, currency }) * kilometres)
+  );
+}

@@ -1,0 +1,100 @@
+// The few moves that every change to a task is made of.
+import type { Task } from '@field-agent/contract';
+import { type Action, applyAction, feeLine, hasReached, HOUR, type Outcome, SECOND, toIso } from '@field-agent/domain';
+import { type LockedAgent, MISSES_BEFORE_UNAVAILABLE, nextVersion } from '../agents/locks.ts';
+import { toPayLineRow } from '../pay/lines.ts';
+import { invalidField, Refusal } from '../refusal.ts';
+import { detailsForAgent } from './details.ts';
+import type { Ledger } from './ledger.ts';
+import type { TaskRow } from './tables.ts';
+
+export type Actor = Pick<Action, 'by' | 'byName'>;
+
+export const SYSTEM: Actor = { by: 'system' };
+
+export function actionNow(ledger: Ledger, status: Action['status'], actor: Actor, note?: string): Action {
+  const at = toIso(ledger.now);
+  return { id: ledger.newId(), status, at, receivedAt: at, ...actor, ...(note && { note }) };
+}
+
+/** The agent, if the task may be offered to them. */
+export function agentForOffer(ledger: Ledger, task: TaskRow, agentId: string): LockedAgent | Refusal {
+  const agent = ledger.agent(agentId);
+  if (!agent) return invalidField('agentId', 'names no agent');
+  if (agent.state !== 'approved') return new Refusal('agent_not_approved');
+  if (task.kind === 'on_demand' && !agent.available) return new Refusal('agent_unavailable');
+  return agent;
+}
+
+export function offer(ledger: Ledger, task: TaskRow, agent: LockedAgent, actor: Actor, dispatchReason: string): Task {
+  if (task.status !== 'unassigned') throw new Error(`Task ${task.id} is ${task.status}, and cannot be offered`);
+  const assignment = ledger.putAssignment({
+    id: task.id,
+    assignmentId: ledger.newId(),
+    agentId: agent.id,
+    serviceCode: task.serviceCode,
+    kind: task.kind,
+    status: 'assigned',
+    ...detailsForAgent(task, ledger.settings),
+    requestExpiresAt: toIso(requestDeadline(ledger, task)),
+    events: [actionNow(ledger, 'assigned', actor)],
+    proof: null,
+    edits: [],
+    goodsDestination: null,
+    endedAt: null,
+    endReason: null,
+    withheld: false,
+    updatedAt: toIso(ledger.now),
+    version: 0,
+  });
+  const { assignmentId, agentId } = assignment;
+  ledger.changeTask(task, { status: 'assigned', agentId, assignmentId, nobodyFoundAt: null, dispatchReason });
+  ledger.happenings.push({ kind: 'offered', task, assignment });
+  return assignment;
+}
+
+export function requestDeadline({ now, settings }: Ledger, task: TaskRow): number {
+  if (task.kind === 'on_demand') return now + settings.offerSeconds * SECOND;
+  // A task handed out after its deadline or its window still needs time for an answer.
+  return [task.answerBy ?? 0, task.scheduledEnd].find((deadline) => deadline > now) ?? now + HOUR;
+}
+
+type Ending = Partial<Pick<Task, 'endReason' | 'goodsDestination'>>;
+
+/** Applies an action to an assignment, with all that follows for its task, its agent and their pay. */
+export function step(ledger: Ledger, task: TaskRow, before: Task, action: Action, ending: Ending = {}): Outcome<Task> {
+  const outcome = applyAction(before, action);
+  if (outcome.kind === 'refused') return outcome;
+
+  const { status, events, endedAt } = outcome.task;
+  const leavesGoods = hasReached(before.status, 'picked_up') && (status === 'failed' || status === 'cancelled');
+  const goodsDestination =
+    (leavesGoods && !before.serviceVisit && (ending.goodsDestination || before.pickupAddress)) || null;
+  const assignment = ledger.putAssignment({ ...outcome.task, endReason: ending.endReason ?? null, goodsDestination });
+  const { agentId, assignmentId } = assignment;
+
+  if (status === 'declined' || ending.endReason === 'taken_back') {
+    ledger.moveTask(task, { status: 'unassigned', agentId: null, assignmentId: null, endedAt: null });
+  } else {
+    ledger.moveTask(task, { status, agentId, assignmentId, endedAt: endedAt === null ? null : Date.parse(endedAt) });
+  }
+
+  const agent = ledger.agentOf(assignment);
+  if (before.kind === 'on_demand' && before.status === 'assigned') countAnswer(agent, action, ending);
+  if (endedAt && before.status !== 'assigned') agent.idleSince = ledger.now;
+  if (endedAt && status === 'successful') payFee(ledger, assignment, endedAt);
+  for (const event of events.slice(-1)) ledger.happenings.push({ kind: 'stepped', task, assignment, event });
+  return { kind: 'applied', task: assignment };
+}
+
+export function payFee(ledger: Ledger, assignment: Task, at: string): void {
+  const agent = ledger.agentOf(assignment);
+  ledger.payLines.push(toPayLineRow(feeLine(assignment, at, agent.timeZone), agent));
+}
+
+function countAnswer(agent: LockedAgent, { by }: Action, { endReason }: Ending): void {
+  if (by === 'agent' && agent.available) agent.missedRequests = 0;
+  if (endReason !== 'expired' || !agent.available || ++agent.missedRequests < MISSES_BEFORE_UNAVAILABLE) return;
+  agent.available = 0;
+  agent.version = nextVersion(agent);
+}

@@ -1,0 +1,54 @@
+import type { BodyOf } from '@field-agent/contract';
+import { hasReached, toIso } from '@field-agent/domain';
+import { invalidField, Refusal } from '../../refusal.ts';
+import { readDetails } from '../details.ts';
+import type { Change } from '../door.ts';
+import { actionNow, type Actor, agentForOffer, offer, step } from '../moves.ts';
+import { onOpenTask } from './change.ts';
+
+export function assignTask(
+  taskId: string,
+  { agentId, handover }: BodyOf<'POST /office/tasks/{id}/assign'>,
+  actor: Actor,
+): Change<undefined> {
+  return onOpenTask({ taskId, agentId }, (ledger, task) => {
+    const held = ledger.openAssignment(taskId);
+    if (held?.agentId === agentId) return undefined;
+    const agent = agentForOffer(ledger, task, agentId);
+    if (agent instanceof Refusal) return agent;
+
+    if (held && hasReached(held.status, 'picked_up') && !held.serviceVisit) {
+      if (!handover) return invalidField('handover', 'is required: the goods have been picked up');
+      const pickup = {
+        pickupAddress: handover.address,
+        pickupLat: handover.lat ?? null,
+        pickupLng: handover.lng ?? null,
+      };
+      ledger.changeTask(task, {
+        ...readDetails(pickup, ledger.settings, ledger.now, task),
+        revision: task.revision + 1,
+      });
+    }
+    if (held) {
+      const ending = { endReason: 'taken_back', goodsDestination: handover?.address } as const;
+      step(ledger, task, held, actionNow(ledger, 'cancelled', actor), ending);
+    }
+    offer(ledger, task, agent, actor, `Chosen by ${actor.byName}.`);
+    return undefined;
+  });
+}
+
+export function cancelTask(
+  taskId: string,
+  { reason = '', goodsDestination }: BodyOf<'POST /office/tasks/{id}/cancel'>,
+  actor: Actor,
+): Change<undefined> {
+  return onOpenTask({ taskId }, (ledger, task) => {
+    const held = ledger.openAssignment(taskId);
+    if (held) step(ledger, task, held, actionNow(ledger, 'cancelled', actor, reason), { goodsDestination });
+    const cancellation = JSON.stringify({ at: toIso(ledger.now), byName: actor.byName ?? '', reason });
+    ledger.changeTask(task, { status: 'cancelled', endedAt: ledger.now, nobodyFoundAt: null, cancellation });
+    ledger.happenings.push({ kind: 'cancelled', task });
+    return undefined;
+  });
+}

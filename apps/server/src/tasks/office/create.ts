@@ -1,0 +1,115 @@
+import type { NewTask } from '@field-agent/contract';
+import type { Transaction } from '../../db/database.ts';
+import { Refusal } from '../../refusal.ts';
+import type { Needs } from '../../services.ts';
+import { readDetails } from '../details.ts';
+import type { Change } from '../door.ts';
+import { type Actor, agentForOffer, offer } from '../moves.ts';
+import type { TaskRow } from '../tables.ts';
+import { onOpenTask } from './change.ts';
+
+const FIRST_SERVICE_NUMBER = 10_001;
+
+/** A checked task that lacks only its service code. */
+export type TaskDraft = { row: Omit<TaskRow, 'serviceCode'>; agentId: string | undefined };
+export type Creation = { id: string; isNew: boolean };
+
+export function draftTask(
+  { settings, clock, newId }: Needs<'settings' | 'clock' | 'newId'>,
+  given: NewTask,
+): TaskDraft {
+  const now = clock();
+  return {
+    agentId: given.agentId ?? undefined,
+    row: {
+      id: newId(),
+      externalId: given.externalId?.trim() ?? null,
+      kind: given.kind,
+      status: 'unassigned',
+      agentId: null,
+      assignmentId: null,
+      ...readDetails(given, settings.current, now),
+      answerBy: given.requestExpiresAt ? Date.parse(given.requestExpiresAt) : null,
+      nobodyFoundAt: null,
+      missesForgivenAt: 0,
+      dispatchReason: '',
+      cancellation: null,
+      revision: 1,
+      createdAt: now,
+      updatedAt: now,
+      endedAt: null,
+    },
+  };
+}
+
+/** All or none. A draft whose `externalId` is known gives the existing task. */
+export async function createTasks(
+  tx: Transaction,
+  { door }: Needs<'door'>,
+  drafts: TaskDraft[],
+  actor: Actor,
+): Promise<Creation[]> {
+  // The counter's lock also keeps two creations with one externalId apart.
+  let serviceNumber = await lockServiceNumber(tx);
+  const externalIds = drafts.flatMap(({ row }) => row.externalId ?? []);
+  const existing = await tx.query
+    .selectFrom('tasks')
+    .select(['id', 'externalId'])
+    .where(tx.isAnyOf('externalId', externalIds))
+    .execute();
+  const idsByExternalId = new Map(existing.map(({ id, externalId }) => [externalId, id]));
+
+  const fresh: TaskDraft[] = [];
+  const creations = drafts.map((draft): Creation => {
+    const { id, externalId } = draft.row;
+    const knownId = idsByExternalId.get(externalId);
+    if (knownId) return { id: knownId, isNew: false };
+    if (externalId) idsByExternalId.set(externalId, id);
+    fresh.push(draft);
+    return { id, isNew: true };
+  });
+
+  await tx.insertRows(
+    'tasks',
+    fresh.map(({ row }) => ({ ...row, serviceCode: `SRV-${serviceNumber++}` })),
+  );
+  await tx.query.updateTable('counters').set({ value: serviceNumber }).where('name', '=', 'serviceCode').execute();
+  const results = await door.within(
+    tx,
+    fresh.map((draft) => introduce(draft, actor)),
+  );
+  const refusal = results.find((result) => result instanceof Refusal);
+  if (refusal) throw refusal;
+  return creations;
+}
+
+export async function createTask(
+  needs: Needs<'db' | 'door' | 'settings' | 'clock' | 'newId'>,
+  given: NewTask,
+  actor: Actor,
+): Promise<Creation> {
+  const draft = draftTask(needs, given);
+  const [creation] = await needs.db.write((tx) => createTasks(tx, needs, [draft], actor));
+  return creation as Creation;
+}
+
+async function lockServiceNumber(tx: Transaction): Promise<number> {
+  const { value } = await tx.query
+    .insertInto('counters')
+    .values({ name: 'serviceCode', value: FIRST_SERVICE_NUMBER })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet((eb) => ({ value: eb.ref('counters.value') })))
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return value;
+}
+
+function introduce({ row, agentId }: TaskDraft, actor: Actor): Change<undefined> {
+  return onOpenTask({ taskId: row.id, agentId }, (ledger, task) => {
+    ledger.moveTask(task, task);
+    ledger.happenings.push({ kind: 'created', task });
+    const agent = agentId === undefined ? undefined : agentForOffer(ledger, task, agentId);
+    if (agent instanceof Refusal) return agent;
+    if (agent) offer(ledger, task, agent, actor, `Chosen by ${actor.byName}.`);
+    return undefined;
+  });
+}

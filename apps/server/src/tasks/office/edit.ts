@@ -1,0 +1,47 @@
+import type { BodyOf, Task, TaskDetails } from '@field-agent/contract';
+import { toIso } from '@field-agent/domain';
+import { Refusal } from '../../refusal.ts';
+import { detailsForAgent, detailsOf, readDetails } from '../details.ts';
+import type { Change } from '../door.ts';
+import type { Ledger } from '../ledger.ts';
+import { requestDeadline } from '../moves.ts';
+import type { DetailColumns, TaskRow } from '../tables.ts';
+import { onOpenTask } from './change.ts';
+
+/** An agent needs the latest changes, and an assignment must not grow without end. */
+const MOST_EDITS_KEPT = 50;
+
+export function editTask(taskId: string, { revision, ...edit }: BodyOf<'PATCH /office/tasks/{id}'>): Change<undefined> {
+  return onOpenTask({ taskId }, (ledger, task) => {
+    if (revision !== undefined && revision !== task.revision) return new Refusal('stale_edit');
+    const details = readDetails(edit, ledger.settings, ledger.now, task);
+    const held = ledger.openAssignment(taskId);
+    const changesFee = details.fee !== task.fee || details.currency !== task.currency;
+    if (changesFee && held && held.status !== 'assigned') {
+      return new Refusal('fee_fixed', 'The fee is fixed once the task is accepted. Add an adjustment instead');
+    }
+
+    const edits = differences(task, details, toIso(ledger.now));
+    ledger.changeTask(task, { ...details, revision: task.revision + 1 });
+    if (edits.length === 0) return undefined;
+    ledger.happenings.push({ kind: 'edited', task, edits, assignment: held && showEdits(ledger, task, held, edits) });
+    return undefined;
+  });
+}
+
+function differences(before: DetailColumns, after: DetailColumns, at: string): Task['edits'] {
+  const [from, to] = [detailsOf(before), detailsOf(after)];
+  return (Object.keys(to) as (keyof TaskDetails)[])
+    .filter((field) => from[field] !== to[field])
+    .map((field) => ({ at, field, from: from[field], to: to[field] }));
+}
+
+function showEdits(ledger: Ledger, task: TaskRow, held: Task, edits: Task['edits']): Task {
+  const followsWindow = held.kind === 'scheduled' && held.status === 'assigned';
+  return ledger.putAssignment({
+    ...held,
+    ...detailsForAgent(task, ledger.settings),
+    requestExpiresAt: followsWindow ? toIso(requestDeadline(ledger, task)) : held.requestExpiresAt,
+    edits: [...held.edits, ...edits].slice(-MOST_EDITS_KEPT),
+  });
+}

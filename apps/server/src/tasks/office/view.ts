@@ -1,0 +1,89 @@
+import type { LateEvidence, OfficeTask, QueryOf, ReplyOf, Task } from '@field-agent/contract';
+import { type Action, toIso, toProof } from '@field-agent/domain';
+import type { Reader } from '../../db/database.ts';
+import { notFound } from '../../refusal.ts';
+import { assignmentsOf } from '../assignments.ts';
+import { detailsOf } from '../details.ts';
+import type { LateEvidenceRow, TaskRow } from '../tables.ts';
+
+type NameOf = (agentId: string) => string;
+
+export async function getOfficeTask(db: Reader, id: string): Promise<OfficeTask> {
+  const [task] = await toOfficeTasks(db, await db.query.selectFrom('tasks').selectAll().where('id', '=', id).execute());
+  if (!task) throw notFound('task');
+  return task;
+}
+
+export async function listOfficeTasks(
+  db: Reader,
+  { limit = 100, after }: QueryOf<'GET /office/tasks'>,
+): Promise<ReplyOf<'GET /office/tasks'>> {
+  const newestFirst = db.query
+    .selectFrom('tasks')
+    .selectAll()
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
+  const rows = await (after ? newestFirst.where('id', '<', after) : newestFirst).execute();
+  const tasks = await toOfficeTasks(db, rows.slice(0, limit));
+  return { tasks, next: rows.length > limit ? (tasks.at(-1)?.id ?? null) : null };
+}
+
+export async function toOfficeTasks(db: Reader, rows: TaskRow[]): Promise<OfficeTask[]> {
+  const ids = rows.map((row) => row.id);
+  const assignments = await assignmentsOf(db, ids);
+  const evidence = await db.query
+    .selectFrom('lateEvidence')
+    .selectAll()
+    .where(db.isAnyOf('taskId', ids))
+    .orderBy('id')
+    .execute();
+  const nameOf = await agentNames(db, [...[...assignments.values()].flat(), ...evidence]);
+  const evidenceByTask = Map.groupBy(evidence, (row) => row.taskId);
+  return rows.map((row) => toOfficeTask(row, assignments.get(row.id) ?? [], evidenceByTask.get(row.id) ?? [], nameOf));
+}
+
+export async function agentNames(db: Reader, rows: { agentId: string }[]): Promise<NameOf> {
+  const ids = [...new Set(rows.map((row) => row.agentId))];
+  const users = await db.query.selectFrom('users').select(['id', 'name']).where(db.isAnyOf('id', ids)).execute();
+  const names = new Map(users.map(({ id, name }) => [id, name]));
+  return (agentId) => names.get(agentId) ?? '';
+}
+
+function toOfficeTask(row: TaskRow, assignments: Task[], evidence: LateEvidenceRow[], nameOf: NameOf): OfficeTask {
+  const current = assignments.find(({ assignmentId }) => assignmentId === row.assignmentId);
+  return {
+    ...row,
+    ...detailsOf(row),
+    agentName: row.agentId && nameOf(row.agentId),
+    requestExpiresAt: current?.requestExpiresAt ?? toIso(row.answerBy),
+    nobodyFoundAt: toIso(row.nobodyFoundAt),
+    events: current?.events ?? [],
+    proof: current?.proof ?? null,
+    cancellation: JSON.parse(row.cancellation ?? 'null') as OfficeTask['cancellation'],
+    assignments: assignments.map(({ assignmentId, agentId, status, events, endedAt, endReason, updatedAt }) => ({
+      id: assignmentId,
+      agentId,
+      agentName: nameOf(agentId),
+      status,
+      offeredAt: events[0]?.at ?? updatedAt,
+      endedAt,
+      endReason,
+      events,
+    })),
+    lateEvidence: evidence.map((each) => toLateEvidence(each, nameOf)),
+    createdAt: toIso(row.createdAt),
+    updatedAt: toIso(row.updatedAt),
+    endedAt: toIso(row.endedAt),
+  };
+}
+
+export function toLateEvidence({ action: json, ...row }: LateEvidenceRow, nameOf: NameOf): LateEvidence {
+  const { proof, ...action } = JSON.parse(json) as Action;
+  return {
+    ...action,
+    ...row,
+    id: action.id,
+    agentName: nameOf(row.agentId),
+    proof: proof ? toProof(proof, action.id, action.at) : null,
+  };
+}

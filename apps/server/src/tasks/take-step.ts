@@ -1,0 +1,111 @@
+import type { Receipt, Step, Task } from '@field-agent/contract';
+import { type Action, nextStatus, toIso, uploadKeysOf, withholdWhenDue } from '@field-agent/domain';
+import { notFound, Refusal } from '../refusal.ts';
+import type { Needs } from '../services.ts';
+import { missingUpload } from '../uploads/queries.ts';
+import { newestOf } from './assignments.ts';
+import { expireIfDue } from './expiry.ts';
+import type { Ledger } from './ledger.ts';
+import { step } from './moves.ts';
+import { answerOf, checkReplay, newReceipt, receiptId } from './receipts.ts';
+
+type AgentStep = Step & { agentId: string; taskId: string };
+type Stepped = Task & { receipt?: Receipt };
+
+export function takeStep({ door }: Needs<'door'>, request: AgentStep): Promise<Stepped> {
+  const { taskId, agentId, actionId, proof } = request;
+  return door.submit({
+    taskId,
+    agentId,
+    receiptId: actionId && receiptId(agentId, actionId),
+    uploadKeys: uploadKeysOf(proof),
+    decide(ledger) {
+      const answer = answerOnce(ledger, request);
+      if (answer instanceof Refusal) return answer;
+      const assignment = ownAssignment(ledger, request);
+      return assignment ? { ...withholdWhenDue(assignment, ledger.now), receipt: answer } : notFound('task');
+    },
+  });
+}
+
+/** Looks for the action's receipt before anything else, so that a repeat adds nothing. */
+function answerOnce(ledger: Ledger, request: AgentStep): Receipt | Refusal | undefined {
+  const { agentId, actionId, proof } = request;
+  const known = actionId && ledger.receipt(receiptId(agentId, actionId));
+  if (known) return checkReplay(known, request);
+
+  expireIfDue(ledger, request.taskId);
+  const assignment = ownAssignment(ledger, request);
+  const assignmentId = assignment?.assignmentId ?? lostAssignmentId(ledger, request);
+  const missing = assignmentId && missingUpload(ledger.uploads, agentId, uploadKeysOf(proof));
+  if (missing) return missing;
+
+  const action = toAction(ledger, request);
+  const refusal = tryStep(ledger, assignment, action);
+  const kept = refusal !== undefined && assignmentId !== undefined && isWorthKeeping(action, assignment, refusal);
+  if (kept) {
+    const { taskId } = request;
+    ledger.lateEvidence.push({
+      id: ledger.newId(),
+      taskId,
+      assignmentId,
+      agentId,
+      action: JSON.stringify(action),
+      resolution: null,
+    });
+  }
+  if (!actionId) return refusal;
+
+  const receipt = newReceipt({ agentId, actionId, body: request, refusal, kept, now: ledger.now });
+  ledger.addReceipt(receipt);
+  return answerOf(receipt);
+}
+
+function tryStep(ledger: Ledger, assignment: Task | undefined, action: Action): Refusal | undefined {
+  const task = assignment && ledger.task(assignment.id);
+  if (!assignment || !task) return notFound('task');
+  if (ledger.agentOf(assignment).state !== 'approved') return new Refusal('agent_deactivated');
+  if (assignment.endReason === 'expired') return new Refusal('request_expired');
+
+  const outcome = step(ledger, task, assignment, action);
+  if (outcome.kind === 'applied') return undefined;
+  if (outcome.code === 'proof_required')
+    return new Refusal(outcome.code, 'A successful task needs a photo or a signature in its proof');
+  if (outcome.code === 'reason_required') return new Refusal(outcome.code, 'A failed task needs proof.failureReason');
+  const next = nextStatus(assignment.status);
+  const hint = next ? `; its next step is ${next}` : '';
+  return new Refusal(outcome.code, `The task is ${assignment.status}, so it cannot become ${action.status}${hint}`);
+}
+
+function ownAssignment(ledger: Ledger, { taskId, agentId, assignmentId }: AgentStep): Task | undefined {
+  const candidates = ledger.assignments(taskId).filter((each) => !assignmentId || each.assignmentId === assignmentId);
+  return newestOf(agentId, candidates);
+}
+
+/** After a restore, a phone may hold work on an assignment that the server has never heard of. */
+function lostAssignmentId(ledger: Ledger, { taskId, agentId, assignmentId }: AgentStep): string | undefined {
+  const isSomebodyElses = ledger.assignments(taskId).some((each) => each.assignmentId === assignmentId);
+  return isSomebodyElses || ledger.agent(agentId)?.state === 'pending' ? undefined : assignmentId;
+}
+
+/** Recorded work is kept. A slip on a task that can still be worked, or a step that is there already, is not. */
+function isWorthKeeping({ status, proof }: Action, assignment: Task | undefined, refusal: Refusal): boolean {
+  if (status === 'assigned' || status === 'declined' || status === 'cancelled') return false;
+  // A request is accepted only once the server says so, so nobody rode on this answer.
+  if (status === 'accepted' && assignment?.kind === 'on_demand') return false;
+  if (!assignment || uploadKeysOf(proof).length > 0 || refusal.problem.code === 'agent_deactivated') return true;
+  return assignment.endedAt !== null && !assignment.events.some((event) => event.status === status);
+}
+
+function toAction(ledger: Ledger, { actionId, status, at, lat, lng, note, proof }: Step): Action {
+  return {
+    id: actionId ?? ledger.newId(),
+    status,
+    at: toIso(at ? Math.min(Date.parse(at), ledger.now) : ledger.now),
+    receivedAt: toIso(ledger.now),
+    by: 'agent',
+    ...(typeof lat === 'number' && typeof lng === 'number' && { lat, lng }),
+    ...(note && { note }),
+    ...(proof && { proof }),
+  };
+}

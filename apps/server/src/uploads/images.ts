@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { UPLOAD_LIMITS } from '@field-agent/contract';
+import { JPEG_QUALITIES, PROOF_LIMITS } from '@field-agent/domain';
+import sharp, { type Sharp } from 'sharp';
+import { Refusal } from '../refusal.ts';
+
+// Only the decoders that phones need, so that a file never reaches those for SVG, TIFF and the rest.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`) });
+sharp.cache(false);
+
+export type Image = { bytes: Buffer; contentType: string };
+
+/** Upright, within the size limits and with no metadata. A PNG, such as a signature, stays one if it fits. */
+export async function normaliseImage(original: Buffer): Promise<Image> {
+  try {
+    const { format, compression, width, height } = await sharp(original, { limitInputPixels: false }).metadata();
+    if (width * height > UPLOAD_LIMITS.pixels) {
+      throw new Refusal(
+        'too_many_pixels',
+        `${width} × ${height} is more than ${UPLOAD_LIMITS.pixels / 1e6} megapixels`,
+      );
+    }
+    const upright =
+      compression === 'hevc' ? await decodeHeic(original) : sharp(original, { failOn: 'error' }).autoOrient();
+    const { photoEdge } = PROOF_LIMITS;
+    return await encode(
+      upright.resize(photoEdge, photoEdge, { fit: 'inside', withoutEnlargement: true }),
+      format === 'png',
+    );
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('not_an_image');
+  }
+}
+
+async function decodeHeic(original: Buffer): Promise<Sharp> {
+  const worker = new Worker(new URL('heic-worker.ts', import.meta.url), { workerData: original });
+  const [{ width, height, data }] = (await once(worker, 'message')) as [
+    { width: number; height: number; data: Uint8Array },
+  ];
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
+async function encode(image: Sharp, preferPng: boolean): Promise<Image> {
+  if (preferPng) {
+    const bytes = await image.clone().png().toBuffer();
+    if (bytes.length <= PROOF_LIMITS.photoBytes) return { bytes, contentType: 'image/png' };
+  }
+  for (const quality of JPEG_QUALITIES) {
+    const bytes = await image
+      .clone()
+      .flatten({ background: 'white' })
+      .jpeg({ quality: quality * 100 })
+      .toBuffer();
+    if (bytes.length <= PROOF_LIMITS.photoBytes) return { bytes, contentType: 'image/jpeg' };
+  }
+  throw new Refusal('too_large', 'The image cannot be made smaller than 1.5 MB');
+}

@@ -1,0 +1,38 @@
+import { createHash } from 'node:crypto';
+import pLimit from 'p-limit';
+import type { Caller } from '../accounts/callers.ts';
+import { notFound } from '../refusal.ts';
+import type { Needs } from '../services.ts';
+import { type Image, normaliseImage } from './images.ts';
+import { findUploads } from './queries.ts';
+
+// A burst of photos must leave threads and cores for status steps.
+const inTurn = pLimit(2);
+
+export async function storeUpload(
+  { db, files, clock }: Needs<'db' | 'files' | 'clock'>,
+  agentId: string,
+  original: Buffer,
+): Promise<{ key: string }> {
+  const key = createHash('sha256').update(agentId).update(original).digest('hex');
+  if ((await findUploads(db, [key])).has(key)) return { key };
+
+  const { bytes, contentType } = await inTurn(() => normaliseImage(original));
+  await files.put(key, bytes);
+  await db.query
+    .insertInto('uploads')
+    .values({ key, agentId, contentType, size: bytes.length, createdAt: clock() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return { key };
+}
+
+export async function readUpload({ db, files }: Needs<'db' | 'files'>, caller: Caller, key: string): Promise<Image> {
+  const upload = await db.query
+    .selectFrom('uploads')
+    .select(['agentId', 'contentType'])
+    .where('key', '=', key)
+    .executeTakeFirst();
+  if (!upload || (caller.role === 'agent' && upload.agentId !== caller.id)) throw notFound('file');
+  return { bytes: await files.get(key), contentType: upload.contentType };
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { pino } from 'pino';
+import { onTestFinished } from 'vitest';
+import { readConfig } from '../../src/config.ts';
+import { runRound } from '../../src/dispatch/rounds.ts';
+import { runDueJobs } from '../../src/jobs/runner.ts';
+import { startServer } from '../../src/server.ts';
+import { fleetAt, OFFICE_API_KEY } from './fleet.ts';
+
+/** Settings for an empty installation, on PostgreSQL when TEST_DATABASE_URL is set. It is removed after the test. */
+export async function emptyInstallation() {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'field-agent-test-'));
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true, force: true }));
+  return {
+    DATA_DIR,
+    PORT: '0',
+    OFFICE_API_KEY,
+    DATABASE_URL: process.env.TEST_DATABASE_URL ? await emptyDatabase() : '',
+  };
+}
+
+async function emptyDatabase() {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const admin = new pg.Client(process.env.TEST_DATABASE_URL);
+  await admin.connect();
+  await admin.query(`create database ${name}`);
+  onTestFinished(async () => {
+    await admin.query(`drop database ${name} with (force)`);
+    await admin.end();
+  });
+  return new URL(name, process.env.TEST_DATABASE_URL).href;
+}
+
+/** The real server on a loopback port, with a clock that the test can move ahead. */
+export async function givenServer(settings = {}) {
+  const env = { ...(await emptyInstallation()), ...settings };
+  const logs = [];
+  let ahead = 0;
+  const surroundings = {
+    clock: () => Date.now() + ahead,
+    log: pino({ level: 'debug' }, { write: (line) => logs.push(line) }),
+  };
+  let server = await startServer(readConfig(env), surroundings);
+  onTestFinished(() => server.stop());
+
+  return {
+    ...fleetAt(server.url),
+    env,
+    logs,
+    now: surroundings.clock,
+    services: () => server.services,
+    /** Moves the clock, then runs the timers and the dispatch round that fall due. */
+    async passTime(milliseconds) {
+      ahead += milliseconds;
+      await runDueJobs(server.services);
+      await runRound(server.services);
+    },
+    async restart({ downFor = 0 } = {}) {
+      await server.stop();
+      ahead += downFor;
+      server = await startServer(readConfig({ ...env, PORT: new URL(server.url).port }), surroundings);
+    },
+  };
+}

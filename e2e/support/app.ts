@@ -1,0 +1,45 @@
+import { expect } from '@playwright/test';
+import { PASSWORD } from '../../apps/server/test/support/fleet.ts';
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+export async function logIn(phone, server, agent) {
+  await phone.goto(`${server.url}/app/log-in`);
+  await phone.getByLabel('Email or mobile number').fill(agent.email);
+  await phone.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(phone, 'Log in').click();
+  await expect(phone.getByRole('heading', { name: 'Tasks' })).toBeVisible();
+}
+
+/** Waits out the time in which the app ignores a second tap. */
+export async function takeStep(phone, label) {
+  await button(phone, label).waitFor();
+  await phone.waitForTimeout(720);
+  await button(phone, label).click();
+}
+
+export async function addPhoto(phone, file) {
+  const choosing = phone.waitForEvent('filechooser');
+  await button(phone, 'Gallery').click();
+  await (await choosing).setFiles(file);
+}
+
+export async function sign(phone) {
+  const pad = phone.getByLabel('Signature pad');
+  await pad.hover({ position: { x: 40, y: 110 } });
+  const { x, y } = await pad.boundingBox();
+  await phone.mouse.down();
+  for (const [right, down] of [
+    [80, 40],
+    [110, 130],
+    [160, 60],
+    [230, 100],
+  ])
+    await phone.mouse.move(x + right, y + down, { steps: 3 });
+  await phone.mouse.up();
+}
+
+export async function openMenuItem(phone, name) {
+  await button(phone, 'Menu').click();
+  await button(phone, name).click();
+}

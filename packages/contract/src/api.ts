@@ -1,0 +1,38 @@
+import type { Static, TSchema } from 'typebox';
+import { accountEndpoints } from './accounts.ts';
+import { agentEndpoints } from './agents.ts';
+import { officeTaskEndpoints } from './office-tasks.ts';
+import { operationEndpoints } from './operations.ts';
+import { payEndpoints } from './pay.ts';
+import { settingsEndpoints } from './settings.ts';
+import { syncEndpoints } from './sync.ts';
+import { taskEndpoints } from './tasks.ts';
+import { uploadEndpoints } from './uploads.ts';
+
+/** Every endpoint. Validation, access, OpenAPI and the client's types all come from here. */
+export const api = {
+  ...accountEndpoints,
+  ...agentEndpoints,
+  ...syncEndpoints,
+  ...taskEndpoints,
+  ...uploadEndpoints,
+  ...settingsEndpoints,
+  ...officeTaskEndpoints,
+  ...payEndpoints,
+  ...operationEndpoints,
+};
+
+export type Api = typeof api;
+export type Route = keyof Api;
+
+type Part<R extends Route, Key extends 'params' | 'query' | 'body'> =
+  Api[R] extends Record<Key, infer Schema extends TSchema>
+    ? Api[R] extends Record<Key, 'file'>
+      ? Record<Key, FormData>
+      : Record<Key, Static<Schema>>
+    : unknown;
+
+export type RequestOf<R extends Route> = Part<R, 'params'> & Part<R, 'query'> & Part<R, 'body'>;
+export type BodyOf<R extends Route> = RequestOf<R> extends { body: infer Body } ? Body : never;
+export type QueryOf<R extends Route> = RequestOf<R> extends { query: infer Query } ? Query : never;
+export type ReplyOf<R extends Route> = Api[R]['reply'] extends 'bytes' ? Blob : Static<Api[R]['reply']>;

@@ -1,0 +1,134 @@
+import { STATUS_ORDER, TASK_STATUSES } from '@field-agent/domain';
+import { type Static, Type } from 'typebox';
+import { type Endpoints, OFFICE } from './endpoint.ts';
+import { ById, Email, Id, Input, Latitude, Longitude, Name, Nullable, OneOf, Text, Time } from './fields.ts';
+import { EndReason, Proof, StatusEvent, TaskDetails, TaskKind } from './tasks.ts';
+
+export const officeTaskProblems = {
+  task_closed: [409, 'This task has ended'],
+  stale_edit: [409, 'Somebody else changed this task in the meantime'],
+  fee_fixed: [409, 'The fee is fixed once the task is accepted'],
+  agent_not_approved: [409, 'This agent is not approved'],
+  agent_unavailable: [409, 'This agent is not available for on-demand requests'],
+} as const;
+
+const Assignment = Type.Object({
+  id: Type.String(),
+  agentId: Type.String(),
+  agentName: Type.String(),
+  status: OneOf(TASK_STATUSES),
+  offeredAt: Time,
+  endedAt: Nullable(Time),
+  endReason: EndReason,
+  events: Type.Array(StatusEvent),
+});
+
+const LateEvidence = Type.Object(
+  {
+    ...Type.Pick(StatusEvent, ['id', 'status', 'at', 'receivedAt', 'lat', 'lng', 'note']).properties,
+    taskId: Type.String(),
+    assignmentId: Type.String(),
+    agentId: Type.String(),
+    agentName: Type.String(),
+    proof: Nullable(Proof),
+    resolution: OneOf(['paid', 'dismissed', null]),
+  },
+  { description: 'A step that an agent recorded, but that could no longer be applied.' },
+);
+export type LateEvidence = Static<typeof LateEvidence>;
+
+const OfficeTask = Type.Object({
+  id: Type.String(),
+  serviceCode: Type.String(),
+  externalId: Nullable(Type.String()),
+  kind: TaskKind,
+  status: OneOf(['unassigned', ...STATUS_ORDER, 'failed', 'cancelled']),
+  agentId: Nullable(Type.String()),
+  agentName: Nullable(Type.String()),
+  assignmentId: Nullable(Type.String()),
+  ...TaskDetails.properties,
+  customerEmail: Type.String(),
+  requestExpiresAt: Nullable(Time),
+  nobodyFoundAt: Nullable(Type.String({ ...Time, description: 'Since when no agent has been left to ask.' })),
+  dispatchReason: Type.String({ description: 'Why this agent was chosen, or what the task is waiting for.' }),
+  events: Type.Array(StatusEvent, { description: 'Those of the current assignment.' }),
+  proof: Nullable(Proof),
+  cancellation: Nullable(Type.Object({ at: Time, byName: Type.String(), reason: Type.String() })),
+  assignments: Type.Array(Assignment, { description: 'Each offer and its answer, oldest first.' }),
+  lateEvidence: Type.Array(LateEvidence),
+  revision: Type.Integer({ description: 'Rises with each edit.' }),
+  createdAt: Time,
+  updatedAt: Time,
+  endedAt: Nullable(Time),
+});
+export type OfficeTask = Static<typeof OfficeTask>;
+
+const TaskEdit = Type.Partial(Type.Object({ ...TaskDetails.properties, customerEmail: Email }));
+export type TaskEdit = Static<typeof TaskEdit>;
+
+const NewTask = Input({
+  ...TaskEdit.properties,
+  kind: TaskKind,
+  agentId: Type.Optional(Nullable(Id)),
+  externalId: Type.Optional(Nullable(Type.String({ ...Name, description: 'Your own id. Makes a repeat harmless.' }))),
+  requestExpiresAt: Type.Optional(
+    Nullable(Type.String({ ...Time, description: 'For a scheduled task. The end of its window when left out.' })),
+  ),
+});
+export type NewTask = Static<typeof NewTask>;
+
+export const officeTaskEndpoints = {
+  'POST /office/tasks': {
+    summary: 'Create a task',
+    description:
+      'Needs a `customerAddress` or drop coordinates. An on-demand task with no `agentId` is offered automatically. ' +
+      'A known `externalId` gives 200 and the existing task.',
+    access: OFFICE,
+    body: NewTask,
+    reply: OfficeTask,
+    statuses: [201, 200],
+    problems: ['agent_not_approved', 'agent_unavailable'],
+  },
+  'GET /office/tasks': {
+    summary: 'List tasks, newest first',
+    access: OFFICE,
+    query: Input({
+      limit: Type.Optional(Type.Integer({ minimum: 1, maximum: 1000, description: '100 when left out.' })),
+      after: Type.Optional(Text(100, 'The `next` of the page before.')),
+    }),
+    reply: Type.Object({ tasks: Type.Array(OfficeTask), next: Nullable(Type.String()) }),
+  },
+  'GET /office/tasks/{id}': { summary: 'One task', access: OFFICE, params: ById, reply: OfficeTask },
+  'PATCH /office/tasks/{id}': {
+    summary: 'Edit an open task',
+    description: 'Its agent sees what changed. With `revision`, the edit is refused if another came first.',
+    access: OFFICE,
+    params: ById,
+    body: Input({ ...TaskEdit.properties, revision: Type.Optional(Type.Integer()) }),
+    reply: OfficeTask,
+    problems: ['task_closed', 'stale_edit', 'fee_fixed'],
+  },
+  'POST /office/tasks/{id}/assign': {
+    summary: 'Offer a task to an agent',
+    description: 'Takes it from the agent who has it. After pickup it needs a `handover`, which becomes the pickup.',
+    access: OFFICE,
+    params: ById,
+    body: Input({
+      agentId: Id,
+      handover: Type.Optional(Input({ address: Name, lat: Type.Optional(Latitude), lng: Type.Optional(Longitude) })),
+    }),
+    reply: OfficeTask,
+    problems: ['task_closed', 'agent_not_approved', 'agent_unavailable'],
+  },
+  'POST /office/tasks/{id}/cancel': {
+    summary: 'Cancel a task',
+    access: OFFICE,
+    params: ById,
+    body: Input({
+      reason: Type.Optional(Text(1000)),
+      goodsDestination: Type.Optional(Text(500, 'Where goods already picked up go. The pickup when left out.')),
+    }),
+    reply: OfficeTask,
+    problems: ['task_closed'],
+  },
+} as const satisfies Endpoints;

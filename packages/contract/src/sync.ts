@@ -1,0 +1,37 @@
+import { type Static, Type } from 'typebox';
+import { Agent } from './agents.ts';
+import { AGENT, type Endpoints } from './endpoint.ts';
+import { Input, Text, Time } from './fields.ts';
+import { StoredPayLine } from './pay.ts';
+import { Business } from './settings.ts';
+import { Task } from './tasks.ts';
+
+const SyncPage = Type.Object({
+  tasks: Type.Array(Task),
+  payLines: Type.Array(StoredPayLine),
+  agent: Type.Optional(Agent),
+  business: Type.Optional(Business),
+  cursor: Type.String(),
+  more: Type.Boolean(),
+  restored: Type.Boolean({ description: 'The server went back to a backup: drop the cache and resend recent work.' }),
+  serverTime: Time,
+});
+export type SyncPage = Static<typeof SyncPage>;
+
+/** What the server sends on the `/events` WebSocket. A message only says what to fetch, so losing one loses nothing. */
+export type SocketMessage =
+  | { title: 'Ready' | 'Pong'; data: Record<string, never> }
+  | { title: 'New task' | 'Changed'; data: { taskId?: string } }
+  /** To the office: the ids that changed, by topic, such as `tasks` and `agents`. */
+  | { title: 'Office changed'; data: Record<string, string[]> };
+
+export const syncEndpoints = {
+  'GET /sync': {
+    summary: 'What changed for this agent',
+    description:
+      'Without a cursor it gives the open tasks first, then history from the newest. Call again while `more` is true.',
+    access: AGENT,
+    query: Input({ after: Type.Optional(Text(200, 'The `cursor` of the last reply.')) }),
+    reply: SyncPage,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,168 @@
+import { ACTORS, PROOF_LIMITS, TASK_STATUSES } from '@field-agent/domain';
+import { type Static, Type } from 'typebox';
+import { AGENT, type Endpoints } from './endpoint.ts';
+import {
+  Amount,
+  ById,
+  Currency,
+  Id,
+  Input,
+  Latitude,
+  Longitude,
+  Nullable,
+  OneOf,
+  Phone,
+  Text,
+  Time,
+  UploadKey,
+} from './fields.ts';
+
+export const taskProblems = {
+  invalid_step: [409, 'That step is not possible now'],
+  request_expired: [409, 'The request has expired'],
+  agent_deactivated: [409, 'This agent has been deactivated'],
+  proof_required: [422, 'Add a photo or a signature'],
+  reason_required: [422, 'Give a reason'],
+  upload_missing: [422, 'This agent has uploaded no such file'],
+  action_id_reused: [422, 'This actionId was used for another action'],
+} as const;
+
+export const ActionId = Type.String({ ...Id, description: 'A UUID that makes the request safe to repeat.' });
+
+export const Receipt = Type.Object(
+  {
+    actionId: Type.String(),
+    outcome: OneOf(['applied', 'refused', 'late_evidence'], '`late_evidence`: refused, but kept for the office.'),
+  },
+  { description: 'The stored outcome of an action. A repeat of the action gets the same one.' },
+);
+export type Receipt = Static<typeof Receipt>;
+
+export const StatusEvent = Type.Object({
+  id: Type.String(),
+  status: OneOf(TASK_STATUSES),
+  at: Time,
+  receivedAt: Type.Optional(Time),
+  by: OneOf(ACTORS),
+  byName: Type.Optional(Type.String({ description: 'Who in the office did it.' })),
+  lat: Type.Optional(Type.Number()),
+  lng: Type.Optional(Type.Number()),
+  note: Type.Optional(Type.String()),
+});
+
+const ProofContent = Type.Object({
+  photoKeys: Type.Array(UploadKey, { maxItems: PROOF_LIMITS.photos }),
+  signatureKey: Nullable(UploadKey),
+  notes: Text(PROOF_LIMITS.notesLength),
+  failureReason: Nullable(Text(200)),
+});
+
+export const Proof = Type.Object({ id: Type.String(), ...ProofContent.properties, createdAt: Time });
+
+/** What the office says about a task, and may edit while it is open. */
+export const TaskDetails = Type.Object({
+  templateId: Nullable(Id),
+  customerName: Text(200),
+  customerPhone: Phone,
+  customerAddress: Text(500),
+  dropLat: Nullable(Latitude),
+  dropLng: Nullable(Longitude),
+  merchantName: Text(200),
+  merchantPhone: Phone,
+  pickupAddress: Text(500),
+  pickupLat: Nullable(Latitude),
+  pickupLng: Nullable(Longitude),
+  scheduledStart: Time,
+  scheduledEnd: Time,
+  readyAt: Nullable(Type.String({ ...Time, description: 'When the goods can be picked up.' })),
+  fee: Amount,
+  currency: Currency,
+  dispatchNotes: Text(4000),
+});
+export type TaskDetails = Static<typeof TaskDetails>;
+
+export const TaskKind = OneOf(['on_demand', 'scheduled']);
+
+export const EndReason = OneOf(
+  ['expired', 'taken_back', null],
+  'Tells a missed request from a declined one, and a task taken from this agent from a cancelled one.',
+);
+
+const DetailValue = Type.Unsafe<string | number | null>({});
+
+export const Task = Type.Object(
+  {
+    id: Type.String(),
+    assignmentId: Type.String(),
+    agentId: Type.String(),
+    serviceCode: Type.String(),
+    kind: TaskKind,
+    status: OneOf(TASK_STATUSES),
+    ...TaskDetails.properties,
+    templateName: Nullable(Type.String()),
+    serviceVisit: Type.Boolean(),
+    requestExpiresAt: Nullable(Time),
+    events: Type.Array(StatusEvent),
+    proof: Nullable(Proof),
+    edits: Type.Array(
+      Type.Object({
+        at: Time,
+        field: Type.Unsafe<keyof TaskDetails>(Type.String()),
+        from: DetailValue,
+        to: DetailValue,
+      }),
+      { description: 'What the office changed since the offer.' },
+    ),
+    goodsDestination: Nullable(Type.String({ description: 'Where the goods go when the task ends after pickup.' })),
+    endedAt: Nullable(Time),
+    endReason: EndReason,
+    withheld: Type.Boolean({ description: "The customer's details are no longer shown to this agent." }),
+    updatedAt: Time,
+    version: Type.Integer({ description: 'Of two copies of an assignment, the one with the higher version is newer.' }),
+  },
+  { description: 'One assignment of a task, as its agent sees it.' },
+);
+export type Task = Static<typeof Task>;
+
+const Step = Input({
+  status: OneOf(TASK_STATUSES),
+  actionId: Type.Optional(ActionId),
+  assignmentId: Type.Optional(Type.String({ ...Id, description: "The caller's newest when left out." })),
+  at: Type.Optional(Time),
+  lat: Type.Optional(Nullable(Latitude)),
+  lng: Type.Optional(Nullable(Longitude)),
+  note: Type.Optional(Text(1000)),
+  proof: Type.Optional(Input(Type.Partial(ProofContent).properties)),
+});
+export type Step = Static<typeof Step>;
+
+const stepProblems = [
+  'invalid_step',
+  'request_expired',
+  'proof_required',
+  'reason_required',
+  'upload_missing',
+  'action_id_reused',
+] as const;
+
+export const taskEndpoints = {
+  'GET /tasks/{id}': { summary: "One of the agent's tasks", access: AGENT, params: ById, reply: Task },
+  'POST /tasks/{id}/status': {
+    summary: 'Take a step',
+    description: '`successful` needs a photo or a signature, and `failed` needs `proof.failureReason`.',
+    access: AGENT,
+    params: ById,
+    body: Step,
+    reply: Type.Object({ ...Task.properties, receipt: Type.Optional(Receipt) }),
+    problems: stepProblems,
+  },
+  'POST /tasks/{id}/hand-in': {
+    summary: 'Hand in a step after the login has ended',
+    description: 'The same as taking the step, but the reply says nothing about the task.',
+    access: ['hand_in'],
+    params: ById,
+    body: Step,
+    reply: Type.Object({ receipt: Type.Optional(Receipt) }),
+    problems: [...stepProblems, 'agent_deactivated'],
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,70 @@
+import { type Proof, type ProofInput, toProof, uploadKeysOf } from './proof.ts';
+import { canFail, isOpen, nextStatus, type TaskStatus } from './status.ts';
+
+export const ACTORS = ['agent', 'office', 'system'] as const;
+
+export type StatusEvent = {
+  id: string;
+  status: TaskStatus;
+  at: string;
+  receivedAt?: string;
+  by: (typeof ACTORS)[number];
+  byName?: string;
+  lat?: number;
+  lng?: number;
+  note?: string;
+};
+
+/** A wish to change a status. Once applied, it is the event with the same id. */
+export type Action = StatusEvent & { proof?: ProofInput };
+
+type Progress = {
+  status: TaskStatus;
+  events: StatusEvent[];
+  proof: Proof | null;
+  endedAt: string | null;
+};
+
+export type StepRefusal = 'invalid_step' | 'proof_required' | 'reason_required';
+
+export type Outcome<Task> = { kind: 'applied'; task: Task } | { kind: 'refused'; code: StepRefusal };
+
+/** Decides every status change, on the server and on the phone alike. */
+export function applyAction<Task extends Progress>(task: Task, action: Action): Outcome<Task> {
+  const code = isReachable(task.status, action) ? findMissingEvidence(action) : 'invalid_step';
+  if (code) return { kind: 'refused', code };
+
+  const { proof, ...event } = action;
+  const at = eventTime(action, task.events.at(-1));
+  return {
+    kind: 'applied',
+    task: {
+      ...task,
+      status: action.status,
+      events: [...task.events, { ...event, at }],
+      proof: proof ? toProof(proof, action.id, at) : task.proof,
+      endedAt: isOpen(action.status) ? null : at,
+    },
+  };
+}
+
+function isReachable(from: TaskStatus, { status, by }: Action): boolean {
+  if (status === 'cancelled') return by !== 'agent' && isOpen(from);
+  if (status === 'declined') return from === 'assigned';
+  if (status === 'failed') return canFail(from);
+  return status === nextStatus(from);
+}
+
+function findMissingEvidence({ status, by, note, proof }: Action): StepRefusal | undefined {
+  if (status === 'failed') return proof?.failureReason?.trim() ? undefined : 'reason_required';
+  if (status !== 'successful') return undefined;
+  // The office closes a task for a dead phone, and has only its word to give.
+  if (by === 'office') return note?.trim() ? undefined : 'reason_required';
+  return uploadKeysOf(proof).length > 0 ? undefined : 'proof_required';
+}
+
+/** A phone's clock can be anything, so a step is kept between its predecessor and its receipt. */
+function eventTime({ at, receivedAt = at }: Action, previous: StatusEvent | undefined): string {
+  const claimed = Math.min(Date.parse(at), Date.parse(receivedAt));
+  return new Date(previous ? Math.max(claimed, Date.parse(previous.at)) : claimed).toISOString();
+}

@@ -1,0 +1,49 @@
+import { hasReached, type TaskStatus } from './status.ts';
+
+export type Point = { lat: number; lng: number };
+
+export type Stop = { kind: 'pickup' | 'drop'; name: string; phone: string; address: string; point: Point | null };
+
+export type TaskPlaces = {
+  merchantName: string;
+  merchantPhone: string;
+  pickupAddress: string;
+  pickupLat: number | null;
+  pickupLng: number | null;
+  customerName: string;
+  customerPhone: string;
+  customerAddress: string;
+  dropLat: number | null;
+  dropLng: number | null;
+};
+
+const EARTH_RADIUS_METRES = 6_371_008.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export function distanceMetres(from: Point, to: Point): number {
+  const haversine =
+    Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+      Math.cos(to.lat * RADIANS_PER_DEGREE) *
+      Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function toPoint(lat: number | null, lng: number | null): Point | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function pickupOf(task: TaskPlaces): Stop | null {
+  const point = toPoint(task.pickupLat, task.pickupLng);
+  if (!task.pickupAddress && !point) return null;
+  return { kind: 'pickup', name: task.merchantName, phone: task.merchantPhone, address: task.pickupAddress, point };
+}
+
+export function dropOf(task: TaskPlaces): Stop {
+  const point = toPoint(task.dropLat, task.dropLng);
+  return { kind: 'drop', name: task.customerName, phone: task.customerPhone, address: task.customerAddress, point };
+}
+
+export function nextStop(task: TaskPlaces & { status: TaskStatus }): Stop {
+  return (hasReached(task.status, 'picked_up') ? null : pickupOf(task)) ?? dropOf(task);
+}

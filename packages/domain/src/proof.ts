@@ -1,0 +1,28 @@
+export const PROOF_LIMITS = { photos: 5, notesLength: 1000, photoEdge: 1600, photoBytes: 1_500_000 } as const;
+
+/** Tried in turn until a photo fits `PROOF_LIMITS.photoBytes`. */
+export const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2] as const;
+
+export type ProofInput = {
+  photoKeys?: string[];
+  signatureKey?: string | null;
+  notes?: string;
+  failureReason?: string | null;
+};
+
+export type Proof = Required<ProofInput> & { id: string; createdAt: string };
+
+export function uploadKeysOf(proof: ProofInput | null | undefined): string[] {
+  return [...(proof?.photoKeys ?? []), ...(proof?.signatureKey ? [proof.signatureKey] : [])];
+}
+
+export function toProof(input: ProofInput, id: string, createdAt: string): Proof {
+  return {
+    id,
+    photoKeys: input.photoKeys ?? [],
+    signatureKey: input.signatureKey ?? null,
+    notes: input.notes ?? '',
+    failureReason: input.failureReason ?? null,
+    createdAt,
+  };
+}

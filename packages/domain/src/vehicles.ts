@@ -1,0 +1,2 @@
+export const VEHICLE_TYPES = ['bike', 'scooter', 'car', 'van'] as const;
+export type VehicleType = (typeof VEHICLE_TYPES)[number];

@@ -1,0 +1,70 @@
+import type { Agent, Business, StoredPayLine, SyncPage, Task } from '@field-agent/contract';
+import { withholdWhenDue } from '@field-agent/domain';
+import { DurableStore, type RowChange } from './durable-store.ts';
+import type { Disk } from './platform.ts';
+import type { Account } from './queue.ts';
+
+/** Tables of one row keep it under this id. */
+export const ONLY = 'only';
+
+type CacheTables = {
+  progress: { account: Account; cursor?: string };
+  agent: Agent;
+  business: Business;
+  /** These two are by assignment. They are apart so that the home screen never waits for history. */
+  openTasks: Task;
+  endedTasks: Task;
+  payLines: StoredPayLine;
+};
+
+export type Cache = DurableStore<CacheTables>;
+type CacheChange = RowChange<CacheTables>;
+
+export type News = Partial<Pick<SyncPage, 'tasks' | 'payLines' | 'agent' | 'business' | 'cursor' | 'restored'>>;
+
+export async function loadCache(disk: Disk): Promise<Cache> {
+  const cache = new DurableStore<CacheTables>(disk);
+  await Promise.all((['progress', 'agent', 'business', 'openTasks'] as const).map((table) => cache.load(table)));
+  return cache;
+}
+
+export async function loadHistory(cache: Cache): Promise<void> {
+  await cache.load('payLines');
+  await cache.load('endedTasks');
+}
+
+export function cachedTask(cache: Cache, assignmentId: string): Task | undefined {
+  return cache.get('openTasks', assignmentId) ?? cache.get('endedTasks', assignmentId);
+}
+
+/** What to write for news from the server. An older version of a row is ignored, so replies may come in any order. */
+export function absorb(cache: Cache, account: Account, news: News): CacheChange[] | { replaceAllWith: CacheChange[] } {
+  const afresh = news.restored === true || cache.get('progress', ONLY)?.account !== account;
+  const isNewer = (row: { version: number }, known?: { version: number }): boolean =>
+    afresh || !known || row.version > known.version;
+
+  const changes: CacheChange[] = [];
+  if (afresh || news.cursor) changes.push(['progress', ONLY, { account, cursor: news.cursor }]);
+  if (news.business) changes.push(['business', ONLY, news.business]);
+  if (news.agent && isNewer(news.agent, cache.get('agent', ONLY))) changes.push(['agent', ONLY, news.agent]);
+  for (const line of news.payLines ?? []) {
+    if (isNewer(line, cache.get('payLines', line.id))) changes.push(['payLines', line.id, line]);
+  }
+  for (const task of news.tasks ?? []) {
+    const id = task.assignmentId;
+    if (!isNewer(task, cachedTask(cache, id))) continue;
+    if (task.endedAt !== null && cache.get('openTasks', id)) changes.push(['openTasks', id, null]);
+    changes.push([task.endedAt === null ? 'openTasks' : 'endedTasks', id, task]);
+  }
+  return afresh ? { replaceAllWith: changes } : changes;
+}
+
+/** The server's deadline for customers' details holds on a phone that never syncs again, too. */
+export function forgetCustomers(cache: Cache, now: number): Promise<void> {
+  return cache.commit(() =>
+    cache.rows('endedTasks').flatMap((task): CacheChange[] => {
+      const withheld = withholdWhenDue(task, now);
+      return withheld === task ? [] : [['endedTasks', task.assignmentId, withheld]];
+    }),
+  );
+}

@@ -1,0 +1,97 @@
+import pLimit from 'p-limit';
+import { createStore } from 'tinybase/store';
+import type { Disk, DiskRow, DiskWrite } from './platform.ts';
+
+const ROWS_PER_READ = 250;
+
+/** The phone could not read or write its storage. Nothing was changed. */
+export class StorageError extends Error {}
+
+export type RowChange<Tables> = {
+  [Table in keyof Tables]: [table: Table, id: string, row: Tables[Table] | null];
+}[keyof Tables];
+
+/**
+ * A tinybase store whose rows reach the disk before they reach the store, so what shows is what is saved.
+ * Writing single rows also means that no failed load and no second tab can overwrite the others.
+ */
+export class DurableStore<Tables extends Record<string, object>> {
+  readonly #store = createStore();
+  readonly #disk: Disk;
+  readonly #inTurn = pLimit(1);
+  // Unchanged rows and tables keep their identity, which is how screens know not to draw again.
+  readonly #decoded = new Map<string, object>();
+  readonly #lists = new Map<string, readonly object[]>();
+
+  constructor(disk: Disk) {
+    this.#disk = disk;
+    this.#store.addRowListener(null, null, (_, table, id) => {
+      this.#decoded.delete(`${table}/${id}`);
+      this.#lists.delete(table);
+    });
+    disk.onOtherWrite?.((write) => void this.#inTurn(() => this.#show(write)));
+  }
+
+  async load(table: keyof Tables & string): Promise<void> {
+    for (let afterId: string | undefined = ''; afterId !== undefined;) {
+      afterId = await this.#inTurn(async (from: string) => {
+        const rows = await this.#disk.read(table, from, ROWS_PER_READ).catch(failWith('Could not read the storage'));
+        this.#show({ clearFirst: false, rows });
+        return rows.at(ROWS_PER_READ - 1)?.id;
+      }, afterId);
+    }
+  }
+
+  get<Table extends keyof Tables & string>(table: Table, id: string): Tables[Table] | undefined {
+    const key = `${table}/${id}`;
+    if (!this.#decoded.has(key)) {
+      const json = this.#store.getCell(table, id, 'json');
+      if (typeof json === 'string') this.#decoded.set(key, JSON.parse(json) as object);
+    }
+    return this.#decoded.get(key) as Tables[Table] | undefined;
+  }
+
+  rows<Table extends keyof Tables & string>(table: Table): readonly Tables[Table][] {
+    const list =
+      this.#lists.get(table) ?? this.#store.getRowIds(table).flatMap<object>((id) => this.get(table, id) ?? []);
+    this.#lists.set(table, list);
+    return list as readonly Tables[Table][];
+  }
+
+  /** `decide` runs after all earlier commits, so it can check what it is about to replace. */
+  commit(decide: () => RowChange<Tables>[] | { replaceAllWith: RowChange<Tables>[] }): Promise<void> {
+    return this.#inTurn(async () => {
+      const decision = decide();
+      const clearFirst = !Array.isArray(decision);
+      const rows = (clearFirst ? decision.replaceAllWith : decision).map(([table, id, row]): DiskRow => ({
+        table: String(table),
+        id,
+        json: row && JSON.stringify(row),
+      }));
+      if (rows.length === 0 && !clearFirst) return;
+      await this.#disk.write({ clearFirst, rows }).catch(failWith('Could not write to the storage'));
+      this.#show({ clearFirst, rows });
+    });
+  }
+
+  subscribe(listener: () => void): () => void {
+    const id = this.#store.addTablesListener(listener);
+    return () => void this.#store.delListener(id);
+  }
+
+  #show({ clearFirst, rows }: DiskWrite): void {
+    this.#store.transaction(() => {
+      if (clearFirst) this.#store.delTables();
+      for (const { table, id, json } of rows) {
+        if (json === null) this.#store.delRow(table, id);
+        else this.#store.setCell(table, id, 'json', json);
+      }
+    });
+  }
+}
+
+export function failWith(message: string): (cause: unknown) => never {
+  return (cause) => {
+    throw new StorageError(message, { cause });
+  };
+}

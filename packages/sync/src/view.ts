@@ -1,0 +1,121 @@
+import type { Agent, Business, Task } from '@field-agent/contract';
+import { type Action, applyAction, feeLine, feeLineId, type PayLine } from '@field-agent/domain';
+import memoizeOne from 'memoize-one';
+import { cachedTask, ONLY } from './cache.ts';
+import { proofInput } from './deliver.ts';
+import { EMPTY_DRAFT } from './drafts.ts';
+import { currentLogin, type Stores } from './logins.ts';
+import {
+  type Account,
+  type Draft,
+  inOrder,
+  isStuck,
+  type Login,
+  type PendingAction,
+  type SentAction,
+} from './queue.ts';
+
+/** In the proof of a task with unsent work, a key is the name of a file on the phone. */
+export type ShownTask = Task & { unsent?: 'pending' | 'stuck' };
+export type ShownPayLine = PayLine & { unsent?: boolean };
+
+/**
+ * What the screens read: the cache, with the queued actions applied by the server's own rule.
+ * Each answer keeps its identity until it changes, and none holds anything of another account.
+ */
+export type View = {
+  login(): Login | undefined;
+  agent(): Agent | undefined;
+  business(): Business | undefined;
+  /** False until the first page has come from the server. */
+  hasSynced(): boolean;
+  /** The phone's clock, corrected by its last measured offset from the server's. */
+  serverNow(): number;
+  /** Those that the server knows as open. One that was ended offline stays here until that is confirmed. */
+  currentTasks(): readonly ShownTask[];
+  allTasks(): readonly ShownTask[];
+  task(assignmentId: string): ShownTask | undefined;
+  payLines(): readonly ShownPayLine[];
+  unsent(): readonly PendingAction[];
+  sent(): readonly SentAction[];
+  draft(assignmentId: string): Draft;
+};
+
+type StepAction = Exclude<PendingAction, { kind: 'profile' }>;
+
+const NONE: readonly never[] = [];
+
+export function createView({ platform, queue, cache }: Stores): View {
+  const login = (): Login | undefined => currentLogin(queue);
+  const ownsCache = (): boolean => login() !== undefined && login()?.account === cache.get('progress', ONLY)?.account;
+  const own = <Value>(value: Value): Value | undefined => (ownsCache() ? value : undefined);
+
+  const ownUnsent = memoizeOne(ofAccount<PendingAction>);
+  const ownSent = memoizeOne(ofAccount<SentAction>);
+  const editedAgent = memoizeOne(withProfileEdits);
+  const joined = memoizeOne((current: readonly ShownTask[], ended: readonly Task[]) => [...current, ...ended]);
+  const earned = memoizeOne(withExpectedFees);
+  const stepped = memoizeOne((tasks: readonly Task[], actions: readonly PendingAction[]) =>
+    tasks.map((task) => withSteps(task, actions)),
+  );
+
+  const view: View = {
+    login,
+    agent: () => editedAgent(own(cache.get('agent', ONLY)), view.unsent()),
+    business: () => own(cache.get('business', ONLY)),
+    hasSynced: () => own(cache.get('progress', ONLY))?.cursor !== undefined,
+    serverNow: () => platform.now() + (queue.get('clocks', login()?.server ?? '')?.offset ?? 0),
+    currentTasks: () => stepped(own(cache.rows('openTasks')) ?? NONE, view.unsent()),
+    allTasks: () => joined(view.currentTasks(), own(cache.rows('endedTasks')) ?? NONE),
+    task: (id) => view.currentTasks().find((task) => task.assignmentId === id) ?? own(cachedTask(cache, id)),
+    payLines: () => earned(own(cache.rows('payLines')) ?? NONE, view.allTasks(), view.agent()?.timeZone ?? 'UTC'),
+    unsent: () => ownUnsent(queue.rows('actions'), login()?.account),
+    sent: () => ownSent(queue.rows('sent'), login()?.account),
+    draft: (id) => queue.get('drafts', id) ?? EMPTY_DRAFT,
+  };
+  return view;
+}
+
+function ofAccount<Each extends PendingAction>(actions: readonly Each[], account: Account | undefined): Each[] {
+  return inOrder(actions.filter((action) => action.account === account));
+}
+
+export function toAction(action: StepAction): Action {
+  const { status, at, note } = action.payload.step;
+  const proof = action.kind === 'proof' ? proofInput(action.payload.proof, (name) => name) : undefined;
+  return { id: action.id, status, at, by: 'agent', note, proof };
+}
+
+function withSteps(cached: Task, actions: readonly PendingAction[]): ShownTask {
+  const steps = actions.filter(
+    (action): action is StepAction =>
+      action.kind !== 'profile' && action.payload.step.assignmentId === cached.assignmentId,
+  );
+  if (steps.length === 0) return cached;
+  // A step that the cache holds already, or that a cancellation overtook, is refused here and changes nothing.
+  const task = steps.reduce((before, step) => {
+    const outcome = applyAction(before, toAction(step));
+    return outcome.kind === 'applied' ? outcome.task : before;
+  }, cached);
+  return { ...task, unsent: steps.some(isStuck) ? 'stuck' : 'pending' };
+}
+
+function withProfileEdits(cached: Agent | undefined, actions: readonly PendingAction[]): Agent | undefined {
+  return actions.reduce((agent, action) => {
+    if (!agent || action.kind !== 'profile') return agent;
+    const { edit, photo, answerPhotos } = action.payload;
+    const templateAnswers = { ...agent.templateAnswers, ...edit.templateAnswers, ...answerPhotos };
+    return { ...agent, ...edit, templateAnswers, photoUrl: photo ?? (edit.photoKey === null ? null : agent.photoUrl) };
+  }, cached);
+}
+
+/** Adds the line that the server will write for each successful task that has none yet. */
+function withExpectedFees(lines: readonly PayLine[], tasks: readonly ShownTask[], timeZone: string): ShownPayLine[] {
+  const written = new Set(lines.map((line) => line.id));
+  const expected = tasks.flatMap((task) =>
+    task.status === 'successful' && task.endedAt && !written.has(feeLineId(task))
+      ? [{ ...feeLine(task, task.endedAt, timeZone), unsent: task.unsent !== undefined }]
+      : [],
+  );
+  return [...lines, ...expected];
+}

@@ -1,0 +1,3 @@
+import { run } from '../programs.ts';
+
+await run('oxfmt', []);

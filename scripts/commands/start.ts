@@ -1,0 +1,4 @@
+import { buildWhatIsStale } from '../build.ts';
+
+await buildWhatIsStale();
+await import('../../apps/server/src/cli.ts');
