@@ -2,7 +2,6 @@ import { concurrently } from 'concurrently';
 import { copyMapLibre } from '../build.ts';
 import { MOBILE, QUIET_EXPO, ROOT } from '../programs.ts';
 
-// Vite is the one address to open. It serves the console, and passes the rest to the server and to Metro.
 const port = Number(process.env.PORT || 4000);
 const [serverPort, metroPort] = [port + 1, port + 2];
 

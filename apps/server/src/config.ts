@@ -11,6 +11,10 @@ export type Config = {
   databaseUrl: string | undefined;
   mapStyleUrl: string;
   officeApiKey: string | undefined;
+  /** Addresses and ranges of reverse proxies whose X-Forwarded-For is believed. */
+  trustedProxies: string;
+  geocoderUrl: string | undefined;
+  geocoderKey: string | undefined;
   logLevel: string;
 };
 
@@ -22,6 +26,9 @@ export function readConfig(env: Env): Config {
   const publicUrl = setting(env, 'PUBLIC_URL', 'an address with no path, such as https://fleet.example.com', isOrigin);
   return {
     port: Number(setting(env, 'PORT', 'a whole number up to 65535', isPort) ?? 4000),
+    trustedProxies: env.TRUSTED_PROXIES?.trim() || 'loopback',
+    geocoderUrl: setting(env, 'GEOCODER_URL', 'an http(s) address', isWebAddress),
+    geocoderKey: env.GEOCODER_KEY?.trim() || undefined,
     host: env.HOST?.trim() || '127.0.0.1',
     publicUrl: publicUrl && new URL(publicUrl).origin,
     dataDir: resolve(env.DATA_DIR?.trim() || 'data'),

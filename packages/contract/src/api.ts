@@ -1,13 +1,21 @@
 import type { Static, TSchema } from 'typebox';
 import { accountEndpoints } from './accounts.ts';
 import { agentEndpoints } from './agents.ts';
+import { boardEndpoints } from './board.ts';
+import { dispatchEndpoints } from './dispatch.ts';
+import { importEndpoints } from './imports.ts';
+import { messageEndpoints } from './messages.ts';
 import { officeTaskEndpoints } from './office-tasks.ts';
 import { operationEndpoints } from './operations.ts';
 import { payEndpoints } from './pay.ts';
+import { placeEndpoints } from './places.ts';
 import { settingsEndpoints } from './settings.ts';
+import { staffEndpoints } from './staff.ts';
 import { syncEndpoints } from './sync.ts';
 import { taskEndpoints } from './tasks.ts';
+import { trackingEndpoints } from './tracking.ts';
 import { uploadEndpoints } from './uploads.ts';
+import { webhookEndpoints } from './webhooks.ts';
 
 /** Every endpoint. Validation, access, OpenAPI and the client's types all come from here. */
 export const api = {
@@ -19,6 +27,14 @@ export const api = {
   ...settingsEndpoints,
   ...officeTaskEndpoints,
   ...payEndpoints,
+  ...messageEndpoints,
+  ...webhookEndpoints,
+  ...trackingEndpoints,
+  ...importEndpoints,
+  ...placeEndpoints,
+  ...dispatchEndpoints,
+  ...boardEndpoints,
+  ...staffEndpoints,
   ...operationEndpoints,
 };
 

@@ -1,9 +1,17 @@
 import { type Static, Type } from 'typebox';
 import { accountProblems } from './accounts.ts';
+import { boardProblems } from './board.ts';
+import { dispatchProblems } from './dispatch.ts';
 import { OneOf } from './fields.ts';
+import { importProblems } from './imports.ts';
+import { messageProblems } from './messages.ts';
 import { officeTaskProblems } from './office-tasks.ts';
+import { placeProblems } from './places.ts';
+import { staffProblems } from './staff.ts';
 import { Receipt, taskProblems } from './tasks.ts';
+import { trackingProblems } from './tracking.ts';
 import { uploadProblems } from './uploads.ts';
+import { webhookProblems } from './webhooks.ts';
 
 /** Every way the server says no: its stable code, its HTTP status and its title. */
 export const PROBLEMS = {
@@ -22,6 +30,14 @@ export const PROBLEMS = {
   ...taskProblems,
   ...officeTaskProblems,
   ...uploadProblems,
+  ...staffProblems,
+  ...boardProblems,
+  ...dispatchProblems,
+  ...placeProblems,
+  ...importProblems,
+  ...trackingProblems,
+  ...webhookProblems,
+  ...messageProblems,
 } as const satisfies Record<string, readonly [status: number, title: string]>;
 
 export type ProblemCode = keyof typeof PROBLEMS;

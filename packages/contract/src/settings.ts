@@ -52,6 +52,10 @@ const Settings = Type.Object({
   ...Type.Omit(Business, ['mapStyleUrl']).properties,
   offerSeconds: Type.Integer({ minimum: 1, maximum: 3600, description: 'How long an on-demand request waits.' }),
   dispatchMode: OneOf(['automatic', 'manual'], 'Whether on-demand tasks are offered without a dispatcher.'),
+  sendTrackingLinks: Type.Boolean({ description: 'Whether customers get their tracking link by SMS or mail.' }),
+  retentionDays: Nullable(
+    Type.Integer({ minimum: 3, maximum: 3650, description: "Days after a task's end until its customer is erased." }),
+  ),
   taskTemplates: Type.Array(TaskTemplate, { maxItems: 100 }),
 });
 export type Settings = Static<typeof Settings>;

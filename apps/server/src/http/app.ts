@@ -2,16 +2,24 @@ import fastifyMultipart from '@fastify/multipart';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { accountRoutes } from '../accounts/routes.ts';
 import { agentRoutes } from '../agents/routes.ts';
+import { boardRoutes } from '../board/routes.ts';
+import { dispatchRoutes } from '../dispatch/routes.ts';
+import { importRoutes } from '../imports/routes.ts';
+import { messageRoutes } from '../messages/routes.ts';
 import { operationRoutes } from '../operations/routes.ts';
 import { payRoutes } from '../pay/routes.ts';
+import { placeRoutes } from '../places/routes.ts';
 import { notFound } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { settingsRoutes } from '../settings/routes.ts';
+import { staffRoutes } from '../staff/routes.ts';
 import { syncRoutes } from '../sync/routes.ts';
 import { serveSockets } from '../sync/sockets.ts';
 import { officeTaskRoutes } from '../tasks/office/routes.ts';
 import { taskRoutes } from '../tasks/routes.ts';
+import { trackingRoutes } from '../tracking/routes.ts';
 import { uploadRoutes } from '../uploads/routes.ts';
+import { webhookRoutes } from '../webhooks/routes.ts';
 import { pages } from './pages.ts';
 import { sendProblem } from './problems.ts';
 import { createRouter } from './router.ts';
@@ -20,13 +28,21 @@ import { createValidatorCompiler } from './validation.ts';
 const SUBJECTS = [
   accountRoutes,
   agentRoutes,
+  boardRoutes,
+  dispatchRoutes,
+  importRoutes,
+  messageRoutes,
   officeTaskRoutes,
   operationRoutes,
   payRoutes,
+  placeRoutes,
   settingsRoutes,
+  staffRoutes,
   syncRoutes,
   taskRoutes,
+  trackingRoutes,
   uploadRoutes,
+  webhookRoutes,
 ];
 
 export async function createApp(services: Services): Promise<FastifyInstance> {

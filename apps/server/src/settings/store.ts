@@ -11,6 +11,8 @@ const DEFAULTS: Settings = {
   dispatchMode: 'automatic',
   support: { phone: '', email: '', address: '', website: '' },
   signupTemplate: { id: null, name: '', fields: [] },
+  sendTrackingLinks: false,
+  retentionDays: null,
   taskTemplates: [],
   failureReasons: [
     'Customer not there',

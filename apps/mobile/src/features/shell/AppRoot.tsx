@@ -14,8 +14,8 @@ import { openOnThisDevice } from '../../phone/open';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { FONTS, SPACE, useColours } from '../../ui/theme';
+import { useDuty } from '../duty/useDuty';
 import { RequestSheet } from '../requests/RequestSheet';
-import { usePositionReports } from './usePositionReports';
 
 export function AppRoot(): ReactNode {
   const colours = useColours();
@@ -64,7 +64,7 @@ function WithPhone({ onRetry }: { onRetry: () => void }): ReactNode {
 
 function Screens(): ReactNode {
   const login = useView((view) => view.login());
-  usePositionReports();
+  useDuty();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }}>

@@ -4,7 +4,7 @@ import { watchPosition } from '../../device/position';
 import { usePhone, useView } from '../../phone/context';
 
 /** The position leaves the phone only while the agent is available or has a task under way. */
-export function usePositionReports(): void {
+export function useDuty(): void {
   const phone = usePhone();
   const onDuty = useView(
     (view) => view.agent()?.available === true || view.currentTasks().some((task) => isUnderWay(task.status)),

@@ -1,0 +1,5 @@
+import type { SchemaTools } from '../db/schema.ts';
+
+export type MessageTables = {};
+
+export async function createMessageTables(_: SchemaTools): Promise<void> {}

@@ -1,0 +1,5 @@
+import type { SchemaTools } from '../db/schema.ts';
+
+export type WebhookTables = {};
+
+export async function createWebhookTables(_: SchemaTools): Promise<void> {}

@@ -1,0 +1,5 @@
+import type { Endpoints } from './endpoint.ts';
+
+export const importProblems = {} as const;
+
+export const importEndpoints = {} as const satisfies Endpoints;

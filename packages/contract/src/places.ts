@@ -1,0 +1,5 @@
+import type { Endpoints } from './endpoint.ts';
+
+export const placeProblems = {} as const;
+
+export const placeEndpoints = {} as const satisfies Endpoints;
