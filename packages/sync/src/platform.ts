@@ -3,14 +3,18 @@ import type { Clock } from '@field-agent/domain';
 
 /** A row with no JSON is a deletion. */
 export type DiskRow = { table: string; id: string; json: string | null };
-export type DiskWrite = { clearFirst: boolean; rows: DiskRow[] };
+/** `was` is the JSON that the writer believes it replaces. */
+export type DiskWrite = { clearFirst: boolean; rows: (DiskRow & { was?: string | null })[] };
 
 /** One store's rows on the device. */
 export type Disk = {
   /** In id order, from after `afterId`. */
   read(table: string, afterId: string, limit: number): Promise<DiskRow[]>;
-  /** All or nothing. Resolves only once it would survive the app being killed. */
-  write(write: DiskWrite): Promise<void>;
+  /**
+   * All or nothing. Resolves only once it would survive the app being killed.
+   * Where another tab has changed rows from what they `was`, it writes nothing and resolves with those rows.
+   */
+  write(write: DiskWrite): Promise<DiskRow[] | void>;
   /** Hears what another browser tab wrote. */
   onOtherWrite?(listener: (write: DiskWrite) => void): void;
 };
