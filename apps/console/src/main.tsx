@@ -1,6 +1,7 @@
 import '@fontsource-variable/overpass/index.css';
 import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
+import './ui/theme.css';
 import { MantineProvider } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
 import { QueryClientProvider } from '@tanstack/react-query';

@@ -1,9 +1,8 @@
 import type { ReplyOf, RequestOf, Route } from '@field-agent/contract';
-import { type CallOptions, keepSocketOpen, openWebSocket, setRealTimer } from '@field-agent/contract/client';
+import type { CallOptions } from '@field-agent/contract/client';
 import { notifications } from '@mantine/notifications';
 import { QueryClient, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { type ApiError, call, storedTokens } from './client.ts';
+import { type ApiError, call } from './client.ts';
 
 // The socket says when something is stale.
 export const queryClient = new QueryClient({
@@ -13,7 +12,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Reads an endpoint, and reads it again whenever the server says that one of `topics` changed. */
+/** Reads an endpoint, and again whenever one of `topics` changes: any row (`tasks`), or one (`tasks:ID`). */
 export function useApi<R extends Route>(
   route: R,
   request: RequestOf<R> & CallOptions,
@@ -35,35 +34,7 @@ export function useWrite<R extends Route>(
     onError({ message, problem }) {
       const own = problem?.fields?.filter(({ field }) => form && (field.split('.')[0] ?? '') in form.getValues()) ?? [];
       for (const fault of own) form?.setFieldError(fault.field, `This ${fault.message}`);
-      if (own.length === 0)
-        notifications.show({ color: 'red', message, closeButtonProps: { 'aria-label': 'Dismiss' } });
+      if (own.length === 0) notifications.show({ color: 'red', message });
     },
   });
-}
-
-/** Keeps every query current, and says whether the server is in reach. */
-export function useLiveUpdates(): boolean {
-  const [live, setLive] = useState(true);
-  useEffect(() => {
-    const refresh = (isAffected: (topic: string) => boolean): void =>
-      void queryClient.invalidateQueries({
-        predicate: ({ meta }) => (meta?.topics as string[] | undefined)?.some(isAffected) ?? false,
-      });
-    const socket = keepSocketOpen({
-      server: location.origin,
-      network: { openSocket: openWebSocket, setTimer: setRealTimer, random: Math.random },
-      token: () => storedTokens()?.accessToken,
-      onMessage({ title, data }) {
-        setLive(true);
-        refresh((topic) => title === 'Ready' || topic in data);
-      },
-      onDrop() {
-        setLive(false);
-        // Renews the access token, in case that is why the socket was turned away.
-        void queryClient.invalidateQueries({ queryKey: ['GET /office/me'] });
-      },
-    });
-    return () => socket.close();
-  }, []);
-  return live;
 }

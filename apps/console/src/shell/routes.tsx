@@ -1,47 +1,43 @@
-import { createBrowserRouter, Navigate } from 'react-router';
-import { AgentPage } from '../features/agents/AgentPage.tsx';
-import { AgentsPage } from '../features/agents/AgentsPage.tsx';
-import { ImportPage } from '../features/import/ImportPage.tsx';
-import { MessagesPage } from '../features/messages/MessagesPage.tsx';
-import { PayPage } from '../features/pay/PayPage.tsx';
-import { PlacesPage } from '../features/places/PlacesPage.tsx';
-import { PlanPage } from '../features/plan/PlanPage.tsx';
-import { PrivacyPage } from '../features/privacy/PrivacyPage.tsx';
-import { SetupPage } from '../features/sign-in/SetupPage.tsx';
-import { AuditPage } from '../features/staff/AuditPage.tsx';
-import { KeysPage } from '../features/staff/KeysPage.tsx';
-import { StaffPage } from '../features/staff/StaffPage.tsx';
-import { TaskPage } from '../features/task/TaskPage.tsx';
-import { TodayPage } from '../features/today/TodayPage.tsx';
-import { WebhooksPage } from '../features/webhooks/WebhooksPage.tsx';
+import { createBrowserRouter, type RouteObject } from 'react-router';
+import { BrokenPage, NoSuchPage, OwnerOnly } from './dead-ends.tsx';
+import { type ConsolePage, MAIN_PAGES, SETTINGS_GROUPS } from './pages.ts';
+import { FirstSettingsPage, SettingsLayout } from './SettingsLayout.tsx';
 import { Shell } from './Shell.tsx';
+
+type Destination = Pick<ConsolePage, 'path' | 'load' | 'ownerOnly'>;
+
+const PAGES_OFF_THE_MENU: Destination[] = [
+  { path: 'tasks/:id', load: async () => (await import('../features/task/TaskPage.tsx')).TaskPage },
+  { path: 'agents/:id', load: async () => (await import('../features/agents/AgentPage.tsx')).AgentPage },
+];
+
+function toRoute({ path, load, ownerOnly }: Destination): RouteObject {
+  const route = { path, lazy: { Component: load } };
+  return ownerOnly ? { Component: OwnerOnly, children: [route] } : route;
+}
+
+const insideTheShell: RouteObject = {
+  ErrorBoundary: BrokenPage,
+  HydrateFallback: () => null,
+  children: [
+    ...[...MAIN_PAGES, ...PAGES_OFF_THE_MENU].map(toRoute),
+    {
+      path: 'settings',
+      Component: SettingsLayout,
+      children: [{ index: true, Component: FirstSettingsPage }, ...Object.values(SETTINGS_GROUPS).flat().map(toRoute)],
+    },
+    { path: '*', Component: NoSuchPage },
+  ],
+};
 
 export const router = createBrowserRouter(
   [
-    { path: 'setup', Component: SetupPage },
     {
-      Component: Shell,
+      ErrorBoundary: BrokenPage,
+      HydrateFallback: () => null,
       children: [
-        { index: true, Component: TodayPage },
-        { path: 'tasks/:id', Component: TaskPage },
-        { path: 'agents', Component: AgentsPage },
-        { path: 'agents/:id', Component: AgentPage },
-        { path: 'import', Component: ImportPage },
-        { path: 'plan', Component: PlanPage },
-        { path: 'pay', Component: PayPage },
-        {
-          path: 'settings',
-          children: [
-            { path: 'places', Component: PlacesPage },
-            { path: 'staff', Component: StaffPage },
-            { path: 'keys', Component: KeysPage },
-            { path: 'audit', Component: AuditPage },
-            { path: 'messages', Component: MessagesPage },
-            { path: 'webhooks', Component: WebhooksPage },
-            { path: 'privacy', Component: PrivacyPage },
-          ],
-        },
-        { path: '*', element: <Navigate to="/" replace /> },
+        toRoute({ path: 'setup', load: async () => (await import('../features/sign-in/SetupPage.tsx')).SetupPage }),
+        { Component: Shell, children: [insideTheShell] },
       ],
     },
   ],

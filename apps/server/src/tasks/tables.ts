@@ -120,6 +120,8 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('createdAt', 'bigint', required)
     .execute();
   await schema.createIndex('openTasks').on('tasks').columns(['kind', 'agentId']).where(isOpen).execute();
+  // Partial, so that no query for open tasks is tempted away from the index above.
+  await schema.createIndex('tasksByEnd').on('tasks').column('endedAt').where('endedAt', 'is not', null).execute();
 
   await schema
     .createTable('assignments')
@@ -156,6 +158,12 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('resolution', 'text')
     .execute();
   await schema.createIndex('lateEvidenceByTask').on('lateEvidence').column('taskId').execute();
+  await schema
+    .createIndex('unresolvedLateEvidence')
+    .on('lateEvidence')
+    .column('id')
+    .where(sql<boolean>`"resolution" is null`)
+    .execute();
 
   await schema.createTable('counters').addColumn('name', key, primary).addColumn('value', 'bigint', required).execute();
 }

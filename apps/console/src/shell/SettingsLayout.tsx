@@ -1,0 +1,44 @@
+import { NavLink as MenuLink, Text } from '@mantine/core';
+import { Fragment, type ReactNode } from 'react';
+import { Navigate, NavLink, Outlet } from 'react-router';
+import { useMe } from '../api/office.ts';
+import { openTo, SETTINGS_GROUPS } from './pages.ts';
+import classes from './shell.module.css';
+
+export function SettingsLayout(): ReactNode {
+  const me = useMe();
+  const groups = Object.entries(SETTINGS_GROUPS)
+    .map(([title, pages]) => ({ title, pages: openTo(me, pages) }))
+    .filter(({ pages }) => pages.length > 0);
+  return (
+    <div className={classes.settings}>
+      <nav aria-label="Settings">
+        {groups.map(({ title, pages }) => (
+          <Fragment key={title}>
+            <Text visibleFrom="md" size="xs" fw={800} c="dimmed" px="sm" pt="md" pb={4}>
+              {title}
+            </Text>
+            {pages.map(({ path, label, icon: Icon }) => (
+              <MenuLink
+                key={path}
+                component={NavLink}
+                to={path}
+                label={label}
+                variant="filled"
+                leftSection={<Icon size={16} />}
+              />
+            ))}
+          </Fragment>
+        ))}
+      </nav>
+      <div>
+        <Outlet />
+      </div>
+    </div>
+  );
+}
+
+export function FirstSettingsPage(): ReactNode {
+  const [first] = openTo(useMe(), Object.values(SETTINGS_GROUPS).flat());
+  return <Navigate to={first?.path ?? '/'} replace />;
+}

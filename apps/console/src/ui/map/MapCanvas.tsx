@@ -1,0 +1,103 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { Text, useComputedColorScheme } from '@mantine/core';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  MapLibreMap,
+  type MapMouseEvent,
+  NavigationControl,
+  Popup,
+  setWorkerUrl,
+  type StyleSpecification,
+} from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useApi } from '../../api/queries.ts';
+import type { MapContent } from './content.ts';
+import { addLayers, drawLines, drawPins, framePoints, pinAt, veilStreets } from './layers.ts';
+
+setWorkerUrl(workerUrl);
+
+/** The map starts on this, so pins show at once and also when the street map never comes. */
+const NO_STREETS: StyleSpecification = { version: 8, sources: {}, layers: [] };
+
+const canDraw = document.createElement('canvas').getContext('webgl2') !== null;
+
+export function MapCanvas(content: MapContent): ReactNode {
+  const { label, pins, movingPins, lines, frameKey, frame, onPinClick, onMapClick } = content;
+  const container = useRef<HTMLDivElement>(null);
+  // A new object for each style that loads, because a style starts without our data.
+  const [styled, setStyled] = useState<{ map: MapLibreMap }>();
+  const map = styled?.map;
+  const streets = useStreetStyle();
+  const isDark = useComputedColorScheme() === 'dark';
+
+  const onClick = useEffectEvent(({ target, point, lngLat }: MapMouseEvent) => {
+    const pin = onPinClick && pinAt(target, point);
+    const { lat, lng } = lngLat.wrap();
+    if (pin) onPinClick(pin.id);
+    else onMapClick?.({ lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) });
+  });
+  const onHover = useEffectEvent(({ target, point, lngLat }: MapMouseEvent, tip: Popup) => {
+    const pin = pinAt(target, point);
+    target.getCanvas().style.cursor = pin && onPinClick ? 'pointer' : onMapClick ? 'crosshair' : '';
+    if (pin?.title) tip.setLngLat(lngLat).setText(pin.title).addTo(target);
+    else tip.remove();
+  });
+
+  useEffect(() => {
+    if (!container.current || !canDraw) return undefined;
+    const created = new MapLibreMap({
+      container: container.current,
+      style: NO_STREETS,
+      dragRotate: false,
+      fadeDuration: 0,
+    });
+    const tip = new Popup({ closeButton: false, focusAfterOpen: false, offset: 14 });
+    created.addControl(new NavigationControl({ showCompass: false }));
+    created.on('style.load', () => {
+      addLayers(created);
+      setStyled({ map: created });
+    });
+    created.on('click', (event) => onClick(event));
+    created.on('mousemove', (event) => onHover(event, tip));
+    created.on('mouseout', () => tip.remove());
+    return () => created.remove();
+  }, []);
+
+  useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+  useEffect(() => styled && veilStreets(styled.map, isDark), [styled, isDark]);
+  useEffect(() => styled && drawPins(styled.map, 'pins', pins), [styled, pins]);
+  useEffect(() => styled && drawPins(styled.map, 'movingPins', movingPins), [styled, movingPins]);
+  useEffect(() => styled && drawLines(styled.map, lines), [styled, lines]);
+  useEffect(() => {
+    if (streets.data) map?.setStyle(streets.data, { diff: false });
+  }, [map, streets.data]);
+
+  const hasPoints = (frame?.length ?? pins.length + (movingPins?.length ?? 0)) > 0;
+  const showPoints = useEffectEvent((on: MapLibreMap) => framePoints(on, frame ?? [...pins, ...(movingPins ?? [])]));
+  useEffect(() => {
+    if (map && hasPoints) showPoints(map);
+  }, [map, hasPoints, frameKey]);
+
+  return (
+    <>
+      <div ref={container} />
+      {(streets.isError || !canDraw) && (
+        <Text pos="absolute" bottom={6} left={10} size="xs" c="dimmed">
+          {canDraw ? 'The street map cannot be loaded. Pins still show.' : 'A map needs a browser with WebGL.'}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function useStreetStyle(): UseQueryResult<StyleSpecification> {
+  const url = useApi('GET /business', {}, []).data?.mapStyleUrl;
+  return useQuery({ queryKey: ['map style', url], queryFn: url ? () => fetchStyle(url) : skipToken });
+}
+
+async function fetchStyle(url: string): Promise<StyleSpecification> {
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`The map's style answered ${response.status}`);
+  return (await response.json()) as StyleSpecification;
+}

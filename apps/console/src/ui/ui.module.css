@@ -1,0 +1,65 @@
+.page {
+  max-width: 80rem;
+  margin-inline: auto;
+  padding: clamp(1rem, 2.5vw, 2rem);
+
+  &[data-wide] {
+    max-width: none;
+  }
+}
+
+.sectionHead {
+  padding-bottom: 0.35rem;
+  border-bottom: 2px solid var(--mantine-color-text);
+}
+
+.emptySign {
+  display: grid;
+  place-items: center;
+  width: 3.25rem;
+  height: 3.25rem;
+  margin-bottom: 0.5rem;
+  border-radius: 0.7rem;
+  background: var(--sign);
+  color: white;
+  outline: 2px solid white;
+  outline-offset: -5px;
+}
+
+.shield {
+  display: inline-block;
+  padding: 0.2em 0.45em 0.05em;
+  border: 1.5px solid currentColor;
+  border-radius: 0.25em 0.25em 0.7em 0.7em;
+  color: var(--mantine-color-text);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 800;
+  line-height: 1.25;
+  text-decoration: none;
+  white-space: nowrap;
+
+  &:any-link:hover {
+    border-color: var(--sign);
+    background: var(--sign);
+    color: white;
+  }
+}
+
+.map {
+  position: relative;
+  isolation: isolate;
+  overflow: hidden;
+  background: var(--ground);
+
+  :global(.maplibregl-map) {
+    height: 100%;
+    font-family: inherit;
+  }
+
+  :global(.maplibregl-popup-content) {
+    padding: 0.35rem 0.6rem 0.2rem;
+    color: var(--ink);
+    font-weight: 700;
+    pointer-events: none;
+  }
+}
