@@ -1,5 +1,24 @@
-import type { SchemaTools } from '../db/schema.ts';
+import type { Merchant, Pin } from '@field-agent/contract';
+import { primary, required, type SchemaTools } from '../db/schema.ts';
 
-export type PlaceTables = {};
+export type PlaceTables = { merchants: Merchant; pins: Pin & { key: string } };
 
-export async function createPlaceTables(_: SchemaTools): Promise<void> {}
+export async function createPlaceTables({ schema, key }: SchemaTools): Promise<void> {
+  await schema
+    .createTable('merchants')
+    .addColumn('id', key, primary)
+    .addColumn('name', 'text', required)
+    .addColumn('address', 'text', required)
+    .addColumn('phone', 'text', required)
+    .addColumn('lat', 'double precision')
+    .addColumn('lng', 'double precision')
+    .execute();
+
+  await schema
+    .createTable('pins')
+    .addColumn('key', key, primary)
+    .addColumn('address', 'text', required)
+    .addColumn('lat', 'double precision', required)
+    .addColumn('lng', 'double precision', required)
+    .execute();
+}
