@@ -16,6 +16,14 @@ export type Config = {
   geocoderUrl: string | undefined;
   geocoderKey: string | undefined;
   logLevel: string;
+  mail: { url: string; from: string | undefined } | undefined;
+  twilio: { accountSid: string; authToken: string; from: string; url: string } | undefined;
+  apns: { keyFile: string; keyId: string; teamId: string; bundleId: string; url: string } | undefined;
+  fcm: { serviceAccountFile: string; url: string } | undefined;
+  /** Hosts on a private network that webhooks and push subscriptions may name, each with or without a port. */
+  allowedPrivateHosts: string[];
+  iosAppUrl: string | undefined;
+  androidAppUrl: string | undefined;
 };
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
@@ -23,6 +31,7 @@ const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 export function readConfig(env: Env): Config {
   const isPort = (value: string): boolean => /^\d+$/.test(value) && Number(value) <= 65_535;
   const isOrigin = (value: string): boolean => isWebAddress(value) && new URL(value).pathname === '/';
+  const isHostList = (value: string): boolean => /^[\w.:[\]\s,-]+$/.test(value);
   const publicUrl = setting(env, 'PUBLIC_URL', 'an address with no path, such as https://fleet.example.com', isOrigin);
   return {
     port: Number(setting(env, 'PORT', 'a whole number up to 65535', isPort) ?? 4000),
@@ -41,7 +50,52 @@ export function readConfig(env: Env): Config {
     ),
     logLevel:
       setting(env, 'LOG_LEVEL', `one of ${LOG_LEVELS.join(', ')}`, (level) => LOG_LEVELS.includes(level)) ?? 'info',
+    ...readChannels(env),
+    allowedPrivateHosts:
+      setting(env, 'ALLOWED_PRIVATE_HOSTS', 'hosts with commas between, such as erp.lan,10.0.0.5:8080', isHostList)
+        ?.toLowerCase()
+        .split(/[\s,]+/) ?? [],
+    iosAppUrl: setting(env, 'IOS_APP_URL', 'an http(s) address', isWebAddress),
+    androidAppUrl: setting(env, 'ANDROID_APP_URL', 'an http(s) address', isWebAddress),
   };
+}
+
+function readChannels(env: Env): Pick<Config, 'mail' | 'twilio' | 'apns' | 'fcm'> {
+  const vendorUrl = (name: string, usual: string): string =>
+    new URL(setting(env, name, 'an http(s) address', isWebAddress) ?? usual).origin;
+  const isSmtpAddress = (value: string): boolean =>
+    hasProtocol('smtp', 'smtps')(value) && /^\w+:\/\/[^/?#]+\/?(\?[^@]*)?$/.test(value);
+  const smtpUrl = setting(env, 'SMTP_URL', 'smtp(s)://user:password@host:port, percent-encoded', isSmtpAddress);
+  const from = setting(env, 'MAIL_FROM', 'an email address', (value) => value.includes('@'));
+  const twilio = together(env, {
+    accountSid: 'TWILIO_ACCOUNT_SID',
+    authToken: 'TWILIO_AUTH_TOKEN',
+    from: 'TWILIO_FROM',
+  });
+  const apns = together(env, {
+    keyFile: 'APNS_KEY_FILE',
+    keyId: 'APNS_KEY_ID',
+    teamId: 'APNS_TEAM_ID',
+    bundleId: 'APNS_BUNDLE_ID',
+  });
+  const fcm = together(env, { serviceAccountFile: 'FCM_SERVICE_ACCOUNT_FILE' });
+  return {
+    mail: smtpUrl ? { url: smtpUrl, from } : undefined,
+    twilio: twilio && { ...twilio, url: vendorUrl('TWILIO_URL', 'https://api.twilio.com') },
+    apns: apns && { ...apns, url: vendorUrl('APNS_URL', 'https://api.push.apple.com') },
+    fcm: fcm && { ...fcm, url: vendorUrl('FCM_URL', 'https://fcm.googleapis.com') },
+  };
+}
+
+/** Settings that make sense only as a whole: all of them, or none. */
+function together<Key extends string>(env: Env, names: Record<Key, string>): Record<Key, string> | undefined {
+  const { given, missing } = Object.groupBy(Object.values<string>(names), (name) =>
+    env[name]?.trim() ? 'given' : 'missing',
+  );
+  if (!given) return undefined;
+  if (missing) throw new OperatorError(`${missing.join(', ')} must be set along with ${given.join(', ')}.`);
+  const values = Object.entries<string>(names).map(([key, name]) => [key, env[name]?.trim()]);
+  return Object.fromEntries(values) as Record<Key, string>;
 }
 
 /** A setting's value, or nothing when it is empty. The message leaves the value out, since it may hold a password. */

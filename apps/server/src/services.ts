@@ -6,6 +6,7 @@ import { type Callers, createCallers } from './accounts/callers.ts';
 import { type Positions, startPositions } from './agents/positions.ts';
 import type { Config } from './config.ts';
 import { type Database, openDatabase } from './db/database.ts';
+import { type Channels, openChannels } from './messages/channels/channels.ts';
 import { errorCode, OperatorError } from './operator-error.ts';
 import { loadSettings, type SettingsStore } from './settings/store.ts';
 import { createDoor, type Door } from './tasks/door.ts';
@@ -29,6 +30,9 @@ export type Services = Surroundings & {
   callers: Callers;
   door: Door;
   positions: Positions;
+  channels: Channels;
+  /** What this node's job loop has begun and not ended. */
+  jobsUnderWay: Set<Promise<unknown>>;
   close(): Promise<void>;
 };
 
@@ -41,6 +45,7 @@ export async function openServices(
   const { clock = Date.now, newId = () => uuid(), publicUrl } = surroundings;
   const log = surroundings.log ?? pino({ level: config.logLevel }, destination(process.stderr.fd));
   await prepareDataDir(config.dataDir);
+  const channels = openChannels({ config, clock });
   const db = await openDatabase(config, { clock, log });
   const settings = await loadSettings({ db, log, newId });
   const positions = startPositions({ db, clock, log });
@@ -53,11 +58,14 @@ export async function openServices(
     db,
     settings,
     positions,
+    channels,
+    jobsUnderWay: new Set(),
     files: diskFiles(config.dataDir),
     callers: createCallers({ db, clock, config }),
     door: createDoor({ db, newId, settings }),
     async close() {
       await positions.stop();
+      await channels.close();
       await db.close();
     },
   };

@@ -7,12 +7,15 @@ export type JobKind<Payload> = { name: string; payload?: Payload };
 
 export type JobResult = { retryAt: number } | void;
 
+/** `attempts` counts the present one. */
+export type RunningJob = Pick<JobRow, 'id' | 'attempts'>;
+
 export type JobHandler<Payload> = {
   kind: JobKind<Payload>;
   /** How many run at once on a node. Each kind has its own, so slow mail never delays an expiry. */
   concurrency: number;
   /** May run twice for one job after a crash. Throwing retries with a growing delay. */
-  run(services: Services, payload: Payload, job: Pick<JobRow, 'id' | 'attempts'>): Promise<JobResult>;
+  run(services: Services, payload: Payload, job: RunningJob): Promise<JobResult>;
 };
 
 export function newJob<Payload>(kind: JobKind<Payload>, id: string, payload: Payload, runAt: number): JobRow {

@@ -9,43 +9,52 @@ import type { JobRow } from './tables.ts';
 const CLAIM_TIME = MINUTE;
 
 export function startJobs(services: Services): Loop {
-  const { db, clock, log } = services;
-  const lanes = JOB_HANDLERS.map((handler) => ({ handler, running: new Set<Promise<void>>() }));
+  const { db, clock, log, jobsUnderWay } = services;
+  const lanes = JOB_HANDLERS.map((handler) => ({ handler, running: 0 }));
 
-  const loop = startLoop(log, 'Claiming jobs', async () => {
+  function track<Result>(work: Promise<Result>): Promise<Result> {
+    const ended: Promise<unknown> = Promise.allSettled([work]).then(() => jobsUnderWay.delete(ended));
+    jobsUnderWay.add(ended);
+    return work;
+  }
+
+  async function startDueJobs(): Promise<number> {
     let rest = SECOND;
-    for (const { handler, running } of lanes) {
-      const room = handler.concurrency - running.size;
+    for (const lane of lanes) {
+      const { handler } = lane;
+      const room = handler.concurrency - lane.running;
       const wait = room > 0 ? (await nextRunAt(services, handler)) - clock() : Infinity;
       rest = Math.min(rest, Math.max(wait, 10));
       for (const job of wait <= 0 ? await claim(services, handler, room) : []) {
-        const run = runJob(services, handler, job).finally(() => {
-          if (running.size === handler.concurrency) loop.wake();
-          running.delete(run);
+        lane.running++;
+        void track(runJob(services, handler, job)).finally(() => {
+          if (lane.running-- === handler.concurrency) loop.wake();
         });
-        running.add(run);
       }
     }
     return rest;
-  });
+  }
+
+  const loop = startLoop(log, 'Claiming jobs', () => track(startDueJobs()));
   db.signals.on('jobs', ({ runAt }) => loop.wake(runAt - clock()));
 
   return {
     ...loop,
     async stop() {
       await loop.stop();
-      await Promise.all(lanes.flatMap((lane) => [...lane.running]));
+      await Promise.all(jobsUnderWay);
     },
   };
 }
 
-/** Runs what is due and waits for it, for callers that move the clock themselves. */
+/** Runs what is due and waits for it, also where the loop took it first, for callers that move the clock themselves. */
 export async function runDueJobs(services: Services): Promise<void> {
   for (const handler of JOB_HANDLERS) {
     while ((await nextRunAt(services, handler)) <= services.clock()) {
       const jobs = await claim(services, handler, handler.concurrency);
       await Promise.all(jobs.map((job) => runJob(services, handler, job)));
     }
+    while (services.jobsUnderWay.size > 0) await Promise.all(services.jobsUnderWay);
   }
 }
 
