@@ -2,17 +2,43 @@ import { JPEG_QUALITIES, PROOF_LIMITS } from '@field-agent/domain';
 import { compress } from './compress';
 import { files } from './files';
 import { newId } from './ids';
-import { type PhotoSource, type PickedImage, pickImages } from './picker';
+import { type PhotoSource, type PickedImage, pickImages, takeOrphanedImages } from './picker';
+import { preferences } from './preferences';
 
 export type Picked = { kind: 'picked'; names: string[] } | { kind: 'camera_denied' };
 
+/** The draft that photos are picked for, and the path of its screen. */
+export type PhotoPurpose = { assignmentId: string; path: string };
+
+const OPEN_PICKER = 'open-picker';
+
 /** Lets the agent take or choose photos, and keeps them compressed. Cancelling picks none. */
-export async function pickPhotos(source: PhotoSource, most: number): Promise<Picked> {
-  const images = await pickImages(source, most);
+export async function pickPhotos(source: PhotoSource, most: number, purpose?: PhotoPurpose): Promise<Picked> {
+  // The system may kill the app to make room for the camera.
+  if (purpose) preferences.set(OPEN_PICKER, JSON.stringify(purpose));
+  const images = await pickImages(source, most).finally(() => preferences.remove(OPEN_PICKER));
   if (images === 'camera_denied') return { kind: images };
+  return { kind: 'picked', names: await keepPhotos(images, most) };
+}
+
+/** What the picker was open for when the app was killed. It answers once. */
+export function takeInterruptedPurpose(): PhotoPurpose | undefined {
+  const stored = preferences.get(OPEN_PICKER);
+  if (!stored) return undefined;
+  preferences.remove(OPEN_PICKER);
+  return JSON.parse(stored) as PhotoPurpose;
+}
+
+/** Keeps what that picker went on to deliver. */
+export async function recoverPhotos(most: number): Promise<string[]> {
+  return keepPhotos(await takeOrphanedImages(), most);
+}
+
+/** One by one, because a decoded photo takes some 50 MB. */
+async function keepPhotos(images: PickedImage[], most: number): Promise<string[]> {
   const names = [];
   for (const image of images.slice(0, most)) names.push(await keepPhoto(image));
-  return { kind: 'picked', names };
+  return names;
 }
 
 async function keepPhoto(picked: PickedImage): Promise<string> {

@@ -18,3 +18,9 @@ export async function pickImages(source: PhotoSource, most: number): Promise<Pic
         });
   return assets ?? [];
 }
+
+/** What Android's picker returned to an app that had been killed meanwhile. */
+export async function takeOrphanedImages(): Promise<PickedImage[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? (result.assets ?? []) : [];
+}

@@ -28,3 +28,6 @@ async function measure(file: File): Promise<Native.PickedImage> {
   });
   return { uri: image.src, width: image.naturalWidth, height: image.naturalHeight };
 }
+
+/** A page that is reloaded loses its file input. */
+export const takeOrphanedImages: typeof Native.takeOrphanedImages = async () => [];

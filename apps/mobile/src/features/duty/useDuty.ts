@@ -1,17 +1,15 @@
-import { isUnderWay } from '@field-agent/domain';
 import { useEffect } from 'react';
-import { watchPosition } from '../../device/position';
-import { usePhone, useView } from '../../phone/context';
+import { useInForeground } from '../../device/foreground';
+import { locationPermission } from '../../device/location';
+import { notificationPermission } from '../../device/push';
+import { usePositionSharing } from './share-position';
 
-/** The position leaves the phone only while the agent is available or has a task under way. */
+/** All that the phone does for the agent whichever screen is open. */
 export function useDuty(): void {
-  const phone = usePhone();
-  const onDuty = useView(
-    (view) => view.agent()?.available === true || view.currentTasks().some((task) => isUnderWay(task.status)),
-  );
+  const inForeground = useInForeground();
+  // The agent may be coming back from the settings.
   useEffect(() => {
-    if (!onDuty) return undefined;
-    const watching = watchPosition((body) => void phone.call('PUT /me/position', { body })).catch(console.warn);
-    return () => void watching.then((watch) => watch?.remove());
-  }, [onDuty, phone]);
+    if (inForeground) void Promise.all([locationPermission.check(), notificationPermission.check()]);
+  }, [inForeground]);
+  usePositionSharing();
 }

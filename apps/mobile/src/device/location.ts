@@ -1,0 +1,62 @@
+import { type Point, SECOND } from '@field-agent/domain';
+import type { PermissionResponse } from 'expo';
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { i18n } from '../i18n';
+import { createPermission, type Permission, type PermissionState, stateOf } from './permission';
+
+export type Fix = { point: Point; at: number };
+
+const TRACKING_TASK = 'duty-position';
+const FIX_EVERY = 20 * SECOND;
+
+async function withServices(response: PermissionResponse): Promise<PermissionState> {
+  return response.granted && !(await Location.hasServicesEnabledAsync()) ? 'unavailable' : stateOf(response);
+}
+
+export const locationPermission: Permission = createPermission({
+  check: () => Location.getForegroundPermissionsAsync().then(withServices),
+  ask: () => Location.requestForegroundPermissionsAsync().then(withServices),
+});
+
+function toFix({ coords, timestamp }: Location.LocationObject): Fix {
+  return { point: { lat: coords.latitude, lng: coords.longitude }, at: timestamp };
+}
+
+/** Rough and cheap, for distances on screen. Returns the way to stop. */
+export function watchRoughly(onFix: (fix: Fix) => void): () => void {
+  const options = { accuracy: Location.Accuracy.Balanced, distanceInterval: 50 };
+  const watching = Location.watchPositionAsync(options, (location) => onFix(toFix(location))).catch(console.warn);
+  return () => void watching.then((watch) => watch?.remove());
+}
+
+/** Call it as the bundle loads: when the system wakes the app for a fix, no component mounts. */
+export function onTrackedFix(listener: (fix: Fix) => Promise<void>): void {
+  defineTask<{ locations?: Location.LocationObject[] } | null>(TRACKING_TASK, async ({ data }) => {
+    const newest = data?.locations?.at(-1);
+    if (newest) await listener(toFix(newest));
+  });
+}
+
+/** Goes on with the screen off. Android only lets it start while the app is on screen. */
+export function startTracking(): Promise<void> {
+  return Location.startLocationUpdatesAsync(TRACKING_TASK, {
+    accuracy: Location.Accuracy.High,
+    // With a distance filter a standing phone would get no fixes, and its timers sleep.
+    distanceInterval: 0,
+    timeInterval: FIX_EVERY,
+    // iOS ignores `timeInterval`. A little shorter, or Android would hold back every fix that comes early.
+    deferredUpdatesInterval: FIX_EVERY * 0.75,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: {
+      notificationTitle: i18n.t('You are on duty'),
+      notificationBody: i18n.t('Dispatch can see your position'),
+    },
+  });
+}
+
+export async function stopTracking(): Promise<void> {
+  if (await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK))
+    await Location.stopLocationUpdatesAsync(TRACKING_TASK);
+}

@@ -1,0 +1,21 @@
+import { distanceMetres, isUnderWay, MINUTE, type Point, SECOND } from '@field-agent/domain';
+import type { View } from '@field-agent/sync';
+
+export type Report = { point: Point; at: number };
+
+const MOVING = { metres: 50, every: 100 * SECOND };
+const STANDING_EVERY = 4 * MINUTE;
+
+/** The position leaves the phone only while the agent is available or has a task under way. */
+export function isOnDuty(view: View): boolean {
+  if (view.login()?.state !== 'active') return false;
+  return view.agent()?.available === true || view.currentTasks().some((task) => isUnderWay(task.status));
+}
+
+/** Riders pay for their own data, yet a standing one must not look silent to dispatch. */
+export function isDue(last: Report | undefined, next: Report): boolean {
+  if (!last) return true;
+  const moved = distanceMetres(last.point, next.point) >= MOVING.metres;
+  // The clock may have been set back.
+  return Math.abs(next.at - last.at) >= (moved ? MOVING.every : STANDING_EVERY);
+}
