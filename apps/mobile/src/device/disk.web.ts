@@ -12,12 +12,30 @@ export const openDisk: typeof Native.openDisk = async (name) => {
       database.getAll('rows', IDBKeyRange.bound([table, afterId], [table, []], true), limit),
     async write(write) {
       const { store, done } = database.transaction('rows', 'readwrite', { durability: 'strict' });
-      await Promise.all([
-        write.clearFirst ? store.clear() : done,
-        ...write.rows.map((row) => (row.json === null ? store.delete([row.table, row.id]) : store.put(row))),
-        done,
-      ]);
-      otherTabs.postMessage(write);
+
+      async function changedByAnotherTab(): Promise<DiskRow[]> {
+        const expected = write.clearFirst ? [] : write.rows.filter((row) => row.was !== undefined);
+        const stored = await Promise.all(
+          expected.map(async ({ table, id }) => (await store.get([table, id])) ?? { table, id, json: null }),
+        );
+        return stored.filter(({ json }, index) => json !== expected[index]?.was);
+      }
+
+      async function compareAndSwap(): Promise<DiskRow[] | undefined> {
+        const changed = await changedByAnotherTab();
+        if (changed.length > 0) return changed;
+        if (write.clearFirst) await store.clear();
+        await Promise.all(
+          write.rows.map(({ table, id, json }) =>
+            json === null ? store.delete([table, id]) : store.put({ table, id, json }),
+          ),
+        );
+        return undefined;
+      }
+
+      const [changed] = await Promise.all([compareAndSwap(), done]);
+      if (!changed) otherTabs.postMessage(write);
+      return changed;
     },
     onOtherWrite: (listener) =>
       otherTabs.addEventListener('message', (event: MessageEvent<DiskWrite>) => listener(event.data)),

@@ -7,19 +7,34 @@ type DeviceFiles = Files & {
   keepBase64(name: string, base64: string): Promise<void>;
   /** For an `Image` to show. */
   uriOf(name: string): Promise<string>;
+  /** In bytes. Null only if there is no such file. */
+  size(name: string): Promise<number | null>;
+  list(): Promise<string[]>;
 };
+
+function proofFolder(): Directory {
+  const folder = new Directory(Paths.document, 'proof');
+  folder.create({ idempotent: true });
+  return folder;
+}
 
 // Only names are stored, because an update can move the app's folder on iOS.
 function fileNamed(name: string): File {
-  const folder = new Directory(Paths.document, 'proof');
-  folder.create({ idempotent: true });
-  return new File(folder, name);
+  return new File(proofFolder(), name);
 }
 
 export const files: DeviceFiles = {
   keep: async (name, temporaryUri) => new File(temporaryUri).move(fileNamed(name)),
   keepBase64: async (name, base64) => fileNamed(name).write(base64, { encoding: 'base64' }),
   uriOf: async (name) => fileNamed(name).uri,
+  async size(name) {
+    const file = fileNamed(name);
+    return file.exists ? (file.size ?? 0) : null;
+  },
+  list: async () =>
+    proofFolder()
+      .list()
+      .map((entry) => entry.name),
   async upload(name, { url, token, signal, onProgress }) {
     const { status, headers, body } = await fileNamed(name).upload(url, {
       uploadType: UploadType.MULTIPART,

@@ -27,6 +27,8 @@ export const files: typeof Native.files = {
   keep,
   keepBase64: (name, base64) => keep(name, `data:image/png;base64,${base64}`),
   uriOf: async (name) => URL.createObjectURL(await read(name)),
+  size: async (name) => (await (await opening).get('files', name))?.bytes.byteLength ?? null,
+  list: async () => (await opening).getAllKeys('files'),
   // `fetch` does not report the progress of an upload.
   async upload(name, { url, token, signal, onProgress }) {
     const form = new FormData();

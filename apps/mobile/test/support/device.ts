@@ -3,6 +3,7 @@ import {
   existsSync,
   mkdirSync,
   mkdtempSync,
+  readdirSync,
   readFileSync,
   renameSync,
   rmSync,
@@ -20,7 +21,13 @@ const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
 export const ONE_PIXEL_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
-export const device = { folder: '', online: true, keychain: new Map(), networkListeners: new Set() };
+export const device = {
+  folder: '',
+  online: true,
+  keychain: new Map(),
+  preferences: new Map(),
+  networkListeners: new Set(),
+};
 export const serverAddress = { builtInServer: undefined };
 
 export function resetDevice() {
@@ -28,6 +35,7 @@ export function resetDevice() {
     folder: mkdtempSync(join(tmpdir(), 'field-agent-phone-')),
     online: true,
     keychain: new Map(),
+    preferences: new Map(),
   });
   Object.assign(globalThis, node, { fetch: fetchIfOnline });
 }
@@ -70,6 +78,12 @@ export const sqlite = {
   },
 };
 
+export const keyValueStore = {
+  getItemSync: (key) => device.preferences.get(key) ?? null,
+  setItemSync: (key, value) => device.preferences.set(key, value),
+  removeItemSync: (key) => device.preferences.delete(key),
+};
+
 export const secureStore = {
   AFTER_FIRST_UNLOCK: 'after-first-unlock',
   getItemAsync: async (key) => device.keychain.get(key)?.value ?? null,
@@ -97,6 +111,9 @@ export const fileSystem = {
   Directory: class extends Entry {
     create() {
       mkdirSync(this.uri, { recursive: true });
+    }
+    list() {
+      return readdirSync(this.uri).map((name) => new Entry(this, name));
     }
   },
   File: class extends Entry {
@@ -134,6 +151,7 @@ async function pick() {
 export const imagePicker = {
   CameraType: { back: 'back' },
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(pick),
   launchImageLibraryAsync: jest.fn(pick),
 };

@@ -1,7 +1,9 @@
 // Doubles for what only a phone has. Everything above them, the server included, is real.
+import '@rnmapbox/maps/setup-jest';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { resetDevice } from './device';
+import { resetServices } from './services';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('burnt', () => ({ toast: jest.fn() }));
@@ -13,10 +15,15 @@ jest.mock('expo-network', () => require('./device').network);
 jest.mock('expo-image-picker', () => require('./device').imagePicker);
 jest.mock('react-native-compressor', () => require('./device').compressor);
 jest.mock('expo-image-manipulator', () => ({}));
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  requestForegroundPermissionsAsync: async () => ({ granted: false }),
-}));
+jest.mock('expo-sqlite/kv-store', () => require('./device').keyValueStore);
+jest.mock('expo-camera', () => ({ Camera: require('./device').imagePicker, CameraView: 'CameraView' }));
+jest.mock('expo-location', () => require('./services').location);
+jest.mock('expo-task-manager', () => require('./services').taskManager);
+jest.mock('expo-notifications', () => require('./services').notifications);
+jest.mock('expo-audio', () => require('./services').audio);
+jest.mock('expo-speech', () => require('./services').speech);
+jest.mock('../../assets/request.wav', () => 'request chime');
+jest.mock('../../assets/update.wav', () => 'update chime');
 jest.mock('../../src/device/server-address', () => require('./device').serverAddress);
 
 // A list draws no rows until it has a size.
@@ -26,3 +33,4 @@ require('@react-native/jest-preset/jest/MockNativeMethods').default.measure.mock
 
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(resetDevice);
+beforeEach(resetServices);
