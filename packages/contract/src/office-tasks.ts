@@ -2,12 +2,15 @@ import { STATUS_ORDER, TASK_STATUSES } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE } from './endpoint.ts';
 import { ById, Email, Id, Input, Latitude, Longitude, Name, Nullable, OneOf, Text, Time } from './fields.ts';
-import { EndReason, Proof, StatusEvent, TaskDetails, TaskKind } from './tasks.ts';
+import { EndReason, Proof, StatusEvent, Task, TaskDetails, TaskKind } from './tasks.ts';
 
 export const officeTaskProblems = {
   task_closed: [409, 'This task has ended'],
   stale_edit: [409, 'Somebody else changed this task in the meantime'],
   fee_fixed: [409, 'The fee is fixed once the task is accepted'],
+  not_accepted: [409, 'No agent has accepted this task'],
+  goods_picked_up: [409, 'The goods have been picked up. Reassign the task with a handover point'],
+  not_retriable: [409, 'Only a failed or cancelled task can be tried again'],
   agent_not_approved: [409, 'This agent is not approved'],
   agent_unavailable: [409, 'This agent is not available for on-demand requests'],
 } as const;
@@ -23,7 +26,7 @@ const Assignment = Type.Object({
   events: Type.Array(StatusEvent),
 });
 
-const LateEvidence = Type.Object(
+export const LateEvidence = Type.Object(
   {
     ...Type.Pick(StatusEvent, ['id', 'status', 'at', 'receivedAt', 'lat', 'lng', 'note']).properties,
     taskId: Type.String(),
@@ -37,7 +40,7 @@ const LateEvidence = Type.Object(
 );
 export type LateEvidence = Static<typeof LateEvidence>;
 
-const OfficeTask = Type.Object({
+export const OfficeTask = Type.Object({
   id: Type.String(),
   serviceCode: Type.String(),
   externalId: Nullable(Type.String()),
@@ -54,9 +57,14 @@ const OfficeTask = Type.Object({
   events: Type.Array(StatusEvent, { description: 'Those of the current assignment.' }),
   proof: Nullable(Proof),
   cancellation: Nullable(Type.Object({ at: Time, byName: Type.String(), reason: Type.String() })),
+  goodsDestination: Task.properties.goodsDestination,
+  failureOpen: Type.Boolean({ description: 'It failed, and nobody has retried or dismissed it yet.' }),
+  retryOfId: Nullable(Type.String({ description: 'The attempt before this one.' })),
+  retriedAsId: Nullable(Type.String({ description: 'The attempt after this one.' })),
   assignments: Type.Array(Assignment, { description: 'Each offer and its answer, oldest first.' }),
   lateEvidence: Type.Array(LateEvidence),
   revision: Type.Integer({ description: 'Rises with each edit.' }),
+  erasedAt: Nullable(Type.String({ ...Time, description: "When the customer's details were erased." })),
   createdAt: Time,
   updatedAt: Time,
   endedAt: Nullable(Time),
@@ -76,6 +84,20 @@ const NewTask = Input({
   ),
 });
 export type NewTask = Static<typeof NewTask>;
+
+const revision = Type.Optional(Type.Integer());
+const assignmentId = Type.Optional(
+  Nullable(Type.String({ ...Id, description: 'As you last saw it. Refused if another agent has the task by now.' })),
+);
+
+const Assigning = Input({
+  agentId: Id,
+  handover: Type.Optional(Input({ address: Name, lat: Type.Optional(Latitude), lng: Type.Optional(Longitude) })),
+});
+const goodsDestination = Type.Optional(Text(500, 'Where goods already picked up go. The pickup when left out.'));
+const Cancelling = Input({ reason: Type.Optional(Text(1000)), goodsDestination });
+const Closing = Input({ outcome: OneOf(['successful', 'failed']), reason: Name, goodsDestination });
+const Retrying = Input(Type.Partial(Type.Omit(NewTask, ['externalId'])).properties);
 
 export const officeTaskEndpoints = {
   'POST /office/tasks': {
@@ -104,7 +126,7 @@ export const officeTaskEndpoints = {
     description: 'Its agent sees what changed. With `revision`, the edit is refused if another came first.',
     access: OFFICE,
     params: ById,
-    body: Input({ ...TaskEdit.properties, revision: Type.Optional(Type.Integer()) }),
+    body: Input({ ...TaskEdit.properties, revision }),
     reply: OfficeTask,
     problems: ['task_closed', 'stale_edit', 'fee_fixed'],
   },
@@ -113,22 +135,69 @@ export const officeTaskEndpoints = {
     description: 'Takes it from the agent who has it. After pickup it needs a `handover`, which becomes the pickup.',
     access: OFFICE,
     params: ById,
-    body: Input({
-      agentId: Id,
-      handover: Type.Optional(Input({ address: Name, lat: Type.Optional(Latitude), lng: Type.Optional(Longitude) })),
-    }),
+    body: Input({ ...Assigning.properties, assignmentId }),
     reply: OfficeTask,
-    problems: ['task_closed', 'agent_not_approved', 'agent_unavailable'],
+    problems: ['task_closed', 'stale_edit', 'agent_not_approved', 'agent_unavailable'],
+  },
+  'POST /office/tasks/{id}/unassign': {
+    summary: 'Take a task back from its agent, before pickup',
+    access: OFFICE,
+    params: ById,
+    body: Input({ assignmentId }),
+    reply: OfficeTask,
+    problems: ['task_closed', 'stale_edit', 'goods_picked_up'],
   },
   'POST /office/tasks/{id}/cancel': {
     summary: 'Cancel a task',
     access: OFFICE,
     params: ById,
-    body: Input({
-      reason: Type.Optional(Text(1000)),
-      goodsDestination: Type.Optional(Text(500, 'Where goods already picked up go. The pickup when left out.')),
-    }),
+    body: Input({ ...Cancelling.properties, assignmentId }),
     reply: OfficeTask,
-    problems: ['task_closed'],
+    problems: ['task_closed', 'stale_edit'],
+  },
+  'POST /office/tasks/{id}/close': {
+    summary: 'Close a task for its agent',
+    description: 'For a dead phone. Fails the task, or records its remaining steps with your reason in place of proof.',
+    access: OFFICE,
+    params: ById,
+    body: Input({ ...Closing.properties, assignmentId }),
+    reply: OfficeTask,
+    problems: ['task_closed', 'stale_edit', 'not_accepted'],
+  },
+  'POST /office/tasks/{id}/retry': {
+    summary: 'Try a failed or cancelled task again',
+    description:
+      'Makes a new task that is linked to this one and has its details, but for those you send. ' +
+      'Its window starts now unless you give one. A repeat gives 200 and the same new task.',
+    access: OFFICE,
+    params: ById,
+    body: Retrying,
+    reply: OfficeTask,
+    statuses: [201, 200],
+    problems: ['not_retriable', 'agent_not_approved', 'agent_unavailable'],
+  },
+  'POST /office/tasks/{id}/dismiss-failure': {
+    summary: 'Say that a failed task needs nothing more',
+    access: OFFICE,
+    params: ById,
+    reply: OfficeTask,
+  },
+  'POST /office/tasks/bulk': {
+    summary: 'Do one thing to many tasks',
+    description: 'Send exactly one of the actions. A task that refuses it holds up no other.',
+    access: OFFICE,
+    body: Input({
+      tasks: Type.Array(Input({ id: Id, revision, assignmentId }), { minItems: 1, maxItems: 500 }),
+      edit: Type.Optional(Input(TaskEdit.properties)),
+      assign: Type.Optional(Assigning),
+      unassign: Type.Optional(Input({})),
+      cancel: Type.Optional(Cancelling),
+      close: Type.Optional(Closing),
+      retry: Type.Optional(Retrying),
+      dismissFailure: Type.Optional(Input({})),
+    }),
+    reply: Type.Object({
+      refused: Type.Array(Type.Object({ id: Type.String(), code: Type.String(), detail: Type.String() })),
+    }),
   },
 } as const satisfies Endpoints;

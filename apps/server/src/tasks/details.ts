@@ -44,7 +44,7 @@ export function detailsForAgent(
   return { ...detailsOf(task), templateName: template?.name ?? null, serviceVisit: template?.serviceVisit ?? false };
 }
 
-function findTemplate(settings: Settings, id: string | null | undefined): TaskTemplate | undefined {
+export function findTemplate(settings: Settings, id: string | null | undefined): TaskTemplate | undefined {
   return settings.taskTemplates.find((template) => template.id === id);
 }
 
@@ -71,7 +71,7 @@ export function readDetails(sent: TaskEdit, settings: Settings, now: number, sto
 }
 
 /** A pin belongs to its address. Kept under a new one, it would send Directions to the old door. */
-function whatStillHolds(stored: DetailColumns, sent: TaskEdit): TaskEdit {
+export function whatStillHolds(stored: DetailColumns, sent: TaskEdit): TaskEdit {
   const changes = (field: 'customerAddress' | 'pickupAddress'): boolean =>
     (sent[field]?.trim() ?? stored[field]) !== stored[field];
   return {

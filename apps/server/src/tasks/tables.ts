@@ -1,7 +1,7 @@
 import type { LateEvidence, OfficeTask, ProblemCode, Receipt, Task, TaskDetails } from '@field-agent/contract';
 import type { TaskStatus } from '@field-agent/domain';
 import { sql } from 'kysely';
-import { primary, required, type SchemaTools } from '../db/schema.ts';
+import { type Flag, primary, required, type SchemaTools } from '../db/schema.ts';
 
 export type DetailColumns = Omit<TaskDetails, 'scheduledStart' | 'scheduledEnd' | 'readyAt' | 'fee'> & {
   scheduledStart: number;
@@ -35,6 +35,11 @@ export type TaskRow = TaskState &
     dispatchReason: string;
     /** JSON. */
     cancellation: string | null;
+    /** It failed, and nobody has retried or dismissed it yet. */
+    failureOpen: Flag;
+    retryOfId: string | null;
+    retriedAsId: string | null;
+    erasedAt: number | null;
     revision: number;
     createdAt: number;
   };
@@ -116,12 +121,17 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('missesForgivenAt', 'bigint', required)
     .addColumn('dispatchReason', 'text', required)
     .addColumn('cancellation', 'text')
+    .addColumn('failureOpen', 'integer', required)
+    .addColumn('retryOfId', key)
+    .addColumn('retriedAsId', key)
+    .addColumn('erasedAt', 'bigint')
     .addColumn('revision', 'integer', required)
     .addColumn('createdAt', 'bigint', required)
     .execute();
   await schema.createIndex('openTasks').on('tasks').columns(['kind', 'agentId']).where(isOpen).execute();
   // Partial, so that no query for open tasks is tempted away from the index above.
   await schema.createIndex('tasksByEnd').on('tasks').column('endedAt').where('endedAt', 'is not', null).execute();
+  await schema.createIndex('openFailures').on('tasks').column('failureOpen').where('failureOpen', '=', 1).execute();
 
   await schema
     .createTable('assignments')

@@ -1,23 +1,23 @@
-import type { BodyOf } from '@field-agent/contract';
+import type { BodyOf, Task } from '@field-agent/contract';
 import { hasReached, toIso } from '@field-agent/domain';
 import { invalidField, Refusal } from '../../refusal.ts';
 import { readDetails } from '../details.ts';
 import type { Change } from '../door.ts';
 import { actionNow, type Actor, agentForOffer, offer, step } from '../moves.ts';
-import { onOpenTask } from './change.ts';
+import { onOpenTask, type Seen } from './change.ts';
 
 export function assignTask(
   taskId: string,
-  { agentId, handover }: BodyOf<'POST /office/tasks/{id}/assign'>,
+  { agentId, handover, assignmentId }: BodyOf<'POST /office/tasks/{id}/assign'>,
   actor: Actor,
 ): Change<undefined> {
-  return onOpenTask({ taskId, agentId }, (ledger, task) => {
+  return onOpenTask({ taskId, agentId, assignmentId }, (ledger, task) => {
     const held = ledger.openAssignment(taskId);
     if (held?.agentId === agentId) return undefined;
     const agent = agentForOffer(ledger, task, agentId);
     if (agent instanceof Refusal) return agent;
 
-    if (held && hasReached(held.status, 'picked_up') && !held.serviceVisit) {
+    if (held && carriesGoods(held)) {
       if (!handover) return invalidField('handover', 'is required: the goods have been picked up');
       const pickup = {
         pickupAddress: handover.address,
@@ -38,12 +38,23 @@ export function assignTask(
   });
 }
 
+export function unassignTask(taskId: string, { assignmentId }: Seen, actor: Actor): Change<undefined> {
+  return onOpenTask({ taskId, assignmentId }, (ledger, task) => {
+    const held = ledger.openAssignment(taskId);
+    if (!held) return undefined;
+    if (carriesGoods(held)) return new Refusal('goods_picked_up');
+    step(ledger, task, held, actionNow(ledger, 'cancelled', actor), { endReason: 'taken_back' });
+    ledger.changeTask(task, { dispatchReason: `Taken back by ${actor.byName}.` });
+    return undefined;
+  });
+}
+
 export function cancelTask(
   taskId: string,
-  { reason = '', goodsDestination }: BodyOf<'POST /office/tasks/{id}/cancel'>,
+  { reason = '', goodsDestination, assignmentId }: BodyOf<'POST /office/tasks/{id}/cancel'>,
   actor: Actor,
 ): Change<undefined> {
-  return onOpenTask({ taskId }, (ledger, task) => {
+  return onOpenTask({ taskId, assignmentId }, (ledger, task) => {
     const held = ledger.openAssignment(taskId);
     if (held) step(ledger, task, held, actionNow(ledger, 'cancelled', actor, reason), { goodsDestination });
     const cancellation = JSON.stringify({ at: toIso(ledger.now), byName: actor.byName ?? '', reason });
@@ -51,4 +62,8 @@ export function cancelTask(
     ledger.happenings.push({ kind: 'cancelled', task });
     return undefined;
   });
+}
+
+function carriesGoods({ status, serviceVisit }: Task): boolean {
+  return hasReached(status, 'picked_up') && !serviceVisit;
 }

@@ -1,3 +1,4 @@
+import type { Task } from '@field-agent/contract';
 import { notFound, Refusal } from '../../refusal.ts';
 import type { Change } from '../door.ts';
 import { expireIfDue } from '../expiry.ts';
@@ -5,13 +6,16 @@ import type { Ledger, Reads } from '../ledger.ts';
 import type { Actor } from '../moves.ts';
 import type { TaskRow } from '../tables.ts';
 
+/** The assignment that the dispatcher had before them, if they say. */
+export type Seen = { assignmentId?: string | null };
+
 export function officeActor({ name }: { name: string }): Actor {
   return { by: 'office', byName: name };
 }
 
 /** A change that only a task that has not ended can take. */
 export function onOpenTask(
-  reads: Reads,
+  { assignmentId, ...reads }: Reads & Seen,
   decide: (ledger: Ledger, task: TaskRow) => Refusal | undefined,
 ): Change<undefined> {
   return {
@@ -21,7 +25,20 @@ export function onOpenTask(
       if (!task) return notFound('task');
       if (task.endedAt !== null) return new Refusal('task_closed', `${task.serviceCode} is already ${task.status}`);
       expireIfDue(ledger, task.id);
-      return decide(ledger, task);
+      return hasChangedHands(ledger, task, { assignmentId })
+        ? new Refusal('stale_edit', `${task.serviceCode} has gone to another agent in the meantime`)
+        : decide(ledger, task);
     },
   };
+}
+
+function hasChangedHands(ledger: Ledger, task: TaskRow, seen: Seen): boolean {
+  const held = ledger.openAssignment(task.id);
+  if (!held || seen.assignmentId === undefined || isRinging(held)) return false;
+  return held.assignmentId !== seen.assignmentId;
+}
+
+/** An on-demand request moves from agent to agent by itself, and is nobody's until it is accepted. */
+export function isRinging({ kind, status }: Task): boolean {
+  return kind === 'on_demand' && status === 'assigned';
 }

@@ -1,5 +1,6 @@
 import type { NewTask } from '@field-agent/contract';
 import type { Transaction } from '../../db/database.ts';
+import { fillRememberedPins } from '../../places/pins.ts';
 import { Refusal } from '../../refusal.ts';
 import type { Needs } from '../../services.ts';
 import { readDetails } from '../details.ts';
@@ -34,6 +35,10 @@ export function draftTask(
       missesForgivenAt: 0,
       dispatchReason: '',
       cancellation: null,
+      failureOpen: 0,
+      retryOfId: null,
+      retriedAsId: null,
+      erasedAt: null,
       revision: 1,
       createdAt: now,
       updatedAt: now,
@@ -88,6 +93,7 @@ export async function createTask(
   given: NewTask,
   actor: Actor,
 ): Promise<Creation> {
+  await fillRememberedPins(needs.db, [given]);
   const draft = draftTask(needs, given);
   const [creation] = await needs.db.write((tx) => createTasks(tx, needs, [draft], actor));
   return creation as Creation;

@@ -59,6 +59,8 @@ function toOfficeTask(row: TaskRow, assignments: Task[], evidence: LateEvidenceR
     nobodyFoundAt: toIso(row.nobodyFoundAt),
     events: current?.events ?? [],
     proof: current?.proof ?? null,
+    goodsDestination: current?.goodsDestination ?? null,
+    failureOpen: row.failureOpen === 1,
     cancellation: JSON.parse(row.cancellation ?? 'null') as OfficeTask['cancellation'],
     assignments: assignments.map(({ assignmentId, agentId, status, events, endedAt, endReason, updatedAt }) => ({
       id: assignmentId,
@@ -71,6 +73,7 @@ function toOfficeTask(row: TaskRow, assignments: Task[], evidence: LateEvidenceR
       events,
     })),
     lateEvidence: evidence.map((each) => toLateEvidence(each, nameOf)),
+    erasedAt: toIso(row.erasedAt),
     createdAt: toIso(row.createdAt),
     updatedAt: toIso(row.updatedAt),
     endedAt: toIso(row.endedAt),

@@ -1,0 +1,64 @@
+import type { BodyOf, NewTask } from '@field-agent/contract';
+import type { Reader } from '../../db/database.ts';
+import { fillRememberedPins } from '../../places/pins.ts';
+import { notFound, Refusal } from '../../refusal.ts';
+import type { Needs } from '../../services.ts';
+import { assignmentsOf } from '../assignments.ts';
+import { findTemplate, whatStillHolds } from '../details.ts';
+import type { Change } from '../door.ts';
+import type { Actor } from '../moves.ts';
+import type { TaskRow } from '../tables.ts';
+import { createTasks, type Creation, draftTask } from './create.ts';
+
+export type RetryNeeds = Needs<'db' | 'door' | 'settings' | 'clock' | 'newId'>;
+
+/** A task has one next attempt, so two dispatchers who both press Retry send one agent. */
+export function retryTask(
+  needs: RetryNeeds,
+  id: string,
+  changes: BodyOf<'POST /office/tasks/{id}/retry'>,
+  actor: Actor,
+): Promise<Creation> {
+  return needs.db.write(async (tx) => {
+    const first = await tx.lockRows(tx.query.selectFrom('tasks').selectAll().where('id', '=', id)).executeTakeFirst();
+    if (!first) throw notFound('task');
+    if (first.retriedAsId) return { id: first.retriedAsId, isNew: false };
+    if (first.status !== 'failed' && first.status !== 'cancelled') throw new Refusal('not_retriable');
+
+    const sent = { pickupAddress: await whereTheGoodsAre(tx, first), ...changes };
+    const given: NewTask = {
+      ...whatStillHolds(first, sent),
+      kind: first.kind,
+      templateId: findTemplate(needs.settings.current, first.templateId)?.id,
+      scheduledStart: undefined,
+      scheduledEnd: undefined,
+      readyAt: null,
+      ...sent,
+    };
+    await fillRememberedPins(tx, [given]);
+    const draft = draftTask(needs, given);
+    draft.row.retryOfId = id;
+    await createTasks(tx, needs, [draft], actor);
+    await tx.updateRows('tasks', [{ id, retriedAsId: draft.row.id, failureOpen: 0, updatedAt: tx.now }]);
+    tx.announce({ kind: 'office', topic: 'tasks', id });
+    return { id: draft.row.id, isNew: true };
+  });
+}
+
+export function dismissFailure(taskId: string): Change<undefined> {
+  return {
+    taskId,
+    decide(ledger) {
+      const task = ledger.task(taskId);
+      if (!task) return notFound('task');
+      if (task.failureOpen) ledger.changeTask(task, { failureOpen: 0 });
+      return undefined;
+    },
+  };
+}
+
+async function whereTheGoodsAre(db: Reader, task: TaskRow): Promise<string> {
+  const assignments = (await assignmentsOf(db, [task.id])).get(task.id);
+  const last = assignments?.find(({ assignmentId }) => assignmentId === task.assignmentId);
+  return last?.goodsDestination ?? task.pickupAddress;
+}
