@@ -6,6 +6,7 @@ import { OneOf } from './fields.ts';
 import { importProblems } from './imports.ts';
 import { messageProblems } from './messages.ts';
 import { officeTaskProblems } from './office-tasks.ts';
+import { payProblems } from './pay.ts';
 import { placeProblems } from './places.ts';
 import { staffProblems } from './staff.ts';
 import { Receipt, taskProblems } from './tasks.ts';
@@ -30,6 +31,7 @@ export const PROBLEMS = {
   ...taskProblems,
   ...officeTaskProblems,
   ...uploadProblems,
+  ...payProblems,
   ...staffProblems,
   ...boardProblems,
   ...dispatchProblems,

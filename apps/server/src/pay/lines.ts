@@ -1,17 +1,18 @@
-import type { StoredPayLine } from '@field-agent/contract';
-import { formatAmount, minorUnits, type Money, type PayLine, toIso } from '@field-agent/domain';
-import { type LockedAgent, nextVersion } from '../agents/locks.ts';
-import { getAgent } from '../agents/queries.ts';
+import type { BodyOf, StoredPayLine } from '@field-agent/contract';
+import { formatAmount, localDate, minorUnits, type PayLine, toIso } from '@field-agent/domain';
+import { lockAgent, type LockedAgent, nextVersion, saveAgents } from '../agents/locks.ts';
 import type { Transaction } from '../db/database.ts';
+import { readAmount } from '../http/typed-values.ts';
 import { invalidField } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import type { PayLineRow } from './tables.ts';
 
 export function toPayLineRow(line: PayLine, agent: LockedAgent): PayLineRow {
-  return { ...line, agentId: agent.id, amount: minorUnits(line), at: Date.parse(line.at), version: nextVersion(agent) };
+  const version = nextVersion(agent);
+  return { ...line, agentId: agent.id, amount: minorUnits(line), at: Date.parse(line.at), version, paydayId: null };
 }
 
-export function toStoredPayLine(row: PayLineRow): StoredPayLine {
+export function toStoredPayLine({ agentId: _agentId, paydayId: _paydayId, ...row }: PayLineRow): StoredPayLine {
   return { ...row, amount: formatAmount(row.amount, row.currency), at: toIso(row.at) };
 }
 
@@ -26,21 +27,29 @@ export async function insertPayLines(tx: Transaction, rows: PayLineRow[]): Promi
   for (const { agentId } of rows) tx.announce({ kind: 'office', topic: 'pay', id: agentId });
 }
 
-export async function sumEarnings(
-  { db }: Needs<'db'>,
+export function addAdjustment(
+  { db, settings, newId }: Needs<'db' | 'settings' | 'newId'>,
   agentId: string,
-  days: { from: string; to: string },
-): Promise<Money[]> {
-  if (days.to < days.from) throw invalidField('to', 'must not be before from');
-  await getAgent(db, agentId);
-  const totals = await db.query
-    .selectFrom('payLines')
-    .select((eb) => ['currency', eb.fn.sum<number>('amount').as('units')])
-    .where('agentId', '=', agentId)
-    .where('date', '>=', days.from)
-    .where('date', '<=', days.to)
-    .groupBy('currency')
-    .orderBy('currency')
-    .execute();
-  return totals.map(({ currency, units }) => ({ currency, amount: formatAmount(units, currency) }));
+  { amount, currency = settings.current.currency, reason, date }: BodyOf<'POST /office/agents/{id}/adjustments'>,
+): Promise<StoredPayLine> {
+  if (readAmount('amount', amount.replace('-', ''), currency) === 0) throw invalidField('amount', 'must not be zero');
+  return db.write(async (tx) => {
+    const agent = await lockAgent(tx, agentId);
+    const line: PayLine = {
+      id: newId(),
+      kind: 'adjustment',
+      taskId: null,
+      serviceCode: null,
+      amount,
+      currency,
+      date: date ?? localDate(tx.now, agent.timeZone),
+      at: toIso(tx.now),
+      reason: reason.trim(),
+    };
+    const row = toPayLineRow(line, agent);
+    await insertPayLines(tx, [row]);
+    await saveAgents(tx, [agent]);
+    tx.announce({ kind: 'agent', agentId });
+    return toStoredPayLine(row);
+  });
 }

@@ -1,9 +1,35 @@
 import type { Router } from '../http/router.ts';
 import type { Services } from '../services.ts';
-import { sumEarnings } from './lines.ts';
+import { earningsOfAgent, earningsOfFleet, payLinesOfAgent } from './earnings.ts';
+import { addAdjustment } from './lines.ts';
+import { closePayday, getPayday, listPaydays, markPaid, unclaimedEarnings } from './paydays.ts';
+import { dismissEvidence, listUnpaidTrips, listUnsettledEvidence, payAnyway } from './unpaid-work.ts';
 
 export function payRoutes(route: Router, services: Services): void {
+  const { db } = services;
+  route('GET /office/earnings', async ({ query }) => ({ agents: await earningsOfFleet(db, query) }));
   route('GET /office/agents/{id}/earnings', async ({ params, query }) => ({
-    totals: await sumEarnings(services, params.id, query),
+    totals: await earningsOfAgent(db, params.id, query),
   }));
+  route('GET /office/agents/{id}/pay-lines', async ({ params, query }) => ({
+    payLines: await payLinesOfAgent(db, params.id, query),
+  }));
+  route('POST /office/agents/{id}/adjustments', ({ params, body }) => addAdjustment(services, params.id, body));
+
+  route('GET /office/late-evidence', () => listUnsettledEvidence(db));
+  route('POST /office/tasks/{id}/pay-anyway', ({ params, body }) =>
+    payAnyway(services, { ...body, taskId: params.id }),
+  );
+  route('POST /office/tasks/{id}/dismiss-evidence', ({ params, body }) =>
+    dismissEvidence(services, { ...body, taskId: params.id }),
+  );
+
+  route('GET /office/paydays/next', async ({ query }) => ({
+    agents: await unclaimedEarnings(db, query.lastDay),
+    unpaidTrips: await listUnpaidTrips(db, query.lastDay),
+  }));
+  route('POST /office/paydays', ({ body }) => closePayday(services, body.lastDay));
+  route('GET /office/paydays', () => listPaydays(db));
+  route('GET /office/paydays/{id}', ({ params }) => getPayday(db, params.id));
+  route('POST /office/paydays/{id}/paid', ({ params, body }) => markPaid(services, params.id, body));
 }

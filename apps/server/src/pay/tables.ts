@@ -1,4 +1,5 @@
 import type { PayLine } from '@field-agent/domain';
+import { type RawBuilder, sql } from 'kysely';
 import { primary, required, type SchemaTools } from '../db/schema.ts';
 
 export type PayLineRow = Omit<PayLine, 'amount' | 'at'> & {
@@ -6,9 +7,25 @@ export type PayLineRow = Omit<PayLine, 'amount' | 'at'> & {
   amount: number;
   at: number;
   version: number;
+  paydayId: string | null;
 };
 
-export type PayTables = { payLines: PayLineRow };
+export type PaydayRow = { id: string; lastDay: string; closedAt: number };
+
+export type StatementRow = {
+  id: string;
+  paydayId: string;
+  agentId: string;
+  /** JSON. */
+  totals: string;
+  paidAt: number | null;
+  version: number;
+};
+
+export type PayTables = { payLines: PayLineRow; paydays: PaydayRow; statements: StatementRow };
+
+/** Spelt out, because a planner matches a partial index only against literal values. */
+export const ENDED_WITHOUT_FEE: RawBuilder<boolean> = sql`status in ('failed', 'cancelled')`;
 
 export async function createPayTables({ schema, key }: SchemaTools): Promise<void> {
   await schema
@@ -24,7 +41,33 @@ export async function createPayTables({ schema, key }: SchemaTools): Promise<voi
     .addColumn('at', 'bigint', required)
     .addColumn('reason', 'text')
     .addColumn('version', 'bigint', required)
+    .addColumn('paydayId', key)
     .execute();
   await schema.createIndex('payLinesByVersion').on('payLines').columns(['agentId', 'version']).execute();
   await schema.createIndex('payLinesByDate').on('payLines').columns(['agentId', 'date']).execute();
+  await schema.createIndex('payLinesByPayday').on('payLines').columns(['paydayId', 'date']).execute();
+  await schema
+    .createIndex('assignmentsWithoutFee')
+    .on('assignments')
+    .column('endedAt')
+    .where(ENDED_WITHOUT_FEE)
+    .execute();
+
+  await schema
+    .createTable('paydays')
+    .addColumn('id', key, primary)
+    .addColumn('lastDay', key, required)
+    .addColumn('closedAt', 'bigint', required)
+    .execute();
+  await schema
+    .createTable('statements')
+    .addColumn('id', key, primary)
+    .addColumn('paydayId', key, required)
+    .addColumn('agentId', key, required)
+    .addColumn('totals', 'text', required)
+    .addColumn('paidAt', 'bigint')
+    .addColumn('version', 'bigint', required)
+    .execute();
+  await schema.createIndex('statementsByPayday').on('statements').column('paydayId').execute();
+  await schema.createIndex('statementsByVersion').on('statements').columns(['agentId', 'version']).execute();
 }
