@@ -1,5 +1,8 @@
 import { distanceMetres, type Point } from '@field-agent/domain';
 
+export { orderStops } from './routing/order-stops.ts';
+export type { OrderedStop } from './routing/stops.ts';
+
 export type WaitingTask = { id: string; firstStop: Point | null; excludedAgentIds: ReadonlySet<string> };
 export type AvailableAgent = { id: string; position: Point | null; openTasks: number };
 export type Offer = { taskId: string; agentId: string };
