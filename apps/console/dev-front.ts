@@ -9,7 +9,7 @@ export const devFront: Plugin = {
   config: () => ({
     server: {
       proxy: {
-        '^/($|(apps|packages|node_modules|assets|_expo|maplibre|hot|message|symbolicate)\\b)': {
+        '^/($|(apps|packages|node_modules|assets|_expo|maplibre|zxing|manifest|icon|hot|message|symbolicate)\\b)': {
           target: DEV_METRO_URL,
           ws: true,
         },

@@ -4,6 +4,7 @@ import { startDispatching } from './dispatch/rounds.ts';
 import { createApp } from './http/app.ts';
 import { startJobs } from './jobs/runner.ts';
 import { errorCode, errorMessage, OperatorError } from './operator-error.ts';
+import { startRetention } from './privacy/retention.ts';
 import { openServices, type Services, type Surroundings } from './services.ts';
 
 export type Server = { url: string; services: Services; stop(): Promise<void> };
@@ -18,7 +19,7 @@ export async function startServer(config: Config, surroundings: Partial<Surround
     await services.close();
     throw error;
   }
-  const loops = [startJobs(services), startDispatching(services)];
+  const loops = [startJobs(services), startDispatching(services), startRetention(services)];
 
   async function stop(): Promise<void> {
     await app.close();

@@ -9,6 +9,7 @@ import { officeTaskEndpoints } from './office-tasks.ts';
 import { operationEndpoints } from './operations.ts';
 import { payEndpoints } from './pay.ts';
 import { placeEndpoints } from './places.ts';
+import { privacyEndpoints } from './privacy.ts';
 import { settingsEndpoints } from './settings.ts';
 import { staffEndpoints } from './staff.ts';
 import { syncEndpoints } from './sync.ts';
@@ -35,6 +36,7 @@ export const api = {
   ...dispatchEndpoints,
   ...boardEndpoints,
   ...staffEndpoints,
+  ...privacyEndpoints,
   ...operationEndpoints,
 };
 

@@ -9,6 +9,7 @@ export * from './messages.ts';
 export * from './office-tasks.ts';
 export * from './pay.ts';
 export * from './places.ts';
+export * from './privacy.ts';
 export * from './problems.ts';
 export * from './settings.ts';
 export * from './staff.ts';

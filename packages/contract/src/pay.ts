@@ -148,6 +148,15 @@ export const payEndpoints = {
     reply: Type.Object({ paydays: Type.Array(PaydaySummary) }),
   },
   'GET /office/paydays/{id}': { summary: "A payday's statements", access: OWNER, params: ById, reply: Payday },
+  'GET /office/paydays/{id}/export': {
+    summary: "A payday's statements as CSV",
+    access: OWNER,
+    params: ById,
+    query: Input({
+      rows: Type.Optional(OneOf(['totals', 'lines'], 'One row per agent and currency, unless `lines`.')),
+    }),
+    reply: 'bytes',
+  },
   'POST /office/paydays/{id}/paid': {
     summary: 'Mark statements as paid, or as not paid after all',
     access: OWNER,

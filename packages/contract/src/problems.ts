@@ -8,6 +8,7 @@ import { messageProblems } from './messages.ts';
 import { officeTaskProblems } from './office-tasks.ts';
 import { payProblems } from './pay.ts';
 import { placeProblems } from './places.ts';
+import { privacyProblems } from './privacy.ts';
 import { staffProblems } from './staff.ts';
 import { Receipt, taskProblems } from './tasks.ts';
 import { trackingProblems } from './tracking.ts';
@@ -32,6 +33,7 @@ export const PROBLEMS = {
   ...officeTaskProblems,
   ...uploadProblems,
   ...payProblems,
+  ...privacyProblems,
   ...staffProblems,
   ...boardProblems,
   ...dispatchProblems,

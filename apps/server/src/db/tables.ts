@@ -5,6 +5,7 @@ import { createJobTables, type JobTables } from '../jobs/tables.ts';
 import { createMessageTables, type MessageTables } from '../messages/tables.ts';
 import { createPayTables, type PayTables } from '../pay/tables.ts';
 import { createPlaceTables, type PlaceTables } from '../places/tables.ts';
+import { createPrivacyTables, type PrivacyTables } from '../privacy/tables.ts';
 import { createSettingsTables, type SettingsTables } from '../settings/tables.ts';
 import { createTaskTables, type TaskTables } from '../tasks/tables.ts';
 import { createTrackingTables, type TrackingTables } from '../tracking/tables.ts';
@@ -19,6 +20,7 @@ export type Tables = SettingsTables &
   UploadTables &
   PayTables &
   JobTables &
+  PrivacyTables &
   PlaceTables &
   ImportTables &
   TrackingTables &
@@ -34,6 +36,7 @@ export async function createTables(tools: SchemaTools): Promise<void> {
   await createUploadTables(tools);
   await createPayTables(tools);
   await createJobTables(tools);
+  await createPrivacyTables(tools);
   await createPlaceTables(tools);
   await createImportTables(tools);
   await createTrackingTables(tools);

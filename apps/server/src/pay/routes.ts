@@ -1,6 +1,8 @@
 import type { Router } from '../http/router.ts';
+import { offerAsCsv } from '../imports/csv-export.ts';
 import type { Services } from '../services.ts';
 import { earningsOfAgent, earningsOfFleet, payLinesOfAgent } from './earnings.ts';
+import { linesCsv, totalsCsv } from './export.ts';
 import { addAdjustment } from './lines.ts';
 import { closePayday, getPayday, listPaydays, markPaid, unclaimedEarnings } from './paydays.ts';
 import { dismissEvidence, listUnpaidTrips, listUnsettledEvidence, payAnyway } from './unpaid-work.ts';
@@ -31,5 +33,10 @@ export function payRoutes(route: Router, services: Services): void {
   route('POST /office/paydays', ({ body }) => closePayday(services, body.lastDay));
   route('GET /office/paydays', () => listPaydays(db));
   route('GET /office/paydays/{id}', ({ params }) => getPayday(db, params.id));
+  route('GET /office/paydays/{id}/export', async ({ params, query: { rows = 'totals' }, reply }) => {
+    const payday = await getPayday(db, params.id);
+    offerAsCsv(reply, `pay-${rows}-${payday.lastDay}.csv`);
+    return rows === 'lines' ? linesCsv(db, payday) : totalsCsv(payday);
+  });
   route('POST /office/paydays/{id}/paid', ({ params, body }) => markPaid(services, params.id, body));
 }

@@ -45,7 +45,7 @@ export async function createPayTables({ schema, key }: SchemaTools): Promise<voi
     .execute();
   await schema.createIndex('payLinesByVersion').on('payLines').columns(['agentId', 'version']).execute();
   await schema.createIndex('payLinesByDate').on('payLines').columns(['agentId', 'date']).execute();
-  await schema.createIndex('payLinesByPayday').on('payLines').columns(['paydayId', 'date']).execute();
+  await schema.createIndex('payLinesByPayday').on('payLines').columns(['paydayId', 'agentId']).execute();
   await schema
     .createIndex('assignmentsWithoutFee')
     .on('assignments')

@@ -1,4 +1,5 @@
 import type { Settings } from '@field-agent/contract';
+import { USUAL_SPEEDS } from '@field-agent/domain';
 import type { Transaction } from '../db/database.ts';
 import type { Needs } from '../services.ts';
 
@@ -11,6 +12,7 @@ const DEFAULTS: Settings = {
   dispatchMode: 'automatic',
   support: { phone: '', email: '', address: '', website: '' },
   signupTemplate: { id: null, name: '', fields: [] },
+  vehicleSpeeds: USUAL_SPEEDS,
   sendTrackingLinks: false,
   retentionDays: null,
   taskTemplates: [],

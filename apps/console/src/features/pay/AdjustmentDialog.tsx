@@ -1,0 +1,45 @@
+import { SegmentedControl, Select, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import type { ReactNode } from 'react';
+import { useApi, useWrite } from '../../api/queries.ts';
+import { AmountInput } from '../../ui/AmountInput.tsx';
+import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
+
+const DIRECTIONS = [
+  { value: 'add', label: 'Add to pay' },
+  { value: 'deduct', label: 'Take from pay' },
+];
+
+export function AdjustmentDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const agents = useApi('GET /office/agents', {}, ['agents']).data?.agents ?? [];
+  const form = useForm({ initialValues: { agentId: '', direction: 'add', amount: '', reason: '' } });
+  const adjust = useWrite('POST /office/agents/{id}/adjustments', { form, onSuccess: onClose });
+  const { agentId, direction, amount, reason } = form.values;
+  const body = { amount: direction === 'deduct' ? `-${amount}` : amount, reason };
+  return (
+    <ConfirmDialog
+      title="Adjust pay"
+      confirmLabel="Add adjustment"
+      pending={adjust.isPending}
+      onClose={onClose}
+      onConfirm={() => adjust.mutate({ params: { id: agentId }, body })}
+    >
+      <Select
+        label="Agent"
+        required
+        searchable
+        data={agents.filter(({ state }) => state !== 'pending').map(({ id, name }) => ({ value: id, label: name }))}
+        {...form.getInputProps('agentId')}
+      />
+      <SegmentedControl aria-label="Direction" data={DIRECTIONS} {...form.getInputProps('direction')} />
+      <AmountInput label="Amount" required {...form.getInputProps('amount')} />
+      <TextInput
+        label="Reason"
+        description="The agent sees it in Earnings, on today's date."
+        required
+        maxLength={200}
+        {...form.getInputProps('reason')}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,107 @@
+import { type CustomerTask, MOST_TASKS_PER_ERASURE } from '@field-agent/contract';
+import { type Action, parseIdentifier, toIso, withholdCustomerData } from '@field-agent/domain';
+import { sql } from 'kysely';
+import type { Transaction } from '../db/database.ts';
+import { forgetPins } from '../places/pins.ts';
+import { notFound, Refusal } from '../refusal.ts';
+import type { Needs } from '../services.ts';
+import type { Change } from '../tasks/door.ts';
+import { removeProofFiles } from './proof-files.ts';
+
+const NO_CUSTOMER = {
+  customerName: '',
+  customerPhone: '',
+  customerEmail: '',
+  customerAddress: '',
+  dropLat: null,
+  dropLng: null,
+  dispatchNotes: '',
+};
+
+export async function findCustomerTasks(
+  { db, settings }: Needs<'db' | 'settings'>,
+  typed: string,
+): Promise<CustomerTask[]> {
+  const customer = typed.trim();
+  const contact = parseIdentifier(customer, settings.current.region);
+  const rows = await db.query
+    .selectFrom('tasks')
+    .select(['id', 'serviceCode', 'customerName', 'customerAddress', 'endedAt'])
+    .where((eb) =>
+      eb.or([
+        sql<boolean>`lower("customerName") = lower(${customer})`,
+        eb('serviceCode', '=', customer.toUpperCase()),
+        ...(contact ? [eb(contact.kind === 'email' ? 'customerEmail' : 'customerPhone', '=', contact.value)] : []),
+      ]),
+    )
+    .orderBy('createdAt')
+    .limit(MOST_TASKS_PER_ERASURE)
+    .execute();
+  return rows.map((row) => ({ ...row, endedAt: toIso(row.endedAt) }));
+}
+
+/** All of the tasks or none. Says how many there were. */
+export function eraseCustomers({ db, door, newId }: Needs<'db' | 'door' | 'newId'>, ids: string[]): Promise<number> {
+  const taskIds = [...new Set(ids)];
+  return db.write(async (tx) => {
+    const copies = await tx.query
+      .selectFrom('assignments')
+      .select(['taskId', 'agentId'])
+      .distinct()
+      .where(tx.isAnyOf('taskId', taskIds))
+      .execute();
+    const results = await door.within(tx, [...taskIds.map(eraseTask), ...copies.map(eraseAgentsCopy)]);
+    const addresses = results.flatMap((result) => {
+      if (result instanceof Refusal) throw result;
+      return result;
+    });
+    await eraseLateEvidence(tx, taskIds);
+    await removeProofFiles(tx, taskIds, newId);
+    await forgetPins(tx, addresses);
+    return taskIds.length;
+  });
+}
+
+/** These two give the addresses that they erased. */
+function eraseTask(taskId: string): Change<string[]> {
+  return {
+    taskId,
+    decide(ledger) {
+      const task = ledger.task(taskId);
+      if (!task) return notFound('task');
+      if (task.endedAt === null)
+        return new Refusal('task_open', `${task.serviceCode} is still open. Finish or cancel it first`);
+      const { customerAddress } = task;
+      const cancellation =
+        task.cancellation && JSON.stringify({ ...(JSON.parse(task.cancellation) as object), reason: '' });
+      ledger.changeTask(task, { ...NO_CUSTOMER, cancellation, failureOpen: 0, erasedAt: ledger.now });
+      return [customerAddress];
+    },
+  };
+}
+
+function eraseAgentsCopy({ taskId, agentId }: { taskId: string; agentId: string }): Change<string[]> {
+  return {
+    taskId,
+    agentId,
+    decide(ledger) {
+      const copies = ledger.assignments(taskId).filter((assignment) => assignment.agentId === agentId);
+      for (const copy of copies) ledger.putAssignment({ ...withholdCustomerData(copy), customerName: '' });
+      const earlierAddresses = copies.flatMap(({ edits }) => edits.filter(({ field }) => field === 'customerAddress'));
+      return [...copies.map((copy) => copy.customerAddress), ...earlierAddresses.map(({ from }) => String(from))];
+    },
+  };
+}
+
+async function eraseLateEvidence(tx: Transaction, taskIds: string[]): Promise<void> {
+  const rows = await tx.query
+    .selectFrom('lateEvidence')
+    .select(['id', 'action'])
+    .where(tx.isAnyOf('taskId', taskIds))
+    .execute();
+  const bare = rows.map((row) => {
+    const { id, status, at, receivedAt, by } = JSON.parse(row.action) as Action;
+    return { id: row.id, action: JSON.stringify({ id, status, at, receivedAt, by }) };
+  });
+  await tx.updateRows('lateEvidence', bare);
+}

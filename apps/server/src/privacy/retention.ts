@@ -1,0 +1,33 @@
+import { DAY, MINUTE } from '@field-agent/domain';
+import { type Loop, startLoop } from '../jobs/loop.ts';
+import type { Needs } from '../services.ts';
+import { eraseCustomers } from './erase.ts';
+
+const TASKS_PER_BATCH = 100;
+const REST = { betweenBatches: 100, whenDone: 10 * MINUTE };
+
+/** Erases customers by age, if the owner has set a retention period. */
+export function startRetention(needs: Needs<'db' | 'door' | 'newId' | 'settings' | 'clock' | 'log'>): Loop {
+  const { db, settings, clock, log } = needs;
+  const loop = startLoop(log, 'Erasing old customers', async () => {
+    // What cannot be undone must not rest on this node's copy of the setting.
+    await settings.reload();
+    const { retentionDays } = settings.current;
+    if (retentionDays === null) return REST.whenDone;
+    const due = await db.query
+      .selectFrom('tasks')
+      .select('id')
+      .where('erasedAt', 'is', null)
+      .where('endedAt', '<=', clock() - retentionDays * DAY)
+      .limit(TASKS_PER_BATCH)
+      .execute();
+    if (due.length > 0)
+      await eraseCustomers(
+        needs,
+        due.map(({ id }) => id),
+      );
+    return due.length === TASKS_PER_BATCH ? REST.betweenBatches : REST.whenDone;
+  });
+  db.signals.on('settings', () => loop.wake());
+  return loop;
+}
