@@ -4,12 +4,14 @@ import { AGENT, type Endpoints, OFFICE } from './endpoint.ts';
 import {
   ById,
   Done,
+  Email,
   Input,
   Latitude,
   Longitude,
   Name,
   Nullable,
   OneOf,
+  Phone,
   Text,
   Time,
   TimeZone,
@@ -31,6 +33,8 @@ export const Agent = Type.Object({
   name: Type.String(),
   email: Nullable(Type.String()),
   phone: Nullable(Type.String()),
+  mustChangePassword: Type.Boolean({ description: "They still have an invite's password, and can only replace it." }),
+  inviteExpiresAt: Nullable(Time),
   photoUrl: Nullable(Type.String({ description: 'A path on this server. Fetch it with the same token.' })),
   vehicleType: OneOf(VEHICLE_TYPES),
   vehiclePlate: Type.String(),
@@ -61,8 +65,27 @@ const ProfileEdit = Type.Partial(
 );
 export type ProfileEdit = Static<typeof ProfileEdit>;
 
+export const Invite = Type.Object({
+  channel: OneOf(['mail', 'sms', null], 'How it is being sent. Null when no channel that reaches them is set up.'),
+  expiresAt: Time,
+  password: Nullable(Type.String({ description: 'Only when it is not being sent.' })),
+  text: Nullable(Type.String({ description: 'The whole invite to pass on by hand, when it is not being sent.' })),
+});
+export type Invite = Static<typeof Invite>;
+
+const Addresses = { email: Type.Optional(Nullable(Email)), phone: Type.Optional(Nullable(Phone)) };
+const InvitedAgent = Type.Object({ ...Agent.properties, invite: Invite });
+export type InvitedAgent = Static<typeof InvitedAgent>;
+
 export const agentEndpoints = {
-  'GET /me': { summary: 'The agent who is logged in', access: AGENT, reply: Agent },
+  'GET /me': { summary: 'The agent who is logged in', access: AGENT, beforePasswordChange: true, reply: Agent },
+  'DELETE /me': {
+    summary: 'Delete the account',
+    description: 'The profile is erased. Tasks, fees and dates stay for the books.',
+    access: AGENT,
+    reply: Agent,
+    problems: ['task_under_way'],
+  },
   'PATCH /me': {
     summary: 'Change the profile or availability',
     description: 'With an `actionId`, a repeat changes nothing, so it cannot undo a later edit.',
@@ -89,5 +112,64 @@ export const agentEndpoints = {
     reply: Type.Object({ agents: Type.Array(Agent) }),
   },
   'GET /office/agents/{id}': { summary: 'One agent', access: OFFICE, params: ById, reply: Agent },
-  'POST /office/agents/{id}/approve': { summary: 'Let an agent get work', access: OFFICE, params: ById, reply: Agent },
+  'POST /office/agents': {
+    summary: 'Invite an agent',
+    description: 'They are approved already. A sign-up that is waiting for approval loses the address to them.',
+    access: OFFICE,
+    body: Input({ name: Name, ...Addresses }),
+    reply: InvitedAgent,
+    statuses: [201],
+    problems: ['account_exists'],
+  },
+  'POST /office/invites': {
+    summary: 'Invite a list of agents',
+    access: OFFICE,
+    body: Input({
+      list: Text(200_000, 'Up to 1,000 lines, each with a name and an email address, a number or both, in any order.'),
+    }),
+    reply: Type.Object({
+      agents: Type.Array(InvitedAgent),
+      rejected: Type.Array(Type.Object({ line: Type.Integer(), text: Type.String(), message: Type.String() })),
+    }),
+  },
+  'PATCH /office/agents/{id}': {
+    summary: 'Edit an agent',
+    description: "A changed address voids the codes and the invite's password that went to the old one.",
+    access: OFFICE,
+    params: ById,
+    body: Input({ ...ProfileEdit.properties, ...Addresses, shiftEndsAt: Type.Optional(Nullable(Time)) }),
+    reply: Agent,
+    problems: ['account_exists'],
+  },
+  'POST /office/agents/{id}/invite': {
+    summary: 'Invite an agent again',
+    description: 'Their password is replaced, and their logins end.',
+    access: OFFICE,
+    params: ById,
+    reply: InvitedAgent,
+    problems: ['agent_not_approved'],
+  },
+  'POST /office/agents/{id}/code': {
+    summary: 'Make a sign-in code for an agent',
+    description: 'To pass on by hand. It works once, also while guesses at that account are being refused.',
+    access: OFFICE,
+    params: ById,
+    reply: Type.Object({ code: Type.String(), expiresAt: Time }),
+    statuses: [201],
+    problems: ['agent_deactivated'],
+  },
+  'POST /office/agents/{id}/approve': {
+    summary: 'Approve an agent',
+    description: 'Lets a new or deactivated agent get work.',
+    access: OFFICE,
+    params: ById,
+    reply: Agent,
+  },
+  'POST /office/agents/{id}/deactivate': {
+    summary: 'Deactivate an agent',
+    description: 'Their logins end. Tasks not yet started return to dispatch, and started ones wait for a dispatcher.',
+    access: OFFICE,
+    params: ById,
+    reply: Agent,
+  },
 } as const satisfies Endpoints;

@@ -12,6 +12,10 @@ export type Endpoint = {
   summary: string;
   description?: string;
   access: 'public' | readonly Role[];
+  /** Open to a login that has yet to replace its invite's password. */
+  beforePasswordChange?: true;
+  /** A POST that only calculates, which the audit log leaves out. */
+  changesNothing?: true;
   params?: TSchema;
   query?: TSchema;
   /** `file` is a multipart form with one part, named `file`. */

@@ -1,11 +1,19 @@
 import type { Role } from '@field-agent/contract';
 import { MINUTE } from '@field-agent/domain';
 import { LRUCache } from 'lru-cache';
+import type { Reader } from '../db/database.ts';
 import type { Needs } from '../services.ts';
-import { hashToken } from './secrets.ts';
+import { hashToken, isApiKey } from './secrets.ts';
 
-/** For an agent, `id` is also the agent's id. */
-export type Caller = { id: string; name: string; role: Role; loginId: string; expiresAt: number };
+/** For an agent, `id` is also the agent's id. An API key is its own login. */
+export type Caller = {
+  id: string;
+  name: string;
+  role: Role;
+  loginId: string;
+  expiresAt: number;
+  mustChangePassword?: boolean;
+};
 
 export type Callers = { identify(token: string): Promise<Caller | undefined> };
 
@@ -19,33 +27,34 @@ const OFFICE_KEY_CALLER: Caller = {
 
 export function createCallers({ db, clock, config }: Needs<'db' | 'clock' | 'config'>): Callers {
   const officeKeyHash = config.officeApiKey && hashToken(config.officeApiKey);
-  const known = new LRUCache<string, Caller>({ max: 50_000, ttl: MINUTE });
+  const hashesByUser = new Map<string, Set<string>>();
+  const known = new LRUCache<string, Caller>({
+    max: 50_000,
+    ttl: MINUTE,
+    dispose({ id }, tokenHash) {
+      const hashes = hashesByUser.get(id);
+      if (hashes?.delete(tokenHash) && hashes.size === 0) hashesByUser.delete(id);
+    },
+  });
   let revocations = 0;
 
   db.signals.on('access', ({ userId }) => {
     revocations++;
-    const revoked = [...known.entries()].filter(([, caller]) => caller.id === userId);
-    for (const [tokenHash] of revoked) known.delete(tokenHash);
+    for (const tokenHash of hashesByUser.get(userId) ?? []) known.delete(tokenHash);
   });
   db.signals.on('missed', () => {
     revocations++;
     known.clear();
   });
 
-  async function lookUp(tokenHash: string): Promise<Caller | undefined> {
+  async function lookUp(token: string, tokenHash: string): Promise<Caller | undefined> {
     const revocationsBefore = revocations;
-    const row = await db.query
-      .selectFrom('tokens')
-      .innerJoin('users', 'users.id', 'tokens.userId')
-      .select(['id', 'name', 'role', 'kind', 'loginId', 'expiresAt'])
-      .where('hash', '=', tokenHash)
-      .where('kind', '!=', 'refresh')
-      .executeTakeFirst();
-    if (!row) return undefined;
-    const { kind, ...user } = row;
-    const caller: Caller = { ...user, role: kind === 'hand_in' ? kind : user.role };
+    const caller = await (isApiKey(token) ? findKey : findLogin)(db, tokenHash);
     // A revocation that passed this query must not be undone by remembering its result.
-    if (revocations === revocationsBefore) known.set(tokenHash, caller);
+    if (caller && revocations === revocationsBefore) {
+      known.set(tokenHash, caller);
+      hashesByUser.set(caller.id, (hashesByUser.get(caller.id) ?? new Set<string>()).add(tokenHash));
+    }
     return caller;
   }
 
@@ -53,8 +62,31 @@ export function createCallers({ db, clock, config }: Needs<'db' | 'clock' | 'con
     async identify(token) {
       const tokenHash = hashToken(token);
       if (tokenHash === officeKeyHash) return OFFICE_KEY_CALLER;
-      const caller = known.get(tokenHash) ?? (await lookUp(tokenHash));
+      const caller = known.get(tokenHash) ?? (await lookUp(token, tokenHash));
       return caller && caller.expiresAt > clock() ? caller : undefined;
     },
   };
+}
+
+async function findLogin(db: Reader, tokenHash: string): Promise<Caller | undefined> {
+  const row = await db.query
+    .selectFrom('tokens')
+    .innerJoin('users', 'users.id', 'tokens.userId')
+    .select(['id', 'name', 'role', 'kind', 'loginId', 'expiresAt', 'inviteExpiresAt'])
+    .where('hash', '=', tokenHash)
+    .where('kind', '!=', 'refresh')
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { kind, inviteExpiresAt, ...user } = row;
+  return kind === 'hand_in' ? { ...user, role: kind } : { ...user, mustChangePassword: inviteExpiresAt !== null };
+}
+
+async function findKey(db: Reader, tokenHash: string): Promise<Caller | undefined> {
+  const key = await db.query
+    .selectFrom('apiKeys')
+    .select(['id', 'name', 'role'])
+    .where('hash', '=', tokenHash)
+    .where('revokedAt', 'is', null)
+    .executeTakeFirst();
+  return key && { ...key, loginId: key.id, expiresAt: Infinity };
 }

@@ -2,11 +2,13 @@ import type { Tokens } from '@field-agent/contract';
 import { DAY, HOUR } from '@field-agent/domain';
 import { changeAgent } from '../agents/locks.ts';
 import type { Reader, Transaction } from '../db/database.ts';
+import { dropPushTokens } from '../messages/devices.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import type { Caller } from './callers.ts';
 import { hashToken, newToken } from './secrets.ts';
 import type { TokenRow } from './tables.ts';
+import { lockUser } from './users.ts';
 
 const LIFETIMES: Record<TokenRow['kind'], number> = { access: HOUR, refresh: 90 * DAY, hand_in: 365 * DAY };
 
@@ -55,17 +57,19 @@ export async function endLogins(
   // Refresh tokens go first: that waits for a refresh under way, whose new access token the second delete then sees.
   const { numDeletedRows } = await tokens.where('kind', '=', 'refresh').executeTakeFirstOrThrow();
   await tokens.where('kind', '=', 'access').execute();
+  await dropPushTokens(tx, userId, [comparison, loginId]);
   tx.announce({ kind: 'access', userId });
   return Number(numDeletedRows);
 }
 
 export function logOut({ db }: Needs<'db'>, caller: Caller): Promise<object> {
   return db.write(async (tx) => {
+    const user = await lockUser(tx, caller.id);
     const ended = await endLogins(tx, caller.id, ['=', caller.loginId]);
-    // A repeat must not take the agent off duty again after they have logged back in.
-    if (ended > 0 && (caller.role === 'agent' || caller.role === 'hand_in')) {
-      await changeAgent(tx, caller.id, { available: 0 });
-    }
+    if (ended === 0 || user?.side !== 'app') return {};
+    // A sign-out made offline may arrive after the agent has logged in again and gone on duty.
+    const isBack = [...(await liveLoginIds(tx, [caller.id]))].some((loginId) => loginId > caller.loginId);
+    if (!isBack) await changeAgent(tx, caller.id, { available: 0 });
     return {};
   });
 }
@@ -76,6 +80,13 @@ export async function liveLoginIds(db: Reader, userIds: string[]): Promise<Set<s
     .select('loginId')
     .where(db.isAnyOf('userId', userIds))
     .where('kind', '=', 'refresh')
+    .unionAll(
+      db.query
+        .selectFrom('apiKeys')
+        .select('id as loginId')
+        .where(db.isAnyOf('id', userIds))
+        .where('revokedAt', 'is', null),
+    )
     .execute();
   return new Set(rows.map((row) => row.loginId));
 }

@@ -1,15 +1,21 @@
 import type { BodyOf, Tokens } from '@field-agent/contract';
-import { readEmail } from '../http/typed-values.ts';
-import { invalidField, Refusal } from '../refusal.ts';
+import { requireEmail } from '../http/typed-values.ts';
+import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { writeSettings } from '../settings/store.ts';
 import { startLogin } from './logins.ts';
 import { hashNewPassword, hashToken, newToken } from './secrets.ts';
-import { insertUser } from './sign-in.ts';
+import { insertUser } from './users.ts';
 
 /** Whoever can read the server's output may become its owner. Gives nothing once there is one. */
 export async function issueSetupToken({ db }: Needs<'db'>): Promise<string | undefined> {
-  const owner = await db.query.selectFrom('users').select('id').where('role', '=', 'owner').limit(1).executeTakeFirst();
+  const owner = await db.query
+    .selectFrom('users')
+    .select('id')
+    .where('side', '=', 'office')
+    .where('role', '=', 'owner')
+    .limit(1)
+    .executeTakeFirst();
   if (owner) return undefined;
   const token = newToken();
   await db.query
@@ -23,8 +29,10 @@ export async function setUp(
   { db, settings, newId }: Needs<'db' | 'settings' | 'newId'>,
   form: BodyOf<'POST /office/setup'>,
 ): Promise<Tokens> {
-  const email = readEmail('email', form.email);
-  if (!email) throw invalidField('email', 'is required');
+  const email = requireEmail('email', form.email);
+  const link = db.query.selectFrom('setupTokens').select('hash').where('hash', '=', hashToken(form.token));
+  // Before the slow hash, which a stranger could otherwise keep busy.
+  if (!(await link.executeTakeFirst())) throw new Refusal('setup_link_invalid');
   const passwordHash = await hashNewPassword('password', form.password);
 
   const tokens = await db.write(async (tx) => {

@@ -1,4 +1,4 @@
-import type { Agent, BodyOf, ProfileEdit, ReplyOf, Settings } from '@field-agent/contract';
+import type { BodyOf, ProfileEdit, ReplyOf, Settings } from '@field-agent/contract';
 import type { Transaction } from '../db/database.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
@@ -39,7 +39,7 @@ function keepIfInvalid(error: unknown): Refusal {
   throw error;
 }
 
-function dutyColumns({ available, shiftEndsAt, timeZone }: OwnChange, now: number): Partial<AgentRow> {
+export function dutyColumns({ available, shiftEndsAt, timeZone }: OwnChange, now: number): Partial<AgentRow> {
   const columns: Partial<AgentRow> = { timeZone };
   if (available !== undefined) {
     Object.assign(columns, { available: available ? 1 : 0, missedRequests: 0, idleSince: now, shiftEndsAt: null });
@@ -70,14 +70,4 @@ export async function editProfile(
   const vehicle = { vehicleType, vehiclePlate: vehiclePlate?.trim(), vehicleColour: vehicleColour?.trim() };
   await changeAgent(tx, agentId, { photoKey, ...vehicle, ...template, ...otherColumns });
   if (name) await tx.query.updateTable('users').set({ name: name.trim() }).where('id', '=', agentId).execute();
-}
-
-export function approveAgent({ db }: Needs<'db'>, agentId: string): Promise<Agent> {
-  return db.write(async (tx) => {
-    const { state } = await lockAgent(tx, agentId);
-    if (state === 'deleted') throw new Refusal('not_found', 'This agent has deleted their account');
-    await tx.query.updateTable('users').set({ state: 'approved' }).where('id', '=', agentId).execute();
-    await changeAgent(tx, agentId, {});
-    return getAgent(tx, agentId);
-  });
 }

@@ -39,7 +39,7 @@ export async function listAgents(db: Reader, ids?: string[]): Promise<Agent[]> {
     .innerJoin('users', 'users.id', 'agents.id')
     .leftJoin('positions', 'positions.agentId', 'agents.id')
     .selectAll('agents')
-    .select(['state', 'name', 'email', 'phone', 'createdAt', 'lat', 'lng', 'at'])
+    .select(['state', 'name', 'email', 'phone', 'inviteExpiresAt', 'createdAt', 'lat', 'lng', 'at'])
     .orderBy('agents.id');
   const rows = await (ids ? everyone.where(db.isAnyOf('agents.id', ids)) : everyone).execute();
   return rows.map((row) => ({
@@ -49,6 +49,8 @@ export async function listAgents(db: Reader, ids?: string[]): Promise<Agent[]> {
     name: row.name,
     email: row.email,
     phone: row.phone,
+    mustChangePassword: row.inviteExpiresAt !== null,
+    inviteExpiresAt: toIso(row.inviteExpiresAt),
     photoUrl: row.photoKey && `/uploads/${row.photoKey}`,
     vehicleType: row.vehicleType,
     vehiclePlate: row.vehiclePlate,

@@ -1,4 +1,5 @@
 import fastifyMultipart from '@fastify/multipart';
+import { MINUTE } from '@field-agent/domain';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { accountRoutes } from '../accounts/routes.ts';
 import { agentRoutes } from '../agents/routes.ts';
@@ -51,6 +52,9 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
     // Fastify's own lines hold the whole URL, and some URLs hold a token.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendProblem,
+    trustProxy: services.config.trustedProxies,
+    // Long enough for photos over a very slow link.
+    requestTimeout: 30 * MINUTE,
   });
   app.setValidatorCompiler(createValidatorCompiler());
   app.setErrorHandler(sendProblem);
@@ -61,7 +65,7 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
   await app.register(fastifyMultipart);
   await serveSockets(app, services);
   await app.register(pages, { config: services.config });
-  const route = createRouter(app, services.callers);
+  const route = createRouter(app, services);
   for (const addRoutes of SUBJECTS) addRoutes(route, services);
   return app;
 }

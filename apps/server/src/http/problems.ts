@@ -1,6 +1,7 @@
 import type { ProblemCode } from '@field-agent/contract';
 import { SERVER_MARK } from '@field-agent/contract/client';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { RateLimited } from '../accounts/limits.ts';
 import { Refusal } from '../refusal.ts';
 import { refusalFor } from './validation.ts';
 
@@ -15,6 +16,7 @@ const CODES_BY_STATUS: Record<number, ProblemCode> = {
 export function sendProblem(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const { problem } = toRefusal(error);
   if (problem.status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+  if (error instanceof RateLimited) void reply.header('retry-after', error.retryAfterSeconds);
   void reply
     .code(problem.status)
     .header(SERVER_MARK, '1')

@@ -1,8 +1,19 @@
-import { api, type Api, type Endpoint, type ReplyOf, type RequestOf, type Route } from '@field-agent/contract';
+import type { MultipartFile } from '@fastify/multipart';
+import {
+  api,
+  type Api,
+  type Endpoint,
+  type ReplyOf,
+  type RequestOf,
+  type Role,
+  type Route,
+} from '@field-agent/contract';
 import { SERVER_MARK } from '@field-agent/contract/client';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Callers } from '../accounts/callers.ts';
 import { invalidField, Refusal } from '../refusal.ts';
+import type { Needs } from '../services.ts';
+import { createAuditor, isAudited } from '../staff/audit.ts';
 
 type Call<R extends Route> = Omit<RequestOf<R>, Api[R] extends { body: 'file' } ? 'body' : never> & {
   caller: Api[R]['access'] extends 'public' ? undefined : Caller;
@@ -15,13 +26,16 @@ type Answer<R extends Route> = Api[R]['reply'] extends 'bytes' ? Buffer | NodeJS
 /** Serves an endpoint of the contract, which gives its access, its validation and its reply's fields. */
 export type Router = <R extends Route>(route: R, handle: (call: Call<R>) => Answer<R> | Promise<Answer<R>>) => void;
 
-export function createRouter(app: FastifyInstance, callers: Callers): Router {
+export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db' | 'clock' | 'newId' | 'log'>): Router {
   app.decorateRequest('caller', undefined);
+  const audit = createAuditor(needs);
 
   return <R extends Route>(route: R, handle: (call: Call<R>) => unknown) => {
-    const { access, params, query, body, reply: replySchema, statuses }: Endpoint = api[route];
+    const endpoint: Endpoint = api[route];
+    const { access, beforePasswordChange, params, query, body, reply: replySchema, statuses } = endpoint;
     const [method = '', path = ''] = route.split(' ');
     const takesJson = body !== undefined && body !== 'file';
+    const audited = isAudited(route);
     app.route({
       method,
       url: path.replace(/\{(\w+)\}/g, ':$1'),
@@ -35,11 +49,7 @@ export function createRouter(app: FastifyInstance, callers: Callers): Router {
       async onRequest(request, reply) {
         void reply.header(SERVER_MARK, '1').header('cache-control', 'no-store');
         if (access === 'public') return;
-        const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-        const caller = token ? await callers.identify(token) : undefined;
-        if (!caller) throw new Refusal('unauthenticated', token ? 'The token is not valid, or has expired' : undefined);
-        if (!access.includes(caller.role)) throw new Refusal('forbidden');
-        request.setDecorator('caller', caller);
+        request.setDecorator('caller', await admit(needs.callers, request, access, beforePasswordChange));
       },
       preValidation(request, _, done) {
         if (takesJson) request.body ??= {};
@@ -47,8 +57,8 @@ export function createRouter(app: FastifyInstance, callers: Callers): Router {
       },
       async handler(request, reply) {
         void reply.code(statuses?.[0] ?? 200);
-        const caller = request.getDecorator('caller');
-        return handle({
+        const caller = request.getDecorator<Caller>('caller');
+        const answer = await handle({
           params: request.params,
           query: request.query,
           body: request.body,
@@ -56,23 +66,52 @@ export function createRouter(app: FastifyInstance, callers: Callers): Router {
           request,
           reply,
         } as never);
+        if (audited) await audit(caller, route, request, answer);
+        return answer;
       },
     });
   };
 }
 
+/** The caller of a request, if they have one of the roles. */
+export async function admit(
+  callers: Callers,
+  request: FastifyRequest,
+  roles: readonly Role[],
+  beforePasswordChange = false,
+): Promise<Caller> {
+  const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const caller = token ? await callers.identify(token) : undefined;
+  if (!caller) throw new Refusal('unauthenticated', token ? 'The token is not valid, or has expired' : undefined);
+  if (!roles.includes(caller.role)) throw new Refusal('forbidden');
+  if (caller.mustChangePassword && !beforePasswordChange) throw new Refusal('password_change_required');
+  return caller;
+}
+
 /** The part named `file` of a multipart request. */
-export async function receiveFile(
+export function receiveFile(request: FastifyRequest, mostBytes: number): Promise<{ bytes: Buffer; name: string }> {
+  return consumeFile(request, mostBytes, async (part) => ({ bytes: await part.toBuffer(), name: part.filename }));
+}
+
+export async function consumeFile<Result>(
   request: FastifyRequest,
   mostBytes: number,
-): Promise<{ bytes: Buffer; name: string }> {
+  consume: (part: MultipartFile) => Promise<Result>,
+): Promise<Result> {
   if (!request.isMultipart())
     throw new Refusal('unsupported_media_type', 'Send multipart/form-data with a part named file');
+  const { RequestFileTooLargeError } = request.server.multipartErrors;
   try {
-    const part = await request.file({ limits: { fileSize: mostBytes, files: 1, fields: 10 } });
-    if (part?.fieldname === 'file') return { bytes: await part.toBuffer(), name: part.filename };
+    const part = await request.file({ limits: { fileSize: mostBytes, files: 1, fields: 10, fieldSize: 100_000 } });
+    if (part?.fieldname === 'file') {
+      const result = await consume(part);
+      if (part.file.truncated) throw new RequestFileTooLargeError();
+      return result;
+    }
   } catch (error) {
-    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
+    // A fault of the disk is the server's, and the phone must try again.
+    if ((error as NodeJS.ErrnoException).syscall === 'write') throw error;
+    throw error instanceof RequestFileTooLargeError
       ? new Refusal('too_large', `The file is larger than ${mostBytes / 1_000_000} MB`)
       : new Refusal('malformed_request', 'The multipart form is broken or incomplete');
   }

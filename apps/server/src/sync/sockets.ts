@@ -21,6 +21,7 @@ export async function serveSockets(
 ): Promise<void> {
   const listenersByUser = new Map<string, Set<Listener>>();
   const office = new Set<Listener>();
+  let revocations = 0;
 
   function admit(listener: Listener): void {
     const { socket, caller } = listener;
@@ -37,10 +38,13 @@ export async function serveSockets(
 
   async function authenticate(socket: WebSocket, firstMessage: string): Promise<void> {
     const token = readToken(firstMessage);
+    const revocationsBefore = revocations;
     const caller = token ? await callers.identify(token) : undefined;
-    if (!caller || caller.role === 'hand_in')
+    if (!caller || caller.role === 'hand_in' || caller.mustChangePassword)
       socket.close(CLOSE_UNAUTHENTICATED, 'Send {"token": "…"} with a valid token');
     else if (socket.readyState === socket.OPEN) admit({ socket, caller });
+    // The login may have ended while its token was being looked up.
+    if (caller?.loginId && revocations > revocationsBefore) await closeEndedLogins([caller.id]);
   }
 
   async function closeEndedLogins(userIds: string[]): Promise<void> {
@@ -58,7 +62,10 @@ export async function serveSockets(
       send(listenersByUser.get(agentId) ?? [], { title: isRequest ? 'New task' : 'Changed', data: { taskId } });
     })
     .on('office', ({ topic, id }) => office.size > 0 && tellOffice(topic, id))
-    .on('access', ({ userId }) => void closeEndedLogins([userId]))
+    .on('access', ({ userId }) => {
+      revocations++;
+      void closeEndedLogins([userId]);
+    })
     .on('settings', () => {
       // After this node has reloaded them.
       setTimeout(() => listenersByUser.forEach((own) => send(own, { title: 'Changed', data: {} })), 250).unref();

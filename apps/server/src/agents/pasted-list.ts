@@ -1,0 +1,53 @@
+export type ListEntry = { line: number; text: string } & (
+  | { kind: 'person'; name: string; email?: string; phone?: string }
+  | { kind: 'unclear'; message: string }
+);
+
+const LONGEST_ENTRY = 500;
+const LONGEST_NAME = 200;
+const EMAIL = /(?<![^\s,;|<>"():])[^\s,;|<>"():@]*@[^\s,;|<>"():]*/g;
+// It starts like a number, so that the 1 of "Sample Rider 1 0151 …" stays with the name.
+const PHONE = /(?:\(?\+\d|\(\d|\b0|\b\d{2})[\d ()./-]{4,}\d/g;
+const SEPARATORS = /[\s,;|<>"()]+/;
+const HEADING = /\b(e-?mail|phone|mobile|number)\b/i;
+// A mail program gives all on one line: `A <a@example.com>, B <b@example.com>`, or the bare addresses.
+const BETWEEN_RECIPIENTS = /(?<=>) ?[,;](?=[^@]{1,300}@)|(?<=@[\w.-]{1,250})[,; ]{1,3}(?=[\w.+-]{1,64}@)/;
+
+/** People as they are copied from a spreadsheet, a chat or a mail program. Empty lines and headings are passed over. */
+export function readPastedList(list: string): ListEntry[] {
+  // Contacts copied from a phone carry direction marks, fixed spaces and other dashes.
+  const plain = list
+    .replace(/[\u200e\u200f\u202a-\u202e\ufeff]/g, '')
+    .replace(/\p{Zs}/gu, ' ')
+    .replace(/\p{Pd}/gu, '-');
+  return plain.split(/\r\n?|\n/).flatMap((line, index) => {
+    const listsRecipients = line.includes('<') || /^\s*[^\s,;@]+@/.test(line);
+    const texts = listsRecipients ? line.split(BETWEEN_RECIPIENTS) : [line];
+    return texts.flatMap((text) => readEntry(index + 1, text.trim()) ?? []);
+  });
+}
+
+function readEntry(line: number, text: string): ListEntry | undefined {
+  const unclear = (message: string): ListEntry => ({
+    line,
+    text: text.slice(0, LONGEST_ENTRY),
+    kind: 'unclear',
+    message,
+  });
+  if (text.length > LONGEST_ENTRY) return unclear('Too long for one person');
+  const withoutEmails = text.replace(EMAIL, ',');
+  const [email, secondEmail] = text.match(EMAIL) ?? [];
+  const [phone, secondPhone] = withoutEmails.match(PHONE) ?? [];
+  const words = withoutEmails
+    .replace(PHONE, ',')
+    .replace(/^\d+[.)\t,;]|mailto:/g, '')
+    .split(SEPARATORS);
+  const name = words.filter((word) => /[\p{L}\p{N}]/u.test(word)).join(' ');
+
+  const address = email ?? phone;
+  if (!address) return name === '' || HEADING.test(name) ? undefined : unclear('No email address or number');
+  if (secondEmail) return unclear('More than one email address');
+  if (secondPhone) return unclear('More than one number');
+  if (name.length > LONGEST_NAME) return unclear('The name is too long');
+  return { line, text, kind: 'person', name: name || address, email, phone };
+}
