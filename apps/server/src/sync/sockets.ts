@@ -1,7 +1,8 @@
 import fastifyWebsocket, { type WebSocket } from '@fastify/websocket';
-import type { SocketMessage } from '@field-agent/contract';
+import { api, type SocketMessage } from '@field-agent/contract';
 import { MINUTE, SECOND } from '@field-agent/domain';
 import type { FastifyInstance } from 'fastify';
+import { Check } from 'typebox/value';
 import type { Caller } from '../accounts/callers.ts';
 import { liveLoginIds } from '../accounts/logins.ts';
 import type { Needs } from '../services.ts';
@@ -17,7 +18,7 @@ type Listener = { socket: WebSocket; caller: Caller };
 
 export async function serveSockets(
   app: FastifyInstance,
-  { db, callers, log }: Needs<'db' | 'callers' | 'log'>,
+  { db, callers, positions, log }: Needs<'db' | 'callers' | 'positions' | 'log'>,
 ): Promise<void> {
   const listenersByUser = new Map<string, Set<Listener>>();
   const office = new Set<Listener>();
@@ -28,7 +29,13 @@ export async function serveSockets(
     const own = listenersByUser.get(caller.id) ?? new Set();
     listenersByUser.set(caller.id, own.add(listener));
     if (caller.role !== 'agent') office.add(listener);
-    socket.on('message', () => send([listener], { title: 'Pong', data: {} }));
+    socket.on('message', (message: Buffer) => {
+      if (socket.readyState !== socket.OPEN) return;
+      // A position costs far fewer bytes on the heartbeat than as a request of its own.
+      const { data } = readMessage(message);
+      if (caller.role === 'agent' && Check(api['PUT /me/position'].body, data)) positions.report(caller.id, data);
+      send([listener], { title: 'Pong', data: {} });
+    });
     socket.once('close', () => {
       office.delete(listener);
       if (own.delete(listener) && own.size === 0) listenersByUser.delete(caller.id);
@@ -36,10 +43,10 @@ export async function serveSockets(
     send([listener], { title: 'Ready', data: {} });
   }
 
-  async function authenticate(socket: WebSocket, firstMessage: string): Promise<void> {
-    const token = readToken(firstMessage);
+  async function authenticate(socket: WebSocket, firstMessage: Buffer): Promise<void> {
+    const { token } = readMessage(firstMessage);
     const revocationsBefore = revocations;
-    const caller = token ? await callers.identify(token) : undefined;
+    const caller = typeof token === 'string' ? await callers.identify(token) : undefined;
     if (!caller || caller.role === 'hand_in' || caller.mustChangePassword)
       socket.close(CLOSE_UNAUTHENTICATED, 'Send {"token": "…"} with a valid token');
     else if (socket.readyState === socket.OPEN) admit({ socket, caller });
@@ -85,7 +92,7 @@ export async function serveSockets(
     ).unref();
     socket.once('message', (message: Buffer) => {
       clearTimeout(deadline);
-      authenticate(socket, message.toString()).catch((err: unknown) => {
+      authenticate(socket, message).catch((err: unknown) => {
         log.error({ err }, 'Could not check a socket');
         socket.close(CLOSE_TRY_AGAIN);
       });
@@ -93,12 +100,11 @@ export async function serveSockets(
   });
 }
 
-function readToken(message: string): string | undefined {
+function readMessage(message: Buffer): { token?: unknown; data?: unknown } {
   try {
-    const { token } = JSON.parse(message) as { token?: unknown };
-    return typeof token === 'string' ? token : undefined;
+    return (JSON.parse(message.toString()) as object | null) ?? {};
   } catch {
-    return undefined;
+    return {};
   }
 }
 
