@@ -11,6 +11,7 @@ import { errorCode, OperatorError } from './operator-error.ts';
 import { loadSettings, type SettingsStore } from './settings/store.ts';
 import { createDoor, type Door } from './tasks/door.ts';
 import { diskFiles, type FileStore } from './uploads/file-store.ts';
+import { type LiveWebhooks, watchWebhooks } from './webhooks/webhooks.ts';
 
 /** What tests and the simulation put their own in place of. */
 export type Surroundings = {
@@ -31,6 +32,7 @@ export type Services = Surroundings & {
   door: Door;
   positions: Positions;
   channels: Channels;
+  webhooks: LiveWebhooks;
   /** What this node's job loop has begun and not ended. */
   jobsUnderWay: Set<Promise<unknown>>;
   close(): Promise<void>;
@@ -49,6 +51,8 @@ export async function openServices(
   const db = await openDatabase(config, { clock, log });
   const settings = await loadSettings({ db, log, newId });
   const positions = startPositions({ db, clock, log });
+  const webhooks = await watchWebhooks({ db, log });
+  const forDoor = { db, newId, settings, config, publicUrl, webhooks };
   return {
     clock,
     newId,
@@ -59,10 +63,11 @@ export async function openServices(
     settings,
     positions,
     channels,
+    webhooks,
     jobsUnderWay: new Set(),
     files: diskFiles(config.dataDir),
     callers: createCallers({ db, clock, config }),
-    door: createDoor({ db, newId, settings }),
+    door: createDoor(forDoor),
     async close() {
       await positions.stop();
       await channels.close();

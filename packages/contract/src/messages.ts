@@ -60,6 +60,11 @@ export const messageEndpoints = {
     access: 'public',
     reply: Type.Object({ publicKey: Type.String() }),
   },
+  'GET /app-links': {
+    summary: 'Where the native app can be had',
+    access: 'public',
+    reply: Type.Object({ ios: Nullable(Type.String()), android: Nullable(Type.String()) }),
+  },
   'PUT /me/device': { summary: 'Report what this phone permits', access: AGENT, body: Permissions, reply: Done },
   'GET /office/agents/{id}/device': {
     summary: 'Whether push and location work for an agent',

@@ -1,7 +1,7 @@
-import { extname } from 'node:path';
+import { extname, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import fastifyHelmet from '@fastify/helmet';
-import fastifyStatic from '@fastify/static';
+import fastifyStatic, { type FastifyStaticOptions } from '@fastify/static';
 import fastifySwagger, { type StaticDocumentSpec } from '@fastify/swagger';
 import fastifySwaggerUi from '@fastify/swagger-ui';
 import type { FastifyInstance } from 'fastify';
@@ -9,9 +9,14 @@ import type { Config } from '../config.ts';
 import { notFound } from '../refusal.ts';
 import { describeApi } from './openapi.ts';
 
-const BUILDS = { '/app': '../../../mobile/dist', '/console': '../../../console/dist' };
+/** `hashed` matches the files whose names change with their content. */
+type Build = { root: string; hashed: RegExp };
 
-/** All that a browser opens: the app, the console and the API reference. */
+const folder = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+const APP: Build = { root: folder('../../../mobile/dist'), hashed: /[.-][0-9a-f]{32}[.@]/ };
+const CONSOLE: Build = { root: folder('../../../console/dist'), hashed: /^assets\b/ };
+
+/** All that a browser opens: the app, the console, the public pages and the API reference. */
 export async function pages(scope: FastifyInstance, { config }: { config: Config }): Promise<void> {
   const mapOrigin = new URL(config.mapStyleUrl).origin;
   await scope.register(fastifyHelmet, {
@@ -20,6 +25,10 @@ export async function pages(scope: FastifyInstance, { config }: { config: Config
         // A map's style may name tiles and fonts on other hosts.
         'connect-src': ["'self'", 'blob:', 'data:', 'https:', mapOrigin],
         'img-src': ["'self'", 'blob:', 'data:'],
+        // The web app's QR reader is WebAssembly.
+        'script-src': ["'self'", "'wasm-unsafe-eval'"],
+        'style-src': ["'self'", "'unsafe-inline'"],
+        'font-src': ["'self'", 'data:'],
         'worker-src': ["'self'", 'blob:'],
         // It would break a first try over plain HTTP.
         'upgrade-insecure-requests': null,
@@ -37,16 +46,42 @@ export async function pages(scope: FastifyInstance, { config }: { config: Config
   scope.get('/openapi.json', () => document);
   scope.get('/', (_, reply) => reply.redirect('/console/'));
 
-  for (const [prefix, folder] of Object.entries(BUILDS)) {
-    await scope.register(singlePageApp, { prefix, root: fileURLToPath(new URL(folder, import.meta.url)) });
-  }
+  await scope.register(singlePageApp, { ...APP, prefix: '/app' });
+  await scope.register(singlePageApp, { ...CONSOLE, prefix: '/console' });
+  await scope.register(publicPages);
 }
 
-async function singlePageApp(scope: FastifyInstance, { root }: { root: string }): Promise<void> {
-  await scope.register(fastifyStatic, { root, suppressWarning: true });
+async function singlePageApp(scope: FastifyInstance, build: Build): Promise<void> {
+  await scope.register(fastifyStatic, filesOf(build));
+  // A service worker's scope ends with a slash, so it would not serve this address offline.
+  scope.get('/', { prefixTrailingSlash: 'no-slash' }, (request, reply) =>
+    reply.redirect(request.url.replace(/^[^?]*/, `${scope.prefix}/`)),
+  );
   scope.setNotFoundHandler((request, reply) => {
     const [path = ''] = request.url.split('?');
     if (request.method !== 'GET' || extname(path)) throw notFound('file');
     return reply.sendFile('index.html');
   });
+}
+
+/** They are built with the console, and take their scripts from its folder. */
+async function publicPages(scope: FastifyInstance): Promise<void> {
+  await scope.register(fastifyStatic, { ...filesOf(CONSOLE), serve: false });
+  scope.get('/install', (_, reply) => reply.sendFile('install.html'));
+  scope.get('/track/:token', (_, reply) => reply.sendFile('track.html'));
+}
+
+function filesOf({ root, hashed }: Build): FastifyStaticOptions {
+  return {
+    root,
+    preCompressed: true,
+    suppressWarning: true,
+    cacheControl: false,
+    setHeaders(reply, path) {
+      void reply.header(
+        'cache-control',
+        hashed.test(relative(root, path)) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
+    },
+  };
 }

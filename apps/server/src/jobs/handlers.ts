@@ -1,6 +1,14 @@
 import { letterHandler } from '../messages/outbox.ts';
 import { pushHandler } from '../messages/push.ts';
+import { roundPushHandler } from '../messages/task-pushes.ts';
 import { expiryHandler } from '../tasks/expiry.ts';
+import { deliveryHandler } from '../webhooks/deliver.ts';
 import type { JobHandler } from './job.ts';
 
-export const JOB_HANDLERS: JobHandler<unknown>[] = [expiryHandler, pushHandler, letterHandler];
+export const JOB_HANDLERS: JobHandler<unknown>[] = [
+  expiryHandler,
+  pushHandler,
+  roundPushHandler,
+  letterHandler,
+  deliveryHandler,
+];

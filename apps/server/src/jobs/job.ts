@@ -26,5 +26,22 @@ export function newJob<Payload>(kind: JobKind<Payload>, id: string, payload: Pay
 export async function scheduleJobs(tx: Transaction, jobs: JobRow[]): Promise<void> {
   if (jobs.length === 0) return;
   await tx.insertRows('jobs', jobs);
+  announceJobs(tx, jobs);
+}
+
+/** Each takes the place of any job with its id. Its payload must differ, which tells it from one still running. */
+export async function replaceJobs(tx: Transaction, jobs: JobRow[]): Promise<void> {
+  if (jobs.length === 0) return;
+  for (const job of jobs) {
+    await tx.query
+      .insertInto('jobs')
+      .values(job)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(job))
+      .execute();
+  }
+  announceJobs(tx, jobs);
+}
+
+function announceJobs(tx: Transaction, jobs: JobRow[]): void {
   tx.announce({ kind: 'jobs', runAt: jobs.reduce((earliest, job) => Math.min(earliest, job.runAt), Infinity) });
 }

@@ -82,11 +82,12 @@ async function runJob(services: Services, handler: JobHandler<unknown>, job: Job
     log.error({ err, kind: job.kind, attempts: job.attempts }, 'A job failed');
     return { retryAt: clock() + Math.min(SECOND * 2 ** job.attempts, HOUR) };
   });
+  const unreplaced = { id: job.id, payload: job.payload };
   const finish = result
     ? db.query
         .updateTable('jobs')
         .set({ runAt: Math.round(result.retryAt) })
-        .where('id', '=', job.id)
-    : db.query.deleteFrom('jobs').where('id', '=', job.id);
+        .where((where) => where.and(unreplaced))
+    : db.query.deleteFrom('jobs').where((where) => where.and(unreplaced));
   await finish.execute().catch((err: unknown) => log.error({ err, kind: job.kind }, 'Could not finish a job'));
 }

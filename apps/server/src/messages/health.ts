@@ -38,7 +38,8 @@ export async function messageHealth({
       ...row,
       recipient: name ?? row.recipient,
       at: toIso(row.at),
-      retryAt: toIso(row.retryAt),
+      // A push that was no longer needed ends without another try.
+      retryAt: row.retryAt && row.retryAt > clock() - MINUTE ? toIso(row.retryAt) : null,
     })),
   };
 }

@@ -14,9 +14,13 @@ type Message = Letter & {
   purpose: MessagePurpose;
   /** A shorter `text`, should it go by SMS. */
   smsText?: string;
+  /** To drop it by. */
+  id?: string;
+  /** Stands for the recipient in the list of failures. Part of their address when left out. */
+  shownAs?: string;
 };
 
-type Queued = Letter & { channel: LetterChannel; address: string; purpose: MessagePurpose };
+type Queued = Letter & { channel: LetterChannel; address: string; recipient: string; purpose: MessagePurpose };
 
 const LETTER: JobKind<Queued> = { name: 'send_letter' };
 
@@ -33,14 +37,19 @@ export function channelFor(config: Config, { email, phone }: Recipient): LetterC
 export async function queueMessage(
   tx: Transaction,
   { config, newId }: Needs<'config' | 'newId'>,
-  { to, text, smsText = text, ...rest }: Message,
+  { id = newId(), to, shownAs, text, smsText = text, ...rest }: Message,
 ): Promise<LetterChannel | undefined> {
   const channel = channelFor(config, to);
   const address = channel === 'mail' ? to.email : to.phone;
   if (!channel || !address) return undefined;
-  const queued = { ...rest, channel, address, text: channel === 'sms' ? smsText : text };
-  await scheduleJobs(tx, [newJob(LETTER, newId(), queued, tx.now)]);
+  const recipient = shownAs ?? masked(address);
+  const queued = { ...rest, channel, address, recipient, text: channel === 'sms' ? smsText : text };
+  await scheduleJobs(tx, [newJob(LETTER, id, queued, tx.now)]);
   return channel;
+}
+
+export async function dropMessages(tx: Transaction, ids: string[]): Promise<void> {
+  await tx.query.deleteFrom('jobs').where(tx.isAnyOf('id', ids)).execute();
 }
 
 export const letterHandler: JobHandler<Queued> = {
@@ -48,7 +57,7 @@ export const letterHandler: JobHandler<Queued> = {
   concurrency: 8,
   async run(services, letter, job) {
     const outcome = await trySending(services, services.channels[letter.channel], letter.address, letter);
-    return services.db.write((tx) => settle(tx, job, { ...letter, recipient: masked(letter.address) }, outcome));
+    return services.db.write((tx) => settle(tx, job, letter, outcome));
   },
 };
 

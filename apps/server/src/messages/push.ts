@@ -10,7 +10,7 @@ import type { PushTokenRow } from './tables.ts';
 /** A job names the agent as well as the token, since the phone may have changed hands by the time it runs. */
 export type Phone = Pick<PushTokenRow, 'id' | 'agentId' | 'platform'>;
 
-type Queued = { phone: Phone; push: Push; requestId?: string };
+type Queued = { phone: Phone; push: Push; requestIds?: string[] };
 
 export const PUSH: JobKind<Queued> = { name: 'send_push' };
 
@@ -25,19 +25,19 @@ export function phonesOf(db: Reader, agentIds: string[]): Promise<Phone[]> {
 export const pushHandler: JobHandler<Queued> = {
   kind: PUSH,
   concurrency: 100,
-  async run(services, { phone, push, requestId }, job) {
-    if (requestId && !(await awaitsAnswer(services.db, requestId))) return undefined;
+  async run(services, { phone, push, requestIds }, job) {
+    if (requestIds && !(await awaitsAnswer(services.db, requestIds))) return undefined;
     return sendPush(services, phone, push, job);
   },
 };
 
-async function awaitsAnswer(db: Reader, assignmentId: string): Promise<boolean> {
-  const assignment = await db.query
+async function awaitsAnswer(db: Reader, assignmentIds: string[]): Promise<boolean> {
+  const requests = await db.query
     .selectFrom('assignments')
     .select('status')
-    .where('id', '=', assignmentId)
-    .executeTakeFirst();
-  return assignment?.status === 'assigned';
+    .where(db.isAnyOf('id', assignmentIds))
+    .execute();
+  return requests.some(({ status }) => status === 'assigned');
 }
 
 export async function sendPush(

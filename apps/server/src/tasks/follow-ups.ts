@@ -1,8 +1,22 @@
 import type { Transaction } from '../db/database.ts';
+import { queuePushes } from '../messages/task-pushes.ts';
+import type { Needs } from '../services.ts';
+import { sendTrackingLinks } from '../tracking/links.ts';
+import { queueTaskEvents } from '../webhooks/events.ts';
 import { scheduleExpiries } from './expiry.ts';
 import type { Ledger } from './ledger.ts';
 
-/** Turns what happened into jobs, inside the same transaction, whichever path the change came by. */
-type FollowUp = (tx: Transaction, ledger: Ledger) => Promise<void>;
+export type FollowUpNeeds = Needs<'config' | 'newId' | 'publicUrl' | 'webhooks'>;
 
-export const FOLLOW_UPS: FollowUp[] = [scheduleExpiries];
+/**
+ * Turns what happened into jobs, inside the same transaction, whichever path the change came by.
+ * Every status step passes here, so none of these makes a query unless it has something to send.
+ */
+export async function followUp(tx: Transaction, ledger: Ledger, needs: FollowUpNeeds): Promise<void> {
+  await scheduleExpiries(tx, ledger);
+  await queuePushes(tx, ledger);
+  await sendTrackingLinks(tx, ledger, needs);
+  await queueTaskEvents(tx, ledger, needs);
+}
+
+export const FOLLOW_UPS = [scheduleExpiries, queuePushes];

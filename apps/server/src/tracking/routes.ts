@@ -1,1 +1,9 @@
-export function trackingRoutes(): void {}
+import type { Router } from '../http/router.ts';
+import type { Services } from '../services.ts';
+import { trackingLink } from './links.ts';
+import { track } from './view.ts';
+
+export function trackingRoutes(route: Router, services: Services): void {
+  route('GET /tracking/{token}', ({ params }) => track(services, params.token));
+  route('GET /office/tasks/{id}/tracking-link', ({ params }) => trackingLink(services, params.id));
+}

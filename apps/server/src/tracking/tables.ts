@@ -1,5 +1,15 @@
-import type { SchemaTools } from '../db/schema.ts';
+import { primary, type SchemaTools } from '../db/schema.ts';
 
-export type TrackingTables = {};
+/** The token is kept as it is, since the office asks for the same link again. */
+export type TrackingLinkRow = { taskId: string; token: string; sentAt: number | null };
 
-export async function createTrackingTables(_: SchemaTools): Promise<void> {}
+export type TrackingTables = { trackingLinks: TrackingLinkRow };
+
+export async function createTrackingTables({ schema, key }: SchemaTools): Promise<void> {
+  await schema
+    .createTable('trackingLinks')
+    .addColumn('taskId', key, primary)
+    .addColumn('token', key, (column) => column.notNull().unique())
+    .addColumn('sentAt', 'bigint')
+    .execute();
+}
