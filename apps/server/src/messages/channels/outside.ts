@@ -21,8 +21,9 @@ export function isPublicAddress(text: string): boolean {
   return address.range() === 'unicast' && (address.kind() === 'ipv4' || address.match(GLOBAL_IPV6));
 }
 
-function isAllowed({ host, hostname }: URL, allowedHosts: string[]): boolean {
-  return allowedHosts.includes(hostname) || allowedHosts.includes(host);
+function isAllowed({ protocol, hostname, port }: URL, allowedHosts: string[]): boolean {
+  const withPort = `${hostname}:${port || (protocol === 'https:' ? 443 : 80)}`;
+  return allowedHosts.includes(hostname) || allowedHosts.includes(withPort);
 }
 
 /** What can be told against an address without resolving its name. The message continues "The address". */

@@ -26,7 +26,7 @@ export function readSubscription(token: string): PushSubscription | undefined {
     const { endpoint, keys } = JSON.parse(token) as PushSubscription;
     const p256dh = ECDH.convertKey(keys.p256dh, 'prime256v1', 'base64url', 'base64url') as string;
     const auth = Buffer.from(keys.auth.trim(), 'base64url');
-    if (auth.length !== 16) return undefined;
+    if (!p256dh || auth.length !== 16) return undefined;
     return { endpoint: new URL(endpoint).href, keys: { p256dh, auth: auth.toString('base64url') } };
   } catch {
     return undefined;
