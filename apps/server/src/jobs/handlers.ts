@@ -1,6 +1,7 @@
 import { letterHandler } from '../messages/outbox.ts';
 import { pushHandler } from '../messages/push.ts';
 import { roundPushHandler } from '../messages/task-pushes.ts';
+import { removeFileHandler } from '../privacy/proof-files.ts';
 import { expiryHandler } from '../tasks/expiry.ts';
 import { deliveryHandler } from '../webhooks/deliver.ts';
 import type { JobHandler } from './job.ts';
@@ -11,4 +12,5 @@ export const JOB_HANDLERS: JobHandler<unknown>[] = [
   roundPushHandler,
   letterHandler,
   deliveryHandler,
+  removeFileHandler,
 ];

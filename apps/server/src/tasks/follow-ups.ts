@@ -1,5 +1,6 @@
 import type { Transaction } from '../db/database.ts';
 import { queuePushes } from '../messages/task-pushes.ts';
+import { recordProofFiles } from '../privacy/proof-files.ts';
 import type { Needs } from '../services.ts';
 import { sendTrackingLinks } from '../tracking/links.ts';
 import { queueTaskEvents } from '../webhooks/events.ts';
@@ -10,13 +11,14 @@ export type FollowUpNeeds = Needs<'config' | 'newId' | 'publicUrl' | 'webhooks'>
 
 /**
  * Turns what happened into jobs, inside the same transaction, whichever path the change came by.
- * Every status step passes here, so none of these makes a query unless it has something to send.
+ * Every status step passes here, so none of these makes a query unless it has something to write.
  */
 export async function followUp(tx: Transaction, ledger: Ledger, needs: FollowUpNeeds): Promise<void> {
   await scheduleExpiries(tx, ledger);
+  await recordProofFiles(tx, ledger);
   await queuePushes(tx, ledger);
   await sendTrackingLinks(tx, ledger, needs);
   await queueTaskEvents(tx, ledger, needs);
 }
 
-export const FOLLOW_UPS = [scheduleExpiries, queuePushes];
+export const FOLLOW_UPS = [scheduleExpiries, recordProofFiles, queuePushes];
