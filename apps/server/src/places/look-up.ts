@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { PlaceMatch } from '@field-agent/contract';
 import { SECOND } from '@field-agent/domain';
 import { invalidField, Refusal } from '../refusal.ts';
@@ -35,7 +36,7 @@ export async function lookUp({ config }: Needs<'config'>, address: string): Prom
   });
 }
 
-async function fetchPlaces(url: URL): Promise<NominatimPlace[]> {
+async function fetchPlaces(url: URL, triesLeft = 2): Promise<NominatimPlace[]> {
   // The causes leave out the address of the service, which holds its key.
   const failure = (cause: string): Refusal => new Refusal('look_up_failed', `The address look-up service ${cause}`);
   const response = await fetch(url, {
@@ -44,6 +45,8 @@ async function fetchPlaces(url: URL): Promise<NominatimPlace[]> {
   }).catch(() => undefined);
   if (!response) throw failure('cannot be reached');
   const places: unknown = await response.json().catch(() => undefined);
+  // Hosted services allow one or two requests a second.
+  if (response.status === 429 && triesLeft > 0) return fetchPlaces(await setTimeout(SECOND, url), triesLeft - 1);
   // LocationIQ's way to say that nothing matches.
   if (response.status === 404 && JSON.stringify(places ?? '').includes('Unable to geocode')) return [];
   if (!response.ok) throw failure(`answered with status ${response.status}`);

@@ -1,0 +1,152 @@
+import { hash } from 'node:crypto';
+import type { ImportOptions, ImportReport, Merchant, NewTask, Settings, SheetField } from '@field-agent/contract';
+import { CURRENCIES, type Money, normaliseEmail, toPoint } from '@field-agent/domain';
+import { addressKey } from '../../places/pins.ts';
+import { type DecimalMark, readCurrency, readMoney } from './amounts.ts';
+import { keyword } from './cells.ts';
+import { RowFault, ValueFault } from './faults.ts';
+import { describeGoods, reasonToSkip } from './goods.ts';
+import { isPickupRow, type RowGroup } from './group-rows.ts';
+import type { Row } from './row.ts';
+import type { Schedule } from './schedule.ts';
+import { type Geography, joined, readPickup, readStop, type SheetStop } from './stops.ts';
+
+export type Order = {
+  row: number;
+  task: NewTask;
+  /** The day on which its id is its own. Nothing for a shop's order, which is the same order on any day. */
+  day: string | undefined;
+  /** The same whenever this order is imported. */
+  key: string;
+  addressHash: string;
+};
+
+export type OrderBatch = Pick<ImportReport, 'skipped' | 'rejected'> & { orders: Order[] };
+
+export type OrderContext = Geography & {
+  settings: Settings;
+  options: ImportOptions;
+  merchants: Merchant[];
+  isShopExport: boolean;
+  decimalMark: DecimalMark;
+  readSchedule: (drop: Row, pickup?: Row) => Schedule;
+};
+
+const digest = (parts: unknown[]): string => hash('sha256', JSON.stringify(parts), 'base64url').slice(0, 22);
+
+/** Reads the batches of one sheet, which must come in order. */
+export function orderReader(context: OrderContext): (groups: RowGroup[]) => OrderBatch {
+  const { settings, options } = context;
+  const merchantsByName = Map.groupBy(context.merchants, ({ name }) => keyword(name));
+  const twins = new Map<string, number>();
+
+  function money(row: Row, field: SheetField): Money | undefined {
+    return row.read(field, (text) => {
+      const inHeader = /\(([A-Z]{3})\)/.exec(row.columnName(field))?.[1] ?? '';
+      const currency = CURRENCIES.includes(inHeader) ? inHeader : row.read('currency', readCurrency);
+      return readMoney(text, row.isNumber(field) ? 'point' : context.decimalMark, currency ?? settings.currency);
+    });
+  }
+
+  function cashNote(row: Row): string {
+    const paysAtTheDoor = /^cod$|cash on delivery/i.test(row.text('paymentMethod'));
+    const due = money(row, 'collect') ?? (paysAtTheDoor ? money(row, 'orderTotal') : undefined);
+    return due && Number(due.amount) > 0 ? `Collect ${due.amount} ${due.currency}` : '';
+  }
+
+  function templateId(name: string): string {
+    const template = settings.taskTemplates.find((each) => keyword(each.name) === keyword(name));
+    if (!template) throw new ValueFault('is not the name of a task template');
+    return template.id;
+  }
+
+  /** The sheet's own, or that of the saved merchant it names, or the one given for all rows. */
+  function completePickup(own: SheetStop): SheetStop {
+    const { merchantName = '', merchantPhone = '', pickupAddress = '', pickupLat = null, pickupLng = null } = options;
+    if (own.address || own.point) return own;
+    const [saved, namesake] = merchantsByName.get(keyword(own.name || (pickupAddress ? '' : merchantName))) ?? [];
+    if (saved && !namesake) return { ...saved, phone: own.phone || saved.phone, point: toPoint(saved.lat, saved.lng) };
+    const point = toPoint(pickupLat, pickupLng);
+    return { name: own.name || merchantName, phone: own.phone || merchantPhone, address: pickupAddress, point };
+  }
+
+  function readOrder(lines: Row[], row: Row, pickupRow: Row | undefined): Order {
+    const drop = readStop(row, context);
+    const ownPickup = pickupRow ? readStop(pickupRow, context) : readPickup(row, context);
+    // A task's one stop is its drop, so that is where a collection with no delivery goes.
+    const isCollection = isPickupRow(row);
+    const pickup = isCollection ? undefined : completePickup(ownPickup);
+    const { day, ...schedule } = context.readSchedule(row, pickupRow);
+    const fee = money(row, 'fee');
+    const notes = [...(pickupRow ? [pickupRow] : []), ...lines].flatMap((line) => line.texts('notes'));
+    const task: NewTask = {
+      kind: 'scheduled',
+      externalId: row.text('orderId').replace(/^(\d+)\.0$/, '$1') || null,
+      templateId: row.read('template', templateId) ?? options.templateId,
+      customerName: drop.name,
+      customerPhone: drop.phone,
+      customerEmail: row.read('customerEmail', readEmail),
+      customerAddress: drop.address,
+      dropLat: drop.point?.lat,
+      dropLng: drop.point?.lng,
+      merchantName: pickup?.name,
+      merchantPhone: pickup?.phone,
+      pickupAddress: pickup?.address,
+      pickupLat: pickup?.point?.lat,
+      pickupLng: pickup?.point?.lng,
+      ...schedule,
+      fee: fee?.amount ?? options.fee,
+      currency: fee?.currency,
+      dispatchNotes: joined(
+        [isCollection ? 'Pick up at this address.' : '', cashNote(row), ...notes, describeGoods(lines)],
+        '\n',
+      ),
+    };
+
+    const place = addressKey(drop.address) || drop.point;
+    const order = { row: row.number, task, day, addressHash: digest([place]) };
+    if (task.externalId && context.isShopExport) return { ...order, day: undefined, key: `shop ${task.externalId}` };
+    if (task.externalId) return { ...order, key: `${day} id ${task.externalId}` };
+    // Leaves out what is given for all rows, and what people mend between two tries: phone, pin and fee.
+    const content = digest([place, keyword(drop.name), addressKey(ownPickup.address), schedule, task.dispatchNotes]);
+    // Two equal rows are two parcels.
+    const nth = (twins.get(content) ?? 0) + 1;
+    twins.set(content, nth);
+    return { ...order, key: `${day} ${content} ${nth}` };
+  }
+
+  function readGroup({ rows, clash }: RowGroup, batch: OrderBatch): void {
+    const [first] = rows;
+    if (first.isTotal()) return;
+    for (const row of rows) row.checkWidth();
+    if (clash) throw first.fault('orderId', `is also the id of row ${clash.number}, which has another address`);
+
+    const { drops, pickups } = Object.groupBy(rows, (row) => (isPickupRow(row) ? 'pickups' : 'drops'));
+    const lines = drops ?? rows;
+    const hasPlace = (row: Row): boolean => Boolean(row.text('address') || row.text('dropLat'));
+    const row = lines.find(hasPlace) ?? lines[0] ?? first;
+    const reason = reasonToSkip(lines);
+    if (reason) batch.skipped.push({ row: row.number, message: joined([row.text('orderId'), reason], ': ') });
+    else batch.orders.push(readOrder(lines, row, drops && pickups?.find(hasPlace)));
+  }
+
+  return (groups) => {
+    const batch: OrderBatch = { orders: [], skipped: [], rejected: [] };
+    for (const group of groups) {
+      try {
+        readGroup(group, batch);
+      } catch (error) {
+        if (!(error instanceof RowFault)) throw error;
+        batch.rejected.push({ row: error.row, column: error.column, message: error.message });
+      }
+    }
+    return batch;
+  };
+}
+
+/** Of several addresses in one cell, the first. */
+function readEmail(text: string): string {
+  const email = normaliseEmail(text.split(/[;,] ?(?=\S+@)/)[0] ?? '');
+  if (!email) throw new ValueFault('is not an email address');
+  return email;
+}
