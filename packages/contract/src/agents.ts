@@ -73,6 +73,9 @@ export const Invite = Type.Object({
 });
 export type Invite = Static<typeof Invite>;
 
+const AGENT_GROUPS = ['pending', 'invited', 'active', 'deactivated'] as const;
+export type AgentGroup = (typeof AGENT_GROUPS)[number];
+
 const Addresses = { email: Type.Optional(Nullable(Email)), phone: Type.Optional(Nullable(Phone)) };
 const InvitedAgent = Type.Object({ ...Agent.properties, invite: Invite });
 export type InvitedAgent = Static<typeof InvitedAgent>;
@@ -110,6 +113,22 @@ export const agentEndpoints = {
     summary: 'List the agents',
     access: OFFICE,
     reply: Type.Object({ agents: Type.Array(Agent) }),
+  },
+  'GET /office/roster': {
+    summary: 'Search the agents, a page at a time',
+    description: 'Those who wait for approval come first, then the others by name.',
+    access: OFFICE,
+    query: Input({
+      search: Type.Optional(Text(200, 'Parts of a name, an email address, a number or a plate.')),
+      group: Type.Optional(OneOf(AGENT_GROUPS, 'Without it, all but the deactivated.')),
+      page: Type.Optional(Type.Integer({ minimum: 1, maximum: 100_000 })),
+    }),
+    reply: Type.Object({
+      agents: Type.Array(Agent),
+      page: Type.Integer(),
+      pages: Type.Integer(),
+      counts: Type.Record(Type.Enum(AGENT_GROUPS), Type.Integer(), { description: 'Of those that match the search.' }),
+    }),
   },
   'GET /office/agents/{id}': { summary: 'One agent', access: OFFICE, params: ById, reply: Agent },
   'POST /office/agents': {

@@ -13,6 +13,7 @@ export type Caller = {
   loginId: string;
   expiresAt: number;
   mustChangePassword?: boolean;
+  isUnapproved?: boolean;
 };
 
 export type Callers = { identify(token: string): Promise<Caller | undefined> };
@@ -72,12 +73,13 @@ async function findLogin(db: Reader, tokenHash: string): Promise<Caller | undefi
   const row = await db.query
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
-    .select(['id', 'name', 'role', 'kind', 'loginId', 'expiresAt', 'inviteExpiresAt'])
+    .select(['id', 'name', 'role', 'kind', 'loginId', 'expiresAt', 'inviteExpiresAt', 'wasApproved'])
     .where('hash', '=', tokenHash)
     .where('kind', '!=', 'refresh')
     .executeTakeFirst();
   if (!row) return undefined;
-  const { kind, inviteExpiresAt, ...user } = row;
+  const { kind, inviteExpiresAt, wasApproved, ...login } = row;
+  const user = { ...login, isUnapproved: !wasApproved };
   return kind === 'hand_in' ? { ...user, role: kind } : { ...user, mustChangePassword: inviteExpiresAt !== null };
 }
 

@@ -15,11 +15,12 @@ const LIMITS = {
   codesToAddress: { most: 20, within: DAY },
   addressChanges: { most: 5, within: DAY },
   passwordChanges: { most: 20, within: HOUR },
+  writesByUnapproved: { most: 500, within: DAY },
   smsToUnapproved: { most: 50, within: DAY },
   mailToUnapproved: { most: 500, within: DAY },
 };
 
-export type LimitName = keyof typeof LIMITS;
+type LimitName = keyof typeof LIMITS;
 
 export class RateLimited extends Refusal {
   readonly retryAfterSeconds: number;

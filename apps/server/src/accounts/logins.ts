@@ -6,6 +6,7 @@ import { dropPushTokens } from '../messages/devices.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import type { Caller } from './callers.ts';
+import { spend } from './limits.ts';
 import { hashToken, newToken } from './secrets.ts';
 import type { TokenRow } from './tables.ts';
 import { lockUser } from './users.ts';
@@ -20,8 +21,18 @@ export async function issueToken(tx: Transaction, login: Login, kind: TokenRow['
   return token;
 }
 
+async function issueAccess(tx: Transaction, login: Login): Promise<string> {
+  const user = await tx.query
+    .selectFrom('users')
+    .select('wasApproved')
+    .where('id', '=', login.userId)
+    .executeTakeFirst();
+  if (!user?.wasApproved) await spend(tx, 'writesByUnapproved', login.userId);
+  return issueToken(tx, login, 'access');
+}
+
 export async function startLogin(tx: Transaction, login: Login): Promise<Tokens> {
-  return { accessToken: await issueToken(tx, login, 'access'), refreshToken: await issueToken(tx, login, 'refresh') };
+  return { accessToken: await issueAccess(tx, login), refreshToken: await issueToken(tx, login, 'refresh') };
 }
 
 /** Earlier access tokens stay valid, so requests that refresh side by side do not undo each other. */
@@ -43,7 +54,7 @@ export function refreshLogin({ db }: Needs<'db'>, refreshToken: string): Promise
       .where((where) => where.and({ ...login, kind: 'hand_in' }))
       .execute();
     await tx.query.deleteFrom('tokens').where('userId', '=', login.userId).where('expiresAt', '<=', tx.now).execute();
-    return { accessToken: await issueToken(tx, login, 'access'), refreshToken };
+    return { accessToken: await issueAccess(tx, login), refreshToken };
   });
 }
 

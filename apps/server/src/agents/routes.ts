@@ -6,6 +6,7 @@ import { deleteAccount } from './deletion.ts';
 import { editAgent, inviteAgain, inviteAgent, inviteList, makeSignInCode } from './office.ts';
 import { changeOwnProfile } from './profile.ts';
 import { getAgent, listAgents } from './queries.ts';
+import { searchRoster } from './roster.ts';
 import { approveAgent, deactivateAgent } from './standing.ts';
 
 export function agentRoutes(route: Router, services: Services): void {
@@ -20,6 +21,7 @@ export function agentRoutes(route: Router, services: Services): void {
   });
 
   route('GET /office/agents', async () => ({ agents: await listAgents(services.db) }));
+  route('GET /office/roster', ({ query }) => searchRoster(services.db, query));
   route('POST /office/agents', ({ body }) => inviteAgent(services, body));
   route('POST /office/invites', ({ body }) => inviteList(services, body.list));
   route('GET /office/agents/{id}', ({ params }) => getAgent(services.db, params.id));

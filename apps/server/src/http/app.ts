@@ -10,6 +10,7 @@ import { messageRoutes } from '../messages/routes.ts';
 import { operationRoutes } from '../operations/routes.ts';
 import { payRoutes } from '../pay/routes.ts';
 import { placeRoutes } from '../places/routes.ts';
+import { privacyRoutes } from '../privacy/routes.ts';
 import { notFound } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { settingsRoutes } from '../settings/routes.ts';
@@ -37,6 +38,7 @@ const SUBJECTS = [
   operationRoutes,
   payRoutes,
   placeRoutes,
+  privacyRoutes,
   settingsRoutes,
   staffRoutes,
   syncRoutes,

@@ -11,6 +11,7 @@ import {
 import { SERVER_MARK } from '@field-agent/contract/client';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Callers } from '../accounts/callers.ts';
+import { spend } from '../accounts/limits.ts';
 import { invalidField, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { createAuditor, isAudited } from '../staff/audit.ts';
@@ -35,6 +36,7 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
     const { access, beforePasswordChange, params, query, body, reply: replySchema, statuses } = endpoint;
     const [method = '', path = ''] = route.split(' ');
     const takesJson = body !== undefined && body !== 'file';
+    const addsRows = access !== 'public' && ['POST', 'PATCH'].includes(method) && route !== 'POST /auth/logout';
     const audited = isAudited(route);
     app.route({
       method,
@@ -58,6 +60,7 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
       async handler(request, reply) {
         void reply.code(statuses?.[0] ?? 200);
         const caller = request.getDecorator<Caller>('caller');
+        if (addsRows && caller.isUnapproved) await needs.db.write((tx) => spend(tx, 'writesByUnapproved', caller.id));
         const answer = await handle({
           params: request.params,
           query: request.query,

@@ -5,19 +5,28 @@ import { notFound } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { type Image, normaliseImage } from './images.ts';
 import { findUploads } from './queries.ts';
+import { requireRoom } from './quotas.ts';
 
-// A burst of photos must leave threads and cores for status steps.
+// A burst of photos must leave threads, cores and memory for status steps.
 const inTurn = pLimit(2);
 
+/** An original is in memory only during its turn. */
 export async function storeUpload(
-  { db, files, clock }: Needs<'db' | 'files' | 'clock'>,
+  needs: Needs<'db' | 'files' | 'clock' | 'settings'>,
   agentId: string,
-  original: Buffer,
+  readOriginal: () => Promise<Buffer>,
 ): Promise<{ key: string }> {
-  const key = createHash('sha256').update(agentId).update(original).digest('hex');
-  if ((await findUploads(db, [key])).has(key)) return { key };
+  const { db, files, clock } = needs;
+  const { key, image } = await inTurn(async () => {
+    const original = await readOriginal();
+    const key = createHash('sha256').update(agentId).update(original).digest('hex');
+    if ((await findUploads(db, [key])).has(key)) return { key };
+    await requireRoom(needs, agentId);
+    return { key, image: await normaliseImage(original) };
+  });
+  if (!image) return { key };
 
-  const { bytes, contentType } = await inTurn(() => normaliseImage(original));
+  const { bytes, contentType } = image;
   await files.put(key, bytes);
   await db.query
     .insertInto('uploads')

@@ -35,10 +35,11 @@ export function fileForm(bytes, name = 'file.jpg') {
 }
 
 /** With a `refreshToken` it renews an expired access token, as the app does. */
-export function callerAt(url, token, refreshToken) {
+export function callerAt(url, token, refreshToken, otherHeaders = {}) {
   async function send(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const headers = {
+      ...otherHeaders,
       ...(token && { authorization: `Bearer ${token}` }),
       ...(isJson && { 'content-type': 'application/json' }),
     };
@@ -114,6 +115,8 @@ export function agentAt(url, login) {
 export function fleetAt(url) {
   const office = callerAt(url, OFFICE_API_KEY);
   const stranger = callerAt(url);
+  /** Somebody behind a reverse proxy on this machine, which names their address in a header. */
+  const strangerFrom = (address) => callerAt(url, undefined, undefined, { 'x-forwarded-for': address });
 
   async function givenAgent({
     name = 'Sample Rider',
@@ -143,5 +146,5 @@ export function fleetAt(url) {
 
   const officeTask = ({ id }) => succeeded(office.get(`/office/tasks/${id}`));
 
-  return { url, office, stranger, givenAgent, givenTask, officeTask };
+  return { url, office, stranger, strangerFrom, givenAgent, givenTask, officeTask };
 }

@@ -1,5 +1,82 @@
-import type { ReactNode } from 'react';
+import type { Agent } from '@field-agent/contract';
+import { Anchor, Button, SimpleGrid, Stack, Text } from '@mantine/core';
+import { type ReactNode, useState } from 'react';
+import { Link, useParams } from 'react-router';
+import { useMe } from '../../api/office.ts';
+import { useApi } from '../../api/queries.ts';
+import { useFormat } from '../../ui/format.ts';
+import { Loaded } from '../../ui/Loaded.tsx';
+import { Page, Section } from '../../ui/Page.tsx';
+import { StreetMap } from '../../ui/StreetMap.tsx';
+import { actionsFor, type AgentAction } from './actions.tsx';
+import { AgentFacts } from './AgentFacts.tsx';
+import { AgentState } from './AgentState.tsx';
+import { ApproveButton } from './ApproveButton.tsx';
 
 export function AgentPage(): ReactNode {
-  return null;
+  const { id = '' } = useParams();
+  const query = useApi('GET /office/agents/{id}', { params: { id } }, [`agents:${id}`, 'positions']);
+  return <Loaded query={query}>{(agent) => <AgentView agent={agent} />}</Loaded>;
+}
+
+function AgentView({ agent }: { agent: Agent }): ReactNode {
+  const isOwner = useMe().role === 'owner';
+  const [chosen, setChosen] = useState<AgentAction>();
+  const buttons = (
+    <>
+      {actionsFor(agent).map((action) => (
+        <Button
+          key={action.label}
+          variant="default"
+          leftSection={<action.icon size={16} />}
+          onClick={() => setChosen(action)}
+        >
+          {action.label}
+        </Button>
+      ))}
+      {agent.state === 'pending' && <ApproveButton id={agent.id} />}
+    </>
+  );
+  return (
+    <Page title={agent.name} description={<AgentState agent={agent} />} actions={buttons}>
+      <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xl">
+        <Section
+          title="Profile"
+          actions={
+            isOwner && (
+              <Anchor component={Link} size="sm" to={`/settings/audit?subjectId=${agent.id}`}>
+                Changes by the office
+              </Anchor>
+            )
+          }
+        >
+          <AgentFacts agent={agent} />
+        </Section>
+        <Stack gap="xl">
+          <LastPosition agent={agent} />
+        </Stack>
+      </SimpleGrid>
+      {chosen && <chosen.Dialog agent={agent} onClose={() => setChosen(undefined)} />}
+    </Page>
+  );
+}
+
+function LastPosition({ agent: { id, name, lastLat, lastLng, lastPositionAt } }: { agent: Agent }): ReactNode {
+  const format = useFormat();
+  return (
+    <Section title="Last position" actions={lastPositionAt && <Text size="sm">{format.when(lastPositionAt)}</Text>}>
+      {lastLat === null || lastLng === null ? (
+        <Text c="dimmed" size="sm">
+          None yet. A phone reports its position only while its agent is available or on a task.
+        </Text>
+      ) : (
+        <StreetMap
+          label={`Where ${name} last was`}
+          h={280}
+          pins={[{ id, lat: lastLat, lng: lastLng, title: name }]}
+          frameKey={id}
+        />
+      )}
+    </Section>
+  );
 }

@@ -1,26 +1,29 @@
-import { Container, Image, Stack, Title } from '@mantine/core';
+import { Image, Stack, Text, Title } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
 import type { FormEventHandler, ReactNode } from 'react';
+import classes from './sign-in.module.css';
 
-export function Entrance({
-  title,
-  onSubmit,
-  children,
-}: {
-  title: string;
-  onSubmit: FormEventHandler<HTMLFormElement>;
-  children: ReactNode;
-}): ReactNode {
+type Props = { title: string; hint: string; onSubmit: FormEventHandler<HTMLFormElement>; children: ReactNode };
+
+export function Entrance({ title, hint, onSubmit, children }: Props): ReactNode {
+  useDocumentTitle(title);
   return (
-    <Container component="main" size={460} py={56}>
-      <form onSubmit={onSubmit}>
-        <Stack>
-          <Image src={`${import.meta.env.BASE_URL}icon.svg`} alt="" w={56} />
-          <Title order={1} size="h2">
-            {title}
-          </Title>
-          {children}
-        </Stack>
-      </form>
-    </Container>
+    <div className={classes.entrance}>
+      <header className={classes.sign}>
+        <Image src={`${import.meta.env.BASE_URL}icon.svg`} alt="" w="2em" flex="none" />
+        Field Agent Delivery
+      </header>
+      <main className={classes.form}>
+        <form onSubmit={onSubmit}>
+          <Stack>
+            <div>
+              <Title size="h2">{title}</Title>
+              <Text c="dimmed">{hint}</Text>
+            </div>
+            {children}
+          </Stack>
+        </form>
+      </main>
+    </div>
   );
 }

@@ -6,6 +6,8 @@ import { useLocation, useNavigate } from 'react-router';
 import { storeTokens } from '../../api/client.ts';
 import { useWrite } from '../../api/queries.ts';
 import { Entrance } from './Entrance.tsx';
+import { PASSWORD_RULE } from './new-password.tsx';
+import classes from './sign-in.module.css';
 
 const browserTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 const timeZones = [...new Set([browserTimeZone, ...Intl.supportedValuesOf('timeZone')])];
@@ -42,9 +44,10 @@ export function SetupPage(): ReactNode {
   return (
     <Entrance
       title="Set up your business"
+      hint="You can change all of this later, under Settings."
       onSubmit={form.onSubmit((values) => setUp.mutate({ body: { ...values, token } }))}
     >
-      <Fieldset legend="The business">
+      <Fieldset variant="unstyled" classNames={{ legend: classes.legend }} legend="The business">
         <Stack gap="sm">
           <TextInput label="Business name" required {...form.getInputProps('business.name')} />
           <Select label="Time zone" data={timeZones} {...choice} {...form.getInputProps('business.timeZone')} />
@@ -58,13 +61,13 @@ export function SetupPage(): ReactNode {
           <Select label="Currency" data={currencies} {...choice} {...form.getInputProps('business.currency')} />
         </Stack>
       </Fieldset>
-      <Fieldset legend="Your owner's account">
+      <Fieldset variant="unstyled" classNames={{ legend: classes.legend }} legend="Your owner's account">
         <Stack gap="sm">
           <TextInput label="Your name" autoComplete="name" required {...form.getInputProps('name')} />
           <TextInput label="Email" type="email" autoComplete="username" required {...form.getInputProps('email')} />
           <PasswordInput
             label="Password"
-            description="At least 8 characters, with a letter and a digit."
+            description={PASSWORD_RULE}
             autoComplete="new-password"
             required
             {...form.getInputProps('password')}

@@ -1,0 +1,97 @@
+import { VEHICLE_TYPES } from '@field-agent/domain';
+import { Select, SimpleGrid, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import { upperFirst } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { Temporal } from 'temporal-polyfill';
+import { useSettings } from '../../api/office.ts';
+import { useWrite } from '../../api/queries.ts';
+import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
+import type { AgentDialogProps } from './AgentDialogs.tsx';
+
+export function EditAgentDialog({ agent, onClose }: AgentDialogProps): ReactNode {
+  const { signupTemplate, timeZone } = useSettings();
+  const fields = signupTemplate.fields.filter(({ type }) => type !== 'photo');
+  const form = useForm({
+    initialValues: {
+      name: agent.name,
+      email: agent.email ?? '',
+      phone: agent.phone ?? '',
+      vehicleType: agent.vehicleType,
+      vehicleColour: agent.vehicleColour,
+      vehiclePlate: agent.vehiclePlate,
+      shiftEndsAt: agent.shiftEndsAt
+        ? Temporal.Instant.from(agent.shiftEndsAt)
+            .toZonedDateTimeISO(timeZone)
+            .toPlainDateTime()
+            .toString({ smallestUnit: 'minute' })
+        : '',
+      templateAnswers: Object.fromEntries(fields.map(({ key }) => [key, agent.templateAnswers[key] ?? ''])),
+    },
+  });
+  const save = useWrite('PATCH /office/agents/{id}', { form, onSuccess: onClose });
+
+  function submit(values: typeof form.values): void {
+    const before = form.getInitialValues();
+    const { shiftEndsAt, templateAnswers, ...profile } = changesTo(before, values);
+    const body = {
+      ...profile,
+      templateAnswers:
+        templateAnswers && (changesTo(before.templateAnswers, templateAnswers) as typeof templateAnswers),
+      shiftEndsAt:
+        shiftEndsAt === ''
+          ? null
+          : shiftEndsAt && Temporal.PlainDateTime.from(shiftEndsAt).toZonedDateTime(timeZone).toInstant().toString(),
+    };
+    save.mutate({ params: { id: agent.id }, body });
+  }
+
+  return (
+    <ConfirmDialog
+      title={`Edit ${agent.name}`}
+      confirmLabel="Save"
+      pending={save.isPending}
+      onConfirm={form.onSubmit(submit)}
+      onClose={onClose}
+    >
+      <TextInput label="Name" required {...form.getInputProps('name')} />
+      <TextInput
+        label="Email"
+        type="email"
+        description={agent.inviteExpiresAt && 'After changing an address, invite them again.'}
+        {...form.getInputProps('email')}
+      />
+      <TextInput label="Mobile number" type="tel" {...form.getInputProps('phone')} />
+      <SimpleGrid cols={3} spacing="xs">
+        <Select
+          label="Vehicle"
+          data={VEHICLE_TYPES.map((value) => ({ value, label: upperFirst(value) }))}
+          {...form.getInputProps('vehicleType')}
+        />
+        <TextInput label="Colour" {...form.getInputProps('vehicleColour')} />
+        <TextInput label="Plate" {...form.getInputProps('vehiclePlate')} />
+      </SimpleGrid>
+      <TextInput
+        label="Shift ends"
+        type="datetime-local"
+        description={`In ${timeZone}.`}
+        {...form.getInputProps('shiftEndsAt')}
+      />
+      {fields.map(({ key, label, type, options }) => {
+        const input = { label, ...form.getInputProps(`templateAnswers.${key}`) };
+        return type === 'dropdown' ? (
+          <Select key={key} data={[...new Set(options)]} {...input} />
+        ) : (
+          <TextInput key={key} {...input} />
+        );
+      })}
+    </ConfirmDialog>
+  );
+}
+
+/** Sending only these leaves alone what the agent changed on their phone meanwhile. */
+function changesTo<Values extends object>(before: Values, after: Values): Partial<Values> {
+  const isChanged = ([key, value]: [string, unknown]): boolean =>
+    JSON.stringify(value) !== JSON.stringify(before[key as keyof Values]);
+  return Object.fromEntries(Object.entries(after).filter(isChanged)) as Partial<Values>;
+}

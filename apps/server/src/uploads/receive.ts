@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { open, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { UPLOAD_LIMITS } from '@field-agent/contract';
+import type { FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import pLimit, { type LimitFunction } from 'p-limit';
+import type { Caller } from '../accounts/callers.ts';
+import { consumeFile } from '../http/router.ts';
+import { Refusal } from '../refusal.ts';
+import type { Needs } from '../services.ts';
+import { storeUpload } from './uploads.ts';
+
+type Receiver = (caller: Caller, request: FastifyRequest) => Promise<{ key: string }>;
+
+/** A file waits on disk, so any number of slow phones can send at once without using memory. */
+export function createReceiver(needs: Needs<'config' | 'db' | 'files' | 'clock' | 'settings'>): Receiver {
+  const beingStored = pLimit(16);
+  // What waits on disk is in no quota yet, so unapproved accounts take turns.
+  const allUnapproved = pLimit(20);
+  const eachUnapproved = new LRUCache<string, LimitFunction>({ max: 1000, memoMethod: () => pLimit(1) });
+
+  const receive: Receiver = async (caller, request) => {
+    if (request.raw.destroyed) throw new Refusal('malformed_request', 'The upload was broken off');
+    const path = join(needs.config.dataDir, `${randomUUID()}.incoming`);
+    await using spool = await open(path, 'wx+', 0o600);
+    // Without a name, it is gone after a crash too, with the location that its metadata may hold.
+    await rm(path);
+    await consumeFile(request, UPLOAD_LIMITS.bytes, (part) => spool.writeFile(part.file));
+    return await beingStored(storeUpload, needs, caller.id, async () => {
+      const { size } = await spool.stat();
+      return (await spool.read(Buffer.alloc(size), 0, size, 0)).buffer;
+    });
+  };
+
+  return (caller, request) =>
+    caller.isUnapproved
+      ? eachUnapproved.memo(caller.id)(() => allUnapproved(receive, caller, request))
+      : receive(caller, request);
+}
