@@ -23,6 +23,7 @@ const BoardTask = Type.Pick(OfficeTask, [
   'scheduledEnd',
   'nobodyFoundAt',
   'failureOpen',
+  'retriedAsId',
   'revision',
   'updatedAt',
   'endedAt',

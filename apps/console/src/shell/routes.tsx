@@ -8,6 +8,10 @@ type Destination = Pick<ConsolePage, 'path' | 'load' | 'ownerOnly'>;
 
 const PAGES_OFF_THE_MENU: Destination[] = [
   { path: 'tasks/:id', load: async () => (await import('../features/task/TaskPage.tsx')).TaskPage },
+  {
+    path: 'tasks/:id/proof',
+    load: async () => (await import('../features/task/PrintableProofPage.tsx')).PrintableProofPage,
+  },
   { path: 'agents/:id', load: async () => (await import('../features/agents/AgentPage.tsx')).AgentPage },
 ];
 

@@ -1,5 +1,6 @@
 import { Button, Group, Modal, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { useFocusReturn } from './useFocusReturn.ts';
 
 type Props = {
   opened?: boolean;
@@ -15,6 +16,7 @@ type Props = {
 
 export function ConfirmDialog(props: Props): ReactNode {
   const { opened = true, title, confirmLabel, danger, pending, onConfirm, onClose, children } = props;
+  useFocusReturn(opened);
   return (
     <Modal opened={opened} onClose={onClose} title={title} closeOnClickOutside={false}>
       <form

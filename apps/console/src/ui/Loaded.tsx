@@ -19,7 +19,7 @@ export function Loaded<Data>({
     );
   }
   return (
-    <Alert color="red" title={query.error.message}>
+    <Alert color="red" m="md" title={query.error.message}>
       <Button variant="default" onClick={() => void query.refetch()}>
         Try again
       </Button>

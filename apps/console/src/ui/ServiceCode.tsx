@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import classes from './ui.module.css';
 
+type Props = { code: string; taskId?: string | null; tabIndex?: number };
+
 /** A service code in its route shield. With a `taskId` it leads to the task. */
-export function ServiceCode({ code, taskId }: { code: string; taskId?: string | null }): ReactNode {
+export function ServiceCode({ code, taskId, tabIndex }: Props): ReactNode {
   return taskId ? (
-    <Link className={classes.shield} to={`/tasks/${taskId}`}>
+    <Link className={classes.shield} to={`/tasks/${taskId}`} tabIndex={tabIndex}>
       {code}
     </Link>
   ) : (

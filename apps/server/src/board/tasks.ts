@@ -26,6 +26,7 @@ const COLUMNS = [
   'scheduledEnd',
   'nobodyFoundAt',
   'failureOpen',
+  'retriedAsId',
   'revision',
   'updatedAt',
   'endedAt',

@@ -1,75 +1,91 @@
 import type { OfficeTask } from '@field-agent/contract';
-import { displayMoney } from '@field-agent/domain';
-import { Group, SimpleGrid, Stack, Text, Timeline, Title } from '@mantine/core';
+import { Button, Group, SimpleGrid, Stack } from '@mantine/core';
+import { Printer } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useParams } from 'react-router';
-import { useApi } from '../../api/queries.ts';
+import { Link, useParams } from 'react-router';
+import { usePositions } from '../../api/board.ts';
+import { useFormat } from '../../ui/format.ts';
 import { Loaded } from '../../ui/Loaded.tsx';
-import { UploadedImage } from '../../ui/UploadedImage.tsx';
-import { STATUS_LOOKS, StatusBadge } from './StatusBadge.tsx';
+import { Page, Section } from '../../ui/Page.tsx';
+import { MAP_COLORS, StreetMap } from '../../ui/StreetMap.tsx';
+import { TaskActions } from './actions/TaskActions.tsx';
+import { LateEvidence } from './LateEvidence.tsx';
+import { Proof } from './Proof.tsx';
+import { agentPin, stopPins } from './route.ts';
+import { StatusBadge, useStatusLabel } from './StatusBadge.tsx';
+import { Stops } from './Stops.tsx';
+import { TaskFacts } from './TaskFacts.tsx';
+import { historyOf, Timeline } from './Timeline.tsx';
+import { useTask } from './useTask.ts';
+import { customerOf } from './wording.ts';
 
 export function TaskPage(): ReactNode {
   const { id = '' } = useParams();
-  const query = useApi('GET /office/tasks/{id}', { params: { id } }, ['tasks']);
+  return <Loaded query={useTask(id)}>{(task) => <TaskView key={task.id} task={task} />}</Loaded>;
+}
+
+function TaskView({ task }: { task: OfficeTask }): ReactNode {
   return (
-    <Loaded query={query}>
-      {(task) => (
-        <Stack>
-          <Group>
-            <Title size="h2">{task.serviceCode}</Title>
-            <StatusBadge status={task.status} />
-          </Group>
-          <Text>
-            {[task.customerName, task.customerAddress, displayMoney({ amount: task.fee, currency: task.currency })]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-          <SimpleGrid cols={2}>
-            <Steps task={task} />
-            {task.proof && <Proof proof={task.proof} />}
-          </SimpleGrid>
+    <Page
+      title={task.serviceCode}
+      description={
+        <Group gap="xs">
+          <StatusBadge status={task.status} templateId={task.templateId} />
+          {customerOf(task)}
+        </Group>
+      }
+      actions={
+        <>
+          <TaskActions tasks={[task]} />
+          {(task.status === 'successful' || task.status === 'failed') && (
+            <Button component={Link} to="proof" variant="default" leftSection={<Printer size={16} />}>
+              Printable proof
+            </Button>
+          )}
+        </>
+      }
+    >
+      <SimpleGrid cols={{ base: 1, md: 2 }} spacing={40} verticalSpacing="lg">
+        <Stack gap="lg">
+          <Stops task={task} />
+          <TaskFacts task={task} />
+          <TaskMap task={task} />
         </Stack>
-      )}
-    </Loaded>
+        <Stack gap="lg">
+          <LateEvidence task={task} />
+          {task.proof && (
+            <Section title="Proof">
+              <Proof proof={task.proof} />
+            </Section>
+          )}
+          <Section title="Timeline">
+            <Timeline task={task} entries={historyOf(task)} />
+          </Section>
+        </Stack>
+      </SimpleGrid>
+    </Page>
   );
 }
 
-function Steps({ task }: { task: OfficeTask }): ReactNode {
-  const timeZone = useApi('GET /office/settings', {}, ['settings']).data?.timeZone;
-  const events = task.assignments.flatMap(({ agentName, events: own }) =>
-    own.map((event) => ({ ...event, agentName })),
+function TaskMap({ task }: { task: OfficeTask }): ReactNode {
+  const format = useFormat();
+  const labelOf = useStatusLabel(task.templateId);
+  const position = usePositions().get(task.agentId ?? '');
+  const stops = stopPins(task);
+  const steps = task.events.flatMap(({ id, status, at, lat, lng }) =>
+    lat === undefined || lng === undefined
+      ? []
+      : [{ id, lat, lng, color: MAP_COLORS.blue, title: `${labelOf(status)}, ${format.when(at)}` }],
   );
+  const agent = position && !task.endedAt ? [agentPin(position.agentId, task.agentName ?? '', position)] : [];
+  if (stops.length + steps.length + agent.length === 0) return null;
   return (
-    <Stack component="section" aria-label="Timeline">
-      <Title order={2} size="h4">
-        Timeline
-      </Title>
-      {events.length === 0 && <Text c="dimmed">{task.dispatchReason || 'Not offered to anybody yet.'}</Text>}
-      <Timeline active={events.length} bulletSize={16} lineWidth={2}>
-        {events.map((event) => (
-          <Timeline.Item key={event.id} title={STATUS_LOOKS[event.status].label}>
-            <Text
-              size="sm"
-              c="dimmed"
-            >{`${new Date(event.at).toLocaleTimeString(undefined, { timeZone })} · ${event.agentName}`}</Text>
-          </Timeline.Item>
-        ))}
-      </Timeline>
-    </Stack>
-  );
-}
-
-function Proof({ proof }: { proof: NonNullable<OfficeTask['proof']> }): ReactNode {
-  return (
-    <Stack component="section" aria-label="Proof" align="start">
-      <Title order={2} size="h4">
-        Proof
-      </Title>
-      {proof.photoKeys.map((key, index) => (
-        <UploadedImage key={key} uploadKey={key} alt={`Photo ${index + 1}`} h={240} w="auto" radius="sm" />
-      ))}
-      {proof.signatureKey && <UploadedImage uploadKey={proof.signatureKey} alt="Signature" h={140} w="auto" />}
-      <Text>{proof.notes}</Text>
-    </Stack>
+    <StreetMap
+      label="Map of the stops, and of where each step was taken"
+      pins={[...steps, ...stops]}
+      movingPins={agent}
+      lines={[{ points: stops }]}
+      frameKey={`${task.revision} ${steps.length}`}
+    />
   );
 }

@@ -1,56 +1,123 @@
-import { Anchor, Button, Group, Modal, Stack, Table, Text, Title } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
-import { Plus } from 'lucide-react';
-import type { ReactNode } from 'react';
-import { Link } from 'react-router';
+import type { BoardTask } from '@field-agent/contract';
+import { Alert, Button } from '@mantine/core';
+import { CalendarOff, SearchX } from 'lucide-react';
+import { type ReactNode, useCallback, useState } from 'react';
+import { Link, useNavigate } from 'react-router';
+import { useBoardTasks } from '../../api/board.ts';
 import { useApi } from '../../api/queries.ts';
+import { Empty } from '../../ui/Empty.tsx';
+import { useFormat } from '../../ui/format.ts';
 import { Loaded } from '../../ui/Loaded.tsx';
-import { StatusBadge } from '../task/StatusBadge.tsx';
-import { NewTaskForm } from './NewTaskForm.tsx';
+import { MoreBar, Tally, TickBar } from './bars.tsx';
+import { Side } from './Side.tsx';
+import { TaskList } from './TaskList.tsx';
+import { Toolbar } from './Toolbar.tsx';
+import { useBoard } from './useBoard.ts';
+import { type Filters, type SetFilters, useFilters } from './useFilters.ts';
+import { useTicks } from './useTicks.ts';
+import classes from './today.module.css';
+
+const NO_TASKS: BoardTask[] = [];
 
 export function TodayPage(): ReactNode {
-  const query = useApi('GET /office/tasks', { query: {} }, ['tasks']);
-  const [creating, dialog] = useDisclosure();
+  const navigate = useNavigate();
+  const [filters, setFilters] = useFilters();
+  const { show, task: selectedId, ...scope } = filters;
+  const { q, day } = scope;
+  const [depth, setDepth] = useState({ q, pages: 1 });
+  const pages = depth.q === q ? depth.pages : 1;
+  const query = useBoardTasks(q ? { search: q, pages } : { day });
+  const board = useBoard(query.data?.tasks ?? NO_TASKS, filters);
+  const ticks = useTicks(board.shown);
+  const select = useCallback(
+    // A narrow screen has no room for the task beside the list.
+    (id: string) => (matchMedia('(width < 62em)').matches ? void navigate(`/tasks/${id}`) : setFilters({ task: id })),
+    [navigate, setFilters],
+  );
+
   return (
-    <Stack>
-      <Group justify="space-between">
-        <Title size="h2">Today</Title>
-        <Button leftSection={<Plus size={18} />} onClick={dialog.open}>
-          New task
-        </Button>
-      </Group>
-      <Modal
-        opened={creating}
-        onClose={dialog.close}
-        title="New on-demand task"
-        size="lg"
-        closeButtonProps={{ 'aria-label': 'Close' }}
-      >
-        <NewTaskForm onCreated={dialog.close} />
-      </Modal>
-      <Loaded query={query}>
-        {({ tasks }) =>
-          tasks.length === 0 ? (
-            <Text c="dimmed">No tasks yet. Create one, and it is offered to an available agent.</Text>
-          ) : (
-            <Table
-              verticalSpacing="sm"
-              data={{
-                head: ['Task', 'Customer', 'Address', 'Agent', 'Status'],
-                body: tasks.map((task) => [
-                  <Anchor key="code" component={Link} to={`/tasks/${task.id}`} fw={700}>
-                    {task.serviceCode}
-                  </Anchor>,
-                  task.customerName,
-                  task.customerAddress,
-                  task.agentName,
-                  <StatusBadge key="status" status={task.status} />,
-                ]),
-              }}
-            />
-          )
+    <div className={classes.today}>
+      <div className={classes.board} aria-busy={query.isPlaceholderData}>
+        <Toolbar {...scope} today={useFormat().today()} agents={board.agents} setFilters={setFilters} />
+        <Loaded query={query}>
+          {({ more }) => (
+            <>
+              <Tally board={board} show={show} onShow={(group) => setFilters({ show: group })} />
+              {query.error && (
+                <Alert color="red" radius={0} py="xs" title={`The list may be out of date. ${query.error.message}`} />
+              )}
+              {board.total > 0 && <TickBar shown={board.shown} ticks={ticks} />}
+              {board.rows.length > 0 ? (
+                <TaskList
+                  board={board}
+                  ticks={ticks}
+                  view={JSON.stringify([scope, show])}
+                  selectedId={selectedId}
+                  onSelect={select}
+                />
+              ) : (
+                <NothingToShow filters={filters} setFilters={setFilters} />
+              )}
+              {more && (
+                <MoreBar
+                  found={board.total}
+                  isBusy={query.isPlaceholderData}
+                  onSearchOlder={q ? () => setDepth({ q, pages: pages * 5 }) : undefined}
+                />
+              )}
+            </>
+          )}
+        </Loaded>
+      </div>
+      <Side board={board} filters={filters} setFilters={setFilters} />
+    </div>
+  );
+}
+
+function NothingToShow({ filters, setFilters }: { filters: Filters; setFilters: SetFilters }): ReactNode {
+  const { day, q, show, agent, template } = filters;
+  const isFirstRun = useApi('GET /office/first-run', {}, ['tasks']).data?.hasTasks === false;
+  if (q || show || agent || template) {
+    const clear = (): void => setFilters({ q: undefined, show: undefined, agent: undefined, template: undefined });
+    return (
+      <Empty
+        icon={SearchX}
+        title={show === 'attention' ? 'Nothing needs a person' : 'No task matches'}
+        action={
+          <Button variant="default" onClick={clear}>
+            Show everything
+          </Button>
         }
-      </Loaded>
-    </Stack>
+      />
+    );
+  }
+  if (day)
+    return (
+      <Empty icon={CalendarOff} title="No tasks on this day">
+        Choose another day, or create a scheduled task.
+      </Empty>
+    );
+  return isFirstRun ? (
+    <Empty
+      title="Welcome. Let's make a phone ring"
+      action={
+        <Button component={Link} to="/settings/start">
+          Get started
+        </Button>
+      }
+    >
+      A short checklist takes you from here to a test request on your own phone.
+    </Empty>
+  ) : (
+    <Empty
+      title="No tasks today"
+      action={
+        <Button component={Link} to="/import" variant="default">
+          Import a sheet
+        </Button>
+      }
+    >
+      Create a task, or bring in the day's orders from a sheet.
+    </Empty>
   );
 }

@@ -1,0 +1,46 @@
+import type { OfficeTask } from '@field-agent/contract';
+import { Anchor, Group } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useBoardAgents } from '../../api/board.ts';
+import { useSettings } from '../../api/office.ts';
+import { Facts } from '../../ui/Facts.tsx';
+import { useFormat } from '../../ui/format.ts';
+import { ServiceCode } from '../../ui/ServiceCode.tsx';
+import { useTask } from './useTask.ts';
+
+export function TaskFacts({ task }: { task: OfficeTask }): ReactNode {
+  const format = useFormat();
+  const template = useSettings().taskTemplates.find(({ id }) => id === task.templateId);
+  const phone = useBoardAgents().get(task.agentId ?? '')?.phone;
+  return (
+    <Facts
+      facts={{
+        Agent: task.agentId && (
+          <Group gap="0 1rem">
+            <Anchor component={Link} to={`/agents/${task.agentId}`} fw={700}>
+              {task.agentName}
+            </Anchor>
+            {phone && <Anchor href={`tel:${phone}`}>{phone}</Anchor>}
+          </Group>
+        ),
+        Dispatch: task.dispatchReason,
+        'Answer due': task.status === 'assigned' && task.requestExpiresAt && format.when(task.requestExpiresAt),
+        [task.kind === 'on_demand' ? 'On demand' : 'Scheduled']: format.window(task.scheduledStart, task.scheduledEnd),
+        'Goods ready': task.readyAt && format.when(task.readyAt),
+        Fee: format.money({ amount: task.fee, currency: task.currency }),
+        Notes: task.dispatchNotes,
+        'Goods go to': task.goodsDestination,
+        Template: template?.name,
+        'Customer email': task.customerEmail,
+        'External id': task.externalId,
+        'Attempt before': task.retryOfId && <LinkedTask id={task.retryOfId} />,
+        'Next attempt': task.retriedAsId && <LinkedTask id={task.retriedAsId} />,
+      }}
+    />
+  );
+}
+
+function LinkedTask({ id }: { id: string }): ReactNode {
+  return <ServiceCode taskId={id} code={useTask(id).data?.serviceCode ?? 'Open'} />;
+}

@@ -1,0 +1,41 @@
+import type { OfficeTask } from '@field-agent/contract';
+import type { ReactNode } from 'react';
+import { useSettings } from '../../../api/office.ts';
+import { useWrite } from '../../../api/queries.ts';
+import { FormDialog } from './FormDialog.tsx';
+import { StopFields, useTaskForm, WorkFields } from './TaskFields.tsx';
+import { EMPTY_TASK, retryValuesOf, type TaskValues, toNewTask } from './values.ts';
+
+type Props = { retryOf?: OfficeTask; onCreated: (task: OfficeTask) => void; onClose: () => void };
+
+export function NewTaskDialog({ retryOf, onCreated, onClose }: Props): ReactNode {
+  const { timeZone, taskTemplates } = useSettings();
+  const templateId = taskTemplates.find(({ id }) => id === retryOf?.templateId)?.id ?? null;
+  const form = useTaskForm(retryOf ? { ...retryValuesOf(retryOf, timeZone), templateId } : EMPTY_TASK);
+  function onSuccess(task: OfficeTask): void {
+    onClose();
+    onCreated(task);
+  }
+  const create = useWrite('POST /office/tasks', { form, onSuccess });
+  const retry = useWrite('POST /office/tasks/{id}/retry', { form, onSuccess });
+
+  function submit(values: TaskValues): void {
+    const body = toNewTask(values, timeZone);
+    if (retryOf) retry.mutate({ params: { id: retryOf.id }, body });
+    else create.mutate({ body });
+  }
+
+  return (
+    <FormDialog
+      title={retryOf ? `Try ${retryOf.serviceCode} again` : 'New task'}
+      submitLabel="Create task"
+      form={form}
+      pending={create.isPending || retry.isPending}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <StopFields form={form} />
+      <WorkFields form={form} isNew currency={retryOf?.currency} />
+    </FormDialog>
+  );
+}

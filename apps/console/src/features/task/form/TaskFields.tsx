@@ -1,0 +1,140 @@
+import { toPoint } from '@field-agent/domain';
+import { Input, SegmentedControl, Select, SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import { useForm, type UseFormReturnType } from '@mantine/form';
+import type { ReactNode } from 'react';
+import { useSettings } from '../../../api/office.ts';
+import { AmountInput } from '../../../ui/AmountInput.tsx';
+import { Section } from '../../../ui/Page.tsx';
+import { MerchantField } from '../../places/MerchantField.tsx';
+import { PlaceField } from '../../places/PlaceField.tsx';
+import { AgentSelect } from './AgentSelect.tsx';
+import { LABELS, type TaskValues } from './values.ts';
+
+export type TaskForm = UseFormReturnType<TaskValues>;
+
+export function useTaskForm(initialValues: TaskValues): TaskForm {
+  return useForm<TaskValues>({
+    initialValues,
+    validate: {
+      scheduledEnd: (end, { scheduledStart }) => (end && end < scheduledStart ? 'This is before the start' : null),
+      customerAddress: ({ address, lat }) => (!address.trim() && lat === null ? 'Give an address or set a pin' : null),
+    },
+  });
+}
+
+export function fieldOf(
+  form: TaskForm,
+  field: keyof TaskValues,
+): ReturnType<TaskForm['getInputProps']> & { label: string } {
+  return { label: LABELS[field], ...form.getInputProps(field) };
+}
+
+type TimeFieldProps = { form: TaskForm; field: 'scheduledStart' | 'scheduledEnd' | 'readyAt'; required?: boolean };
+
+export function TimeField({ form, field, required }: TimeFieldProps): ReactNode {
+  const { timeZone } = useSettings();
+  const isElsewhere = new Intl.DateTimeFormat().resolvedOptions().timeZone !== timeZone;
+  return (
+    <TextInput
+      type="datetime-local"
+      min="2000-01-01T00:00"
+      max="2999-12-31T23:59"
+      required={required}
+      description={isElsewhere && `${timeZone} time`}
+      inputWrapperOrder={['label', 'input', 'description', 'error']}
+      {...fieldOf(form, field)}
+    />
+  );
+}
+
+export function StopFields({ form }: { form: TaskForm }): ReactNode {
+  const { pickupAddress, customerAddress } = form.getValues();
+  return (
+    <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="xl">
+      <Section title="Pickup, if any">
+        <MerchantField
+          onPick={({ name, phone, address, lat, lng }) =>
+            form.setValues({ merchantName: name, merchantPhone: phone, pickupAddress: { address, lat, lng } })
+          }
+        />
+        <PlaceField data-autofocus {...fieldOf(form, 'pickupAddress')} value={pickupAddress} />
+        <TextInput {...fieldOf(form, 'merchantName')} />
+        <TextInput type="tel" {...fieldOf(form, 'merchantPhone')} />
+      </Section>
+      <Section title="Drop">
+        <PlaceField withAsterisk {...fieldOf(form, 'customerAddress')} value={customerAddress} />
+        <TextInput {...fieldOf(form, 'customerName')} />
+        <SimpleGrid cols={2} spacing="sm">
+          <TextInput type="tel" {...fieldOf(form, 'customerPhone')} />
+          <TextInput type="email" {...fieldOf(form, 'customerEmail')} />
+        </SimpleGrid>
+      </Section>
+    </SimpleGrid>
+  );
+}
+
+const KINDS = [
+  { value: 'on_demand', label: 'Now' },
+  { value: 'scheduled', label: 'Scheduled' },
+];
+
+type WorkProps = { form: TaskForm; isNew: boolean; currency?: string; isFeeFixed?: boolean };
+
+export function WorkFields({ form, isNew, currency, isFeeFixed }: WorkProps): ReactNode {
+  const { taskTemplates, dispatchMode } = useSettings();
+  const { kind, templateId, pickupAddress: pickup, customerAddress: drop } = form.getValues();
+  const template = taskTemplates.find(({ id }) => id === templateId);
+  const hasDefaultFee = isNew && Boolean(template?.baseFee ?? template?.feePerKm);
+  const onDemand = kind === 'on_demand';
+  return (
+    <Section title="The job">
+      <SimpleGrid cols={{ base: 1, sm: 3 }} verticalSpacing="sm">
+        {isNew && (
+          <Input.Wrapper label={LABELS.kind} labelElement="div">
+            <SegmentedControl
+              fullWidth
+              color="sign"
+              aria-label={LABELS.kind}
+              data={KINDS}
+              {...form.getInputProps('kind')}
+            />
+          </Input.Wrapper>
+        )}
+        {!(isNew && onDemand) && (
+          <>
+            <TimeField form={form} field="scheduledStart" required />
+            <TimeField form={form} field="scheduledEnd" required />
+          </>
+        )}
+        <TimeField form={form} field="readyAt" />
+        {taskTemplates.length > 0 && (
+          <Select
+            clearable
+            placeholder="None"
+            data={taskTemplates.map(({ id, name }) => ({ value: id, label: name }))}
+            {...fieldOf(form, 'templateId')}
+          />
+        )}
+        <AmountInput
+          currency={currency}
+          required={!hasDefaultFee}
+          disabled={isFeeFixed}
+          placeholder={hasDefaultFee ? "The template's" : undefined}
+          description={isFeeFixed && 'Fixed once accepted. Adjust it under Pay.'}
+          inputWrapperOrder={['label', 'input', 'description', 'error']}
+          {...fieldOf(form, 'fee')}
+        />
+        {isNew && (
+          <AgentSelect
+            clearable
+            onDemand={onDemand}
+            near={toPoint(pickup.lat, pickup.lng) ?? toPoint(drop.lat, drop.lng)}
+            placeholder={onDemand && dispatchMode === 'automatic' ? 'Chosen automatically' : 'Choose later'}
+            {...fieldOf(form, 'agentId')}
+          />
+        )}
+      </SimpleGrid>
+      <Textarea autosize minRows={2} maxRows={8} {...fieldOf(form, 'dispatchNotes')} />
+    </Section>
+  );
+}

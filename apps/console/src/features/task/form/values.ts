@@ -1,0 +1,107 @@
+import type { NewTask, OfficeTask, TaskEdit } from '@field-agent/contract';
+import { toIso } from '@field-agent/domain';
+import { Temporal } from 'temporal-polyfill';
+import type { Place } from '../../places/PlaceField.tsx';
+
+export const NO_PLACE: Place = { address: '', lat: null, lng: null };
+
+export const EMPTY_TASK = {
+  kind: 'on_demand' as NewTask['kind'],
+  agentId: null as string | null,
+  templateId: null as string | null,
+  merchantName: '',
+  merchantPhone: '',
+  pickupAddress: NO_PLACE,
+  customerName: '',
+  customerPhone: '',
+  customerEmail: '',
+  customerAddress: NO_PLACE,
+  scheduledStart: '',
+  scheduledEnd: '',
+  readyAt: '',
+  fee: '',
+  dispatchNotes: '',
+};
+
+/** Named as the API names them, so that a refusal finds its field. Times are the business's wall clock. */
+export type TaskValues = typeof EMPTY_TASK;
+type Field = keyof TaskValues;
+
+export const LABELS: Record<Field, string> = {
+  kind: 'When',
+  agentId: 'Agent',
+  templateId: 'Template',
+  merchantName: 'Merchant name',
+  merchantPhone: 'Merchant phone',
+  pickupAddress: 'Pickup address',
+  customerName: 'Customer name',
+  customerPhone: 'Customer phone',
+  customerEmail: 'Customer email',
+  customerAddress: 'Customer address',
+  scheduledStart: 'From',
+  scheduledEnd: 'Until',
+  readyAt: 'Goods ready at',
+  fee: "Agent's fee",
+  dispatchNotes: 'Notes for the agent',
+};
+
+export function wallClock(at: string | null, timeZone: string): string {
+  if (!at) return '';
+  return Temporal.Instant.from(at).toZonedDateTimeISO(timeZone).toPlainDateTime().toString({ smallestUnit: 'minute' });
+}
+
+export function valuesOf(task: OfficeTask, timeZone: string): TaskValues {
+  const { kind, templateId, merchantName, merchantPhone, customerName, customerPhone, customerEmail } = task;
+  return {
+    kind,
+    templateId,
+    merchantName,
+    merchantPhone,
+    customerName,
+    customerPhone,
+    customerEmail,
+    agentId: null,
+    pickupAddress: { address: task.pickupAddress, lat: task.pickupLat, lng: task.pickupLng },
+    customerAddress: { address: task.customerAddress, lat: task.dropLat, lng: task.dropLng },
+    scheduledStart: wallClock(task.scheduledStart, timeZone),
+    scheduledEnd: wallClock(task.scheduledEnd, timeZone),
+    readyAt: wallClock(task.readyAt, timeZone),
+    fee: task.fee,
+    dispatchNotes: task.dispatchNotes,
+  };
+}
+
+/** The next attempt starts where the goods were left, and needs a window of its own. */
+export function retryValuesOf(task: OfficeTask, timeZone: string): TaskValues {
+  const values = { ...valuesOf(task, timeZone), scheduledStart: '', scheduledEnd: '', readyAt: '' };
+  const address = task.goodsDestination ?? task.pickupAddress;
+  return address === task.pickupAddress ? values : { ...values, pickupAddress: { ...NO_PLACE, address } };
+}
+
+export function changedValues(before: TaskValues, after: TaskValues): Partial<TaskValues> {
+  return Object.fromEntries(
+    Object.entries(after).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field as Field])),
+  );
+}
+
+/** An empty window or fee is left out, for the server to fill in. */
+export function toTaskEdit(values: Partial<TaskValues>, timeZone: string): TaskEdit {
+  const { kind, agentId, pickupAddress: pickup, customerAddress: drop, readyAt, ...rest } = values;
+  const instant = (typed: string | undefined): string | undefined =>
+    typed ? toIso(Temporal.PlainDateTime.from(typed).toZonedDateTime(timeZone).epochMilliseconds) : undefined;
+  return {
+    ...rest,
+    ...(pickup && { pickupAddress: pickup.address, pickupLat: pickup.lat, pickupLng: pickup.lng }),
+    ...(drop && { customerAddress: drop.address, dropLat: drop.lat, dropLng: drop.lng }),
+    scheduledStart: instant(values.scheduledStart),
+    scheduledEnd: instant(values.scheduledEnd),
+    readyAt: readyAt === '' ? null : instant(readyAt),
+    fee: values.fee || undefined,
+  };
+}
+
+export function toNewTask(values: TaskValues, timeZone: string): NewTask {
+  const { kind, agentId } = values;
+  const shown = kind === 'scheduled' ? values : { ...values, scheduledStart: '', scheduledEnd: '' };
+  return { ...toTaskEdit(shown, timeZone), kind, agentId };
+}

@@ -1,0 +1,75 @@
+import type { OfficeTask } from '@field-agent/contract';
+import { memo, type ReactNode, useMemo } from 'react';
+import { useBoardAgents, usePositions } from '../../api/board.ts';
+import { duration } from '../../ui/format.ts';
+import { MAP_COLORS, type MapPin, StreetMap } from '../../ui/StreetMap.tsx';
+import { agentPin, stopPins } from '../task/route.ts';
+import { customerOf } from '../task/wording.ts';
+import type { Group, TaskEntry } from './arrange.ts';
+import { SILENT_AFTER } from './concerns.ts';
+import { CONCERN_LOOKS } from './rows.tsx';
+import type { SetFilters } from './useFilters.ts';
+
+const STAGE_COLORS: Partial<Record<Group, keyof typeof MAP_COLORS>> = {
+  assigned: 'blue',
+  under_way: 'blue',
+  successful: 'green',
+};
+
+type Props = {
+  shown: TaskEntry[];
+  selected: OfficeTask | undefined;
+  onlyAgentId: string | undefined;
+  /** Where agents are now says nothing about another day. */
+  withAgents: boolean;
+  now: number;
+  setFilters: SetFilters;
+};
+
+export const BoardMap = memo(function BoardMap({
+  shown,
+  selected,
+  onlyAgentId,
+  withAgents,
+  now,
+  setFilters,
+}: Props): ReactNode {
+  const agents = useBoardAgents();
+  const positions = usePositions();
+  const pins = useMemo(() => shown.flatMap(taskPin).reverse(), [shown]);
+  const stops = useMemo(() => (selected ? stopPins(selected) : []), [selected]);
+  const lines = useMemo(() => [{ points: stops }], [stops]);
+  const riders = useMemo(
+    () =>
+      [...positions.values()]
+        .filter(({ agentId }) => withAgents && (!onlyAgentId || agentId === onlyAgentId))
+        .map((position) => {
+          const name = agents.get(position.agentId)?.name ?? '';
+          const age = now - Date.parse(position.at);
+          const pin = agentPin(position.agentId, name, position);
+          return age < SILENT_AFTER ? pin : { ...pin, color: MAP_COLORS.gray, title: `${name}, ${duration(age)} ago` };
+        }),
+    [positions, agents, withAgents, onlyAgentId, now],
+  );
+  const movingPins = useMemo(() => [...riders, ...stops], [riders, stops]);
+
+  return (
+    <StreetMap
+      h="100%"
+      label="Map of the tasks in the list and of those on duty"
+      pins={pins}
+      movingPins={movingPins}
+      lines={lines}
+      frame={stops.length > 0 ? [...stops, ...riders.filter(({ id }) => id === selected?.agentId)] : undefined}
+      frameKey={`${selected?.id} ${onlyAgentId}`}
+      onPinClick={(id) => setFilters(agents.has(id) ? { agent: id, task: undefined } : { task: id })}
+    />
+  );
+});
+
+function taskPin({ task, stage, concern }: TaskEntry): MapPin[] {
+  const { id, dropLat: lat, dropLng: lng } = task;
+  if (lat === null || lng === null) return [];
+  const color = MAP_COLORS[concern ? CONCERN_LOOKS[concern].color : (STAGE_COLORS[stage] ?? 'gray')];
+  return [{ id, lat, lng, color, title: `${task.serviceCode}, ${customerOf(task)}` }];
+}

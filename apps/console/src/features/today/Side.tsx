@@ -1,0 +1,78 @@
+import type { OfficeTask } from '@field-agent/contract';
+import { Anchor, Box, CloseButton, Group, Stack, Title } from '@mantine/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { memo, type ReactNode, useDeferredValue } from 'react';
+import { Link } from 'react-router';
+import { Facts } from '../../ui/Facts.tsx';
+import { Loaded } from '../../ui/Loaded.tsx';
+import { TaskActions } from '../task/actions/TaskActions.tsx';
+import { StatusBadge } from '../task/StatusBadge.tsx';
+import { Stops } from '../task/Stops.tsx';
+import { TaskFacts } from '../task/TaskFacts.tsx';
+import { taskQuery, useTask } from '../task/useTask.ts';
+import { BoardMap } from './BoardMap.tsx';
+import { OnDuty } from './OnDuty.tsx';
+import type { Board } from './useBoard.ts';
+import type { Filters, SetFilters } from './useFilters.ts';
+import { useShortcuts } from './useShortcuts.ts';
+import classes from './today.module.css';
+
+type Props = { board: Board; filters: Filters; setFilters: SetFilters };
+
+/** The map, and under it the selected task or else who is on duty. */
+export function Side({ board, filters: { task: id, agent, day, q }, setFilters }: Props): ReactNode {
+  // The last route stays until the next has come, so that the map does not zoom out in between.
+  const route = useQuery({ ...taskQuery(id ?? ''), enabled: id !== undefined, placeholderData: keepPreviousData });
+  return (
+    <div className={classes.side}>
+      <Box flex={1} mih={0}>
+        <BoardMap
+          shown={useDeferredValue(board.shown)}
+          selected={id ? route.data : undefined}
+          onlyAgentId={agent}
+          withAgents={!day && !q}
+          now={board.now}
+          setFilters={setFilters}
+        />
+      </Box>
+      {id ? (
+        <SelectedTask key={id} id={id} setFilters={setFilters} />
+      ) : (
+        <OnDuty selectedId={agent} setFilters={setFilters} />
+      )}
+    </div>
+  );
+}
+
+const SelectedTask = memo(function SelectedTask({ id, setFilters }: { id: string; setFilters: SetFilters }): ReactNode {
+  const close = (): void => setFilters({ task: undefined });
+  useShortcuts({ Escape: close });
+  return (
+    <section className={classes.panel} aria-label="Selected task">
+      <Loaded query={useTask(id)}>{(task) => <Summary task={task} onClose={close} />}</Loaded>
+    </section>
+  );
+});
+
+function Summary({ task, onClose }: { task: OfficeTask; onClose: () => void }): ReactNode {
+  return (
+    <Stack gap="sm">
+      <Group gap="xs">
+        <Title order={2} size="h4" pt={3}>
+          {task.serviceCode}
+        </Title>
+        <StatusBadge status={task.status} templateId={task.templateId} />
+        <Anchor component={Link} to={`/tasks/${task.id}`} size="sm" fw={700} ms="auto">
+          Timeline and proof
+        </Anchor>
+        <CloseButton aria-label="Deselect" onClick={onClose} />
+      </Group>
+      <Group gap={6}>
+        <TaskActions size="xs" tasks={[task]} />
+      </Group>
+      <Stops task={task} />
+      <Facts facts={{ 'Why it failed': task.proof?.failureReason }} />
+      <TaskFacts task={task} />
+    </Stack>
+  );
+}

@@ -1,0 +1,218 @@
+.today {
+  display: grid;
+  grid-template: minmax(0, 1fr) / minmax(0, min(58%, 56rem)) minmax(0, 1fr);
+  height: calc(100dvh - var(--gantry-height));
+  min-height: 30rem;
+}
+
+.board,
+.side {
+  display: flex;
+  flex-direction: column;
+}
+
+.board {
+  container-type: inline-size;
+}
+
+.side {
+  border-inline-start: 1px solid var(--rule);
+}
+
+.panel {
+  flex: 0 0 46%;
+  overflow-y: auto;
+  padding: 0.9rem 1rem;
+  border-top: 1px solid var(--rule);
+}
+
+@media (width < 62em) {
+  .today {
+    display: flex;
+    flex-direction: column;
+    height: auto;
+  }
+
+  .board {
+    height: calc(92dvh - var(--gantry-height));
+    min-height: 30rem;
+  }
+
+  .side {
+    height: 90dvh;
+    border-top: 2px solid var(--mantine-color-text);
+  }
+}
+
+.tally {
+  display: flex;
+  flex: none;
+  overflow-x: auto;
+  padding-inline: 0.5rem;
+  border-bottom: 2px solid var(--mantine-color-text);
+
+  button {
+    flex: 1 0 auto;
+    padding: 0.45rem 0.55rem 0.3rem;
+    border-radius: 5px 5px 0 0;
+    font-size: var(--mantine-font-size-xs);
+    font-weight: 600;
+    outline-offset: -2px;
+
+    b {
+      display: block;
+      font-size: 1.35rem;
+      font-weight: 800;
+      line-height: 1.1;
+    }
+
+    &:hover {
+      background: var(--ground);
+    }
+
+    &[data-warns] {
+      background: var(--warning);
+      color: var(--ink);
+    }
+
+    &[aria-pressed='true'] {
+      background: var(--mantine-color-text);
+      color: var(--mantine-color-body);
+      outline-color: var(--warning);
+    }
+  }
+}
+
+.tickBar {
+  flex: none;
+  min-height: 2.75rem;
+  padding: 0.35rem 1rem;
+  border-bottom: 1px solid var(--rule);
+}
+
+.scroller {
+  flex: 1;
+  overflow-y: auto;
+  contain: strict;
+
+  ul {
+    position: relative;
+    margin: 0;
+    padding: 0;
+    list-style: none;
+  }
+
+  li {
+    position: absolute;
+    inset-inline: 0;
+    border-bottom: 1px solid var(--rule);
+  }
+}
+
+.heading {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  height: 100%;
+  margin: 0;
+  padding: 0.15rem 1rem 0;
+  background: var(--ground);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 800;
+
+  span {
+    color: var(--mantine-color-dimmed);
+    font-weight: 600;
+  }
+}
+
+.row {
+  position: relative;
+  display: grid;
+  grid-template-columns: 1.25rem 9.25rem minmax(0, 1fr) auto 8rem;
+  align-items: center;
+  gap: 0.75rem;
+  height: 100%;
+  padding-inline: 1rem;
+  font-size: var(--mantine-font-size-sm);
+
+  &:hover {
+    background: var(--ground);
+  }
+
+  &[data-selected] {
+    background: var(--mantine-color-sign-light);
+    box-shadow: inset 4px 0 var(--mantine-color-sign-text);
+  }
+
+  a,
+  input {
+    position: relative;
+    z-index: 1;
+  }
+}
+
+.tick {
+  width: 1.1rem;
+  height: 1.1rem;
+  margin: 0;
+  accent-color: var(--mantine-color-sign-filled);
+  cursor: pointer;
+}
+
+/* Its click area is the whole row. */
+.opener {
+  min-width: 0;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  text-align: start;
+  cursor: pointer;
+  outline: 0;
+
+  &::after {
+    content: '';
+    position: absolute;
+    inset: 0;
+  }
+
+  &:focus-visible::after {
+    outline: 2px solid var(--mantine-color-sign-text);
+    outline-offset: -2px;
+  }
+}
+
+.line,
+.quiet {
+  display: block;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.quiet {
+  color: var(--mantine-color-dimmed);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.notice {
+  grid-column: 2 / -2;
+  min-width: 0;
+}
+
+@container (width < 40rem) {
+  .row {
+    grid-template-columns: 1.25rem 5.75rem minmax(0, 1fr) auto;
+    gap: 0.5rem;
+  }
+
+  .concern:empty,
+  .concern:not(:empty) + * {
+    display: none;
+  }
+
+  .concern + * {
+    max-width: 7rem;
+  }
+}
