@@ -1,7 +1,11 @@
 // Each page that navigation leads to. The menus and the router both come from these lists.
 import type { Staff } from '@field-agent/contract';
 import {
+  Building2,
+  CircleX,
+  ClipboardList,
   FileUp,
+  Flag,
   KeyRound,
   type LucideIcon,
   Mail,
@@ -9,8 +13,10 @@ import {
   Route,
   ScrollText,
   Settings,
+  Shapes,
   ShieldCheck,
   Signpost,
+  Split,
   UserCog,
   Users,
   Wallet,
@@ -53,7 +59,51 @@ export const MAIN_PAGES: ConsolePage[] = [
 export const SETTINGS_LINK: PageLink = { path: 'settings', label: 'Settings', icon: Settings };
 
 export const SETTINGS_GROUPS: Record<string, ConsolePage[]> = {
+  General: [
+    {
+      path: 'business',
+      label: 'Business',
+      icon: Building2,
+      ownerOnly: true,
+      load: async () => (await import('../features/settings/BusinessPage.tsx')).BusinessPage,
+    },
+    {
+      path: 'sign-up',
+      label: 'Sign-up template',
+      icon: ClipboardList,
+      ownerOnly: true,
+      load: async () => (await import('../features/settings/SignUpPage.tsx')).SignUpPage,
+    },
+    {
+      path: 'start',
+      label: 'Get started',
+      icon: Flag,
+      ownerOnly: true,
+      load: async () => (await import('../features/first-run/FirstRunPage.tsx')).FirstRunPage,
+    },
+  ],
   Work: [
+    {
+      path: 'dispatch',
+      label: 'Dispatch',
+      icon: Split,
+      ownerOnly: true,
+      load: async () => (await import('../features/settings/DispatchPage.tsx')).DispatchPage,
+    },
+    {
+      path: 'templates',
+      label: 'Task templates',
+      icon: Shapes,
+      ownerOnly: true,
+      load: async () => (await import('../features/settings/TaskTemplatesPage.tsx')).TaskTemplatesPage,
+    },
+    {
+      path: 'reasons',
+      label: 'Failure reasons',
+      icon: CircleX,
+      ownerOnly: true,
+      load: async () => (await import('../features/settings/FailureReasonsPage.tsx')).FailureReasonsPage,
+    },
     {
       path: 'places',
       label: 'Places',

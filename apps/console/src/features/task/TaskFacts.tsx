@@ -7,6 +7,7 @@ import { useSettings } from '../../api/office.ts';
 import { Facts } from '../../ui/Facts.tsx';
 import { useFormat } from '../../ui/format.ts';
 import { ServiceCode } from '../../ui/ServiceCode.tsx';
+import { TrackingLink } from './TrackingLink.tsx';
 import { useTask } from './useTask.ts';
 
 export function TaskFacts({ task }: { task: OfficeTask }): ReactNode {
@@ -33,6 +34,7 @@ export function TaskFacts({ task }: { task: OfficeTask }): ReactNode {
         'Goods go to': task.goodsDestination,
         Template: template?.name,
         'Customer email': task.customerEmail,
+        Tracking: !task.erasedAt && <TrackingLink taskId={task.id} />,
         'External id': task.externalId,
         'Attempt before': task.retryOfId && <LinkedTask id={task.retryOfId} />,
         'Next attempt': task.retriedAsId && <LinkedTask id={task.retriedAsId} />,

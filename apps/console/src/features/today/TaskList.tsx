@@ -27,6 +27,7 @@ export function TaskList({ board, ticks, view, selectedId, onSelect }: Props): R
   const scroller = useRef<HTMLDivElement>(null);
   const selectedIndex = rows.findIndex(({ key }) => key === selectedId);
   const currentIndex = selectedIndex >= 0 ? selectedIndex : rows.findIndex(({ kind }) => kind === 'task');
+  // oxlint-disable-next-line react/incompatible-library -- It concerns the React Compiler, which is not in use.
   const virtualizer = useVirtualizer({
     count: rows.length,
     overscan: 3,
@@ -41,7 +42,9 @@ export function TaskList({ board, ticks, view, selectedId, onSelect }: Props): R
     ),
   });
 
-  useEffect(() => void scroller.current?.scrollTo({ top: 0 }), [view]);
+  useEffect(() => {
+    scroller.current?.scrollTo({ top: 0 });
+  }, [view]);
   const revealSelected = useEffectEvent((id: string) => {
     if (selectedIndex >= 0) virtualizer.scrollToIndex(selectedIndex);
     if (!scroller.current?.contains(document.activeElement)) return;

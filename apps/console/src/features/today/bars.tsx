@@ -34,7 +34,9 @@ export function TickBar({ shown, ticks }: { shown: TaskEntry[]; ticks: Ticks }):
     <Group className={classes.tickBar} role="group" aria-label="Ticked tasks" gap={6}>
       <Group component="label" gap="0.9rem" me="auto" fz="sm" fw={count > 0 ? 800 : undefined}>
         <input
-          ref={(input) => void (input && (input.indeterminate = count > 0 && !isAll))}
+          ref={(input) => {
+            if (input) input.indeterminate = count > 0 && !isAll;
+          }}
           className={classes.tick}
           type="checkbox"
           checked={isAll}

@@ -1,0 +1,63 @@
+import { Anchor, NumberInput, Radio, Stack, Switch, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useSettings } from '../../api/office.ts';
+import { Page, Section } from '../../ui/Page.tsx';
+import { SettingsForm } from './SettingsForm.tsx';
+import { useCanWriteToPeople } from './useCanWriteToPeople.ts';
+import { useSettingsForm } from './useSettingsForm.ts';
+
+export function DispatchPage(): ReactNode {
+  const { dispatchMode, offerSeconds, sendTrackingLinks } = useSettings();
+  const editing = useSettingsForm({ dispatchMode, offerSeconds, sendTrackingLinks });
+  const inputOf = editing.form.getInputProps;
+  return (
+    <Page title="Dispatch">
+      <SettingsForm {...editing}>
+        <Section title="On-demand tasks">
+          <Radio.Group label="Who chooses the agent" {...inputOf('dispatchMode')}>
+            <Stack gap="sm" mt="xs">
+              <Radio
+                value="automatic"
+                label="Automatic"
+                description="Each task is offered to the best-placed available agent, then to the next."
+              />
+              <Radio
+                value="manual"
+                label="Manual"
+                description="Each task waits on top of the board until a dispatcher assigns it."
+              />
+            </Stack>
+          </Radio.Group>
+          <NumberInput
+            label="Seconds to answer a request"
+            description="After this it counts as declined."
+            maw="16rem"
+            required
+            hideControls
+            min={1}
+            max={3600}
+            allowDecimal={false}
+            {...inputOf('offerSeconds')}
+          />
+        </Section>
+        <Section title="Customers">
+          <Switch
+            label="Send customers a tracking link"
+            description="By SMS or mail. You can always copy a link from its task."
+            {...inputOf('sendTrackingLinks', { type: 'checkbox' })}
+          />
+          {useCanWriteToPeople() === false && (
+            <Text size="sm">
+              Nothing is sent until{' '}
+              <Anchor component={Link} to="/settings/messages" inherit>
+                mail or SMS works
+              </Anchor>
+              .
+            </Text>
+          )}
+        </Section>
+      </SettingsForm>
+    </Page>
+  );
+}

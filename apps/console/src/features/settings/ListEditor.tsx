@@ -1,0 +1,75 @@
+import { ActionIcon, Box, Button, Group, Stack, Text } from '@mantine/core';
+import type { UseFormReturnType } from '@mantine/form';
+import { ArrowDown, ArrowUp, Plus, Trash2 } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+type Props<Values> = {
+  form: UseFormReturnType<Values>;
+  path: keyof Values & string;
+  /** What one item is called. */
+  noun: string;
+  most: number;
+  whenEmpty: string;
+  newItem: () => unknown;
+  children: (index: number) => ReactNode;
+};
+
+/** A list in a form, whose items can be added, moved and removed. */
+export function ListEditor<Values>({ form, path, noun, most, whenEmpty, newItem, children }: Props<Values>): ReactNode {
+  const { length } = form.getValues()[path] as unknown[];
+  const button = { variant: 'subtle', color: 'gray', size: 'input-sm' };
+  return (
+    <Stack gap="sm" align="start">
+      {length === 0 && <Text c="dimmed">{whenEmpty}</Text>}
+      {Array.from({ length }, (_, index) => {
+        const name = `${noun} ${index + 1}`;
+        const moveTo = (to: number) => () => form.reorderListItem(path, { from: index, to });
+        return (
+          <Group
+            key={index}
+            role="group"
+            aria-label={name}
+            w="100%"
+            align="end"
+            gap="xs"
+            pb="sm"
+            style={{ borderBottom: '1px solid var(--rule)' }}
+          >
+            <Box flex="1 1 14rem">{children(index)}</Box>
+            <Group gap={0}>
+              <ActionIcon
+                {...button}
+                aria-label={`Move ${name} up`}
+                disabled={index === 0}
+                bg="none"
+                onClick={moveTo(index - 1)}
+              >
+                <ArrowUp size={16} />
+              </ActionIcon>
+              <ActionIcon
+                {...button}
+                aria-label={`Move ${name} down`}
+                disabled={index === length - 1}
+                bg="none"
+                onClick={moveTo(index + 1)}
+              >
+                <ArrowDown size={16} />
+              </ActionIcon>
+              <ActionIcon {...button} aria-label={`Remove ${name}`} onClick={() => form.removeListItem(path, index)}>
+                <Trash2 size={16} />
+              </ActionIcon>
+            </Group>
+          </Group>
+        );
+      })}
+      <Button
+        variant="default"
+        leftSection={<Plus size={16} />}
+        disabled={length >= most}
+        onClick={() => form.insertListItem(path, newItem() as never)}
+      >
+        Add a {noun}
+      </Button>
+    </Stack>
+  );
+}
