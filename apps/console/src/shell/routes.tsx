@@ -1,4 +1,5 @@
 import { createBrowserRouter, type RouteObject } from 'react-router';
+import { Loading } from '../ui/Loaded.tsx';
 import { BrokenPage, NoSuchPage, OwnerOnly } from './dead-ends.tsx';
 import { type ConsolePage, MAIN_PAGES, SETTINGS_GROUPS } from './pages.ts';
 import { FirstSettingsPage, SettingsLayout } from './SettingsLayout.tsx';
@@ -22,7 +23,7 @@ function toRoute({ path, load, ownerOnly }: Destination): RouteObject {
 
 const insideTheShell: RouteObject = {
   ErrorBoundary: BrokenPage,
-  HydrateFallback: () => null,
+  HydrateFallback: Loading,
   children: [
     ...[...MAIN_PAGES, ...PAGES_OFF_THE_MENU].map(toRoute),
     {
@@ -38,7 +39,7 @@ export const router = createBrowserRouter(
   [
     {
       ErrorBoundary: BrokenPage,
-      HydrateFallback: () => null,
+      HydrateFallback: Loading,
       children: [
         toRoute({ path: 'setup', load: async () => (await import('../features/sign-in/SetupPage.tsx')).SetupPage }),
         { Component: Shell, children: [insideTheShell] },

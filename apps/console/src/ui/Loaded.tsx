@@ -11,18 +11,20 @@ export function Loaded<Data>({
   children: (data: Data) => ReactNode;
 }): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  if (!query.error) {
-    return (
-      <Center p="xl">
-        <Loader role="status" aria-label="Loading" />
-      </Center>
-    );
-  }
+  if (!query.error) return <Loading />;
   return (
     <Alert color="red" m="md" title={query.error.message}>
       <Button variant="default" onClick={() => void query.refetch()}>
         Try again
       </Button>
     </Alert>
+  );
+}
+
+export function Loading(): ReactNode {
+  return (
+    <Center p="xl">
+      <Loader role="status" aria-label="Loading" />
+    </Center>
   );
 }

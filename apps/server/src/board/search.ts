@@ -56,7 +56,8 @@ function matcherFor(typed: string): (text: string) => boolean {
   };
 }
 
-function plain(text: string): string {
+/** With no accents and in one letter case, for comparing. */
+export function plain(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036F]/g, '')

@@ -35,7 +35,7 @@ export function ListEditor<Values>({ form, path, noun, most, whenEmpty, newItem,
             pb="sm"
             style={{ borderBottom: '1px solid var(--rule)' }}
           >
-            <Box flex="1 1 14rem">{children(index)}</Box>
+            <Box flex="1 1 17rem">{children(index)}</Box>
             <Group gap={0}>
               <ActionIcon
                 {...button}

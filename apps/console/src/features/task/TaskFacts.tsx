@@ -7,10 +7,9 @@ import { useSettings } from '../../api/office.ts';
 import { Facts } from '../../ui/Facts.tsx';
 import { useFormat } from '../../ui/format.ts';
 import { ServiceCode } from '../../ui/ServiceCode.tsx';
-import { TrackingLink } from './TrackingLink.tsx';
 import { useTask } from './useTask.ts';
 
-export function TaskFacts({ task }: { task: OfficeTask }): ReactNode {
+export function TaskFacts({ task, tracking }: { task: OfficeTask; tracking?: ReactNode }): ReactNode {
   const format = useFormat();
   const template = useSettings().taskTemplates.find(({ id }) => id === task.templateId);
   const phone = useBoardAgents().get(task.agentId ?? '')?.phone;
@@ -34,7 +33,7 @@ export function TaskFacts({ task }: { task: OfficeTask }): ReactNode {
         'Goods go to': task.goodsDestination,
         Template: template?.name,
         'Customer email': task.customerEmail,
-        Tracking: !task.erasedAt && <TrackingLink taskId={task.id} />,
+        Tracking: tracking,
         'External id': task.externalId,
         'Attempt before': task.retryOfId && <LinkedTask id={task.retryOfId} />,
         'Next attempt': task.retriedAsId && <LinkedTask id={task.retriedAsId} />,

@@ -16,6 +16,7 @@ import { StatusBadge, useStatusLabel } from './StatusBadge.tsx';
 import { Stops } from './Stops.tsx';
 import { TaskFacts } from './TaskFacts.tsx';
 import { historyOf, Timeline } from './Timeline.tsx';
+import { TrackingLink } from './TrackingLink.tsx';
 import { useTask } from './useTask.ts';
 import { customerOf } from './wording.ts';
 
@@ -48,7 +49,7 @@ function TaskView({ task }: { task: OfficeTask }): ReactNode {
       <SimpleGrid cols={{ base: 1, md: 2 }} spacing={40} verticalSpacing="lg">
         <Stack gap="lg">
           <Stops task={task} />
-          <TaskFacts task={task} />
+          <TaskFacts task={task} tracking={!task.erasedAt && <TrackingLink taskId={task.id} />} />
           <TaskMap task={task} />
         </Stack>
         <Stack gap="lg">

@@ -9,6 +9,7 @@ import type { Group, TaskEntry } from './arrange.ts';
 import { SILENT_AFTER } from './concerns.ts';
 import { CONCERN_LOOKS } from './rows.tsx';
 import type { SetFilters } from './useFilters.ts';
+import classes from './today.module.css';
 
 const STAGE_COLORS: Partial<Record<Group, keyof typeof MAP_COLORS>> = {
   assigned: 'blue',
@@ -66,6 +67,25 @@ export const BoardMap = memo(function BoardMap({
     />
   );
 });
+
+const LEGEND = {
+  'Needs a person': MAP_COLORS.yellow,
+  'With an agent': MAP_COLORS.blue,
+  Done: MAP_COLORS.green,
+  Other: MAP_COLORS.gray,
+};
+
+export function MapLegend(): ReactNode {
+  return (
+    <div className={classes.legend} aria-hidden>
+      {Object.entries(LEGEND).map(([label, background]) => (
+        <span key={label}>
+          <i style={{ background }} /> {label}
+        </span>
+      ))}
+    </div>
+  );
+}
 
 function taskPin({ task, stage, concern }: TaskEntry): MapPin[] {
   const { id, dropLat: lat, dropLng: lng } = task;

@@ -10,7 +10,7 @@ import { StatusBadge } from '../task/StatusBadge.tsx';
 import { Stops } from '../task/Stops.tsx';
 import { TaskFacts } from '../task/TaskFacts.tsx';
 import { taskQuery, useTask } from '../task/useTask.ts';
-import { BoardMap } from './BoardMap.tsx';
+import { BoardMap, MapLegend } from './BoardMap.tsx';
 import { OnDuty } from './OnDuty.tsx';
 import type { Board } from './useBoard.ts';
 import type { Filters, SetFilters } from './useFilters.ts';
@@ -25,7 +25,7 @@ export function Side({ board, filters: { task: id, agent, day, q }, setFilters }
   const route = useQuery({ ...taskQuery(id ?? ''), enabled: id !== undefined, placeholderData: keepPreviousData });
   return (
     <div className={classes.side}>
-      <Box flex={1} mih={0}>
+      <Box flex={1} mih={0} pos="relative">
         <BoardMap
           shown={useDeferredValue(board.shown)}
           selected={id ? route.data : undefined}
@@ -34,6 +34,7 @@ export function Side({ board, filters: { task: id, agent, day, q }, setFilters }
           now={board.now}
           setFilters={setFilters}
         />
+        {board.shown.length > 0 && <MapLegend />}
       </Box>
       {id ? (
         <SelectedTask key={id} id={id} setFilters={setFilters} />

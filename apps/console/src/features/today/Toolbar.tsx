@@ -2,7 +2,7 @@ import type { BoardAgent } from '@field-agent/contract';
 import { addDays } from '@field-agent/domain';
 import { ActionIcon, Button, CloseButton, Group, Select, Stack, TextInput, Title } from '@mantine/core';
 import { useDebouncedCallback, useDisclosure } from '@mantine/hooks';
-import { ChevronLeft, ChevronRight, Plus, Search } from 'lucide-react';
+import { ChevronLeft, ChevronRight, Search } from 'lucide-react';
 import { memo, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useSettings } from '../../api/office.ts';
 import { useFormat } from '../../ui/format.ts';
@@ -45,7 +45,7 @@ export const Toolbar = memo(function Toolbar({ today, day, q, agent, template, a
             onChange={(date) => setFilters({ day: date === today ? undefined : date })}
           />
         )}
-        <Button leftSection={<Plus size={18} />} aria-keyshortcuts="n" onClick={creation.open}>
+        <Button px="sm" aria-keyshortcuts="n" onClick={creation.open}>
           New task
         </Button>
       </Group>

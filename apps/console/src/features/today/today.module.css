@@ -44,6 +44,28 @@
   }
 }
 
+.legend {
+  position: absolute;
+  inset: 0.6rem auto auto 0.6rem;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 0.75rem;
+  max-width: calc(100% - 4rem);
+  padding: 0.25rem 0.55rem 0.1rem;
+  border-radius: 5px;
+  background: var(--mantine-color-body);
+  font-size: var(--mantine-font-size-xs);
+  pointer-events: none;
+
+  i {
+    display: inline-block;
+    width: 0.65rem;
+    height: 0.65rem;
+    border: 1px solid;
+    border-radius: 50%;
+  }
+}
+
 .tally {
   display: flex;
   flex: none;

@@ -6,7 +6,7 @@ const PIN_LAYERS = ['pins', 'movingPins'] as const;
 
 /** Our own layers, on top of whatever style has just loaded. */
 export function addLayers(map: MapLibreMap): void {
-  for (const id of ['lines', ...PIN_LAYERS]) {
+  for (const id of ['lines', ...PIN_LAYERS.flatMap((layer) => [layer, `${layer}Text`])]) {
     map.addSource(id, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
   }
   map.addLayer({ id: 'veil', type: 'background', paint: { 'background-opacity': 0 } });
@@ -30,9 +30,9 @@ export function addLayers(map: MapLibreMap): void {
     });
     map.addLayer({
       id: `${id}Text`,
-      source: id,
+      // A source draws nothing until its lettering's font has come, so the pins have one to themselves.
+      source: `${id}Text`,
       type: 'symbol',
-      filter: ['!=', ['get', 'text'], ''],
       layout: { 'text-field': ['get', 'text'], 'text-font': ['Noto Sans Bold'], 'text-size': 11, 'text-padding': 0 },
       paint: { 'text-color': ['get', 'lettering'] },
     });
@@ -46,7 +46,16 @@ export function veilStreets(map: MapLibreMap, isDark: boolean): void {
 }
 
 export function drawPins(map: MapLibreMap, layer: (typeof PIN_LAYERS)[number], pins: MapPin[] = []): void {
-  void map.getSource<GeoJSONSource>(layer)?.setData({
+  setPins(map, layer, pins);
+  setPins(
+    map,
+    `${layer}Text`,
+    pins.filter((pin) => pin.text),
+  );
+}
+
+function setPins(map: MapLibreMap, source: string, pins: MapPin[]): void {
+  void map.getSource<GeoJSONSource>(source)?.setData({
     type: 'FeatureCollection',
     features: pins.map(({ id, lat, lng, color = MAP_COLORS.green, text = '', title = '' }) => ({
       type: 'Feature',

@@ -1,6 +1,5 @@
 import type { NewTask, OfficeTask, TaskEdit } from '@field-agent/contract';
-import { toIso } from '@field-agent/domain';
-import { Temporal } from 'temporal-polyfill';
+import { fromWallClock, wallClock } from '../../../ui/wall-clock.ts';
 import type { Place } from '../../places/PlaceField.tsx';
 
 export const NO_PLACE: Place = { address: '', lat: null, lng: null };
@@ -45,11 +44,6 @@ export const LABELS: Record<Field, string> = {
   dispatchNotes: 'Notes for the agent',
 };
 
-export function wallClock(at: string | null, timeZone: string): string {
-  if (!at) return '';
-  return Temporal.Instant.from(at).toZonedDateTimeISO(timeZone).toPlainDateTime().toString({ smallestUnit: 'minute' });
-}
-
 export function valuesOf(task: OfficeTask, timeZone: string): TaskValues {
   const { kind, templateId, merchantName, merchantPhone, customerName, customerPhone, customerEmail } = task;
   return {
@@ -88,7 +82,7 @@ export function changedValues(before: TaskValues, after: TaskValues): Partial<Ta
 export function toTaskEdit(values: Partial<TaskValues>, timeZone: string): TaskEdit {
   const { kind, agentId, pickupAddress: pickup, customerAddress: drop, readyAt, ...rest } = values;
   const instant = (typed: string | undefined): string | undefined =>
-    typed ? toIso(Temporal.PlainDateTime.from(typed).toZonedDateTime(timeZone).epochMilliseconds) : undefined;
+    typed ? fromWallClock(typed, timeZone) : undefined;
   return {
     ...rest,
     ...(pickup && { pickupAddress: pickup.address, pickupLat: pickup.lat, pickupLng: pickup.lng }),
