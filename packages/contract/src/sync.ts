@@ -2,18 +2,20 @@ import { type Static, Type } from 'typebox';
 import { Agent } from './agents.ts';
 import { AGENT, type Endpoints } from './endpoint.ts';
 import { Input, Text, Time } from './fields.ts';
-import { StoredPayLine } from './pay.ts';
+import { Statement, StoredPayLine } from './pay.ts';
 import { Business } from './settings.ts';
 import { Task } from './tasks.ts';
 
 const SyncPage = Type.Object({
   tasks: Type.Array(Task),
   payLines: Type.Array(StoredPayLine),
+  statements: Type.Array(Statement),
   agent: Type.Optional(Agent),
   business: Type.Optional(Business),
   cursor: Type.String(),
   more: Type.Boolean(),
   restored: Type.Boolean({ description: 'The server went back to a backup: drop the cache and resend recent work.' }),
+  epoch: Type.String({ description: 'Changes when the server goes back to a backup.' }),
   serverTime: Time,
 });
 export type SyncPage = Static<typeof SyncPage>;
@@ -34,4 +36,5 @@ export const syncEndpoints = {
     query: Input({ after: Type.Optional(Text(200, 'The `cursor` of the last reply.')) }),
     reply: SyncPage,
   },
+  'GET /time': { summary: "The server's clock", access: 'public', reply: Type.Object({ serverTime: Time }) },
 } as const satisfies Endpoints;

@@ -21,6 +21,7 @@ export const taskProblems = {
   invalid_step: [409, 'That step is not possible now'],
   request_expired: [409, 'The request has expired'],
   agent_deactivated: [409, 'This agent has been deactivated'],
+  earlier_step_missing: [409, 'The step before this one has not arrived'],
   proof_required: [422, 'Add a photo or a signature'],
   reason_required: [422, 'Give a reason'],
   upload_missing: [422, 'This agent has uploaded no such file'],
@@ -128,6 +129,17 @@ const Step = Input({
   status: OneOf(TASK_STATUSES),
   actionId: Type.Optional(ActionId),
   assignmentId: Type.Optional(Type.String({ ...Id, description: "The caller's newest when left out." })),
+  follows: Type.Optional(
+    Nullable(
+      Type.String({
+        ...Id,
+        description:
+          'For a step that waited in a queue: the `actionId` of the one before it on this assignment, or null. ' +
+          'Such a step waits for that one, and is kept as late evidence if it cannot be applied.',
+      }),
+    ),
+  ),
+  shownFee: Type.Optional(Input({ amount: Amount, currency: Currency })),
   at: Type.Optional(Time),
   lat: Type.Optional(Nullable(Latitude)),
   lng: Type.Optional(Nullable(Longitude)),
@@ -139,6 +151,7 @@ export type Step = Static<typeof Step>;
 const stepProblems = [
   'invalid_step',
   'request_expired',
+  'earlier_step_missing',
   'proof_required',
   'reason_required',
   'upload_missing',

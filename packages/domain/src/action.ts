@@ -64,7 +64,7 @@ function findMissingEvidence({ status, by, note, proof }: Action): StepRefusal |
 }
 
 /** A phone's clock can be anything, so a step is kept between its predecessor and its receipt. */
-function eventTime({ at, receivedAt = at }: Action, previous: StatusEvent | undefined): string {
+export function eventTime({ at, receivedAt = at }: Action, previous: StatusEvent | undefined): string {
   const claimed = Math.min(Date.parse(at), Date.parse(receivedAt));
   return new Date(previous ? Math.max(claimed, Date.parse(previous.at)) : claimed).toISOString();
 }

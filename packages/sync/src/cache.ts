@@ -1,4 +1,4 @@
-import type { Agent, Business, StoredPayLine, SyncPage, Task } from '@field-agent/contract';
+import type { Agent, Business, Statement, StoredPayLine, SyncPage, Task } from '@field-agent/contract';
 import { withholdWhenDue } from '@field-agent/domain';
 import { DurableStore, type RowChange } from './durable-store.ts';
 import type { Disk } from './platform.ts';
@@ -15,22 +15,39 @@ type CacheTables = {
   openTasks: Task;
   endedTasks: Task;
   payLines: StoredPayLine;
+  statements: Statement;
 };
 
 export type Cache = DurableStore<CacheTables>;
 type CacheChange = RowChange<CacheTables>;
 
-export type News = Partial<Pick<SyncPage, 'tasks' | 'payLines' | 'agent' | 'business' | 'cursor' | 'restored'>>;
+export type News = Partial<
+  Pick<SyncPage, 'tasks' | 'payLines' | 'statements' | 'agent' | 'business' | 'cursor' | 'restored'>
+>;
 
 export async function loadCache(disk: Disk): Promise<Cache> {
   const cache = new DurableStore<CacheTables>(disk);
-  await Promise.all((['progress', 'agent', 'business', 'openTasks'] as const).map((table) => cache.load(table)));
+  // `progress` comes last: without it nothing shows and the next news replaces all, even if the clearing fails too.
+  await loadOrClear(cache, ['agent', 'business', 'openTasks', 'progress']).catch(() => {});
   return cache;
 }
 
-export async function loadHistory(cache: Cache): Promise<void> {
-  await cache.load('payLines');
-  await cache.load('endedTasks');
+export function loadHistory(cache: Cache): Promise<void> {
+  return loadOrClear(cache, ['payLines', 'statements', 'endedTasks']);
+}
+
+/** The server has all of it, so a cache that cannot be read is thrown away. */
+async function loadOrClear(cache: Cache, tables: (keyof CacheTables)[]): Promise<void> {
+  try {
+    for (const table of tables) await cache.load(table);
+  } catch {
+    await cache.commit(() => ({ replaceAllWith: [] }));
+  }
+}
+
+export function cursorOf(cache: Cache, account: Account): string | undefined {
+  const progress = cache.get('progress', ONLY);
+  return progress?.account === account ? progress.cursor : undefined;
 }
 
 export function cachedTask(cache: Cache, assignmentId: string): Task | undefined {
@@ -50,11 +67,15 @@ export function absorb(cache: Cache, account: Account, news: News): CacheChange[
   for (const line of news.payLines ?? []) {
     if (isNewer(line, cache.get('payLines', line.id))) changes.push(['payLines', line.id, line]);
   }
+  for (const statement of news.statements ?? []) {
+    if (isNewer(statement, cache.get('statements', statement.id)))
+      changes.push(['statements', statement.id, statement]);
+  }
   for (const task of news.tasks ?? []) {
     const id = task.assignmentId;
     if (!isNewer(task, cachedTask(cache, id))) continue;
-    if (task.endedAt !== null && cache.get('openTasks', id)) changes.push(['openTasks', id, null]);
-    changes.push([task.endedAt === null ? 'openTasks' : 'endedTasks', id, task]);
+    // Both rows, so that the disk notices if another tab has just moved the task from one to the other.
+    changes.push(['openTasks', id, task.endedAt ? null : task], ['endedTasks', id, task.endedAt ? task : null]);
   }
   return afresh ? { replaceAllWith: changes } : changes;
 }

@@ -1,49 +1,17 @@
 import type { BodyOf, ProblemCode, Receipt, Step } from '@field-agent/contract';
-import {
-  createClient,
-  type Failure,
-  NO_REPLY,
-  readReply,
-  REQUEST_TIMEOUT,
-  type Result,
-  type WithToken,
-} from '@field-agent/contract/client';
+import { createClient, type Failure, NO_REPLY, type Result, type WithToken } from '@field-agent/contract/client';
 import type { ProofInput } from '@field-agent/domain';
 import type { News } from './cache.ts';
 import type { Platform } from './platform.ts';
-import type { Draft, PendingAction } from './queue.ts';
+import type { Draft, PendingAction, QueuedProfileEdit } from './queue.ts';
 
 /** How an account's work reaches its server: as the agent, or with what is left of an ended login. */
 export type Channel = { server: string; withToken: WithToken; isHandIn: boolean };
 
 export type Delivery = { kind: 'receipted'; receipt: Receipt; refusal: ProblemCode | null; news: News } | Failure;
 
-/** Gives up after ten seconds without progress, however long the whole file takes. */
-export function uploadFile(platform: Platform, channel: Channel, name: string): Promise<Result<{ key: string }>> {
-  return channel.withToken(async (token) => {
-    const abort = new AbortController();
-    const startTimeout = (): (() => void) => platform.setTimer(() => abort.abort(), REQUEST_TIMEOUT);
-    let cancelTimeout = startTimeout();
-    const onProgress = (): void => {
-      cancelTimeout();
-      cancelTimeout = startTimeout();
-    };
-    try {
-      return readReply(
-        await platform.files.upload(name, {
-          url: `${channel.server}/uploads`,
-          token,
-          signal: abort.signal,
-          onProgress,
-        }),
-      );
-    } catch {
-      return NO_REPLY;
-    } finally {
-      cancelTimeout();
-    }
-  });
-}
+/** A file's key on the server, or null if it is left out. */
+type KeyOf = (name: string) => string | null;
 
 /** Sends an action whose files have all gone up. */
 export async function deliver(
@@ -52,11 +20,16 @@ export async function deliver(
   action: PendingAction,
 ): Promise<Delivery> {
   const client = createClient(server, platform);
-  const keyOf = (name: string): string => action.uploadKeys[name] ?? name;
+  const keyOf: KeyOf = (name) => action.uploadKeys[name] ?? null;
 
   if (action.kind === 'profile') {
     const body = { ...profileBody(action.payload, keyOf), actionId: action.id };
-    return toDelivery(await withToken((token) => client('PATCH /me', { body, token })), (agent) => ({ agent }));
+    const result = await withToken((token) => client('PATCH /me', { body, token }));
+    // The schema turns an edit away before there is a receipt, and would do so for ever.
+    if (result.kind === 'refused' && result.problem.code === 'invalid_fields') {
+      result.problem.receipt ??= { actionId: action.id, outcome: 'refused' };
+    }
+    return toDelivery(result, (agent) => ({ agent }));
   }
   const params = { id: action.payload.taskId };
   const body: Step = { ...action.payload.step, actionId: action.id };
@@ -81,21 +54,20 @@ function toDelivery<Reply extends { receipt?: Receipt }>(
   return receipt ? { kind: 'receipted', receipt, refusal: null, news: newsOf(reply) } : NO_REPLY;
 }
 
-export function proofInput(
-  { photos, signature, notes, failureReason }: Draft,
-  keyOf: (name: string) => string,
-): ProofInput {
-  return { photoKeys: photos.map(keyOf), signatureKey: signature && keyOf(signature), notes, failureReason };
+export function proofInput({ photos, signature, notes, failureReason }: Draft, keyOf: KeyOf): ProofInput {
+  const photoKeys = photos.flatMap((name) => keyOf(name) ?? []);
+  return { photoKeys, signatureKey: signature && keyOf(signature), notes, failureReason };
 }
 
-function profileBody(
-  { edit, photo, answerPhotos }: Extract<PendingAction, { kind: 'profile' }>['payload'],
-  keyOf: (name: string) => string,
-): BodyOf<'PATCH /me'> {
-  const photoAnswers = Object.entries(answerPhotos ?? {}).map(([field, name]) => [field, keyOf(name)] as const);
+function profileBody({ edit, photo, answerPhotos }: QueuedProfileEdit, keyOf: KeyOf): BodyOf<'PATCH /me'> {
+  const photoKey = photo && keyOf(photo);
+  const photoAnswers = Object.entries(answerPhotos ?? {}).flatMap(([field, name]) => {
+    const key = keyOf(name);
+    return key ? [[field, key] as const] : [];
+  });
   return {
     ...edit,
-    ...(photo && { photoKey: keyOf(photo) }),
+    ...(photoKey && { photoKey }),
     ...(answerPhotos && { templateAnswers: { ...edit.templateAnswers, ...Object.fromEntries(photoAnswers) } }),
   };
 }

@@ -12,7 +12,7 @@ export async function changeDraft(
   let dropped: string[] = [];
   await queue.commit(() => {
     const before = queue.get('drafts', assignmentId) ?? EMPTY_DRAFT;
-    const after = { ...before, ...change(before) };
+    const after = { ...before, ...change(before), assignmentId };
     dropped = filesOfDraft(before).filter((name) => !filesOfDraft(after).includes(name));
     return [['drafts', assignmentId, after]];
   });

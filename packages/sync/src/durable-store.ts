@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore } from 'tinybase/store';
-import type { Disk, DiskRow, DiskWrite } from './platform.ts';
+import type { Disk, DiskWrite } from './platform.ts';
 
 const ROWS_PER_READ = 250;
 
@@ -29,24 +29,27 @@ export class DurableStore<Tables extends Record<string, object>> {
       this.#decoded.delete(`${table}/${id}`);
       this.#lists.delete(table);
     });
-    disk.onOtherWrite?.((write) => void this.#inTurn(() => this.#show(write)));
+    disk.onOtherWrite?.((write) => void this.#inTurn(() => this.#showOtherTabs(write)));
   }
 
   async load(table: keyof Tables & string): Promise<void> {
     for (let afterId: string | undefined = ''; afterId !== undefined;) {
       afterId = await this.#inTurn(async (from: string) => {
-        const rows = await this.#disk.read(table, from, ROWS_PER_READ).catch(failWith('Could not read the storage'));
+        const rows = await this.#disk.read(table, from, ROWS_PER_READ);
+        // Decoded first, so that a damaged row fails the load and not a screen.
+        const decoded = rows.map(({ id, json }) => [`${table}/${id}`, JSON.parse(json ?? '') as object] as const);
         this.#show({ clearFirst: false, rows });
+        for (const [key, row] of decoded) if (!this.#decoded.has(key)) this.#decoded.set(key, row);
         return rows.at(ROWS_PER_READ - 1)?.id;
-      }, afterId);
+      }, afterId).catch(failWith('Could not read the storage'));
     }
   }
 
   get<Table extends keyof Tables & string>(table: Table, id: string): Tables[Table] | undefined {
     const key = `${table}/${id}`;
     if (!this.#decoded.has(key)) {
-      const json = this.#store.getCell(table, id, 'json');
-      if (typeof json === 'string') this.#decoded.set(key, JSON.parse(json) as object);
+      const json = this.#json(table, id);
+      if (json !== null) this.#decoded.set(key, JSON.parse(json) as object);
     }
     return this.#decoded.get(key) as Tables[Table] | undefined;
   }
@@ -58,25 +61,38 @@ export class DurableStore<Tables extends Record<string, object>> {
     return list as readonly Tables[Table][];
   }
 
-  /** `decide` runs after all earlier commits, so it can check what it is about to replace. */
+  /** `decide` runs after all earlier commits, and again if another tab got in first, so it can check what it replaces. */
   commit(decide: () => RowChange<Tables>[] | { replaceAllWith: RowChange<Tables>[] }): Promise<void> {
     return this.#inTurn(async () => {
-      const decision = decide();
-      const clearFirst = !Array.isArray(decision);
-      const rows = (clearFirst ? decision.replaceAllWith : decision).map(([table, id, row]): DiskRow => ({
-        table: String(table),
-        id,
-        json: row && JSON.stringify(row),
-      }));
-      if (rows.length === 0 && !clearFirst) return;
-      await this.#disk.write({ clearFirst, rows }).catch(failWith('Could not write to the storage'));
-      this.#show({ clearFirst, rows });
+      for (;;) {
+        const decision = decide();
+        const clearFirst = !Array.isArray(decision);
+        const rows = (clearFirst ? decision.replaceAllWith : decision).map(([table, id, row]) => ({
+          table: String(table),
+          id,
+          json: row && JSON.stringify(row),
+          was: this.#json(String(table), id),
+        }));
+        if (rows.length === 0 && !clearFirst) return;
+        const newer = await this.#disk.write({ clearFirst, rows }).catch(failWith('Could not write to the storage'));
+        if (!newer) return this.#show({ clearFirst, rows });
+        this.#show({ clearFirst: false, rows: newer });
+      }
     });
   }
 
   subscribe(listener: () => void): () => void {
     const id = this.#store.addTablesListener(listener);
     return () => void this.#store.delListener(id);
+  }
+
+  #json(table: string, id: string): string | null {
+    return (this.#store.getCell(table, id, 'json') as string | undefined) ?? null;
+  }
+
+  /** Word of a write can come after this tab has read its result from the disk, and gone further. */
+  #showOtherTabs({ clearFirst, rows }: DiskWrite): void {
+    this.#show({ clearFirst, rows: rows.filter(({ table, id, was }) => clearFirst || was === this.#json(table, id)) });
   }
 
   #show({ clearFirst, rows }: DiskWrite): void {

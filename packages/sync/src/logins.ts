@@ -1,11 +1,18 @@
 import type { AgentLogin, Tokens } from '@field-agent/contract';
 import { createClient } from '@field-agent/contract/client';
+import type { LimitFunction } from 'p-limit';
 import { absorb, type Cache } from './cache.ts';
 import { failWith, type RowChange } from './durable-store.ts';
 import type { Platform } from './platform.ts';
-import type { Login, Queue, QueueTables } from './queue.ts';
+import { FORMAT_MARK, type Login, type Queue, type QueueTables } from './queue.ts';
 
-export type Stores = { platform: Platform; queue: Queue; cache: Cache };
+export type Stores = {
+  platform: Platform;
+  queue: Queue;
+  cache: Cache;
+  /** Whatever changes the tokens takes its turn, so a slow write cannot outlast a sign-out or undo the next login. */
+  tokensInTurn: LimitFunction;
+};
 
 const TOKENS_KEY = 'tokens';
 const handInKey = (login: Login): string => `hand-in.${login.id}`;
@@ -16,17 +23,18 @@ export function currentLogin(queue: Queue): Login | undefined {
 }
 
 /** The login's row is written last, so a kill part-way leaves the phone signed out and not half signed in. */
-export async function beginLogin(
-  stores: Stores,
+export function beginLogin(
+  { platform, queue, cache, tokensInTurn }: Stores,
   server: string,
   { agent, handInToken, ...tokens }: AgentLogin,
 ): Promise<void> {
-  const { platform, queue, cache } = stores;
   const login: Login = { id: platform.newId(), server, account: `${server} ${agent.id}`, state: 'active' };
-  await platform.secrets.set(handInKey(login), handInToken).catch(failWith('Could not store the login'));
-  await storeTokens(platform, login, tokens).catch(failWith('Could not store the login'));
-  await cache.commit(() => absorb(cache, login.account, { agent }));
-  await queue.commit(() => [...markCurrentLogin(queue, 'ended'), ['logins', login.id, login]]);
+  return tokensInTurn(async () => {
+    await platform.secrets.set(handInKey(login), handInToken).catch(failWith('Could not store the login'));
+    await storeTokens(platform, login, tokens);
+    await cache.commit(() => absorb(cache, login.account, { agent }));
+    await queue.commit(() => [FORMAT_MARK, ...markCurrentLogin(queue, 'ended'), ['logins', login.id, login]]);
+  });
 }
 
 export function markCurrentLogin(queue: Queue, state: Login['state']): RowChange<QueueTables>[] {
@@ -35,14 +43,25 @@ export function markCurrentLogin(queue: Queue, state: Login['state']): RowChange
 }
 
 /** Also runs at each start, to finish an interrupted sign-out and to erase tokens that outlived a reinstall. */
-export async function eraseIfSignedOut({ platform, queue, cache }: Stores): Promise<void> {
-  if (currentLogin(queue)) return;
-  await platform.secrets.remove(TOKENS_KEY).catch(failWith('Could not erase the login'));
-  await cache.commit(() => (!currentLogin(queue) && cache.rows('progress').length > 0 ? { replaceAllWith: [] } : []));
+export function eraseIfSignedOut({ platform, queue, cache, tokensInTurn }: Stores): Promise<void> {
+  return tokensInTurn(async () => {
+    if (currentLogin(queue)) return;
+    await Promise.all([
+      platform.secrets.remove(TOKENS_KEY).catch(failWith('Could not erase the login')),
+      cache.commit(() => (currentLogin(queue) ? [] : { replaceAllWith: [] })),
+    ]);
+  });
 }
 
-export function storeTokens({ secrets }: Platform, login: Login, tokens: Tokens): Promise<void> {
-  return secrets.set(TOKENS_KEY, JSON.stringify({ ...tokens, loginId: login.id }));
+export function renewTokens({ platform, queue, tokensInTurn }: Stores, login: Login, tokens: Tokens): Promise<void> {
+  return tokensInTurn(async () => {
+    if (currentLogin(queue)?.id === login.id) await storeTokens(platform, login, tokens);
+  });
+}
+
+function storeTokens({ secrets }: Platform, login: Login, tokens: Tokens): Promise<void> {
+  const stored = JSON.stringify({ ...tokens, loginId: login.id });
+  return secrets.set(TOKENS_KEY, stored).catch(failWith('Could not store the login'));
 }
 
 export async function readTokens({ secrets }: Platform, login: Login): Promise<Tokens | undefined> {

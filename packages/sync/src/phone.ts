@@ -1,17 +1,17 @@
 import type { AgentLogin, BodyOf, Task } from '@field-agent/contract';
 import { type Client, createClient, NO_REPLY, type Result } from '@field-agent/contract/client';
-import { HOUR, type Point } from '@field-agent/domain';
+import { HOUR, MINUTE, type Point } from '@field-agent/domain';
+import pLimit from 'p-limit';
 import { forgetCustomers, loadCache, loadHistory } from './cache.ts';
 import { changeDraft } from './drafts.ts';
 import { beginLogin, currentLogin, eraseIfSignedOut, markCurrentLogin, type Stores } from './logins.ts';
 import type { Platform } from './platform.ts';
-import { type Draft, filesOf, loadQueue, type QueuedProfileEdit } from './queue.ts';
+import { type Draft, loadQueue, type QueuedProfileEdit } from './queue.ts';
 import { type Recorded, recordProfileEdit, recordStep, type Tap } from './record.ts';
 import { createSender } from './sender.ts';
 import { openSession, type Session } from './session.ts';
+import { deleteExpiredWork, removeUnnamedFiles } from './tidy.ts';
 import { createView, type View } from './view.ts';
-
-const KEEP_SENT_FOR = 48 * HOUR;
 
 /** Everything that the app does with data. What writes rejects with a `StorageError` if the phone cannot. */
 export type Phone = {
@@ -31,6 +31,8 @@ export type Phone = {
   // Not queued: these show only once the server has answered.
   acceptRequest(task: Task, position?: Point | null): Promise<Result<unknown>>;
   setDuty(duty: Pick<BodyOf<'PATCH /me'>, 'available' | 'shiftEndsAt'>): Promise<Result<unknown>>;
+  /** False if the server could not be reached. */
+  reportPosition(point: Point): Promise<boolean>;
   call: Client;
 
   sync(): Promise<void>;
@@ -42,13 +44,15 @@ export type Phone = {
 /** Rejects if the stored queue cannot be read, having written nothing. `onError` hears of faults in the background. */
 export async function openPhone(platform: Platform, onError: (error: unknown) => void): Promise<Phone> {
   const [queue, cache] = await Promise.all([loadQueue(platform.queueDisk), loadCache(platform.cacheDisk)]);
-  const stores: Stores = { platform, queue, cache };
+  const stores: Stores = { platform, queue, cache, tokensInTurn: pLimit(1) };
   const listeners = new Set<() => void>();
   const status = { reachable: true, historyLoaded: false };
   const view = { ...createView(stores), isReachable: () => status.reachable, hasHistory: () => status.historyLoaded };
   let session: Session | undefined;
   const sender = createSender(stores, () => session, onError);
   let cancelTidying = (): void => {};
+  let cancelForgetting = (): void => {};
+  let filesAtStart: string[] | undefined;
 
   function notify(): void {
     listeners.forEach((listener) => listener());
@@ -74,17 +78,25 @@ export async function openPhone(platform: Platform, onError: (error: unknown) =>
     notify();
   }
 
+  function forgetCustomersWhenDue(): void {
+    cancelForgetting();
+    cancelForgetting = platform.setTimer(forgetCustomersWhenDue, 5 * MINUTE);
+    forgetCustomers(cache, view.serverNow()).catch(onError);
+  }
+
   async function tidy(): Promise<void> {
     cancelTidying = platform.setTimer(() => void tidy().catch(onError), HOUR);
     if (!status.historyLoaded) {
       await loadHistory(cache);
+      forgetCustomersWhenDue();
       status.historyLoaded = true;
       notify();
+      if (!view.hasSynced()) void session?.sync();
     }
-    await forgetCustomers(cache, view.serverNow());
-    const old = queue.rows('sent').filter((sent) => sent.confirmedAt + KEEP_SENT_FOR <= platform.now());
-    await queue.commit(() => old.map(({ id }) => ['sent', id, null]));
-    await Promise.all(old.flatMap(filesOf).map((name) => platform.files.remove(name)));
+    // A file is stored a moment before a draft names it, so only one that has had an hour for that is a stray.
+    await removeUnnamedFiles(stores, filesAtStart?.splice(0) ?? []);
+    filesAtStart ??= await platform.files.list();
+    await deleteExpiredWork(stores, view, async () => session?.sync());
   }
 
   async function acceptRequest({ id, assignmentId }: Task, position?: Point | null): Promise<Result<unknown>> {
@@ -135,15 +147,18 @@ export async function openPhone(platform: Platform, onError: (error: unknown) =>
       if (result.kind === 'ok') await own?.absorb({ agent: result.value });
       return result;
     },
+    reportPosition: async (point) => (await session?.reportPosition(point)) ?? false,
     call: async (route, request) => (session ? session.call(route, request) : NO_REPLY),
     sync: async () => session?.sync(),
     resume() {
+      forgetCustomersWhenDue();
       session?.reconnect();
       sender.retryNow();
     },
     close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       cancelTidying();
+      cancelForgetting();
       sender.stop();
       session?.close();
     },

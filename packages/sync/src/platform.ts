@@ -30,6 +30,9 @@ export type Upload = { url: string; token: string; signal: AbortSignal; onProgre
 /** Photos and signatures, by name, in storage that the system does not purge. */
 export type Files = {
   upload(name: string, upload: Upload): Promise<RawReply>;
+  /** In bytes, or null if there is no such file. */
+  size(name: string): Promise<number | null>;
+  list(): Promise<string[]>;
   remove(name: string): Promise<void>;
 };
 

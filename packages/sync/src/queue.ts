@@ -1,8 +1,12 @@
 import type { ProblemCode, ProfileEdit, Receipt, Step } from '@field-agent/contract';
-import { DurableStore } from './durable-store.ts';
+import { DurableStore, type RowChange, StorageError } from './durable-store.ts';
 import type { Disk } from './platform.ts';
 
 const TRIES_BEFORE_ERROR = 5;
+
+/** Raise it with any change to the rows that an older app would misread. */
+const FORMAT = 1;
+export const FORMAT_MARK: RowChange<QueueTables> = ['format', 'queue', { version: FORMAT }];
 
 /** An agent on one server. Queued work goes nowhere else. */
 export type Account = `${string} ${string}`;
@@ -35,8 +39,8 @@ export type SendingState = {
   /** Failed tries, not counting those without a network. */
   attempts: number;
   lastFailure: ProblemCode | 'no_reply' | 'gateway' | null;
-  /** The server's key for each file that has gone up. */
-  uploadKeys: Record<string, string>;
+  /** The server's key for each file that has gone up. Null for one that never can, and is left out. */
+  uploadKeys: Record<string, string | null>;
 };
 
 /** Kept for two days with its files, in case the server is restored from a backup. */
@@ -47,25 +51,51 @@ export type SentAction = PendingAction & {
 };
 
 export type QueueTables = {
+  format: { version: number };
   logins: Login;
+  /** By account. A restore from a backup changes the server's epoch. */
+  accounts: { server: string; epoch: string };
   /** By server: what to add to the phone's clock. */
   clocks: { offset: number };
   actions: PendingAction;
   sent: SentAction;
   /** By assignment. */
-  drafts: Draft;
+  drafts: Draft & { assignmentId: string };
+  /** By the id of a sent action or a draft: when it may be deleted, by the server's clock. */
+  deadlines: { at: number };
 };
 
 export type Queue = DurableStore<QueueTables>;
 
 export async function loadQueue(disk: Disk): Promise<Queue> {
   const queue = new DurableStore<QueueTables>(disk);
-  await Promise.all((['logins', 'clocks', 'actions', 'sent', 'drafts'] as const).map((table) => queue.load(table)));
+  const tables = ['format', 'logins', 'accounts', 'clocks', 'actions', 'sent', 'drafts', 'deadlines'] as const;
+  await Promise.all(tables.map((table) => queue.load(table)));
+  if (queue.rows('format').some(({ version }) => version > FORMAT)) {
+    throw new StorageError('The stored work was written by a newer version of the app');
+  }
   return queue;
 }
 
 export function inOrder<Action extends PendingAction>(actions: readonly Action[]): Action[] {
   return [...actions].sort((a, b) => a.position - b.position);
+}
+
+/** Order holds within a lane: one assignment's steps, or one agent's profile edits. */
+export function laneOf(action: PendingAction): string {
+  return action.kind === 'profile' ? action.account : action.payload.step.assignmentId;
+}
+
+/** For a server that has lost what it confirmed. Whatever it still has, its receipts will tell. */
+export function sendAgain(queue: Queue, isLost: (sent: SentAction) => boolean): RowChange<QueueTables>[] {
+  return queue
+    .rows('sent')
+    .filter(isLost)
+    .flatMap(({ confirmedAt: _confirmedAt, outcome: _outcome, refusal: _refusal, ...action }) => [
+      ['actions', action.id, { ...action, attempts: 0, lastFailure: null }],
+      ['sent', action.id, null],
+      ['deadlines', action.id, null],
+    ]);
 }
 
 export function isStuck(action: PendingAction): boolean {

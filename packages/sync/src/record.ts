@@ -1,9 +1,19 @@
-import { applyAction, type Point, type StepRefusal, type TaskStatus, toIso } from '@field-agent/domain';
+import { applyAction, type Point, PROOF_LIMITS, type StepRefusal, type TaskStatus, toIso } from '@field-agent/domain';
 import { EMPTY_DRAFT } from './drafts.ts';
 import type { RowChange } from './durable-store.ts';
 import { currentLogin, type Stores } from './logins.ts';
-import type { QueuedProfileEdit, QueueTables, SendingState, Work } from './queue.ts';
+import {
+  type Draft,
+  inOrder,
+  laneOf,
+  type QueuedProfileEdit,
+  type QueueTables,
+  type SendingState,
+  type Work,
+} from './queue.ts';
 import { toAction, type View } from './view.ts';
+
+const LONGEST = { note: 1000, failureReason: 200 };
 
 export type Tap = { assignmentId: string; status: TaskStatus; position?: Point | null; note?: string };
 
@@ -16,15 +26,26 @@ export async function recordStep(
   { assignmentId, status, position, note }: Tap,
 ): Promise<Recorded> {
   const place = position && { lat: position.lat, lng: position.lng };
-  const step = { assignmentId, status, at: toIso(view.serverNow()), ...place, ...(note && { note }) };
+  const tapped = {
+    assignmentId,
+    status,
+    at: toIso(view.serverNow()),
+    ...place,
+    ...(note && { note: storable(note, LONGEST.note) }),
+  };
   let recorded: Recorded = { kind: 'refused', code: 'signed_out' };
 
   await stores.queue.commit(() => {
     const task = view.task(assignmentId);
     if (!task) return [];
+    const earlier = [...view.sent(), ...view.unsent()].filter((each) => laneOf(each) === assignmentId);
+    const step = {
+      ...tapped,
+      follows: inOrder(earlier).at(-1)?.id ?? null,
+      ...(status === 'accepted' && { shownFee: { amount: task.fee, currency: task.currency } }),
+    };
     const payload = { taskId: task.id, serviceCode: task.serviceCode, step };
-    const draft = stores.queue.get('drafts', assignmentId) ?? EMPTY_DRAFT;
-    const proof = status === 'failed' ? draft : { ...draft, failureReason: null };
+    const proof = toProof(stores.queue.get('drafts', assignmentId) ?? EMPTY_DRAFT, status);
     const takesProof = status === 'successful' || status === 'failed';
     const action = newAction(
       stores,
@@ -39,6 +60,21 @@ export async function recordStep(
     return takesProof ? [...changes, ['drafts', assignmentId, null]] : changes;
   });
   return recorded;
+}
+
+function toProof({ photos, signature, notes, failureReason }: Draft, status: TaskStatus): Draft {
+  return {
+    photos: photos.slice(0, PROOF_LIMITS.photos),
+    signature,
+    notes: storable(notes, PROOF_LIMITS.notesLength),
+    failureReason: status === 'failed' && failureReason ? storable(failureReason, LONGEST.failureReason) : null,
+  };
+}
+
+/** A queued body never changes, so half an emoji left by a field's length limit would have it turned away for good. */
+function storable(text: string, longest: number): string {
+  const isStorable = (character: string): boolean => character !== '\0' && !/^[\ud800-\udfff]$/.test(character);
+  return Array.from(text).filter(isStorable).slice(0, longest).join('');
 }
 
 export async function recordProfileEdit(stores: Stores, payload: QueuedProfileEdit): Promise<Recorded> {

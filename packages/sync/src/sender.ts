@@ -1,10 +1,11 @@
 import { type Failure, NO_REPLY } from '@field-agent/contract/client';
 import { MINUTE, SECOND } from '@field-agent/domain';
 import pLimit from 'p-limit';
-import { type Channel, deliver, type Delivery, uploadFile } from './deliver.ts';
+import { type Channel, deliver, type Delivery } from './deliver.ts';
 import { forgetLogin, readHandInToken, reportSignOut, type Stores } from './logins.ts';
-import { filesOf, inOrder, isStuck, type Login, type PendingAction } from './queue.ts';
+import { filesOf, inOrder, isStuck, laneOf, type Login, type PendingAction, sendAgain } from './queue.ts';
 import type { Session } from './session.ts';
+import { uploadFile } from './upload.ts';
 
 const RETRY_WITHOUT_NETWORK = 10 * SECOND;
 const RETRY_WHEN_STUCK = MINUTE;
@@ -37,7 +38,7 @@ export function createSender(
   function errandsByLane(): Map<string, Errand> {
     const errands = new Map<string, Errand>();
     for (const action of inOrder(queue.rows('actions'))) {
-      const lane = `${action.account} ${action.kind === 'profile' ? 'profile' : action.payload.step.assignmentId}`;
+      const lane = laneOf(action);
       const channel = errands.has(lane) ? undefined : channelFor(action);
       if (channel) errands.set(lane, () => send(action, channel));
     }
@@ -48,12 +49,15 @@ export function createSender(
     return errands;
   }
 
-  function channelFor({ account, kind }: PendingAction): Channel | undefined {
+  function channelFor({ account, kind, attempts }: PendingAction): Channel | undefined {
     const session = currentSession();
     if (session?.login.account === account)
       return { server: session.login.server, withToken: session.withToken, isHandIn: false };
     // A profile edit is nobody's pay, and waits for its agent's next login.
-    const login = kind === 'profile' ? undefined : queue.rows('logins').find((each) => each.account === account);
+    if (kind === 'profile') return undefined;
+    // The server may no longer know every one of them, so each try takes the next.
+    const logins = queue.rows('logins').filter((each) => each.account === account);
+    const login = logins[attempts % logins.length];
     if (!login) return undefined;
     return {
       server: login.server,
@@ -77,8 +81,8 @@ export function createSender(
 
   async function send(queued: PendingAction, channel: Channel): Promise<number> {
     const action = { ...queued, uploadKeys: { ...queued.uploadKeys } };
-    for (const name of filesOf(action).filter((file) => !action.uploadKeys[file])) {
-      const upload = await uploadInTurn(() => uploadFile(platform, channel, name));
+    for (const name of filesOf(action).filter((file) => !(file in action.uploadKeys))) {
+      const upload = await uploadInTurn(() => uploadFile(platform, channel, name, action.lastFailure));
       if (upload.kind !== 'ok') return noteFailure(action, upload);
       action.uploadKeys[name] = upload.value.key;
       await update(action);
@@ -91,7 +95,7 @@ export function createSender(
 
   async function confirm(action: PendingAction, { receipt, refusal, news }: Exclude<Delivery, Failure>): Promise<void> {
     const session = currentSession();
-    // The cache first: the other way round, a kill in between would show the step as not taken.
+    // The cache first, so that the screen goes straight from the queued step to what the server made of it.
     if (session?.login.account === action.account) await (refusal ? session.sync() : session.absorb(news));
     await queue.commit(() => [
       ['actions', action.id, null],
@@ -106,6 +110,9 @@ export function createSender(
     const uploadKeys = cause === 'upload_missing' ? {} : action.uploadKeys;
     const failed = { ...action, uploadKeys, attempts: action.attempts + 1, lastFailure: cause };
     await update(failed);
+    if (cause === 'earlier_step_missing') {
+      await queue.commit(() => sendAgain(queue, (sent) => laneOf(sent) === laneOf(action)));
+    }
     const delay = (isStuck(failed) ? RETRY_WHEN_STUCK : SECOND * 2 ** action.attempts) * (0.75 + platform.random() / 2);
     return Math.max(delay, failure.kind === 'refused' ? (failure.retryAfterSeconds ?? 0) * SECOND : 0);
   }
@@ -119,7 +126,7 @@ export function createSender(
     busy.add(lane);
     const rest = await errand().catch((error: unknown) => {
       onError(error);
-      return RETRY_WITHOUT_NETWORK;
+      return RETRY_WHEN_STUCK;
     });
     busy.delete(lane);
     if (rest === 0 || stopped) return pump();

@@ -1,4 +1,4 @@
-import type { Tokens } from '@field-agent/contract';
+import type { SyncPage, Tokens } from '@field-agent/contract';
 import {
   type Client,
   createClient,
@@ -6,10 +6,10 @@ import {
   keepSocketOpen,
   type WithToken,
 } from '@field-agent/contract/client';
-import { MINUTE, SECOND } from '@field-agent/domain';
-import { absorb, type News, ONLY } from './cache.ts';
-import { currentLogin, markCurrentLogin, readTokens, type Stores, storeTokens } from './logins.ts';
-import type { Login } from './queue.ts';
+import { MINUTE, type Point, SECOND } from '@field-agent/domain';
+import { absorb, cursorOf, type News, ONLY } from './cache.ts';
+import { currentLogin, markCurrentLogin, readTokens, renewTokens, type Stores } from './logins.ts';
+import { type Login, sendAgain } from './queue.ts';
 
 const SYNC_EVERY = { withSocket: 5 * MINUTE, withoutSocket: 15 * SECOND };
 /** A slower round trip says too little about when the server read its clock. */
@@ -23,13 +23,15 @@ export type Session = {
   /** Resolves once a sync that began after this call has ended, however it went. */
   sync(): Promise<void>;
   absorb(news: News): Promise<void>;
+  reportPosition(point: Point): Promise<boolean>;
   reconnect(): void;
   close(): void;
 };
 
 export type SessionEvents = { onReachable(reachable: boolean): void; onError(error: unknown): void };
 
-export function openSession({ platform, queue, cache }: Stores, login: Login, events: SessionEvents): Session {
+export function openSession(stores: Stores, login: Login, events: SessionEvents): Session {
+  const { platform, queue, cache } = stores;
   const client = createClient(login.server, platform);
   let tokens: Tokens | undefined;
   let closed = false;
@@ -54,7 +56,7 @@ export function openSession({ platform, queue, cache }: Stores, login: Login, ev
     },
     async renewed(renewed) {
       tokens = renewed;
-      if (isCurrent()) await storeTokens(platform, login, renewed).catch(events.onError);
+      await renewTokens(stores, login, renewed).catch(events.onError);
     },
     rejected: () => reject().catch(events.onError),
   });
@@ -64,8 +66,7 @@ export function openSession({ platform, queue, cache }: Stores, login: Login, ev
 
   async function pullPages(): Promise<boolean> {
     for (let more = true; more && isCurrent();) {
-      const progress = cache.get('progress', ONLY);
-      const after = progress?.account === login.account ? progress.cursor : undefined;
+      const after = cursorOf(cache, login.account);
       const sentAt = platform.now();
       const result = await call('GET /sync', { query: { after } });
       if (!isCurrent()) return false;
@@ -74,9 +75,14 @@ export function openSession({ platform, queue, cache }: Stores, login: Login, ev
 
       const page = result.value;
       await measureClock(Date.parse(page.serverTime), sentAt, platform.now());
-      if (page.restored) await sendAgain();
-      if (page.cursor !== after) await absorbNews(page);
+      await noticeRestore(page);
       more = page.more;
+      await cache.commit(() => {
+        // A page only continues the cache that asked for it, which may since have been cleared or moved by another tab.
+        const continues = cursorOf(cache, login.account) === after;
+        more ||= !continues;
+        return isCurrent() && continues && page.cursor !== after ? absorb(cache, login.account, page) : [];
+      });
     }
     return true;
   }
@@ -89,16 +95,13 @@ export function openSession({ platform, queue, cache }: Stores, login: Login, ev
     return queue.commit(() => (isBetter ? [['clocks', login.server, { offset }]] : []));
   }
 
-  /** The server lost what it had confirmed since its backup. Whatever it still has, its receipts will tell. */
-  function sendAgain(): Promise<void> {
+  /** The epoch is kept with the queue, since the cursor that would also tell is gone after a sign-out. */
+  function noticeRestore({ epoch, restored }: SyncPage): Promise<void> {
+    const { account, server } = login;
     return queue.commit(() =>
-      queue
-        .rows('sent')
-        .filter((sent) => sent.account === login.account)
-        .flatMap(({ confirmedAt: _confirmedAt, outcome: _outcome, refusal: _refusal, ...action }) => [
-          ['actions', action.id, { ...action, attempts: 0 }],
-          ['sent', action.id, null],
-        ]),
+      restored || queue.get('accounts', account)?.epoch !== epoch
+        ? [['accounts', account, { server, epoch }], ...sendAgain(queue, (sent) => sent.account === account)]
+        : [],
     );
   }
 
@@ -151,6 +154,9 @@ export function openSession({ platform, queue, cache }: Stores, login: Login, ev
     withToken,
     sync,
     absorb: absorbNews,
+    // On the heartbeat a position costs a twentieth of the data that a request does.
+    reportPosition: async ({ lat, lng }) =>
+      socket.ping({ lat, lng }) || (await call('PUT /me/position', { body: { lat, lng } })).kind !== 'unreachable',
     reconnect() {
       socket.reconnect();
       void sync();

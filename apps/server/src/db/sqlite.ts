@@ -5,6 +5,7 @@ import {
   Kysely,
   sql,
   SqliteAdapter,
+  type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
 } from 'kysely';
@@ -13,9 +14,21 @@ import { columnsOf, type Engine, quoted } from './engine.ts';
 import type { Tables } from './tables.ts';
 
 class ImmediateDriver extends SqliteDriver {
+  readonly #file: Sqlite.Database;
+
+  constructor(database: SqliteDatabase, file: Sqlite.Database) {
+    super({ database });
+    this.#file = file;
+  }
+
   // A plain BEGIN fails at its first write if another process, such as an import, wrote in between.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // On a full disk SQLite has rolled back by itself, and the failure of a second rollback would hide the cause.
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.#file.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -34,7 +47,7 @@ export function openSqlite(path: string): Engine {
   const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (text) => file.prepare(text) });
   const database = { prepare: (text: string) => statements.memo(text), close: () => void file.close() };
   const dialect = Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => new ImmediateDriver(database, file),
     createAdapter: () => new TransactionalAdapter(),
   });
   const query = new Kysely<Tables>({ dialect });

@@ -3,6 +3,7 @@ import { toIso, withholdWhenDue } from '@field-agent/domain';
 import { getAgent } from '../agents/queries.ts';
 import type { Reader } from '../db/database.ts';
 import { toStoredPayLine } from '../pay/lines.ts';
+import { statementsBetween } from '../pay/statements.ts';
 import { invalidField } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { describeBusiness } from '../settings/business.ts';
@@ -14,7 +15,7 @@ const VERSIONS_PER_PAGE = 1000;
 /** The phone has every row whose version is above `oldest` and up to `newest`. */
 type Cursor = { epoch: string; newest: number; oldest: number; settingsVersion: number };
 
-type Rows = Pick<SyncPage, 'tasks' | 'payLines'>;
+type Rows = Pick<SyncPage, 'tasks' | 'payLines' | 'statements'>;
 
 export async function readSyncPage(
   needs: Needs<'db' | 'clock' | 'settings' | 'config'>,
@@ -51,13 +52,14 @@ export async function readSyncPage(
   }
 
   return {
+    ...rows,
     tasks: rows.tasks.map((task) => withholdWhenDue(task, clock())),
-    payLines: rows.payLines,
     agent: !known || version > known.newest ? await getAgent(db, agentId) : undefined,
     business,
     cursor: [next.epoch, next.newest, next.oldest, next.settingsVersion].join('.'),
     more: next.newest < changeCounter || next.oldest > 0,
     restored: given !== undefined && !known,
+    epoch,
     serverTime: toIso(clock()),
   };
 }
@@ -70,7 +72,7 @@ function parseCursor(text: string): Cursor {
 }
 
 async function rowsBetween(db: Reader, agentId: string, above: number, upTo: number): Promise<Rows> {
-  if (upTo <= above) return { tasks: [], payLines: [] };
+  if (upTo <= above) return { tasks: [], payLines: [], statements: [] };
   const assignments = db.query.selectFrom('assignments').select('task').where('agentId', '=', agentId);
   const payLines = db.query.selectFrom('payLines').selectAll().where('agentId', '=', agentId);
   return {
@@ -78,6 +80,7 @@ async function rowsBetween(db: Reader, agentId: string, above: number, upTo: num
       await assignments.where('version', '>', above).where('version', '<=', upTo).orderBy('version').execute()
     ).map(parseAssignment),
     payLines: (await payLines.where('version', '>', above).where('version', '<=', upTo).execute()).map(toStoredPayLine),
+    statements: await statementsBetween(db, agentId, above, upTo),
   };
 }
 
@@ -89,9 +92,9 @@ async function historyBetween(
   upTo: number,
   { withOpenTasks }: { withOpenTasks: boolean },
 ): Promise<Rows> {
-  const { tasks, payLines } = await rowsBetween(db, agentId, above, upTo);
+  const { tasks, ...pay } = await rowsBetween(db, agentId, above, upTo);
   const ended = tasks.filter((task) => task.endedAt !== null);
-  if (!withOpenTasks) return { tasks: ended, payLines };
+  if (!withOpenTasks) return { tasks: ended, ...pay };
 
   const open = db.query
     .selectFrom('assignments')
@@ -100,5 +103,5 @@ async function historyBetween(
     .where('endedAt', 'is', null);
   const openTasks =
     above === 0 ? tasks.filter((task) => task.endedAt === null) : (await open.execute()).map(parseAssignment);
-  return { tasks: [...openTasks, ...ended], payLines };
+  return { tasks: [...openTasks, ...ended], ...pay };
 }

@@ -11,7 +11,7 @@ import { findReceipts } from './receipts.ts';
 import type { AssignmentRow, LateEvidenceRow, ReceiptRow, TaskRow, TaskState } from './tables.ts';
 
 /** What a change needs loaded besides its task, that task's assignments and its present agent. */
-export type Reads = { taskId: string; agentId?: string; receiptId?: string; uploadKeys?: string[] };
+export type Reads = { taskId: string; agentId?: string; receiptIds?: string[]; uploadKeys?: string[] };
 
 export type Happening = { task: TaskRow } & (
   | { kind: 'created' | 'cancelled' }
@@ -61,7 +61,7 @@ export class Ledger {
       assignments: await assignmentsOf(tx, taskIds),
       receipts: await findReceipts(
         tx,
-        reads.flatMap((read) => read.receiptId ?? []),
+        reads.flatMap((read) => read.receiptIds ?? []),
       ),
       uploads: await findUploads(
         tx,

@@ -78,6 +78,7 @@ export function step(ledger: Ledger, task: TaskRow, before: Task, action: Action
   } else {
     ledger.moveTask(task, { status, agentId, assignmentId, endedAt: endedAt === null ? null : Date.parse(endedAt) });
   }
+  if (status === 'failed') ledger.changeTask(task, { failureOpen: 1 });
 
   const agent = ledger.agentOf(assignment);
   if (before.kind === 'on_demand' && before.status === 'assigned') countAnswer(agent, action, ending);

@@ -1,5 +1,5 @@
 import type { Receipt, Step, Task } from '@field-agent/contract';
-import { type Action, nextStatus, toIso, uploadKeysOf, withholdWhenDue } from '@field-agent/domain';
+import { type Action, eventTime, nextStatus, toIso, uploadKeysOf, withholdWhenDue } from '@field-agent/domain';
 import { notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { missingUpload } from '../uploads/queries.ts';
@@ -13,11 +13,11 @@ type AgentStep = Step & { agentId: string; taskId: string };
 type Stepped = Task & { receipt?: Receipt };
 
 export function takeStep({ door }: Needs<'door'>, request: AgentStep): Promise<Stepped> {
-  const { taskId, agentId, actionId, proof } = request;
+  const { taskId, agentId, actionId, follows, proof } = request;
   return door.submit({
     taskId,
     agentId,
-    receiptId: actionId && receiptId(agentId, actionId),
+    receiptIds: [actionId, follows].flatMap((id) => (id ? receiptId(agentId, id) : [])),
     uploadKeys: uploadKeysOf(proof),
     decide(ledger) {
       const answer = answerOnce(ledger, request);
@@ -30,9 +30,11 @@ export function takeStep({ door }: Needs<'door'>, request: AgentStep): Promise<S
 
 /** Looks for the action's receipt before anything else, so that a repeat adds nothing. */
 function answerOnce(ledger: Ledger, request: AgentStep): Receipt | Refusal | undefined {
-  const { agentId, actionId, proof } = request;
+  const { agentId, actionId, follows, proof } = request;
   const known = actionId && ledger.receipt(receiptId(agentId, actionId));
   if (known) return checkReplay(known, request);
+  // This refusal gets no receipt: after a restore, the phone sends the lost steps again, and then this one.
+  if (follows && !ledger.receipt(receiptId(agentId, follows))) return new Refusal('earlier_step_missing');
 
   expireIfDue(ledger, request.taskId);
   const assignment = ownAssignment(ledger, request);
@@ -40,17 +42,18 @@ function answerOnce(ledger: Ledger, request: AgentStep): Receipt | Refusal | und
   const missing = assignmentId && missingUpload(ledger.uploads, agentId, uploadKeysOf(proof));
   if (missing) return missing;
 
-  const action = toAction(ledger, request);
+  const action = toAction(ledger, { ...request, note: noteOf(request, assignment) });
   const refusal = tryStep(ledger, assignment, action);
-  const kept = refusal !== undefined && assignmentId !== undefined && isWorthKeeping(action, assignment, refusal);
+  const kept = refusal !== undefined && assignmentId !== undefined && isWorthKeeping(request, assignment, refusal);
   if (kept) {
     const { taskId } = request;
+    const previous = assignment?.events.findLast(({ by, status }) => by === 'agent' || status === 'assigned');
     ledger.lateEvidence.push({
       id: ledger.newId(),
       taskId,
       assignmentId,
       agentId,
-      action: JSON.stringify(action),
+      action: JSON.stringify({ ...action, at: eventTime(action, previous) }),
       resolution: null,
     });
   }
@@ -89,12 +92,21 @@ function lostAssignmentId(ledger: Ledger, { taskId, agentId, assignmentId }: Age
 }
 
 /** Recorded work is kept. A slip on a task that can still be worked, or a step that is there already, is not. */
-function isWorthKeeping({ status, proof }: Action, assignment: Task | undefined, refusal: Refusal): boolean {
+function isWorthKeeping({ status, proof, follows }: Step, assignment: Task | undefined, refusal: Refusal): boolean {
   if (status === 'assigned' || status === 'declined' || status === 'cancelled') return false;
   // A request is accepted only once the server says so, so nobody rode on this answer.
   if (status === 'accepted' && assignment?.kind === 'on_demand') return false;
   if (!assignment || uploadKeysOf(proof).length > 0 || refusal.problem.code === 'agent_deactivated') return true;
-  return assignment.endedAt !== null && !assignment.events.some((event) => event.status === status);
+  if (assignment.events.some((event) => event.status === status && event.by === 'agent')) return false;
+  return assignment.endedAt !== null || follows !== undefined;
+}
+
+/** An edit that commits first wins, but the office should know what the agent agreed to, and can add an adjustment. */
+function noteOf({ note, shownFee }: Step, assignment: Task | undefined): string | undefined {
+  if (!shownFee || !assignment) return note;
+  const { amount, currency } = shownFee;
+  if (amount === assignment.fee && currency === assignment.currency) return note;
+  return `Accepted at ${amount} ${currency}, before the new fee reached the phone. ${note ?? ''}`.trim();
 }
 
 function toAction(ledger: Ledger, { actionId, status, at, lat, lng, note, proof }: Step): Action {

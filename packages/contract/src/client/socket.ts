@@ -23,12 +23,18 @@ type Options = {
   onDrop(): void;
 };
 
-export type LiveSocket = { reconnect(): void; close(): void };
+export type LiveSocket = {
+  /** Sends the next heartbeat now, with `data`. False if the link is not known to be alive. */
+  ping(data: object): boolean;
+  reconnect(): void;
+  close(): void;
+};
 
 /** Keeps `/events` open. JavaScript sees no protocol pings, so a dead link is found by a heartbeat of our own. */
 export function keepSocketOpen(options: Options): LiveSocket {
   const { network } = options;
   let close = (): void => {};
+  let pingWhileAlive: ((data: object) => void) | undefined;
   let failures = 0;
 
   function connect(): void {
@@ -41,8 +47,9 @@ export function keepSocketOpen(options: Options): LiveSocket {
       received: (text) => {
         if (!current) return;
         failures = 0;
+        pingWhileAlive = ping;
         cancelTimer();
-        cancelTimer = network.setTimer(ping, QUIET_BEFORE_PING);
+        cancelTimer = network.setTimer(() => ping(), QUIET_BEFORE_PING);
         options.onMessage(JSON.parse(text) as SocketMessage);
       },
       closed: drop,
@@ -50,13 +57,16 @@ export function keepSocketOpen(options: Options): LiveSocket {
 
     close = () => {
       current = false;
+      pingWhileAlive = undefined;
       cancelTimer();
       socket.close();
     };
 
-    function ping(): void {
+    function ping(data?: object): void {
+      pingWhileAlive = undefined;
+      cancelTimer();
       cancelTimer = network.setTimer(drop, REQUEST_TIMEOUT);
-      socket.send('{"title":"Ping"}');
+      socket.send(JSON.stringify({ title: 'Ping', data }));
     }
 
     function drop(): void {
@@ -70,5 +80,13 @@ export function keepSocketOpen(options: Options): LiveSocket {
   }
 
   connect();
-  return { reconnect: connect, close: () => close() };
+  return {
+    ping(data) {
+      if (!pingWhileAlive) return false;
+      pingWhileAlive(data);
+      return true;
+    },
+    reconnect: connect,
+    close: () => close(),
+  };
 }
