@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@field-agent/domain';
+import { DAY, MINUTE, SECOND, toIso } from '@field-agent/domain';
 import { expect, test } from 'vitest';
 import { givenServer } from './support/server.ts';
 
@@ -86,4 +86,72 @@ test('three missed requests in a row set an agent unavailable', async () => {
   await missOne();
   expect(await missOne()).toMatchObject({ available: true });
   expect(await missOne()).toMatchObject({ available: false, unavailableReason: 'missed_requests' });
+});
+
+test('the office is told why an agent was chosen, and what the next task is waiting for', async () => {
+  const server = await givenServer();
+  const reasonOf = (task) => expect.poll(async () => (await server.officeTask(task)).dispatchReason);
+  const first = await server.givenTask({ kind: 'on_demand' });
+  await reasonOf(first).toBe('No agent is available.');
+
+  const agent = await server.givenAgent({ name: 'Sample Rider 1', available: true, position: NEAR });
+  await reasonOf(first).toBe('Sample Rider 1 was free and could be there in about 1 min.');
+  await agent.workUntil(first, 'picked_up');
+  const second = await server.givenTask({ kind: 'on_demand' });
+  await reasonOf(second).toMatch(/^Waiting for Sample Rider 1, who is busy and should be free within \d+ min\.$/);
+  expect(await server.officeTask(second)).toMatchObject({ status: 'unassigned', nobodyFoundAt: null });
+
+  await agent.workUntil(first, 'successful');
+  await expect.poll(() => server.officeTask(second)).toMatchObject({ agentId: agent.id });
+});
+
+test("tomorrow's round does not keep an agent from a request, with or without coordinates", async () => {
+  const server = await givenServer();
+  const agent = await server.givenAgent({ available: true });
+  await server.givenTask({ agent, status: 'accepted', scheduledStart: toIso(server.now() + DAY) });
+
+  const task = await server.givenTask({
+    kind: 'on_demand',
+    pickupLat: null,
+    pickupLng: null,
+    dropLat: null,
+    dropLng: null,
+  });
+
+  await expect.poll(() => server.officeTask(task)).toMatchObject({ agentId: agent.id });
+});
+
+test('an agent who missed a request is asked again while the only other one stays busy', async () => {
+  const { server, near, far, holder } = await givenTwoAgents();
+  await server.givenTask({ kind: 'on_demand', agent: far, status: 'picked_up' });
+  const task = await server.givenTask({ kind: 'on_demand' });
+  await holder(task).toBe(near.id);
+
+  await server.passTime(MINUTE);
+  await holder(task).toBeNull();
+  await server.passTime(2 * MINUTE);
+
+  await holder(task).toBe(near.id);
+});
+
+test('manual dispatch offers nothing, and going back to automatic takes up what waits', async () => {
+  const { server, near, holder } = await givenTwoAgents();
+  await server.office.patch('/office/settings', { dispatchMode: 'manual' });
+  const task = await server.givenTask({ kind: 'on_demand' });
+  await server.passTime(MINUTE);
+  await holder(task).toBeNull();
+
+  await server.office.patch('/office/settings', { dispatchMode: 'automatic' });
+
+  await holder(task).toBe(near.id);
+});
+
+test('a node that did not hear of an assignment does not take its agent for free', async () => {
+  const { server, near, far, holder } = await givenTwoAgents();
+  await server.givenTask({ kind: 'on_demand', readyAt: toIso(server.now() + DAY) });
+  await server.passTime(0);
+  server.services().db.signals.removeAllListeners('agent');
+  await server.givenTask({ kind: 'on_demand', agent: near, status: 'picked_up', dropLat: 52.3 });
+
+  await holder(await server.givenTask({ kind: 'on_demand' })).toBe(far.id);
 });

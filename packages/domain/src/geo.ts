@@ -17,8 +17,8 @@ export type TaskPlaces = {
   dropLng: number | null;
 };
 
-const EARTH_RADIUS_METRES = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const EARTH_RADIUS_METRES = 6_371_008.8;
+export const RADIANS_PER_DEGREE: number = Math.PI / 180;
 
 export function distanceMetres(from: Point, to: Point): number {
   const haversine =

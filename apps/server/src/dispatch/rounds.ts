@@ -1,126 +1,123 @@
-import { type AvailableAgent, planOffers } from '@field-agent/dispatch';
-import { MINUTE, nextStop, SECOND, toPoint } from '@field-agent/domain';
-import type { Reader } from '../db/database.ts';
+import { type Offer, planOffers, type Wait } from '@field-agent/dispatch';
+import { SECOND } from '@field-agent/domain';
+import type { Database } from '../db/database.ts';
 import { type Loop, startLoop } from '../jobs/loop.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import type { Change } from '../tasks/door.ts';
+import type { Ledger } from '../tasks/ledger.ts';
 import { agentForOffer, offer, SYSTEM } from '../tasks/moves.ts';
 import type { TaskRow } from '../tasks/tables.ts';
+import { Fleet, type FleetAgent } from './fleet.ts';
+import { whyOffered, whyWaiting } from './reasons.ts';
+import { withPauses } from './slices.ts';
+import { recentPickups, type Waiting, waitingTasks } from './waiting.ts';
 
-const ASK_AGAIN_AFTER = 2 * MINUTE;
 const BETWEEN_ROUNDS = 5 * SECOND;
-/** A burst of changes shares one round. */
-const GATHER_FOR = 20;
+/** A burst of changes shares one round. The longer rounds take, the longer they gather, which leaves time for requests. */
+const GATHER = { least: 20, timesLastRound: 6, most: 300 };
+const NEEDS_A_PERSON = new Set<Wait['why']>(['nobody_available', 'all_asked', 'shifts_end']);
 
 type DispatchNeeds = Needs<'db' | 'door' | 'clock' | 'settings' | 'positions' | 'log'>;
 
+const nodes = new WeakMap<Database, { fleet: Fleet; lastRound: Promise<unknown> }>();
+
 export function startDispatching(needs: DispatchNeeds): Loop {
+  let restsUntil = 0;
   const loop = startLoop(needs.log, 'A dispatch round', async () => {
+    const began = performance.now();
+    if (began < restsUntil) return restsUntil - began;
     // If another node is in mid-round it may have read too early, so try again soon.
     let rest = 100;
     await needs.db.onOneNode('dispatch', async () => {
       await runRound(needs);
       rest = BETWEEN_ROUNDS;
     });
+    restsUntil = performance.now() + Math.min(GATHER.most, GATHER.timesLastRound * (performance.now() - began));
     return rest;
   });
-  needs.db.signals.on('dispatch', () => loop.wake(GATHER_FOR));
+  const wake = (): void => loop.wake(GATHER.least);
+  needs.db.signals.on('dispatch', wake).on('settings', wake);
   return loop;
 }
 
-export async function runRound({ db, door, clock, settings, positions }: DispatchNeeds): Promise<void> {
+/** Rounds on one node take turns, so each sees the offers of the one before. */
+export function runRound(needs: DispatchNeeds): Promise<void> {
+  const node = nodes.get(needs.db) ?? { fleet: new Fleet(needs.db), lastRound: Promise.resolve() };
+  const round = node.lastRound.then(() => dispatchOnce(needs, node.fleet));
+  nodes.set(needs.db, { ...node, lastRound: Promise.allSettled([round]) });
+  return round;
+}
+
+async function dispatchOnce(needs: DispatchNeeds, fleet: Fleet): Promise<void> {
+  const { db, door, clock, settings, positions } = needs;
   if (settings.current.dispatchMode === 'manual') return;
-  const rows = await db.query
-    .selectFrom('tasks')
-    .selectAll()
-    .where('endedAt', 'is', null)
-    .where('kind', '=', 'on_demand')
-    .where('agentId', 'is', null)
-    .orderBy('createdAt')
-    .execute();
-  if (rows.length === 0) return;
+  const now = clock();
+  const tasks = await waitingTasks(needs, now);
+  if (tasks.length === 0) return;
 
   await positions.flush();
-  const tasks = rows.map((task) => forgiveMissesWhenDue(task, clock()));
-  const asked = await agentsAlreadyAsked(db, tasks);
-  const waiting = tasks.map((task) => ({
-    id: task.id,
-    firstStop: nextStop({ ...task, status: 'assigned' }).point,
-    excludedAgentIds: asked(task),
-  }));
-  const chosen = new Map(
-    planOffers(waiting, await availableAgents(db)).map(({ taskId, agentId }) => [taskId, agentId]),
+  const agents = await fleet.read(now);
+  const { offers, waits } = await withPauses(
+    planOffers({
+      now,
+      tasks,
+      agents: [...agents.values()],
+      speeds: settings.current.vehicleSpeeds,
+      recentPickups: await recentPickups(db),
+    }),
   );
-  const changed = tasks.filter((task) => chosen.has(task.id) || task.nobodyFoundAt === null);
-  await Promise.all(changed.map((task) => door.submit(offerOrFlag(task, chosen.get(task.id)))));
+
+  const byId = new Map(tasks.map((task) => [task.id, task]));
+  const offered = [...Map.groupBy(offers, ({ agentId }) => agentId).values()].flatMap((own) =>
+    own.map(async (chosen, earlier) => {
+      const [task, agent] = [byId.get(chosen.taskId), agents.get(chosen.agentId)];
+      if (task && agent && (await door.submit(offerTo(agent, task, chosen, earlier)))) return;
+      fleet.markChanged(chosen.agentId);
+      db.signals.emit('dispatch', { kind: 'dispatch' });
+    }),
+  );
+  const explained = waits.map(async (wait) => {
+    const task = byId.get(wait.taskId);
+    const reason = whyWaiting(wait, (id) => agents.get(id)?.name ?? '', now);
+    const nobody = NEEDS_A_PERSON.has(wait.why);
+    if (task && task.row.dispatchReason !== reason) await door.submit(explain(task, reason, nobody));
+  });
+  await Promise.all([...offered, ...explained]);
 }
 
-function forgiveMissesWhenDue(task: TaskRow, now: number): TaskRow {
-  const { nobodyFoundAt } = task;
-  return nobodyFoundAt !== null && nobodyFoundAt + ASK_AGAIN_AFTER <= now
-    ? { ...task, missesForgivenAt: nobodyFoundAt }
-    : task;
+/** The round read without locks, so the task may have been edited, offered or ended since. */
+function ifUnchanged(ledger: Ledger, { row, timesOffered }: Waiting): TaskRow | undefined {
+  const task = ledger.task(row.id);
+  const same = task?.revision === row.revision && ledger.assignments(row.id).length === timesOffered;
+  return same && task.status === 'unassigned' ? task : undefined;
 }
 
-async function agentsAlreadyAsked(db: Reader, tasks: TaskRow[]): Promise<(task: TaskRow) => Set<string>> {
-  const rows = await db.query
-    .selectFrom('assignments')
-    .select(['taskId', 'agentId', 'endedAt', 'endReason'])
-    .where(
-      db.isAnyOf(
-        'taskId',
-        tasks.map((task) => task.id),
-      ),
-    )
-    .execute();
-  const byTask = Map.groupBy(rows, (row) => row.taskId);
-  return ({ id, missesForgivenAt }) => {
-    const standing = byTask
-      .get(id)
-      ?.filter((row) => row.endReason !== 'expired' || (row.endedAt ?? 0) > missesForgivenAt);
-    return new Set(standing?.map((row) => row.agentId));
+/** False if the plan is out of date. This round's `earlier` offers to the agent each raise their counter by one. */
+function offerTo(seen: FleetAgent, waiting: Waiting, chosen: Offer, earlier: number): Change<boolean> {
+  return {
+    taskId: waiting.id,
+    agentId: seen.id,
+    decide(ledger) {
+      const task = ifUnchanged(ledger, waiting);
+      if (!task) return false;
+      const agent = agentForOffer(ledger, task, seen.id);
+      if (agent instanceof Refusal || agent.changeCounter > seen.changeCounter + earlier) return false;
+      ledger.changeTask(task, { missesForgivenAt: waiting.missesForgivenAt });
+      offer(ledger, task, agent, SYSTEM, whyOffered(chosen, seen.name));
+      return true;
+    },
   };
 }
 
-async function availableAgents(db: Reader): Promise<AvailableAgent[]> {
-  const rows = await db.query
-    .selectFrom('agents')
-    .innerJoin('users', 'users.id', 'agents.id')
-    .leftJoin('positions', 'positions.agentId', 'agents.id')
-    .select(['agents.id', 'lat', 'lng'])
-    .select((eb) =>
-      eb
-        .selectFrom('assignments')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('assignments.agentId', '=', 'agents.id')
-        .where('endedAt', 'is', null)
-        .as('openTasks'),
-    )
-    .where('available', '=', 1)
-    .where('state', '=', 'approved')
-    .orderBy('idleSince')
-    .orderBy('agents.id')
-    .execute();
-  return rows.map(({ id, lat, lng, openTasks }) => ({ id, position: toPoint(lat, lng), openTasks: openTasks ?? 0 }));
-}
-
-function offerOrFlag({ id, missesForgivenAt }: TaskRow, agentId: string | undefined): Change<void> {
+function explain(waiting: Waiting, dispatchReason: string, nobody: boolean): Change<void> {
   return {
-    taskId: id,
-    agentId,
+    taskId: waiting.id,
     decide(ledger) {
-      // The round read without locks, so the task or the agent may have moved on.
-      const task = ledger.task(id);
-      if (task?.status !== 'unassigned') return;
-      if (agentId === undefined) {
-        ledger.changeTask(task, { nobodyFoundAt: ledger.now, dispatchReason: 'No available agent is left to ask.' });
-        return;
-      }
-      const agent = agentForOffer(ledger, task, agentId);
-      if (agent instanceof Refusal) return;
-      ledger.changeTask(task, { missesForgivenAt });
-      offer(ledger, task, agent, SYSTEM, 'The nearest available agent.');
+      const task = ifUnchanged(ledger, waiting);
+      if (!task) return;
+      const nobodyFoundAt = nobody ? (task.nobodyFoundAt ?? ledger.now) : null;
+      ledger.changeTask(task, { dispatchReason, nobodyFoundAt, missesForgivenAt: waiting.missesForgivenAt });
     },
   };
 }

@@ -9,8 +9,8 @@ export const FINISH_WEIGHT = 0.25;
 /** The start counts as a stop that ends at minute 0. */
 export const START_BEGINS: number = -STOP_MINUTES;
 
-/** One task's stops, by number: `first` comes before `second`, on the same route. */
-export type Job = { first: number; second: number | null };
+/** One task's stops, by number: `first` comes before `second`, on the same route. With a `rider`, on theirs. */
+export type Job = { first: number; second: number | null; rider: Rider | undefined };
 
 export type Rider = { start: number; metresPerMinute: number; shiftEnd: number };
 

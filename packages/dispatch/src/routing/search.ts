@@ -45,12 +45,14 @@ function meanRideMinutes({ metres, opens }: Problem, routes: Route[]): number {
 
 function recreate(problem: Problem, from: Route[], jobs: Job[]): Route[] {
   const routes = from.slice();
-  for (const job of jobs) {
+  // Jobs with no choice of rider go first, so that the others see how much room is left.
+  for (const job of jobs.sort((a, b) => Number(!a.rider) - Number(!b.rider))) {
     let best: Insertion = { cost: Infinity, firstAt: 0, secondAt: 0 };
     let chosen = 0;
     for (let index = 0; index < routes.length; index++) {
-      if (routes[index]!.stops.length >= problem.mostStopsEach) continue;
-      const insertion = cheapestInsertion(problem, routes[index]!, job, best.cost);
+      const route = routes[index]!;
+      if (job.rider ? job.rider !== route.rider : route.stops.length >= problem.mostStopsEach) continue;
+      const insertion = cheapestInsertion(problem, route, job, best.cost);
       if (!insertion) continue;
       best = insertion;
       chosen = index;

@@ -54,7 +54,7 @@ export function toProblem<Task>(
   for (const stops of tasks) {
     const first = located.length;
     const count = located.push(...stops.filter((stop) => stop.point)) - first;
-    if (count > 0) jobs.push({ first, second: count > 1 ? first + 1 : null });
+    if (count > 0) jobs.push({ first, second: count > 1 ? first + 1 : null, rider: undefined });
   }
   const minutesUntil = (time: number): number => Math.max(0, time - now) / MINUTE;
   const problem = {

@@ -1,5 +1,113 @@
-import type { ReactNode } from 'react';
+import { SECOND } from '@field-agent/domain';
+import { Button, Group, MultiSelect, TextInput } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
+import { CalendarCheck, Route } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { Link } from 'react-router';
+import { useBoardAgents, useBoardTasks } from '../../api/board.ts';
+import { useWrite } from '../../api/queries.ts';
+import { Empty } from '../../ui/Empty.tsx';
+import { counted, useFormat } from '../../ui/format.ts';
+import { Loaded } from '../../ui/Loaded.tsx';
+import { Page } from '../../ui/Page.tsx';
+import { Rounds } from './Rounds.tsx';
+
+const PLANNING_TIMEOUT = 60 * SECOND;
 
 export function PlanPage(): ReactNode {
-  return null;
+  const format = useFormat();
+  const [day, setDay] = useState(format.today);
+  const [agentIds, setAgentIds] = useState<string[]>([]);
+  const agents = useBoardAgents();
+  const board = useBoardTasks({ day: day || format.today() });
+  const preview = useWrite('POST /office/plan/preview');
+  const assign = useWrite('POST /office/plan/assign', {
+    onSuccess({ assigned }) {
+      notifications.show({ message: `${counted(assigned, 'task')} assigned` });
+      preview.reset();
+    },
+  });
+
+  const approved = [...agents.values()].filter(({ state }) => state === 'approved');
+  const choices = approved.map(({ id, name }) => ({ value: id, label: name }));
+  const unassigned = board.data?.tasks.filter(({ kind, status }) => kind === 'scheduled' && status === 'unassigned');
+  const rounds = preview.data?.rounds;
+
+  function choose(change: { day?: string; agentIds?: string[] }): void {
+    setDay(change.day ?? day);
+    setAgentIds(change.agentIds ?? agentIds);
+    preview.reset();
+  }
+
+  return (
+    <Page
+      wide
+      title="Plan the day"
+      description="Spread a day's scheduled tasks over your agents, and see the rounds before you assign them."
+    >
+      <Group align="end" gap="sm">
+        <TextInput type="date" label="Day" value={day} onChange={(event) => choose({ day: event.target.value })} />
+        <MultiSelect
+          label="Agents"
+          placeholder={agentIds.length > 0 ? undefined : 'Who is working?'}
+          nothingFoundMessage="No approved agent to add"
+          data={choices}
+          value={agentIds}
+          onChange={(chosen) => choose({ agentIds: chosen })}
+          searchable
+          hidePickedOptions
+          limit={50}
+          flex="1 1 18rem"
+        />
+        <Button variant="default" onClick={() => choose({ agentIds: approved.map(({ id }) => id) })}>
+          Everybody
+        </Button>
+        <Button
+          variant={rounds ? 'default' : 'filled'}
+          disabled={!day || agentIds.length === 0 || !unassigned?.length}
+          loading={preview.isPending}
+          onClick={() => preview.mutate({ body: { day, agentIds }, timeout: PLANNING_TIMEOUT })}
+        >
+          {rounds ? 'Plan again' : 'Plan rounds'}
+        </Button>
+      </Group>
+
+      {rounds ? (
+        <Rounds
+          rounds={rounds}
+          agents={agents}
+          assigning={assign.isPending}
+          onAssign={() =>
+            assign.mutate({ body: { rounds: rounds.map(({ agentId, taskIds }) => ({ agentId, taskIds })) } })
+          }
+        />
+      ) : (
+        <Loaded query={board}>
+          {() => <BeforePlanning tasks={unassigned?.length ?? 0} planning={preview.isPending} />}
+        </Loaded>
+      )}
+    </Page>
+  );
+}
+
+function BeforePlanning({ tasks, planning }: { tasks: number; planning: boolean }): ReactNode {
+  if (tasks > 0) {
+    return (
+      <Empty icon={Route} title={`${counted(tasks, 'task')} to plan`}>
+        {planning
+          ? 'Working out the rounds. A thousand stops take a few seconds.'
+          : 'Choose who is working, then plan the rounds.'}
+      </Empty>
+    );
+  }
+  const importTasks = (
+    <Button component={Link} to="/import" variant="default">
+      Import tasks
+    </Button>
+  );
+  return (
+    <Empty icon={CalendarCheck} title="Nothing to plan on this day" action={importTasks}>
+      No scheduled task is without an agent. Choose another day, or bring in an order sheet.
+    </Empty>
+  );
 }

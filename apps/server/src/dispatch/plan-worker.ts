@@ -1,0 +1,24 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import type { PlannedRound } from '@field-agent/contract';
+import { type Day, type DayTask, planDay } from '@field-agent/dispatch';
+import { toIso } from '@field-agent/domain';
+
+export type DayToPlan = Day<DayTask & { id: string; serviceCode: string }>;
+
+const rounds = planDay(workerData as DayToPlan).map(({ agentId, metres, stops }): PlannedRound => ({
+  agentId,
+  metres: Math.round(metres),
+  taskIds: stops.filter(({ kind, task }) => kind === 'drop' && task.agentId === null).map(({ task }) => task.id),
+  stops: stops.map(({ task, kind, name, address, point, expectedAt, late }) => ({
+    taskId: task.id,
+    serviceCode: task.serviceCode,
+    kind,
+    name,
+    address,
+    point,
+    expectedAt: toIso(expectedAt),
+    late,
+    held: task.agentId !== null,
+  })),
+}));
+parentPort?.postMessage(rounds);

@@ -1,0 +1,47 @@
+import type { Point, VehicleSpeeds, VehicleType } from '@field-agent/domain';
+import { metresPerMinute } from '../travel.ts';
+import { searchRoutes } from './search.ts';
+import { completeRound, type OrderedStop, type RoutedTask, stopsLeft, type TaskStop, toProblem } from './stops.ts';
+
+const EFFORT_PER_STOP = 120_000;
+const MOST_EFFORT = 200_000_000;
+/** How much longer than an even share a round may be. */
+const UNEVENNESS = 1.05;
+
+export type DayAgent = { id: string; vehicle: VehicleType; position: Point | null; shiftEndsAt: number | null };
+
+/** A task with an `agentId` stays with that agent, and the others are fitted around it. */
+export type DayTask = RoutedTask & { agentId: string | null };
+
+export type Day<Task> = { startsAt: number; speeds: VehicleSpeeds; agents: DayAgent[]; tasks: Task[] };
+
+export type PlannedRound<Task> = { agentId: string; metres: number; stops: OrderedStop<Task>[] };
+
+/** Spreads the tasks evenly over the agents, of whom there is at least one, in rounds that are on time and short. */
+export function planDay<Task extends DayTask>({ startsAt, speeds, agents, tasks }: Day<Task>): PlannedRound<Task>[] {
+  const starts = agents.map((agent) => ({ ...agent, metresPerMinute: metresPerMinute(agent.vehicle, speeds) }));
+  const stopsByTask = tasks.map(stopsLeft);
+  const { problem, located } = toProblem(stopsByTask, starts, startsAt);
+  const share = located.length / agents.length;
+  problem.mostStopsEach = Math.max(Math.ceil(share), Math.floor(share * UNEVENNESS));
+  for (const job of problem.jobs) {
+    job.rider = problem.riders[agents.findIndex(({ id }) => id === located[job.first]?.task.agentId)];
+  }
+
+  const routes = searchRoutes(problem, Math.min(MOST_EFFORT, EFFORT_PER_STOP * located.length));
+  const rounds = starts.map((start, index) => {
+    const route = routes[index]?.stops.flatMap((stop) => located[stop] ?? []) ?? [];
+    return { start, route, tasks: new Set(route.map((stop) => stop.task)), unlocated: [] as TaskStop<Task>[] };
+  });
+  for (const stop of stopsByTask.flat().filter(({ point }) => !point)) {
+    const round =
+      rounds.find((each) => each.start.id === stop.task.agentId || each.tasks.has(stop.task)) ??
+      rounds.reduce((a, b) => (b.tasks.size < a.tasks.size ? b : a));
+    round.tasks.add(stop.task);
+    round.unlocated.push(stop);
+  }
+  return rounds.map(({ start, route, unlocated }) => {
+    const stops = completeRound(route, unlocated, start, startsAt);
+    return { agentId: start.id, stops, metres: stops.reduce((sum, stop) => sum + (stop.metres ?? 0), 0) };
+  });
+}
