@@ -90,10 +90,14 @@ export class SimulatedServer {
     return result.value;
   };
 
-  async addAgent(number: number): Promise<AgentLogin> {
-    const body = { name: `Sample Rider ${number}`, email: `rider-${number}@example.com`, password: PASSWORD };
-    const login = await this.call('POST /auth/signup', { body });
-    await this.call('POST /office/agents/{id}/approve', { params: { id: login.agent.id } });
-    return login;
+  addAgent(number: number): Promise<AgentLogin> {
+    return addAgent(this.call, number);
   }
+}
+
+export async function addAgent(call: StrictClient, number: number): Promise<AgentLogin> {
+  const body = { name: `Sample Rider ${number}`, email: `rider-${number}@example.com`, password: PASSWORD };
+  const login = await call('POST /auth/signup', { body });
+  await call('POST /office/agents/{id}/approve', { params: { id: login.agent.id } });
+  return login;
 }

@@ -43,6 +43,8 @@ export function openSqlite(path: string): Engine {
   const file = new Sqlite(path);
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
+  // Erased customers and sent codes are zeroed in their pages.
+  file.pragma('secure_delete = FAST');
 
   const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (text) => file.prepare(text) });
   const database = { prepare: (text: string) => statements.memo(text), close: () => void file.close() };

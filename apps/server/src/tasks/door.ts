@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Transaction } from '../db/database.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
-import { FOLLOW_UPS } from './follow-ups.ts';
+import { followUp, type FollowUpNeeds } from './follow-ups.ts';
 import { Ledger, type Reads } from './ledger.ts';
 
 /**
@@ -23,7 +23,7 @@ type Waiting = { change: Change<unknown>; resolve(result: never): void; reject(e
 
 const LARGEST_BATCH = 200;
 
-export function createDoor(needs: Needs<'db' | 'newId' | 'settings'>): Door {
+export function createDoor(needs: Needs<'db' | 'newId' | 'settings'> & FollowUpNeeds): Door {
   const waiting: Waiting[] = [];
   let draining = false;
 
@@ -31,7 +31,7 @@ export function createDoor(needs: Needs<'db' | 'newId' | 'settings'>): Door {
     const ledger = await Ledger.open(tx, needs, changes);
     const results = changes.map((change) => change.decide(ledger));
     await ledger.save();
-    for (const followUp of FOLLOW_UPS) await followUp(tx, ledger);
+    await followUp(tx, ledger, needs);
     return results;
   }
 
