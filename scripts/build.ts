@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 import { copyFileSync, existsSync, globSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { MOBILE, ROOT, run, withProgress } from './programs.ts';
+import { basename, join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { fail, MOBILE, ROOT, run, withProgress } from './programs.ts';
 
 const SHARED_SOURCES = ['package-lock.json', 'scripts/build.ts', 'packages/*/src/**/*.*'];
 
@@ -17,7 +19,7 @@ const BUILDS: Build[] = [
   {
     label: 'Building the web app',
     folder: 'apps/mobile',
-    sources: ['{index,app.config}.ts', '{app,assets,dev,src}/**/*.*', 'public/*.*'],
+    sources: ['{index,settings,app.config}.ts', '{app,assets,dev,src}/**/*.*', 'public/*.*'],
     async build() {
       copyMapLibre();
       await run('expo', ['export', '--platform', 'web'], {
@@ -25,6 +27,7 @@ const BUILDS: Build[] = [
         quiet: true,
         env: { WEB_BASE_URL: '/app', NODE_ENV: 'production' },
       });
+      await writeServiceWorker(join(MOBILE, 'dist'));
     },
   },
 ];
@@ -36,19 +39,61 @@ export async function buildWhatIsStale(): Promise<void> {
       const stamp = join(ROOT, each.folder, 'dist', '.sources');
       const wanted = hashFiles([...SHARED_SOURCES, ...each.sources.map((pattern) => `${each.folder}/${pattern}`)]);
       if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
-      await withProgress(each.label, () => each.build());
+      await withProgress(each.label, () => each.build().then(() => precompress(join(ROOT, each.folder, 'dist'))));
       writeFileSync(stamp, wanted);
     }),
   );
 }
 
-/** MapLibre starts its worker from a file beside itself, so the web app loads it whole instead of bundling it. */
+/** By folder of the web app's `public`. */
+const UNBUNDLED = {
+  // It starts its worker from a file beside itself.
+  maplibre: ['.mjs', '-worker.mjs', '.css'].map((ending) => `maplibre-gl/dist/maplibre-gl${ending}`),
+  // The QR reader's engine, which would otherwise come from a CDN.
+  zxing: ['zxing-wasm/dist/reader/zxing_reader.wasm'],
+};
+
 export function copyMapLibre(): void {
-  const target = join(MOBILE, 'public/maplibre');
-  mkdirSync(target, { recursive: true });
-  for (const file of ['maplibre-gl.mjs', 'maplibre-gl-shared.mjs', 'maplibre-gl-worker.mjs', 'maplibre-gl.css']) {
-    copyFileSync(join(ROOT, 'node_modules/maplibre-gl/dist', file), join(target, file));
+  for (const [folder, files] of Object.entries(UNBUNDLED)) {
+    const target = join(MOBILE, 'public', folder);
+    mkdirSync(target, { recursive: true });
+    for (const file of files) copyFileSync(join(ROOT, 'node_modules', file), join(target, basename(file)));
   }
+}
+
+/** Lets the app open with no network. The HEIC decoder is among what it keeps. */
+async function writeServiceWorker(dist: string): Promise<void> {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: dist,
+    globPatterns: ['**/*.{html,js,css,ttf,png,wav,webmanifest}'],
+    // Streets and joining by QR code need the network anyway.
+    globIgnores: ['worker-events.js', ...Object.keys(UNBUNDLED).map((folder) => `${folder}/*`)],
+    dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    swDest: join(dist, 'sw.js'),
+    navigateFallback: 'index.html',
+    importScripts: ['worker-events.js'],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    mode: 'production',
+    sourcemap: false,
+  });
+  if (warnings.length > 0) fail(warnings.join('\n'));
+}
+
+/** The server sends FILE.br or FILE.gz when it finds one. */
+async function precompress(dist: string): Promise<void> {
+  // The default quality is far slower, for little gain.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  await Promise.all(
+    globSync('**/*.{js,mjs,css,ttf,wasm}', { cwd: dist }).map(async (name) => {
+      const file = join(dist, name);
+      const bytes = readFileSync(file);
+      writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+      writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
+    }),
+  );
 }
 
 function hashFiles(patterns: string[]): string {

@@ -1,24 +1,28 @@
 import { PROOF_LIMITS } from '@field-agent/domain';
+import { isRunningInExpoGo } from 'expo';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { Image } from 'react-native-compressor';
-import type { PickedImage } from './picker';
+import type * as Compressor from 'react-native-compressor';
+import { redraw } from './redraw';
 
-/** An upright JPEG within the long edge's limit, in a temporary place. */
-export async function compress(
-  { uri, width, height }: PickedImage,
-  quality: number,
-): Promise<{ uri: string; bytes: number }> {
-  // Android's manual mode would enlarge a small image to the limit.
-  const edge = Math.min(PROOF_LIMITS.photoEdge, Math.max(width, height) || Infinity);
-  const bounds = { maxWidth: edge, maxHeight: edge };
-  const compressed = new File(
-    await Image.compress(uri, { compressionMethod: 'manual', ...bounds, quality, output: 'jpg' }),
-  );
-  if (compressed.name !== new File(uri).name) return { uri: compressed.uri, bytes: compressed.size ?? 0 };
+type Compressed = { uri: string; bytes: number };
 
-  // The compressor gave the original back because that was smaller. It may be HEIC, or too wide.
-  const image = await ImageManipulator.manipulate(uri, bounds).renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-  return { uri: saved.uri, bytes: new File(saved.uri).size ?? 0 };
+function measured(uri: string): Compressed {
+  return { uri, bytes: new File(uri).size };
+}
+
+/** An upright JPEG within the long edge's limit, with no metadata, in a temporary place. */
+export async function compress(uri: string, quality: number): Promise<Compressed> {
+  // Expo Go lacks the compressor, which throws on import there.
+  if (isRunningInExpoGo()) return measured((await redraw(uri, quality)).uri);
+  const { Image } = require('react-native-compressor') as typeof Compressor;
+
+  // Given the original, the compressor would decode all its pixels, copy its GPS tags, and might hand it back as HEIC.
+  const clean = await redraw(uri, 1);
+  // Its manual mode also enlarges an image to the bounds.
+  const edge = Math.min(PROOF_LIMITS.photoEdge, Math.max(clean.width, clean.height));
+  const options = { compressionMethod: 'manual', maxWidth: edge, maxHeight: edge, quality, output: 'jpg' } as const;
+  const compressed = await Image.compress(clean.uri, options);
+  const between = new File(clean.uri);
+  if (between.name !== new File(compressed).name) between.delete();
+  return measured(compressed);
 }

@@ -15,6 +15,7 @@ async function keep(name: string, uri: string): Promise<void> {
   const file = { type: blob.type, bytes: await blob.arrayBuffer() };
   const { store, done } = (await opening).transaction('files', 'readwrite', { durability: 'strict' });
   await Promise.all([store.put(file, name), done]);
+  URL.revokeObjectURL(uri);
 }
 
 async function read(name: string): Promise<Blob> {

@@ -2,7 +2,7 @@ import { JPEG_QUALITIES, PROOF_LIMITS } from '@field-agent/domain';
 import { compress } from './compress';
 import { files } from './files';
 import { newId } from './ids';
-import { type PhotoSource, type PickedImage, pickImages, takeOrphanedImages } from './picker';
+import { type PhotoSource, pickImages, takeOrphanedImages } from './picker';
 import { preferences } from './preferences';
 
 export type Picked = { kind: 'picked'; names: string[] } | { kind: 'camera_denied' };
@@ -35,13 +35,13 @@ export async function recoverPhotos(most: number): Promise<string[]> {
 }
 
 /** One by one, because a decoded photo takes some 50 MB. */
-async function keepPhotos(images: PickedImage[], most: number): Promise<string[]> {
+async function keepPhotos(images: string[], most: number): Promise<string[]> {
   const names = [];
   for (const image of images.slice(0, most)) names.push(await keepPhoto(image));
   return names;
 }
 
-async function keepPhoto(picked: PickedImage): Promise<string> {
+async function keepPhoto(picked: string): Promise<string> {
   for (const quality of JPEG_QUALITIES) {
     const { uri, bytes } = await compress(picked, quality);
     if (bytes > PROOF_LIMITS.photoBytes) continue;

@@ -2,11 +2,8 @@ import * as ImagePicker from 'expo-image-picker';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-/** The size is 0 where it is not known. */
-export type PickedImage = { uri: string; width: number; height: number };
-
-/** Cancelling picks none. */
-export async function pickImages(source: PhotoSource, most: number): Promise<PickedImage[] | 'camera_denied'> {
+/** Their temporary URIs. Cancelling picks none. */
+export async function pickImages(source: PhotoSource, most: number): Promise<string[] | 'camera_denied'> {
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'camera_denied';
   const { assets } =
     source === 'camera'
@@ -16,11 +13,15 @@ export async function pickImages(source: PhotoSource, most: number): Promise<Pic
           allowsMultipleSelection: most > 1,
           selectionLimit: most,
         });
-  return assets ?? [];
+  return urisOf(assets);
 }
 
 /** What Android's picker returned to an app that had been killed meanwhile. */
-export async function takeOrphanedImages(): Promise<PickedImage[]> {
+export async function takeOrphanedImages(): Promise<string[]> {
   const result = await ImagePicker.getPendingResultAsync();
-  return result && 'assets' in result ? (result.assets ?? []) : [];
+  return result && 'assets' in result ? urisOf(result.assets) : [];
+}
+
+function urisOf(assets: ImagePicker.ImagePickerAsset[] | null): string[] {
+  return assets?.map((asset) => asset.uri) ?? [];
 }

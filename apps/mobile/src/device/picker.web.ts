@@ -16,18 +16,8 @@ export const pickImages: typeof Native.pickImages = async (source, most) => {
     input.click();
   });
   input.remove();
-  return Promise.all([...(input.files ?? [])].map(measure));
+  return [...(input.files ?? [])].map((file) => URL.createObjectURL(file));
 };
-
-async function measure(file: File): Promise<Native.PickedImage> {
-  const image = new Image();
-  await new Promise((resolve) => {
-    image.addEventListener('load', resolve);
-    image.addEventListener('error', resolve);
-    image.src = URL.createObjectURL(file);
-  });
-  return { uri: image.src, width: image.naturalWidth, height: image.naturalHeight };
-}
 
 /** A page that is reloaded loses its file input. */
 export const takeOrphanedImages: typeof Native.takeOrphanedImages = async () => [];

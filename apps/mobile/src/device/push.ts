@@ -1,12 +1,13 @@
+import type { BodyOf, PushData } from '@field-agent/contract';
 import type { Client } from '@field-agent/contract/client';
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '../i18n';
 import { createPermission, type Permission, stateOf } from './permission';
 import { VIBRATIONS } from './sound';
 
-export type PushToken = { platform: 'ios' | 'android' | 'web'; token: string };
-export type PushData = { taskId?: unknown; agentId?: unknown };
+type PushToken = BodyOf<'PUT /me/push-token'>;
 
 type Push = {
   /** Rejects without a network, or in a build that has no push credentials. */
@@ -60,7 +61,7 @@ function toToken({ type, data }: Notifications.DevicePushToken): PushToken {
 }
 
 function dataOf(notification: Notifications.Notification): PushData {
-  return notification.request.content.data ?? {};
+  return (notification.request.content.data ?? {}) as PushData;
 }
 
 export const push: Push = {
@@ -71,6 +72,8 @@ export const push: Push = {
     await Notifications.unregisterForNotificationsAsync();
   },
   onNewToken(listener) {
+    // Expo Go has no push, and throws here on Android.
+    if (isRunningInExpoGo()) return () => {};
     const subscription = Notifications.addPushTokenListener((token) => listener(toToken(token)));
     return () => subscription.remove();
   },

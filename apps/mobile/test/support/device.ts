@@ -1,5 +1,5 @@
+import { randomUUID } from 'node:crypto';
 import {
-  copyFileSync,
   existsSync,
   mkdirSync,
   mkdtempSync,
@@ -13,6 +13,8 @@ import {
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { runInThisContext } from 'node:vm';
+import sharp from 'sharp';
+import { sampleImage } from '../../../server/test/support/fleet.ts';
 
 // Expo's presets replace these with versions that need a phone.
 export const node = runInThisContext('({ fetch, WebSocket, FormData, Blob, AbortController })');
@@ -142,25 +144,53 @@ export const fileSystem = {
   },
 };
 
-async function pick() {
-  const uri = join(device.folder, 'picked.png');
-  writeFileSync(uri, ONE_PIXEL_PNG, 'base64');
-  return { canceled: false, assets: [{ uri, width: 4032, height: 3024 }] };
+function temporaryFile() {
+  mkdirSync(join(device.folder, 'cache'), { recursive: true });
+  return join(device.folder, 'cache', `${randomUUID()}.jpg`);
+}
+
+/** As a camera saves it: lying on its side, with the phone's make. */
+export async function takePhoto({ width = 2400, height = 1800 } = {}) {
+  const uri = temporaryFile();
+  await sampleImage({ width, height })
+    .withExif({ IFD0: { Make: 'Sample' } })
+    .withMetadata({ orientation: 6 })
+    .toFile(uri);
+  return { canceled: false, assets: [{ uri }] };
 }
 
 export const imagePicker = {
   CameraType: { back: 'back' },
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getPendingResultAsync: jest.fn(async () => null),
-  launchCameraAsync: jest.fn(pick),
-  launchImageLibraryAsync: jest.fn(pick),
+  launchCameraAsync: jest.fn(() => takePhoto()),
+  launchImageLibraryAsync: jest.fn(() => takePhoto()),
 };
 
+export const imageManipulator = {
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate(source, { maxWidth, maxHeight }) {
+      async function saveAsync({ format, compress }) {
+        const uri = temporaryFile();
+        const upright = sharp(source)
+          .autoOrient()
+          .resize(maxWidth, maxHeight, { fit: 'inside', withoutEnlargement: true });
+        return { ...(await upright.toFormat(format, { quality: compress * 100 }).toFile(uri)), uri };
+      }
+      return { renderAsync: async () => ({ saveAsync, release() {} }), release() {} };
+    },
+  },
+};
+
+/** Like the real one it enlarges, keeps metadata, and gives the source back if that is smaller. */
 export const compressor = {
   Image: {
-    compress: jest.fn(async (uri) => {
-      copyFileSync(uri, `${uri}.jpg`);
-      return `${uri}.jpg`;
+    compress: jest.fn(async (source, { maxWidth, maxHeight, quality }) => {
+      const uri = temporaryFile();
+      const resized = sharp(source).keepMetadata().resize(maxWidth, maxHeight, { fit: 'inside' });
+      const { size } = await resized.jpeg({ quality: quality * 100 }).toFile(uri);
+      return size <= statSync(source).size ? uri : source;
     }),
   },
 };

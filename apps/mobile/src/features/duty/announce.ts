@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { preferences } from '../../device/preferences';
 import { chime, type Signal, silence, speak } from '../../device/sound';
 
@@ -15,7 +16,13 @@ export function setSpeechOn(on: boolean): void {
 /** Chimes and vibrates, then says the words if the agent wants speech. Returns the way to cut it short. */
 export function announce(signal: Signal, words: string): () => void {
   chime(signal).catch(console.warn);
-  const speaking = setTimeout(() => isSpeechOn() && speak(words), CHIME_LASTS[signal]);
+  function say(): void {
+    if (isSpeechOn()) speak(words);
+  }
+  let speaking: ReturnType<typeof setTimeout> | undefined;
+  // Android's timers sleep in the background.
+  if (AppState.currentState === 'background') say();
+  else speaking = setTimeout(say, CHIME_LASTS[signal]);
   return () => {
     clearTimeout(speaking);
     silence().catch(console.warn);

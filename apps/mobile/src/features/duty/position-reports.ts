@@ -1,7 +1,7 @@
 import { distanceMetres, isUnderWay, MINUTE, type Point, SECOND } from '@field-agent/domain';
 import type { View } from '@field-agent/sync';
 
-export type Report = { point: Point; at: number };
+export type Report = { point: Point; at: number; lost?: boolean };
 
 const MOVING = { metres: 50, every: 100 * SECOND };
 const STANDING_EVERY = 4 * MINUTE;
@@ -15,7 +15,7 @@ export function isOnDuty(view: View): boolean {
 /** Riders pay for their own data, yet a standing one must not look silent to dispatch. */
 export function isDue(last: Report | undefined, next: Report): boolean {
   if (!last) return true;
-  const moved = distanceMetres(last.point, next.point) >= MOVING.metres;
+  const moved = last.lost || distanceMetres(last.point, next.point) >= MOVING.metres;
   // The clock may have been set back.
   return Math.abs(next.at - last.at) >= (moved ? MOVING.every : STANDING_EVERY);
 }

@@ -5,45 +5,63 @@ import { type Fix, locationPermission, startTracking, stopTracking } from '../..
 import { noteFix } from '../../device/position';
 import { createReading, type Reading, useReading } from '../../device/reading';
 import { usePhone, useView } from '../../phone/context';
+import { openOnThisDevice } from '../../phone/open';
 import { isDue, isOnDuty, type Report } from './position-reports';
 
 export const sharingPosition: Reading<boolean> = createReading(false);
 
-let shift: { phone: Phone; last?: Report } | undefined;
+let screensPhone: Phone | undefined;
+/** Android can discard the screens, or restart the app without them, while the fixes go on. */
+let backgroundPhone: Promise<Phone> | undefined;
+let lastReport: Report | undefined;
+let switching = Promise.resolve();
+
+/** In turn, so that a quick off and on cannot end as off. */
+function setTracking(on: boolean): Promise<void> {
+  if (!on) lastReport = undefined;
+  switching = switching.then(on ? startTracking : stopTracking).then(() => sharingPosition.set(on), console.warn);
+  return switching;
+}
+
+function closeBackgroundPhone(): void {
+  backgroundPhone?.then((phone) => phone.close(), console.warn);
+  backgroundPhone = undefined;
+}
 
 /** Five decimals are about a metre. */
 const rounded = (degrees: number): number => Number(degrees.toFixed(5));
 
 export async function sharePosition(fix: Fix): Promise<void> {
   noteFix(fix);
-  const own = shift;
-  if (!own || !isOnDuty(own.phone.view)) return;
-  const { last } = own;
-  const report = { point: fix.point, at: Date.now() };
-  if (!isDue(last, report)) return;
-  own.last = report;
-  const body = { lat: rounded(fix.point.lat), lng: rounded(fix.point.lng) };
-  const result = await own.phone.call('PUT /me/position', { body });
-  if (result.kind !== 'ok' && result.kind !== 'refused') own.last = last;
+  const phone = screensPhone ?? (await (backgroundPhone ??= openOnThisDevice()).catch(closeBackgroundPhone));
+  if (!phone) return;
+  if (!isOnDuty(phone.view)) {
+    closeBackgroundPhone();
+    return setTracking(false);
+  }
+
+  const report: Report = { point: { lat: rounded(fix.point.lat), lng: rounded(fix.point.lng) }, at: Date.now() };
+  if (!isDue(lastReport, report)) return;
+  lastReport = report;
+  const heard = (await phone.call('PUT /me/position', { body: report.point })).kind !== 'unreachable';
+  if (!heard) report.lost = true;
 }
 
 export function usePositionSharing(): void {
   const phone = usePhone();
   const inForeground = useInForeground();
   const permission = useReading(locationPermission);
-  const wanted = useView(isOnDuty) && permission === 'granted';
+  const onDuty = useView(isOnDuty);
 
   useEffect(() => {
-    if (!wanted) return undefined;
-    shift = { phone };
-    return () => {
-      shift = undefined;
-      sharingPosition.set(false);
-      stopTracking().catch(console.warn);
-    };
-  }, [wanted, phone]);
+    closeBackgroundPhone();
+    screensPhone = phone;
+    return () => (screensPhone = undefined);
+  }, [phone]);
 
   useEffect(() => {
-    if (wanted && inForeground) startTracking().then(() => sharingPosition.set(shift !== undefined), console.warn);
-  }, [wanted, inForeground, phone]);
+    if (permission === undefined) return;
+    const wanted = onDuty && permission === 'granted';
+    if (inForeground || !wanted) void setTracking(wanted);
+  }, [onDuty, permission, inForeground]);
 }

@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F1F3F0" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0D1210" media="(prefers-color-scheme: dark)" />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="icon" href="/app/icon-192.png" />
+    <link rel="apple-touch-icon" href="/app/icon-512.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      /* Screens scroll by themselves, and a pull must not reload the page under a signature. */
+      html,
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: light-dark(#f1f3f0, #0d1210);
+      }
+      #root {
+        display: flex;
+      }
+      /* The splash, until the app draws. */
+      #root:empty {
+        background: url('/app/icon-192.png') center / 96px no-repeat;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
