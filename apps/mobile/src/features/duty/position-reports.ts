@@ -3,7 +3,8 @@ import type { View } from '@field-agent/sync';
 
 export type Report = { point: Point; at: number; lost?: boolean };
 
-const MOVING = { metres: 50, every: 100 * SECOND };
+/** Every second fix. A report takes the place of the socket's heartbeat, so it adds only its coordinates. */
+const MOVING = { metres: 50, every: 35 * SECOND };
 const STANDING_EVERY = 4 * MINUTE;
 
 /** The position leaves the phone only while the agent is available or has a task under way. */

@@ -43,8 +43,7 @@ export async function sharePosition(fix: Fix): Promise<void> {
   const report: Report = { point: { lat: rounded(fix.point.lat), lng: rounded(fix.point.lng) }, at: Date.now() };
   if (!isDue(lastReport, report)) return;
   lastReport = report;
-  const heard = (await phone.call('PUT /me/position', { body: report.point })).kind !== 'unreachable';
-  if (!heard) report.lost = true;
+  report.lost = !(await phone.reportPosition(report.point));
 }
 
 export function usePositionSharing(): void {
