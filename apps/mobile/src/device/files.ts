@@ -7,9 +7,6 @@ type DeviceFiles = Files & {
   keepBase64(name: string, base64: string): Promise<void>;
   /** For an `Image` to show. */
   uriOf(name: string): Promise<string>;
-  /** In bytes. Null only if there is no such file. */
-  size(name: string): Promise<number | null>;
-  list(): Promise<string[]>;
 };
 
 function proofFolder(): Directory {
