@@ -6,6 +6,10 @@ type Command = { summary: string; load(): Promise<{ run(args: string[]): Promise
 
 const commands: Record<string, Command> = {
   serve: { summary: 'Serve the API, the app and the console (the default)', load: () => import('./commands/serve.ts') },
+  demo: {
+    summary: 'Serve a throw-away business with simulated agents at work',
+    load: () => import('./commands/demo.ts'),
+  },
   import: { summary: 'Create tasks from a CSV or XLSX order sheet', load: () => import('./commands/import.ts') },
   'reset-password': {
     summary: 'Give an owner or dispatcher a new password',

@@ -1,0 +1,95 @@
+import { DAY } from '@field-agent/domain';
+import { expect, test } from 'vitest';
+import { SAMPLE_TASK, sampleImage } from './support/fleet.ts';
+import { givenServer } from './support/server.ts';
+
+async function everythingStored({ db }) {
+  const tables = await db.query.introspection.getTables();
+  return JSON.stringify(
+    await Promise.all(tables.map(({ name }) => db.query.selectFrom(name).selectAll().execute())),
+  ).toLowerCase();
+}
+
+test("an erased customer is in no table, file or agent's sync, and the fee stays", async () => {
+  const { office, givenAgent, givenTask, officeTask, services } = await givenServer();
+  const [first, second] = [await givenAgent(), await givenAgent()];
+  const task = await givenTask({
+    agent: first,
+    status: 'accepted',
+    customerEmail: 'erase-me@example.com',
+    dispatchNotes: 'Gate code',
+  });
+  await office.post(`/office/tasks/${task.id}/assign`, { agentId: second.id });
+  await first.step(task, 'failed', {
+    proof: { failureReason: 'Other', notes: 'Spoke to a neighbour', photoKeys: [await first.upload()] },
+  });
+  const [key] = (await second.workUntil(task, 'successful')).proof.photoKeys;
+  const { cursor } = (await first.get('/sync')).body;
+
+  for (const customer of [
+    ' sample CUSTOMER',
+    '+49 30 23125002',
+    'Erase-Me@example.com',
+    task.serviceCode.toLowerCase(),
+  ]) {
+    expect(
+      (await office.get(`/office/erasures/matches?customer=${encodeURIComponent(customer)}`)).body.tasks,
+    ).toMatchObject([{ id: task.id }]);
+  }
+  await office.post('/office/erasures', { taskIds: [task.id] });
+
+  const stored = await everythingStored(services());
+  for (const detail of [
+    'sample customer',
+    SAMPLE_TASK.customerPhone,
+    'example street',
+    'erase-me',
+    'gate code',
+    'neighbour',
+    '13.43,',
+  ]) {
+    expect(stored).not.toContain(detail);
+  }
+  expect((await office.get(`/uploads/${key}`)).status).toBe(404);
+  await expect
+    .poll(() =>
+      services()
+        .files.get(key)
+        .catch(() => 'gone'),
+    )
+    .toBe('gone');
+  expect((await first.get(`/sync?after=${cursor}`)).body.tasks).toMatchObject([{ customerName: '', withheld: true }]);
+  expect(await officeTask(task)).toMatchObject({ status: 'successful', fee: '7.50', erasedAt: expect.any(String) });
+});
+
+test('an open task stops the whole erasure', async () => {
+  const { office, givenAgent, givenTask, officeTask } = await givenServer();
+  const [done, open] = [await givenTask({ agent: await givenAgent(), status: 'successful' }), await givenTask()];
+
+  const reply = await office.post('/office/erasures', { taskIds: [done.id, open.id] });
+
+  expect(reply.body).toMatchObject({ code: 'task_open', detail: expect.stringContaining(open.serviceCode) });
+  expect((await officeTask(done)).customerName).toBe('Sample Customer');
+});
+
+test('nothing is erased by age until a period is set, and a photo that a newer task shares stays', async () => {
+  const { office, givenAgent, givenTask, officeTask, restart } = await givenServer();
+  const agent = await givenAgent();
+  const [shared, own] = [
+    await agent.upload(),
+    await agent.upload(await sampleImage({ background: 'red' }).jpeg().toBuffer()),
+  ];
+  const old = await givenTask({ agent, status: 'delivered' });
+  await agent.step(old, 'successful', { proof: { photoKeys: [shared, own] } });
+  await restart({ downFor: 31 * DAY });
+  const recent = await givenTask({ agent, status: 'successful' });
+  expect((await officeTask(old)).erasedAt).toBeNull();
+
+  await office.patch('/office/settings', { retentionDays: 30 });
+
+  await expect.poll(() => officeTask(old)).toMatchObject({ customerAddress: '', proof: null });
+  expect(await officeTask(recent)).toMatchObject({ erasedAt: null, proof: { photoKeys: [shared] } });
+  expect([(await office.get(`/uploads/${shared}`)).status, (await office.get(`/uploads/${own}`)).status]).toEqual([
+    200, 404,
+  ]);
+});
