@@ -6,6 +6,8 @@ import { forgetPins } from '../places/pins.ts';
 import { notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import type { Change } from '../tasks/door.ts';
+import { eraseTrackingLinks } from '../tracking/links.ts';
+import { eraseFromDeliveries } from '../webhooks/deliveries.ts';
 import { removeProofFiles } from './proof-files.ts';
 
 const NO_CUSTOMER = {
@@ -58,6 +60,8 @@ export function eraseCustomers({ db, door, newId }: Needs<'db' | 'door' | 'newId
     await eraseLateEvidence(tx, taskIds);
     await removeProofFiles(tx, taskIds, newId);
     await forgetPins(tx, addresses);
+    await eraseFromDeliveries(tx, taskIds);
+    await eraseTrackingLinks(tx, taskIds);
     return taskIds.length;
   });
 }
