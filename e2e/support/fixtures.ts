@@ -13,6 +13,8 @@ export const BUSINESS = { name: 'Sample Couriers', timeZone: 'Europe/Berlin', re
 export const PHONE = {
   viewport: { width: 390, height: 800 },
   hasTouch: true,
+  // It would copy the whole app into each test's browser. Tests that reload offline allow it.
+  serviceWorkers: 'block',
   geolocation: { latitude: 52.523, longitude: 13.41 },
   permissions: ['geolocation', 'notifications'],
 };
