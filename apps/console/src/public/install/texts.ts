@@ -1,0 +1,31 @@
+export const TEXTS = {
+  title: (business: string): string => (business ? `Work with ${business}` : 'Get the app'),
+  subtitle: 'Put the Field Agent app on your phone.',
+  loading: 'Loading…',
+  offline: 'The server cannot be reached. Check your connection, then reload this page.',
+  insecure:
+    'This address does not use HTTPS, so location, notifications and offline use will not work. Tell your dispatcher.',
+  install: 'Install the app',
+  getApp: { ios: 'Get it for iPhone', android: 'Get it for Android' },
+  connect: 'Come back here and connect it',
+  openApp: 'Open the app',
+  openInBrowser: 'Open it in your browser',
+  openWebApp: 'Open the web app',
+  addToHome: 'Add it to your home screen',
+  howToAdd: {
+    ios: 'On an iPhone: in Safari tap Share, then Add to Home Screen. Open it from there, or requests cannot ring.',
+    android: 'On Android: in Chrome tap the three dots, then Add to Home screen and Install.',
+  },
+  logIn: 'Log in',
+  howToLogIn: 'Use the details in your invite, or sign up. Allow notifications and location when asked.',
+  webInstead: 'Use the web app instead',
+  nativeInstead: 'I have the app: connect it',
+  serverAddress: 'If the app asks for a server address',
+  deletion: {
+    title: 'Delete your account',
+    how: 'In the app, open the menu, then Profile, then Delete account. You need not install anything: the web app does the same.',
+    kept: 'Your name, contact details, picture, sign-up answers and last position are erased. The dates and fees of your work stay in the books.',
+    ask: 'If you cannot log in, ask your dispatcher.',
+    askAt: 'If you cannot log in, ask for it at ',
+  },
+};
