@@ -3,7 +3,6 @@ import { TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
-import { useMe } from '../../api/office.ts';
 import { useWrite } from '../../api/queries.ts';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 
@@ -11,8 +10,7 @@ export type TestChannel = BodyOf<'POST /office/messages/test'>['channel'];
 
 export function TestDialog({ channel, onClose }: { channel: TestChannel; onClose: () => void }): ReactNode {
   const isMail = channel === 'mail';
-  const { email } = useMe();
-  const form = useForm({ initialValues: { to: (isMail && email) || '' } });
+  const form = useForm({ initialValues: { to: '' } });
   const send = useWrite('POST /office/messages/test', {
     form,
     onSuccess() {

@@ -24,7 +24,7 @@ const parts = {
 fill(document.body, parts.header, el('main', {}, parts.notice, parts.status, parts.map, parts.progress), parts.footer);
 
 let business: Business | undefined;
-let map: Promise<RideMap | undefined> | undefined;
+let map: Promise<RideMap | void> | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 async function look(): Promise<keyof typeof PAUSES | undefined> {
@@ -64,7 +64,7 @@ async function showRide(ride: Tracking['ride'], styleUrl: string): Promise<void>
   parts.map.hidden = !ride?.position;
   if (!ride?.position) return;
   // The page does without a map that cannot load or draw.
-  map ??= import('./map.ts').then(({ openMap }) => openMap(parts.map, styleUrl)).catch(() => void parts.map.remove());
+  map ??= import('./map.ts').then(({ openMap }) => openMap(parts.map, styleUrl)).catch(() => parts.map.remove());
   (await map)?.show(ride);
 }
 
