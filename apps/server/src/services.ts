@@ -52,7 +52,6 @@ export async function openServices(
   const settings = await loadSettings({ db, log, newId });
   const positions = startPositions({ db, clock, log });
   const webhooks = await watchWebhooks({ db, log });
-  const forDoor = { db, newId, settings, config, publicUrl, webhooks };
   return {
     clock,
     newId,
@@ -67,7 +66,7 @@ export async function openServices(
     jobsUnderWay: new Set(),
     files: diskFiles(config.dataDir),
     callers: createCallers({ db, clock, config }),
-    door: createDoor(forDoor),
+    door: createDoor({ db, newId, settings, config, publicUrl, webhooks }),
     async close() {
       await positions.stop();
       await channels.close();

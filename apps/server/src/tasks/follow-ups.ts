@@ -20,5 +20,3 @@ export async function followUp(tx: Transaction, ledger: Ledger, needs: FollowUpN
   await sendTrackingLinks(tx, ledger, needs);
   await queueTaskEvents(tx, ledger, needs);
 }
-
-export const FOLLOW_UPS = [scheduleExpiries, recordProofFiles, queuePushes];
