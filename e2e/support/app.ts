@@ -3,6 +3,12 @@ import { PASSWORD } from '../../apps/server/test/support/fleet.ts';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
+export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+export const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+export const taskRow = (page, task) => page.getByRole('button', { name: task.serviceCode });
+/** Screens that another covers keep their text in the page. */
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
 export async function logIn(phone, server, agent) {
   await phone.goto(`${server.url}/app/log-in`);
   await phone.getByLabel('Email or mobile number').fill(agent.email);
@@ -18,9 +24,9 @@ export async function takeStep(phone, label) {
   await button(phone, label).click();
 }
 
-export async function addPhoto(phone, file) {
+export async function addPhoto(phone, file, from = 'Gallery') {
   const choosing = phone.waitForEvent('filechooser');
-  await button(phone, 'Gallery').click();
+  await button(phone, from).click();
   await (await choosing).setFiles(file);
 }
 
@@ -42,4 +48,29 @@ export async function sign(phone) {
 export async function openMenuItem(phone, name) {
   await button(phone, 'Menu').click();
   await button(phone, name).click();
+}
+
+export async function openTask(phone, task) {
+  await taskRow(phone, task).click();
+  await expect(heading(phone, task.serviceCode)).toBeVisible();
+}
+
+export async function signOut(phone) {
+  await openMenuItem(phone, 'Sign out');
+  await button(phone.getByRole('dialog', { name: 'Sign out?' }), 'Sign out').click();
+  await expect(heading(phone, 'Welcome')).toBeVisible();
+}
+
+/** Fills fields by their labels. */
+export async function fillIn(phone, values) {
+  for (const [name, value] of Object.entries(values))
+    await phone.getByRole('textbox', { name, exact: true }).fill(value);
+}
+
+/** Stands in for the phone's other apps, and gathers the links that are handed to them. Call it before the app loads. */
+export async function catchLinks(phone) {
+  const links = [];
+  await phone.exposeFunction('handOver', (link) => links.push(link));
+  await phone.addInitScript(() => (window.open = (link) => window.handOver(link)));
+  return links;
 }

@@ -5,6 +5,7 @@ export * from './identifiers.ts';
 export * from './money.ts';
 export * from './privacy.ts';
 export * from './proof.ts';
+export * from './server-address.ts';
 export * from './status.ts';
 export * from './template-fields.ts';
 export * from './time.ts';

@@ -1,1 +1,1 @@
-export { TasksScreen as default } from '../../src/features/tasks/TasksScreen';
+export { TasksScreen as default } from '../../src/features/home/TasksScreen';

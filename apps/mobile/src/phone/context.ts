@@ -1,7 +1,17 @@
+import type { Point } from '@field-agent/domain';
 import type { Phone } from '@field-agent/sync';
 import { createContext, use, useSyncExternalStore } from 'react';
+import { dayOf } from '../ui/format';
 
 export const PhoneContext = createContext<Phone | null>(null);
+
+/** False on a screen that another covers. It catches up when it shows again, and meanwhile slows no tap. */
+export const InSight = createContext(true);
+
+/** One watch on the position serves every row and sign. */
+export const Here = createContext<Point | null>(null);
+
+export const NO_SUBSCRIPTION = (): (() => void) => () => {};
 
 export function usePhone(): Phone {
   const phone = use(PhoneContext);
@@ -12,5 +22,18 @@ export function usePhone(): Phone {
 /** Draws again when the selected value changes. It must be one of the view's own answers, or a primitive. */
 export function useView<Value>(select: (view: Phone['view']) => Value): Value {
   const { subscribe, view } = usePhone();
-  return useSyncExternalStore(subscribe, () => select(view));
+  return useSyncExternalStore(use(InSight) ? subscribe : NO_SUBSCRIPTION, () => select(view));
+}
+
+export function useHere(): Point | null {
+  return use(Here);
+}
+
+export function useToday(): string {
+  return useView((view) => dayOf(view.serverNow()));
+}
+
+/** After the server has ended a login, what the phone holds can still be read. */
+export function useIsReadOnly(): boolean {
+  return useView((view) => view.login()?.state !== 'active');
 }

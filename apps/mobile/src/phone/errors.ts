@@ -1,6 +1,11 @@
+import type { Failure } from '@field-agent/contract/client';
 import { StorageError } from '@field-agent/sync';
 import { toast } from 'burnt';
 import { i18n } from '../i18n';
+
+export function showDone(title: string): void {
+  void toast({ title, preset: 'done', haptic: 'success' });
+}
 
 export function showError(title: string): void {
   void toast({ title, preset: 'error', haptic: 'error' });
@@ -11,4 +16,27 @@ export function reportError(error: unknown): void {
   showError(
     error instanceof StorageError ? i18n.t('Not saved. Free some storage.') : i18n.t('That did not work. Try again.'),
   );
+}
+
+/** Why a call about the account failed, in the agent's words. */
+export function explainFailure(failure: Failure): string {
+  if (failure.kind === 'unreachable' || failure.problem.status >= 500) return i18n.t("Can't reach sign-in, try again");
+  switch (failure.problem.code) {
+    case 'wrong_credentials':
+      return i18n.t('Wrong email/number or password');
+    case 'account_exists':
+      return i18n.t('Account already exists, log in instead');
+    case 'wrong_code':
+      return i18n.t('This code is wrong or has expired.');
+    case 'invite_expired':
+      return i18n.t('Your invite has expired. Ask the office for a new one.');
+    case 'channel_not_set_up':
+      return i18n.t('No code can be sent there. Ask the office to change it for you.');
+    case 'task_under_way':
+      return i18n.t('Finish the task that you have started first.');
+    case 'rate_limited':
+      return i18n.t('Too many tries. Wait a moment.');
+    default:
+      return failure.problem.detail;
+  }
 }

@@ -11,13 +11,22 @@ import { RADIUS, SPACE, type Tone, useColours } from './theme';
 
 const GLYPHS = { good: CircleCheck, info: Info, warning: TriangleAlert, danger: OctagonX };
 
-export function Banner({ tone, text, children }: { tone: Tone; text: string; children?: ReactNode }): ReactNode {
+type Props = { tone: Tone; title?: string; text: string; children?: ReactNode };
+
+export function Banner({ tone, title, text, children }: Props): ReactNode {
   const colours = useColours();
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colours[`${tone}Ground`] }]}>
       <Row style={styles.message}>
         <Icon glyph={GLYPHS[tone]} colour={tone} />
-        <Text colour={tone}>{text}</Text>
+        <View style={styles.words}>
+          {title !== undefined && (
+            <Text type="strong" colour={tone}>
+              {title}
+            </Text>
+          )}
+          <Text colour={tone}>{text}</Text>
+        </View>
       </Row>
       {children}
     </View>
@@ -26,5 +35,6 @@ export function Banner({ tone, text, children }: { tone: Tone; text: string; chi
 
 const styles = StyleSheet.create({
   banner: { padding: SPACE.m, gap: SPACE.m, borderRadius: RADIUS.control },
-  message: { gap: SPACE.m },
+  message: { gap: SPACE.m, alignItems: 'flex-start' },
+  words: { flex: 1, paddingTop: 2 },
 });

@@ -8,10 +8,13 @@ const KINDS = {
   main: { ground: 'action', ink: 'onAction', edge: 'onAction', height: TARGET.main, type: 'title' },
   plain: { ground: 'surface', ink: 'text', edge: 'outline', height: TARGET.other, type: 'strong' },
   danger: { ground: 'surface', ink: 'danger', edge: 'danger', height: TARGET.other, type: 'strong' },
+  quiet: { ground: 'ground', ink: 'good', edge: 'ground', height: TARGET.other, type: 'strong' },
 } as const satisfies Record<string, { ground: Colour; ink: Colour; edge: Colour; height: number; type: string }>;
 
 export type ButtonProps = {
   label: string;
+  /** For a screen reader, where the label leans on what stands beside it. */
+  spoken?: string;
   onPress: () => void;
   kind?: keyof typeof KINDS;
   glyph?: Glyph;
@@ -22,6 +25,7 @@ export type ButtonProps = {
 
 export function Button({
   label,
+  spoken = label,
   onPress,
   kind = 'plain',
   glyph,
@@ -34,7 +38,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={spoken}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
@@ -53,17 +57,29 @@ export function Button({
   );
 }
 
-export function IconButton({ label, glyph, onPress }: { label: string; glyph: Glyph; onPress: () => void }): ReactNode {
+type GlyphButtonProps = { label: string; glyph: Glyph; onPress: () => void };
+
+export function IconButton({ label, glyph, onPress, outlined }: GlyphButtonProps & { outlined?: boolean }): ReactNode {
+  const colours = useColours();
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.icon, pressed && styles.dimmed]}
+      style={({ pressed }) => [
+        styles.icon,
+        outlined && [styles.outlined, { backgroundColor: colours.surface, borderColor: colours.outline }],
+        pressed && styles.dimmed,
+      ]}
     >
-      <Icon glyph={glyph} size={28} />
+      <Icon glyph={glyph} size={outlined ? 24 : 28} />
     </Pressable>
   );
+}
+
+/** A glyph above a word. Several share a row, and wrap when text is large. */
+export function Tile({ label, glyph, onPress }: GlyphButtonProps): ReactNode {
+  return <Button label={label} glyph={glyph} onPress={onPress} style={styles.tile} />;
 }
 
 const styles = StyleSheet.create({
@@ -77,7 +93,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 2,
   },
+  tile: { flexGrow: 1, flexDirection: 'column', gap: 2, minWidth: 72, paddingHorizontal: SPACE.xs },
   label: { textAlign: 'center' },
   icon: { width: TARGET.other, height: TARGET.other, alignItems: 'center', justifyContent: 'center' },
+  outlined: { borderWidth: 2, borderRadius: RADIUS.control },
   dimmed: { opacity: 0.6 },
 });

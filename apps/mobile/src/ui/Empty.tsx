@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { SPACE, useColours } from './theme';
 
 /** Stands where content would be. With no glyph, it is still loading. */
-export function Empty({ glyph, text }: { glyph?: Glyph; text: string }): ReactNode {
+export function Empty({ glyph, text, children }: { glyph?: Glyph; text: string; children?: ReactNode }): ReactNode {
   const colours = useColours();
   return (
     <View style={styles.empty}>
@@ -17,6 +17,7 @@ export function Empty({ glyph, text }: { glyph?: Glyph; text: string }): ReactNo
       <Text colour="quiet" style={styles.text}>
         {text}
       </Text>
+      {children}
     </View>
   );
 }

@@ -1,10 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { type Colour, useColours } from './theme';
 
 /** Import each from `lucide-react-native/icons/NAME`: Metro would bundle all that the package's index names. */
 export type Glyph = LucideIcon;
+
+const POINTS_ALONG_TEXT = new Set<Glyph>([ArrowLeft, ChevronLeft, ChevronRight]);
 
 export function Icon({
   glyph: Drawing,
@@ -17,8 +22,10 @@ export function Icon({
 }): ReactNode {
   const colours = useColours();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={I18nManager.isRTL && POINTS_ALONG_TEXT.has(Drawing) && styles.mirrored}>
       <Drawing color={colours[colour]} size={size} strokeWidth={2.5} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,7 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,12 +9,17 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Row } from './Row';
 import { Text } from './Text';
-import { SPACE, useColours } from './theme';
+import { SPACE, TARGET, useColours } from './theme';
+
+/** What every screen's header shows after its title. */
+export const HeaderStatus = createContext<ReactNode>(null);
 
 type Props = {
   title: string;
-  leading?: 'back' | 'menu';
-  /** At the header's end. */
+  leading?: 'back' | 'menu' | 'none';
+  /** An icon button beside the title. */
+  action?: ReactNode;
+  /** At the header's end, or below it where there is no room. */
   trailing?: ReactNode;
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -23,7 +28,21 @@ type Props = {
   children: ReactNode;
 };
 
-export function Screen({ title, leading = 'back', trailing, footer, scroll = 'auto', children }: Props): ReactNode {
+/** A screen that a link or a push opened has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen({
+  title,
+  leading = 'back',
+  action,
+  trailing,
+  footer,
+  scroll = 'auto',
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
   const navigation = useNavigation<{ openDrawer(): void }>();
@@ -31,24 +50,29 @@ export function Screen({ title, leading = 'back', trailing, footer, scroll = 'au
     <SafeAreaView style={[styles.fill, { backgroundColor: colours.ground }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <Row style={styles.header}>
-          {leading === 'menu' ? (
-            <IconButton label={t('Menu')} glyph={Menu} onPress={() => navigation.openDrawer()} />
-          ) : (
-            <IconButton
-              label={t('Back')}
-              glyph={ArrowLeft}
-              onPress={() => (router.canGoBack() ? router.back() : router.replace('/'))}
-            />
-          )}
-          <Text role="heading" type="title" style={styles.fill}>
-            {title}
-          </Text>
-          {trailing}
+          <Row style={styles.titleRow}>
+            {leading === 'menu' && (
+              <IconButton label={t('Menu')} glyph={Menu} onPress={() => navigation.openDrawer()} />
+            )}
+            {leading === 'back' && <IconButton label={t('Back')} glyph={ArrowLeft} onPress={goBack} />}
+            <Text
+              role="heading"
+              type="title"
+              mostScale={1.4}
+              style={[styles.title, leading === 'none' && styles.alone]}
+            >
+              {title}
+            </Text>
+            {action}
+            {use(HeaderStatus)}
+          </Row>
+          {trailing && <View style={styles.trailing}>{trailing}</View>}
         </Row>
         {scroll === 'own' ? (
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
+            tabIndex={0}
             scrollEnabled={scroll === 'auto'}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -65,7 +89,11 @@ export function Screen({ title, leading = 'back', trailing, footer, scroll = 'au
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: 640, alignSelf: 'center' },
-  header: { gap: 0, paddingVertical: SPACE.xs, paddingEnd: SPACE.l },
+  header: { gap: 0, paddingVertical: SPACE.xs, flexWrap: 'wrap' },
+  titleRow: { gap: 0, flexGrow: 1000, flexShrink: 1, minHeight: TARGET.other },
+  title: { flexGrow: 1 },
+  alone: { marginStart: SPACE.l },
+  trailing: { flexGrow: 1, flexShrink: 1, marginHorizontal: SPACE.l },
   content: { padding: SPACE.l, paddingTop: SPACE.xs, gap: SPACE.l },
   footer: { padding: SPACE.l, paddingTop: SPACE.m, gap: SPACE.s, borderTopWidth: 1 },
 });

@@ -6,10 +6,14 @@ const IGNORE_SECOND_TAP_FOR = 700;
 // Shared, because the next step's button appears under the same thumb, often on another screen.
 let lastTapAt = -Infinity;
 
+/** Makes every step's button ignore the next moment's taps. */
+export function holdSteps(): void {
+  lastTapAt = performance.now();
+}
+
 function isSecondTap(): boolean {
-  const now = performance.now();
-  if (now - lastTapAt < IGNORE_SECOND_TAP_FOR) return true;
-  lastTapAt = now;
+  if (performance.now() - lastTapAt < IGNORE_SECOND_TAP_FOR) return true;
+  holdSteps();
   return false;
 }
 

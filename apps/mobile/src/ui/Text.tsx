@@ -1,10 +1,27 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { type Colour, TYPE, useColours } from './theme';
+import { type Colour, TYPE, typeStyle, useColours } from './theme';
 
-type Props = TextProps & { type?: keyof typeof TYPE; colour?: Colour };
+type Props = TextProps & {
+  type?: keyof typeof TYPE;
+  colour?: Colour;
+  /** For text in a grid, which has no way to wrap. */
+  mostScale?: number;
+};
 
-export function Text({ type = 'body', colour = 'text', style, ...props }: Props): ReactNode {
+export function Text({
+  type = 'body',
+  colour = 'text',
+  mostScale = TYPE[type].mostScale,
+  style,
+  ...props
+}: Props): ReactNode {
   const colours = useColours();
-  return <NativeText {...props} style={[TYPE[type], { color: colours[colour], flexShrink: 1 }, style]} />;
+  return (
+    <NativeText
+      {...props}
+      maxFontSizeMultiplier={mostScale}
+      style={[typeStyle(type, mostScale), { color: colours[colour], flexShrink: 1 }, style]}
+    />
+  );
 }

@@ -1,57 +1,60 @@
-import type { ReactNode, Ref } from 'react';
-import { type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { type ReactNode, type Ref, useState } from 'react';
+import { useController, type UseControllerProps } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
-import { Text } from './Text';
-import { RADIUS, SPACE, TARGET, TYPE, useColours } from './theme';
+import { IconButton } from './Button';
+import { Field, type FieldProps, useFieldBox } from './Field';
+import { TARGET, TYPE, typeStyle, useColours } from './theme';
 
-type Props = TextInputProps & { label: string; hint?: string; error?: string; ref?: Ref<TextInputInstance> };
+type Props = TextInputProps & FieldProps & { ref?: Ref<TextInputInstance> };
 
-export function TextField({ label, hint, error, ...input }: Props): ReactNode {
+export function TextField({ label, hint, error, secureTextEntry: secret, ...input }: Props): ReactNode {
+  const { t } = useTranslation();
   const colours = useColours();
-  const look = {
-    color: colours.text,
-    backgroundColor: colours.surface,
-    borderColor: error ? colours.danger : colours.outline,
-  };
+  const box = useFieldBox(error);
+  const [revealed, setRevealed] = useState(false);
   return (
-    <View style={styles.field}>
-      <Text type="strong">{label}</Text>
-      <TextInput
-        {...input}
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        style={[styles.input, input.multiline && styles.multiline, look]}
-      />
-      {error ? (
-        <Text role="alert" type="label" colour="danger">
-          {error}
-        </Text>
-      ) : (
-        hint && (
-          <Text type="small" colour="quiet">
-            {hint}
-          </Text>
-        )
-      )}
-    </View>
+    <Field label={label} hint={hint} error={error}>
+      <View>
+        <TextInput
+          {...(secret && { autoCapitalize: 'none', autoCorrect: false, secureTextEntry: !revealed })}
+          {...input}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          maxFontSizeMultiplier={TYPE.body.mostScale}
+          style={[
+            box,
+            typeStyle('body'),
+            { color: colours.text },
+            input.multiline && styles.multiline,
+            secret && styles.secret,
+          ]}
+        />
+        {secret && (
+          <View style={styles.reveal}>
+            <IconButton
+              label={revealed ? t('Hide what I typed') : t('Show what I typed')}
+              glyph={revealed ? EyeOff : Eye}
+              onPress={() => setRevealed(!revealed)}
+            />
+          </View>
+        )}
+      </View>
+    </Field>
   );
 }
 
-type FormProps<Values extends FieldValues> = Pick<UseControllerProps<Values>, 'control' | 'name' | 'rules'> & Props;
-
-export function FormField<Values extends FieldValues>({
-  control,
-  name,
-  rules,
-  ...props
-}: FormProps<Values>): ReactNode {
-  const { field, fieldState } = useController({ control, name, rules });
+/** A field of the `FormScreen` around it. */
+export function FormField({ name, rules, ...props }: Pick<UseControllerProps, 'name' | 'rules'> & Props): ReactNode {
+  const { field, fieldState } = useController({ name, rules });
   const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
       {...props}
       ref={ref}
-      value={value}
+      value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
       error={fieldState.error?.message}
@@ -60,7 +63,7 @@ export function FormField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACE.xs },
-  input: { ...TYPE.body, minHeight: TARGET.other, padding: SPACE.m, borderWidth: 2, borderRadius: RADIUS.control },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
+  secret: { paddingEnd: TARGET.other },
+  reveal: { position: 'absolute', end: 0, top: 0, bottom: 0, justifyContent: 'center' },
 });

@@ -1,6 +1,8 @@
 import { Overpass_500Medium } from '@expo-google-fonts/overpass/500Medium';
 import { Overpass_800ExtraBold } from '@expo-google-fonts/overpass/800ExtraBold';
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { type TextStyle, useWindowDimensions } from 'react-native';
+import { BROWSER_TEXT_SCALE } from './browser-text-scale';
 
 const light = {
   ground: '#F1F3F0',
@@ -9,6 +11,8 @@ const light = {
   quiet: '#3F4A45',
   rule: '#D3D9D5',
   outline: '#66726C',
+  scrim: '#000000A0',
+  road: '#323C37',
   sign: '#00553A',
   onSign: '#FFFFFF',
   action: '#FFD21F',
@@ -46,23 +50,38 @@ export type Colour = keyof Colours;
 /** Each has a `…Ground` to stand on. */
 export type Tone = 'good' | 'info' | 'warning' | 'danger';
 
+/** Provided once at the root, which spares every text and icon a listener of its own. */
+export const IsDark = createContext(false);
+
 export function useColours(): Colours {
-  return useColorScheme() === 'dark' ? dark : light;
+  return use(IsDark) ? dark : light;
 }
 
 export const FONTS = { Overpass_500Medium, Overpass_800ExtraBold };
 
 const [regular, bold] = Object.keys(FONTS);
 
+// Type that is large already grows less, as the systems' own does.
 export const TYPE = {
-  small: { fontFamily: regular, fontSize: 15 },
-  label: { fontFamily: bold, fontSize: 15 },
-  body: { fontFamily: regular, fontSize: 17 },
-  strong: { fontFamily: bold, fontSize: 17 },
-  title: { fontFamily: bold, fontSize: 21 },
-  address: { fontFamily: bold, fontSize: 24 },
-  figure: { fontFamily: bold, fontSize: 32 },
+  small: { fontFamily: regular, fontSize: 15, mostScale: 2 },
+  label: { fontFamily: bold, fontSize: 15, mostScale: 2 },
+  body: { fontFamily: regular, fontSize: 17, mostScale: 2 },
+  strong: { fontFamily: bold, fontSize: 17, mostScale: 2 },
+  title: { fontFamily: bold, fontSize: 21, mostScale: 1.65 },
+  address: { fontFamily: bold, fontSize: 24, mostScale: 1.5 },
+  figure: { fontFamily: bold, fontSize: 32, mostScale: 1.35 },
 };
+
+export function typeStyle(type: keyof typeof TYPE, mostScale: number = TYPE[type].mostScale): TextStyle {
+  const { fontFamily, fontSize } = TYPE[type];
+  return { fontFamily, fontSize: fontSize * Math.min(BROWSER_TEXT_SCALE, mostScale) };
+}
+
+/** True when text is so large for this screen that ornaments should give up their room. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / (fontScale * BROWSER_TEXT_SCALE) < 270;
+}
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const RADIUS = { small: 6, control: 10, sign: 16 } as const;

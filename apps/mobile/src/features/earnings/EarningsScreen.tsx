@@ -1,45 +1,63 @@
-import { addDays, displayMoney, localDate, totalsByCurrency } from '@field-agent/domain';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { totalsByCurrency } from '@field-agent/domain';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useView } from '../../phone/context';
-import { IconButton } from '../../ui/Button';
-import { Empty } from '../../ui/Empty';
-import { formatDay, formatTime } from '../../ui/format';
-import { Row } from '../../ui/Row';
+import { useToday, useView } from '../../phone/context';
+import { formatMoney } from '../../ui/format';
+import { Rows } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Sign } from '../../ui/Sign';
 import { Text } from '../../ui/Text';
+import { weekOf } from '../../ui/weeks';
+import { NothingInHistory } from '../tasks/NothingInHistory';
+import { DayPicker } from './DayPicker';
+import { PayLineRow } from './PayLineRow';
+import { Statements } from './Statements';
+import { WeekChart } from './WeekChart';
 
 export function EarningsScreen(): ReactNode {
   const { t } = useTranslation();
-  const today = useView((view) => localDate(view.serverNow(), view.agent()?.timeZone ?? 'UTC'));
-  const [day, setDay] = useState(today);
-  const lines = useView((view) => view.payLines()).filter((line) => line.date === day);
+  const today = useToday();
+  // Null follows the clock past midnight.
+  const [chosenDay, setChosenDay] = useState<string | null>(null);
+  const day = chosenDay ?? today;
+  const setDay = (chosen: string): void => setChosenDay(chosen === today ? null : chosen);
+  const all = useView((view) => view.payLines());
+  const currency = useView((view) => (view.hasHistory() ? view.business()?.currency : undefined));
+  const paidDays = useMemo(() => new Set(all.map((line) => line.date)), [all]);
+
+  const week = weekOf(day);
+  const ofWeek = all.filter((line) => week.includes(line.date));
+  const ofDay = ofWeek.filter((line) => line.date === day).sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
+  const totals = totalsByCurrency(ofDay.length === 0 && currency ? [{ currency, amount: '0' }] : ofDay);
   return (
     <Screen title={t('Earnings')} leading="menu">
-      <Row spread>
-        <IconButton label={t('Day before')} glyph={ChevronLeft} onPress={() => setDay(addDays(day, -1))} />
-        <Text type="title">{day === today ? t('Today') : formatDay(day)}</Text>
-        <IconButton label={t('Day after')} glyph={ChevronRight} onPress={() => setDay(addDays(day, 1))} />
-      </Row>
-      {totalsByCurrency(lines).map((total) => (
-        <Sign key={total.currency}>
-          <Text colour="onSign">{t('Total')}</Text>
-          <Text testID="total" type="figure" colour="onSign">
-            {displayMoney(total)}
+      <DayPicker value={day} today={today} paidDays={paidDays} onChange={setDay} />
+      {totals.length > 0 && (
+        <Sign>
+          <Text type="strong" colour="onSign">
+            {t('Total')}
           </Text>
+          {totals.map((total) => (
+            <Text key={total.currency} testID="total" type="figure" colour="onSign">
+              {formatMoney(total)}
+            </Text>
+          ))}
         </Sign>
+      )}
+      {totalsByCurrency(ofWeek).map((total) => (
+        <WeekChart key={total.currency} week={week} total={total} lines={ofWeek} value={day} onChange={setDay} />
       ))}
-      {lines.map((line) => (
-        <Row key={line.id} spread>
-          <Text>{`${formatTime(line.at)} · ${line.serviceCode ?? line.reason}`}</Text>
-          <Text type="strong">{displayMoney(line)}</Text>
-        </Row>
-      ))}
-      {lines.length === 0 && <Empty glyph={Wallet} text={t('No earnings on this day')} />}
+      {ofDay.length > 0 ? (
+        <Rows>
+          {ofDay.map((line) => (
+            <PayLineRow key={line.id} line={line} />
+          ))}
+        </Rows>
+      ) : (
+        <NothingInHistory glyph={Wallet} text={t('No earnings on this day')} />
+      )}
+      <Statements />
     </Screen>
   );
 }

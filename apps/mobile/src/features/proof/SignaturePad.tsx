@@ -3,7 +3,8 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
-import { RADIUS, useColours } from '../../ui/theme';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACE, useColours } from '../../ui/theme';
 
 export const SIGNATURE_HEIGHT = 180;
 
@@ -64,6 +65,11 @@ export function SignaturePad({ onDrawing, onStroke }: Props): ReactNode {
         <Rect width="100%" height="100%" fill="white" />
         <Path d={path} stroke="black" strokeWidth={3} strokeLinecap="round" strokeLinejoin="round" fill="none" />
       </Svg>
+      <View style={[styles.baseline, { borderColor: colours.outline }]}>
+        <Text type="small" colour="onAction" mostScale={1.4}>
+          {t('Customer signs here')}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -75,5 +81,15 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     overflow: 'hidden',
     touchAction: 'none',
+    userSelect: 'none',
+  },
+  baseline: {
+    position: 'absolute',
+    start: SPACE.l,
+    end: SPACE.l,
+    bottom: SPACE.s,
+    paddingTop: SPACE.xs,
+    borderTopWidth: 1,
+    pointerEvents: 'none',
   },
 });

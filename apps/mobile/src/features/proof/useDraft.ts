@@ -1,49 +1,58 @@
-import { PROOF_LIMITS } from '@field-agent/domain';
 import type { Draft } from '@field-agent/sync';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { files } from '../../device/files';
 import { newId } from '../../device/ids';
-import { pickPhotos } from '../../device/photos';
-import type { PhotoSource } from '../../device/picker';
 import { usePhone, useView } from '../../phone/context';
 import { reportError } from '../../phone/errors';
 
 export type DraftEditor = {
+  assignmentId: string;
   draft: Draft;
-  cameraDenied: boolean;
-  change(change: Partial<Draft>): void;
-  addPhotos(source: PhotoSource): Promise<void>;
+  set<Part extends 'notes' | 'failureReason' | 'signature'>(part: Part, value: Draft[Part]): void;
+  addPhotos(names: string[]): Promise<void>;
+  removePhoto(name: string): void;
   sign(png: Promise<string>): void;
-  /** Resolves once the last stroke is on disk, so that a quick tap on Complete does not leave it out. */
+  /** Resolves once all that the screen shows is on disk, so that a task never ends with a part left out. */
   saved(): Promise<void>;
 };
+
+type Write = () => Promise<void>;
 
 export function useDraft(assignmentId: string): DraftEditor {
   const phone = usePhone();
   const draft = useView((view) => view.draft(assignmentId));
-  const [cameraDenied, setCameraDenied] = useState(false);
   const saving = useRef(Promise.resolve());
+  const failed = useRef(new Map<keyof Draft, Write>());
 
-  function inTurn(work: () => Promise<void>): void {
-    saving.current = saving.current.then(work).catch(reportError);
+  function inTurn(part: keyof Draft, write: Write): void {
+    saving.current = saving.current.then(write).then(
+      () => void failed.current.delete(part),
+      (error: unknown) => {
+        failed.current.set(part, write);
+        reportError(error);
+      },
+    );
   }
 
   return {
+    assignmentId,
     draft,
-    cameraDenied,
-    change: (change) => inTurn(() => phone.changeDraft(assignmentId, () => change)),
-    async addPhotos(source) {
-      const picked = await pickPhotos(source, PROOF_LIMITS.photos - draft.photos.length);
-      setCameraDenied(picked.kind === 'camera_denied');
-      if (picked.kind === 'picked')
-        await phone.changeDraft(assignmentId, ({ photos }) => ({ photos: [...photos, ...picked.names] }));
-    },
+    set: (part, value) => inTurn(part, () => phone.changeDraft(assignmentId, () => ({ [part]: value }))),
+    addPhotos: (names) => phone.changeDraft(assignmentId, ({ photos }) => ({ photos: [...photos, ...names] })),
+    removePhoto: (name) =>
+      void phone
+        .changeDraft(assignmentId, ({ photos }) => ({ photos: photos.filter((other) => other !== name) }))
+        .catch(reportError),
     sign: (png) =>
-      inTurn(async () => {
+      inTurn('signature', async () => {
         const signature = `${newId()}.png`;
         await files.keepBase64(signature, await png);
         await phone.changeDraft(assignmentId, () => ({ signature }));
       }),
-    saved: () => saving.current,
+    async saved() {
+      await saving.current;
+      for (const write of failed.current.values()) await write();
+      failed.current.clear();
+    },
   };
 }

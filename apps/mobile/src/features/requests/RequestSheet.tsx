@@ -1,89 +1,74 @@
-import { displayMoney, dropOf, pickupOf, SECOND } from '@field-agent/domain';
-import type { ShownTask } from '@field-agent/sync';
+import type { Task } from '@field-agent/contract';
+import { canFail } from '@field-agent/domain';
 import { router } from 'expo-router';
-import { type ReactNode, useSyncExternalStore, useTransition } from 'react';
+import { type ReactNode, useEffect, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { recentPosition } from '../../device/position';
-import { usePhone, useView } from '../../phone/context';
-import { reportError, showError } from '../../phone/errors';
+import { usePhone } from '../../phone/context';
+import { reportError, showDone, showError } from '../../phone/errors';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/Row';
-import { StepButton } from '../../ui/StepButton';
-import { Text } from '../../ui/Text';
-import { RADIUS, SPACE, useColours } from '../../ui/theme';
-import { StopSign } from '../tasks/StopSign';
+import { SheetFrame } from '../../ui/Sheet';
+import { holdSteps, StepButton } from '../../ui/StepButton';
+import { DeclineReasons } from '../tasks/ReasonPicker';
+import { useStep } from '../tasks/useStep';
+import { RequestHeader } from './RequestHeader';
+import { RequestSummary } from './RequestSummary';
 
-export function RequestSheet(): ReactNode {
-  const request = useView((view) =>
-    view.currentTasks().find((task) => task.kind === 'on_demand' && task.status === 'assigned'),
-  );
-  return request && <Request key={request.assignmentId} request={request} />;
-}
-
-function tick(onTick: () => void): () => void {
-  const timer = setInterval(onTick, SECOND / 4);
-  return () => clearInterval(timer);
-}
-
-function Request({ request }: { request: ShownTask }): ReactNode {
+export function RequestSheet({ request, waiting }: { request: Task; waiting: number }): ReactNode {
   const { t } = useTranslation();
-  const colours = useColours();
-  const insets = useSafeAreaInsets();
   const phone = usePhone();
+  const step = useStep();
   const [accepting, startAccepting] = useTransition();
-  const secondsLeft = useSyncExternalStore(tick, () =>
-    Math.ceil((Date.parse(request.requestExpiresAt ?? '') - phone.view.serverNow()) / SECOND),
-  );
+  const [unreachable, setUnreachable] = useState(false);
+  const [declining, setDeclining] = useState<{ reason: string }>();
+
+  useEffect(() => {
+    // The sheet may open under a thumb that was on its way to another button.
+    holdSteps();
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(t('New task'));
+  }, [t]);
 
   async function accept(): Promise<void> {
+    const hasOtherWork = phone.view.currentTasks().some((task) => canFail(task.status));
     const result = await phone.acceptRequest(request, recentPosition());
-    if (result.kind === 'ok') router.navigate(`/task/${request.assignmentId}`);
-    else showError(result.kind === 'refused' ? t('This request has expired.') : t('No connection. Try again.'));
+    if (result.kind === 'refused' && result.problem.status < 500) showError(t('This request has expired.'));
+    else if (result.kind !== 'ok') setUnreachable(true);
+    else if (hasOtherWork) showDone(t('Added to your tasks.'));
+    else router.navigate(`/task/${request.assignmentId}`);
   }
 
-  const pickup = pickupOf(request);
+  const footer = declining ? (
+    <>
+      <Button label={t('Keep the request')} onPress={() => setDeclining(undefined)} />
+      <Button
+        kind="main"
+        label={t('Decline task')}
+        onPress={() => void step(request, 'declined', declining.reason).catch(reportError)}
+      />
+    </>
+  ) : (
+    <>
+      {unreachable && <Banner tone="danger" text={t('No connection. Try again.')} />}
+      <Button label={t('Decline')} disabled={accepting} onPress={() => setDeclining({ reason: '' })} />
+      <StepButton
+        label={t('Accept')}
+        busy={accepting}
+        onPress={() => startAccepting(() => accept().catch(reportError))}
+      />
+    </>
+  );
   return (
-    <Modal transparent animationType="slide" visible={secondsLeft > 0} aria-label={t('New task')}>
-      <View style={[styles.backdrop, { paddingTop: insets.top }]}>
-        <View style={[styles.sheet, { backgroundColor: colours.ground, paddingBottom: SPACE.l + insets.bottom }]}>
-          <Row spread>
-            <Text type="figure">{displayMoney({ amount: request.fee, currency: request.currency })}</Text>
-            <Text role="timer" type="title">
-              {t('{{seconds}} s', { seconds: secondsLeft })}
-            </Text>
-          </Row>
-          <ScrollView contentContainerStyle={styles.stops}>
-            {pickup && <StopSign stop={pickup} />}
-            <StopSign stop={dropOf(request)} />
-          </ScrollView>
-          <Button
-            label={t('Decline')}
-            disabled={accepting}
-            onPress={() =>
-              void phone.step({ assignmentId: request.assignmentId, status: 'declined' }).catch(reportError)
-            }
-          />
-          <StepButton
-            label={t('Accept')}
-            busy={accepting}
-            onPress={() => startAccepting(() => accept().catch(reportError))}
-          />
-        </View>
-      </View>
-    </Modal>
+    <View role="dialog" aria-modal aria-label={t('New task')} style={StyleSheet.absoluteFill}>
+      <SheetFrame header={<RequestHeader request={request} waiting={waiting} />} footer={footer}>
+        {declining ? (
+          <DeclineReasons onChange={(reason) => setDeclining({ reason })} />
+        ) : (
+          <RequestSummary request={request} />
+        )}
+      </SheetFrame>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: '#000000A0' },
-  sheet: {
-    flexShrink: 1,
-    padding: SPACE.l,
-    gap: SPACE.m,
-    borderTopStartRadius: RADIUS.sign,
-    borderTopEndRadius: RADIUS.sign,
-  },
-  stops: { gap: SPACE.s },
-});

@@ -1,23 +1,29 @@
 import type { Phone } from '@field-agent/sync';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '../../device/ToastHost';
 import { i18n } from '../../i18n';
-import { PhoneContext, useView } from '../../phone/context';
+import { PhoneContext } from '../../phone/context';
 import { openOnThisDevice } from '../../phone/open';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { FONTS, SPACE, useColours } from '../../ui/theme';
-import { useDuty } from '../duty/useDuty';
-import { RequestSheet } from '../requests/RequestSheet';
+import { FONTS, IsDark, SPACE, useColours } from '../../ui/theme';
+import { Screens } from './Screens';
 
 export function AppRoot(): ReactNode {
+  return (
+    <IsDark value={useColorScheme() === 'dark'}>
+      <Providers />
+    </IsDark>
+  );
+}
+
+function Providers(): ReactNode {
   const colours = useColours();
   const [attempt, setAttempt] = useState(0);
   return (
@@ -59,28 +65,6 @@ function WithPhone({ onRetry }: { onRetry: () => void }): ReactNode {
     <PhoneContext value={phone}>
       <Screens />
     </PhoneContext>
-  );
-}
-
-function Screens(): ReactNode {
-  const login = useView((view) => view.login());
-  useDuty();
-  return (
-    <>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={login !== undefined} redirectTo="/welcome">
-          <Stack.Screen name="(menu)" />
-          <Stack.Screen name="task/[assignmentId]/index" />
-          <Stack.Screen name="task/[assignmentId]/proof" options={{ gestureEnabled: false }} />
-        </Stack.Protected>
-        <Stack.Protected guard={login?.state !== 'active'} redirectTo="/">
-          <Stack.Screen name="welcome" />
-          <Stack.Screen name="sign-up" />
-          <Stack.Screen name="log-in" />
-        </Stack.Protected>
-      </Stack>
-      {login?.state === 'active' && <RequestSheet />}
-    </>
   );
 }
 

@@ -1,52 +1,34 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { reportError } from '../../phone/errors';
-import { Banner } from '../../ui/Banner';
+import { View } from 'react-native';
+import { usePhone } from '../../phone/context';
 import { Button } from '../../ui/Button';
-import { Screen } from '../../ui/Screen';
-import { FormField } from '../../ui/TextField';
-import { useServer } from './useServer';
+import { IdentifierField, PasswordField } from '../forms/fields';
+import { FormScreen } from '../forms/FormScreen';
+import { useSignIn } from './useSignIn';
 
 export function LogInScreen(): ReactNode {
   const { t } = useTranslation();
-  const server = useServer();
-  const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { identifier: '', password: '' } });
-  const submit = handleSubmit(async (body) => {
-    const message = await server.signIn((client) => client('POST /auth/login', { body }));
-    if (message) setError('root', { message });
-  });
-
+  const { client, enter } = useSignIn();
+  const known = usePhone().view.agent();
+  const form = useForm({ defaultValues: { identifier: known?.email ?? known?.phone ?? '', password: '' } });
+  const goTo = (pathname: string): void =>
+    router.push({ pathname, params: { identifier: form.getValues('identifier') } });
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('Log in')}
-      footer={
-        <Button
-          kind="main"
-          label={t('Log in')}
-          busy={formState.isSubmitting}
-          onPress={() => void submit().catch(reportError)}
-        />
-      }
+      submitLabel={t('Log in')}
+      onSubmit={(body) => client('POST /auth/login', { body }).then(enter)}
     >
-      {formState.errors.root?.message && <Banner tone="danger" text={formState.errors.root.message} />}
-      <FormField
-        control={control}
-        name="identifier"
-        rules={{ required: t('Required') }}
-        label={t('Email or mobile number')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="username"
-      />
-      <FormField
-        control={control}
-        name="password"
-        rules={{ required: t('Required') }}
-        label={t('Password')}
-        secureTextEntry
-        autoComplete="current-password"
-      />
-    </Screen>
+      <IdentifierField />
+      <PasswordField label={t('Password')} />
+      <View>
+        <Button kind="quiet" label={t('Use a code instead')} onPress={() => goTo('/code')} />
+        <Button kind="quiet" label={t('Forgot your password?')} onPress={() => goTo('/forgotten-password')} />
+      </View>
+    </FormScreen>
   );
 }

@@ -1,77 +1,55 @@
-import { isAcceptablePassword, parseIdentifier } from '@field-agent/domain';
+import type { Business } from '@field-agent/contract';
+import { parseIdentifier } from '@field-agent/domain';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { reportError } from '../../phone/errors';
-import { Banner } from '../../ui/Banner';
+import { usePhone } from '../../phone/context';
 import { Button } from '../../ui/Button';
+import { Empty } from '../../ui/Empty';
 import { Screen } from '../../ui/Screen';
-import { FormField } from '../../ui/TextField';
-import { useServer } from './useServer';
+import { changedAnswers, toFormAnswers } from '../forms/answers';
+import { IdentifierField, NameField, NewPasswordFields } from '../forms/fields';
+import { FormScreen } from '../forms/FormScreen';
+import { TemplateFields } from '../forms/TemplateFields';
+import { useBusiness, useSignIn } from './useSignIn';
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation();
-  const server = useServer();
-  const region = server.business?.region ?? '';
-  const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: { name: '', identifier: '', password: '', confirmation: '' },
-  });
-  const submit = handleSubmit(async ({ name, identifier, password }) => {
-    const body = { name, password, [parseIdentifier(identifier, region)?.kind ?? 'email']: identifier };
-    const message = await server.signIn((client) => client('POST /auth/signup', { body }));
-    if (message) setError('root', { message });
-  });
+  const { business, failure, retry } = useBusiness();
+  if (business) return <SignUpForm business={business} />;
+  return (
+    <Screen title={t('Sign up')} footer={failure && <Button kind="main" label={t('Try again')} onPress={retry} />}>
+      {failure ? <Empty glyph={CloudOff} text={failure} /> : <Empty text={t('Loading the form…')} />}
+    </Screen>
+  );
+}
+
+function SignUpForm({ business }: { business: Business }): ReactNode {
+  const { t } = useTranslation();
+  const phone = usePhone();
+  const { client, enter } = useSignIn();
+  const { fields } = business.signupTemplate;
+  const blank = { name: '', identifier: '', newPassword: '', confirmation: '', answers: toFormAnswers(fields, {}) };
+  const form = useForm({ defaultValues: blank });
+
+  async function signUp({ name, identifier, newPassword, answers }: typeof blank): Promise<string | void> {
+    const { templateAnswers, answerPhotos } = changedAnswers(fields, answers);
+    const kind = parseIdentifier(identifier, business.region)?.kind ?? 'email';
+    const failure = await enter(
+      await client('POST /auth/signup', { body: { name, [kind]: identifier, password: newPassword, templateAnswers } }),
+    );
+    // An upload needs an account, so the photos follow.
+    if (!failure && Object.keys(answerPhotos).length > 0) await phone.editProfile({ edit: {}, answerPhotos });
+    return failure;
+  }
 
   return (
-    <Screen
-      title={t('Sign up')}
-      footer={
-        <Button
-          kind="main"
-          label={t('Create account')}
-          busy={formState.isSubmitting}
-          onPress={() => void submit().catch(reportError)}
-        />
-      }
-    >
-      {formState.errors.root?.message && <Banner tone="danger" text={formState.errors.root.message} />}
-      <FormField
-        control={control}
-        name="name"
-        rules={{ validate: (name) => name.trim() !== '' || t('Required') }}
-        label={t('Name')}
-        autoComplete="name"
-      />
-      <FormField
-        control={control}
-        name="identifier"
-        rules={{
-          validate: (typed) => Boolean(parseIdentifier(typed, region)) || t('Enter a valid email or mobile number'),
-        }}
-        label={t('Email or mobile number')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="username"
-      />
-      <FormField
-        control={control}
-        name="password"
-        rules={{
-          validate: (typed) => isAcceptablePassword(typed) || t('At least 8 characters, with a letter and a digit'),
-        }}
-        label={t('Password')}
-        hint={t('At least 8 characters, with a letter and a digit')}
-        secureTextEntry
-        autoComplete="new-password"
-      />
-      <FormField
-        control={control}
-        name="confirmation"
-        rules={{ validate: (typed, { password }) => typed === password || t('The passwords do not match') }}
-        label={t('Confirm password')}
-        secureTextEntry
-        autoComplete="new-password"
-      />
-    </Screen>
+    <FormScreen form={form} title={t('Sign up')} submitLabel={t('Create account')} onSubmit={signUp} askBeforeLeaving>
+      <NameField />
+      <IdentifierField region={business.region} />
+      <NewPasswordFields label={t('Password')} />
+      <TemplateFields business={business} />
+    </FormScreen>
   );
 }

@@ -1,40 +1,105 @@
 import { router } from 'expo-router';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Path, Svg } from 'react-native-svg';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
+import { ListRow, Rows } from '../../ui/ListRow';
+import { Row } from '../../ui/Row';
 import { Sign } from '../../ui/Sign';
 import { Text } from '../../ui/Text';
-import { SPACE, useColours } from '../../ui/theme';
-import { useServer } from './useServer';
+import { SPACE, useColours, useIsCramped } from '../../ui/theme';
+import { useChosenServer } from './chosen-server';
+import { useBusiness } from './useSignIn';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
-  const { business } = useServer();
+  const cramped = useIsCramped();
+  const server = useChosenServer();
   return (
-    <SafeAreaView style={[styles.screen, { backgroundColor: colours.ground }]}>
-      <View style={styles.middle}>
+    <SafeAreaView style={[styles.fill, { backgroundColor: colours.ground }]}>
+      <ScrollView contentContainerStyle={styles.content}>
         <Sign>
-          <Icon glyph={ArrowUpRight} colour="onSign" size={72} />
-          <Text role="heading" type="figure" colour="onSign">
-            {t('Welcome')}
-          </Text>
-          <Text type="title" colour="onSign">
-            {business?.name || 'Field Agent'}
-          </Text>
+          <Row style={styles.greeting}>
+            <View style={styles.fill}>
+              <Text role="heading" type="figure" colour="onSign">
+                {t('Welcome')}
+              </Text>
+              <Text type="title" colour="onSign">
+                {server ? <BusinessName /> : t('Field Agent')}
+              </Text>
+            </View>
+            {!cramped && <Icon glyph={ArrowUp} colour="onSign" size={72} />}
+          </Row>
         </Sign>
-      </View>
-      <Button label={t('Sign up')} onPress={() => router.push('/sign-up')} />
-      <Button kind="main" label={t('Log in')} onPress={() => router.push('/log-in')} />
+        <Road />
+        <View style={styles.choices}>
+          {server ? (
+            <>
+              <Rows>
+                <ListRow
+                  glyph={QrCode}
+                  caption={t('Server')}
+                  text={server.replace('https://', '')}
+                  onPress={() => router.push('/join')}
+                />
+              </Rows>
+              <Button label={t('Sign up')} onPress={() => router.push('/sign-up')} />
+              <Button kind="main" label={t('Log in')} onPress={() => router.push('/log-in')} />
+            </>
+          ) : (
+            <Button
+              kind="main"
+              label={t('Connect to your company')}
+              glyph={QrCode}
+              onPress={() => router.push('/join')}
+            />
+          )}
+        </View>
+      </ScrollView>
     </SafeAreaView>
   );
 }
 
+function BusinessName(): ReactNode {
+  const { t } = useTranslation();
+  return useBusiness().business?.name || t('Field Agent');
+}
+
+/** The sign's two posts, and the road that runs under it. */
+function Road(): ReactNode {
+  const colours = useColours();
+  return (
+    <View aria-hidden style={styles.road}>
+      <Svg viewBox="0 0 100 100" preserveAspectRatio="none" width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Path d="M0 30Q20 14 44 28T100 22V100H0Z" fill={colours.goodGround} />
+        <Path d="M48.5 30.4h3L96 100H4Z" fill={colours.road} />
+        <Path
+          d="M49.85 34h.3l.1 5h-.5ZM49.65 44h.7l.2 9h-1.1ZM49.3 60h1.4l.3 13h-2ZM48.8 82h2.4l.4 18h-3.2Z"
+          fill={colours.onSign}
+        />
+        <Path d="M10 0h2v72h-2ZM88 0h2v72h-2Z" fill={colours.outline} />
+      </Svg>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  screen: { flex: 1, padding: SPACE.l, gap: SPACE.s },
-  middle: { flex: 1, justifyContent: 'center' },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 640,
+    alignSelf: 'center',
+    padding: SPACE.l,
+    paddingTop: 2 * SPACE.xl,
+  },
+  greeting: { paddingVertical: SPACE.l },
+  road: { flexGrow: 1, minHeight: 96, marginHorizontal: -SPACE.l },
+  choices: { gap: SPACE.m },
 });

@@ -13,11 +13,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { type Glyph, Icon } from '../../ui/Icon';
+import { Chip } from '../../ui/Chip';
+import type { Glyph } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
-import { Text } from '../../ui/Text';
-import { RADIUS, SPACE, type Tone, useColours } from '../../ui/theme';
+import type { Tone } from '../../ui/theme';
 import { statusLabel } from './wording';
 
 const LOOKS: Record<TaskStatus, { glyph: Glyph; tone: Tone }> = {
@@ -36,27 +35,10 @@ const LOOKS: Record<TaskStatus, { glyph: Glyph; tone: Tone }> = {
 export function StatusChips({ task }: { task: ShownTask }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row style={styles.chips}>
-      <Chip {...LOOKS[task.status]} label={statusLabel(t, task.status)} />
+    <Row wrap>
+      <Chip {...LOOKS[task.status]} label={statusLabel(t, task.status, task.serviceVisit)} />
       {task.unsent === 'pending' && <Chip glyph={CloudUpload} tone="warning" label={t('Pending sync')} />}
       {task.unsent === 'stuck' && <Chip glyph={TriangleAlert} tone="danger" label={t('Not sent')} />}
     </Row>
   );
 }
-
-function Chip({ glyph, tone, label }: { glyph: Glyph; tone: Tone; label: string }): ReactNode {
-  const colours = useColours();
-  return (
-    <Row style={[styles.chip, { backgroundColor: colours[`${tone}Ground`] }]}>
-      <Icon glyph={glyph} colour={tone} size={16} />
-      <Text type="label" colour={tone}>
-        {label}
-      </Text>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  chips: { flexWrap: 'wrap', flexShrink: 1 },
-  chip: { gap: SPACE.xs, paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs, borderRadius: RADIUS.small },
-});

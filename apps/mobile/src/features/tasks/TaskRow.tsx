@@ -1,34 +1,63 @@
+import { dropOf, isOpen, nextStop } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import { formatTime } from '../../ui/format';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useHere, useToday } from '../../phone/context';
+import { formatDistance, formatWindow } from '../../ui/format';
 import { Row } from '../../ui/Row';
+import { Shield } from '../../ui/Shield';
 import { Text } from '../../ui/Text';
 import { SPACE, useColours } from '../../ui/theme';
+import { StuckBanner } from '../unsent/StuckBanner';
+import { distanceToNextStop } from './facts';
 import { StatusChips } from './StatusChips';
+import { addressOf, stopLabel } from './wording';
 
-export function TaskRow({ task }: { task: ShownTask }): ReactNode {
+export const TaskRow = memo(function TaskRow({ task }: { task: ShownTask }): ReactNode {
+  const { t } = useTranslation();
   const colours = useColours();
+  const today = useToday();
+  const distance = distanceToNextStop(task, useHere());
+  const stop = nextStop(task);
   return (
-    <Pressable
-      role="button"
-      onPress={() => router.navigate(`/task/${task.assignmentId}`)}
-      style={({ pressed }) => [
-        styles.row,
-        { backgroundColor: colours[pressed ? 'rule' : 'surface'], borderColor: colours.rule },
-      ]}
-    >
-      <Row spread>
-        <Text type="label" colour="quiet">
-          {task.serviceCode}
-        </Text>
-        <Text colour="quiet">{`${formatTime(task.scheduledStart)} – ${formatTime(task.scheduledEnd)}`}</Text>
-      </Row>
-      <Text type="title">{task.customerName || task.customerAddress}</Text>
-      <StatusChips task={task} />
-    </Pressable>
+    <View style={[styles.ruled, { backgroundColor: colours.surface, borderColor: colours.rule }]}>
+      <Pressable
+        role="button"
+        onPress={() => router.navigate(`/task/${task.assignmentId}`)}
+        style={({ pressed }) => [styles.row, pressed && { backgroundColor: colours.rule }]}
+      >
+        <Row spread>
+          <Shield code={task.serviceCode} colour="quiet" />
+          <Text type="small" colour="quiet">
+            {formatWindow(task, today)}
+          </Text>
+        </Row>
+        <View>
+          <Text type="title" numberOfLines={2}>
+            {task.customerName || addressOf(dropOf(task)) || t('Customer')}
+          </Text>
+          {isOpen(task.status) && (
+            <Text colour="quiet" numberOfLines={2}>{`${stopLabel(t, stop, task)}: ${addressOf(stop)}`}</Text>
+          )}
+        </View>
+        <Row spread>
+          <StatusChips task={task} />
+          {distance !== null && <Text type="strong">{formatDistance(distance)}</Text>}
+        </Row>
+      </Pressable>
+      {task.unsent === 'stuck' && (
+        <View style={styles.error}>
+          <StuckBanner />
+        </View>
+      )}
+    </View>
   );
-}
+});
 
-const styles = StyleSheet.create({ row: { padding: SPACE.l, gap: SPACE.xs, borderBottomWidth: 1 } });
+const styles = StyleSheet.create({
+  ruled: { borderBottomWidth: 1 },
+  row: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m, gap: SPACE.s },
+  error: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
+});

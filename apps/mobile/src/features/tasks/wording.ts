@@ -1,29 +1,57 @@
-import type { TaskStatus } from '@field-agent/domain';
+import type { Task } from '@field-agent/contract';
+import { pickupOf, type Stop, type TaskStatus } from '@field-agent/domain';
 import type { TFunction } from 'i18next';
 
-export function statusLabel(t: TFunction, status: TaskStatus): string {
-  return {
-    assigned: t('Assigned'),
-    accepted: t('Accepted'),
-    started: t('Started'),
-    arrived_merchant: t('Arrived'),
-    picked_up: t('Picked up'),
-    delivered: t('Delivered'),
-    successful: t('Successful'),
-    declined: t('Declined'),
-    failed: t('Failed'),
-    cancelled: t('Cancelled'),
-  }[status];
+/** A service visit has the same statuses as a delivery, under words that fit it. */
+export function statusLabel(t: TFunction, status: TaskStatus, serviceVisit = false): string {
+  switch (status) {
+    case 'assigned':
+      return t('Assigned');
+    case 'accepted':
+      return t('Accepted');
+    case 'started':
+      return t('Started');
+    case 'arrived_merchant':
+      return t('Arrived');
+    case 'picked_up':
+      return serviceVisit ? t('Work started') : t('Picked up');
+    case 'delivered':
+      return serviceVisit ? t('Work done') : t('Delivered');
+    case 'successful':
+      return t('Successful');
+    case 'declined':
+      return t('Declined');
+    case 'failed':
+      return t('Failed');
+    case 'cancelled':
+      return t('Cancelled');
+  }
 }
 
 /** What the button says that leads to `next`. */
-export function stepLabel(t: TFunction, next: TaskStatus): string {
-  const labels: Partial<Record<TaskStatus, string>> = {
-    accepted: t('Accept'),
-    started: t('Start'),
-    arrived_merchant: t('Arrived at merchant'),
-    delivered: t('Delivered to customer'),
-    successful: t('Add proof'),
-  };
-  return labels[next] ?? statusLabel(t, next);
+export function stepLabel(t: TFunction, next: TaskStatus, task: Task): string {
+  switch (next) {
+    case 'accepted':
+      return t('Accept');
+    case 'started':
+      return t('Start');
+    case 'arrived_merchant':
+      return task.serviceVisit || !pickupOf(task) ? t('Arrived') : t('Arrived at merchant');
+    case 'delivered':
+      return task.serviceVisit ? t('Work done') : t('Delivered to customer');
+    case 'successful':
+      return t('Add proof');
+    default:
+      return statusLabel(t, next, task.serviceVisit);
+  }
+}
+
+export function stopLabel(t: TFunction, stop: Stop, { serviceVisit }: Task): string {
+  if (stop.kind === 'pickup') return t('Pickup');
+  return serviceVisit ? t('Visit') : t('Drop-off');
+}
+
+/** The office may give a pin in place of an address. */
+export function addressOf({ address, point }: Stop): string {
+  return address || (point ? `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}` : '');
 }

@@ -1,0 +1,1 @@
+export { HeadsetScreen as default } from '../../src/features/duty/HeadsetScreen';

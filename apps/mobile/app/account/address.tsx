@@ -1,0 +1,1 @@
+export { ChangeAddressScreen as default } from '../../src/features/account/ChangeAddressScreen';

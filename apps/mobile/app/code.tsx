@@ -1,0 +1,1 @@
+export { CodeLogInScreen as default } from '../src/features/sign-in/CodeScreens';

@@ -1,0 +1,1 @@
+export { StopsScreen as default } from '../src/features/home/StopsScreen';

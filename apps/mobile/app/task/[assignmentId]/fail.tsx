@@ -1,0 +1,1 @@
+export { FailureScreen as default } from '../../../src/features/proof/FailureScreen';

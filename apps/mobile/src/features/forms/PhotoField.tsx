@@ -1,0 +1,39 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../ui/Button';
+import { Field, type FieldProps } from '../../ui/Field';
+import { Row } from '../../ui/Row';
+import { PhotoButtons } from '../proof/PhotoButtons';
+import { StoredImage } from '../proof/StoredImage';
+
+/** Its value is an upload's key, the name of a photo just taken, or empty. */
+export function PhotoField({
+  value,
+  onChange,
+  ...field
+}: FieldProps & { value: string; onChange: (value: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const [taken, setTaken] = useState<string>();
+
+  function take([name = '']: string[]): void {
+    setTaken(name);
+    onChange(name);
+  }
+
+  return (
+    <Field {...field}>
+      {value !== '' && (
+        <Row>
+          <StoredImage name={value} draft={value === taken} label={field.label} />
+          <IconButton
+            label={t('{{subject}}: Remove', { subject: field.label })}
+            glyph={Trash}
+            onPress={() => onChange('')}
+          />
+        </Row>
+      )}
+      <PhotoButtons room={1} subject={field.label} onPicked={take} />
+    </Field>
+  );
+}

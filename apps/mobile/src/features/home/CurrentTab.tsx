@@ -1,0 +1,95 @@
+import { nextStop, totalsByCurrency } from '@field-agent/domain';
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Route from 'lucide-react-native/icons/route';
+import Signpost from 'lucide-react-native/icons/signpost';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useIsReadOnly, useView } from '../../phone/context';
+import { Banner } from '../../ui/Banner';
+import { Empty } from '../../ui/Empty';
+import { formatTotals } from '../../ui/format';
+import { ListRow, Rows } from '../../ui/ListRow';
+import { Shield } from '../../ui/Shield';
+import { SPACE } from '../../ui/theme';
+import { DutyBanners } from '../duty/DutyBanners';
+import { AllNotices } from '../notices/Notices';
+import { StopSign } from '../tasks/StopSign';
+import { TaskList } from '../tasks/TaskList';
+import { addressOf } from '../tasks/wording';
+import { AcceptAllButton } from './AcceptAllButton';
+import { AccountBanners } from './AccountBanners';
+import { ShiftEndRow } from './Availability';
+import type { Round } from './useRound';
+
+export function CurrentTab({ round: { stops, next, offered, listed } }: { round: Round }): ReactNode {
+  const { t } = useTranslation();
+  const readOnly = useIsReadOnly();
+  const available = useView((view) => view.agent()?.available === true) && !readOnly;
+  const fees = formatTotals(totalsByCurrency(offered.map(({ fee, currency }) => ({ amount: fee, currency }))));
+  const header = (
+    <View style={styles.header}>
+      <AccountBanners />
+      <AllNotices />
+      {next && (
+        <Pressable
+          role="button"
+          aria-label={t('Next stop: {{address}}', { address: addressOf(nextStop(next)) })}
+          onPress={() => router.navigate(`/task/${next.assignmentId}`)}
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          <StopSign task={next} badge={<Shield code={next.serviceCode} colour="onSign" />} />
+        </Pressable>
+      )}
+      {!readOnly && <DutyBanners />}
+      {offered.length > 0 && (
+        <Banner tone="info" text={t('Scheduled work worth {{fees}} is waiting for your answer.', { fees })}>
+          {next && <AcceptAllButton kind="plain" tasks={offered} />}
+        </Banner>
+      )}
+      {(available || stops.length > 1) && (
+        <Rows>
+          {stops.length > 1 && (
+            <ListRow
+              glyph={Route}
+              text={t('All {{number}} stops on the map', { number: stops.length })}
+              onPress={() => router.push('/stops')}
+            />
+          )}
+          {available && <ShiftEndRow />}
+        </Rows>
+      )}
+    </View>
+  );
+  return <TaskList tasks={listed} header={header} empty={<NoTasks available={available} />} />;
+}
+
+function NoTasks({ available }: { available: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const readOnly = useIsReadOnly();
+  const synced = useView((view) => view.hasSynced());
+  const reachable = useView((view) => view.isReachable());
+  if (readOnly) return null;
+  if (!synced)
+    return reachable ? (
+      <Empty text={t('Loading your tasks…')} />
+    ) : (
+      <Empty glyph={CloudOff} text={t('Your tasks will load once you are back online.')} />
+    );
+  return (
+    <Empty
+      glyph={Signpost}
+      text={
+        available
+          ? t('No tasks yet. New requests will ring here.')
+          : t('No tasks yet. Turn on availability to receive requests.')
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m, gap: SPACE.m },
+  pressed: { opacity: 0.8 },
+});

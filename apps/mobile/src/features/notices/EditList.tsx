@@ -1,0 +1,62 @@
+import type { Task } from '@field-agent/contract';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useToday } from '../../phone/context';
+import { formatMoment } from '../../ui/format';
+import { Text } from '../../ui/Text';
+
+type Field = Task['edits'][number]['field'];
+
+const TIMES: Field[] = ['scheduledStart', 'scheduledEnd', 'readyAt'];
+/** Their values mean nothing to a reader. */
+const UNREADABLE: Field[] = ['dropLat', 'dropLng', 'pickupLat', 'pickupLng', 'templateId'];
+
+export function EditList({ edits }: { edits: Task['edits'] }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const labels = fieldLabels(t);
+  const byLabel = new Map(edits.map((edit) => [labels[edit.field], edit]));
+
+  function show(field: Field, value: string | number | null): string {
+    if (value === null || value === '') return t('none');
+    return TIMES.includes(field) ? formatMoment(String(value), today) : String(value);
+  }
+
+  return [...byLabel].map(([label, { field, from, to }]) => (
+    <View key={label}>
+      <Text type="label" colour="warning">
+        {label}
+      </Text>
+      {!UNREADABLE.includes(field) && (
+        <>
+          <Text colour="warning">{t('Was: {{value}}', { value: show(field, from) })}</Text>
+          <Text type="title">{t('Now: {{value}}', { value: show(field, to) })}</Text>
+        </>
+      )}
+    </View>
+  ));
+}
+
+function fieldLabels(t: TFunction): Record<Field, string> {
+  return {
+    templateId: t('The template has changed'),
+    customerName: t('Customer'),
+    customerPhone: t("Customer's phone"),
+    customerAddress: t("Customer's address"),
+    dropLat: t("The customer's pin has changed"),
+    dropLng: t("The customer's pin has changed"),
+    merchantName: t('Merchant'),
+    merchantPhone: t("Merchant's phone"),
+    pickupAddress: t('Pickup address'),
+    pickupLat: t('The pickup pin has changed'),
+    pickupLng: t('The pickup pin has changed'),
+    scheduledStart: t('Earliest time'),
+    scheduledEnd: t('Latest time'),
+    readyAt: t('Ready for pickup'),
+    fee: t('Fee'),
+    currency: t('Currency'),
+    dispatchNotes: t('Notes from dispatch'),
+  };
+}

@@ -1,0 +1,85 @@
+import type { Task } from '@field-agent/contract';
+import { isOpen, PROOF_LIMITS } from '@field-agent/domain';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsReadOnly } from '../../phone/context';
+import { reportError } from '../../phone/errors';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Row';
+import { goBack, Screen } from '../../ui/Screen';
+import { Shield } from '../../ui/Shield';
+import { StepButton } from '../../ui/StepButton';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { EndBanner } from '../notices/EndBanner';
+import { LoginEndedBanner } from '../notices/LoginEndedBanner';
+import { useStep } from '../tasks/useStep';
+import { PhotoList } from './PhotoList';
+import type { DraftEditor } from './useDraft';
+
+type Props = {
+  task: Task;
+  editor: DraftEditor;
+  title: string;
+  ending: { status: 'successful' | 'failed'; label: string; lacks: boolean; lackMessage: string };
+  drawing?: boolean;
+  beforePhotos?: ReactNode;
+  afterPhotos?: ReactNode;
+};
+
+/** What the proof and the failure form share: a draft with photos and notes, and the step that ends the task. */
+export function ClosingScreen({ task, editor, title, ending, drawing, beforePhotos, afterPhotos }: Props): ReactNode {
+  const { t } = useTranslation();
+  const step = useStep();
+  const readOnly = useIsReadOnly();
+  const [addingPhotos, setAddingPhotos] = useState(false);
+  const [refused, setRefused] = useState(false);
+  // The draft lags behind the keyboard, and a field that followed it would drop letters.
+  const [earlierNotes] = useState(editor.draft.notes);
+
+  async function end(): Promise<void> {
+    await editor.saved();
+    const recorded = await step(task, ending.status);
+    if (recorded.kind === 'queued') router.dismissTo('/');
+    else setRefused(true);
+  }
+
+  if (readOnly || !isOpen(task.status)) {
+    return <Screen title={title}>{readOnly ? <LoginEndedBanner /> : <EndBanner task={task} />}</Screen>;
+  }
+  const footer =
+    ending.status === 'successful' && task.status !== 'delivered' ? (
+      <Button
+        kind="main"
+        label={t('Save for later')}
+        busy={addingPhotos}
+        onPress={() => void editor.saved().then(goBack, reportError)}
+      />
+    ) : (
+      <>
+        {refused && ending.lacks && <Banner tone="danger" text={ending.lackMessage} />}
+        <StepButton label={ending.label} busy={addingPhotos} onPress={() => void end().catch(reportError)} />
+      </>
+    );
+  return (
+    <Screen title={title} footer={footer} scroll={drawing ? 'locked' : 'auto'}>
+      <Row wrap>
+        <Shield code={task.serviceCode} colour="quiet" />
+        <Text colour="quiet">{task.customerName}</Text>
+      </Row>
+      {beforePhotos}
+      <PhotoList editor={editor} onBusy={setAddingPhotos} />
+      {afterPhotos}
+      <TextField
+        label={t('Notes')}
+        hint={t('{{used}} of {{most}} characters', { used: editor.draft.notes.length, most: PROOF_LIMITS.notesLength })}
+        multiline
+        maxLength={PROOF_LIMITS.notesLength}
+        defaultValue={earlierNotes}
+        onChangeText={(notes) => editor.set('notes', notes)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Task } from '@field-agent/contract';
+import { hasReached } from '@field-agent/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useView } from '../../phone/context';
+import { Banner } from '../../ui/Banner';
+import { ReasonPicker } from '../tasks/ReasonPicker';
+import { WithTask } from '../tasks/WithTask';
+import { ClosingScreen } from './ClosingScreen';
+import { useDraft } from './useDraft';
+
+export function FailureScreen(): ReactNode {
+  return <WithTask screen={Failure} />;
+}
+
+function Failure({ task }: { task: Task }): ReactNode {
+  const { t } = useTranslation();
+  const editor = useDraft(task.assignmentId);
+  const reasons = useView((view) => view.business()?.failureReasons) ?? [];
+  const { failureReason } = editor.draft;
+  const carriesGoods = hasReached(task.status, 'picked_up') && !task.serviceVisit && task.pickupAddress !== '';
+  return (
+    <ClosingScreen
+      task={task}
+      editor={editor}
+      title={t('What went wrong?')}
+      ending={{ status: 'failed', label: t('Mark failed'), lacks: !failureReason, lackMessage: t('Give a reason.') }}
+      beforePhotos={
+        <ReasonPicker
+          label={t('Reason')}
+          reasons={reasons}
+          initial={failureReason ?? ''}
+          onChange={(reason) => editor.set('failureReason', reason)}
+        />
+      }
+      afterPhotos={
+        carriesGoods && (
+          <Banner tone="info" text={t('The goods then go back to {{address}}.', { address: task.pickupAddress })} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { Point, TaskStatus } from '@field-agent/domain';
+import type { ShownTask } from '@field-agent/sync';
+import { distanceToNextStop, earliestFirst } from '../tasks/facts';
+
+export function newestFirst(tasks: readonly ShownTask[]): ShownTask[] {
+  return [...tasks].sort((a, b) => earliestFirst(b, a));
+}
+
+/** Tasks with no distance come last, in the order that they had. */
+export function nearestFirst(tasks: readonly ShownTask[], position: Point): ShownTask[] {
+  return tasks
+    .map((task) => ({ task, metres: distanceToNextStop(task, position) ?? Number.MAX_VALUE }))
+    .sort((a, b) => a.metres - b.metres)
+    .map(({ task }) => task);
+}
+
+/** Null lets all through. */
+export function filtered(tasks: readonly ShownTask[], status: TaskStatus | null, template: string | null): ShownTask[] {
+  return tasks.filter(
+    (task) => (status === null || task.status === status) && (template === null || task.templateName === template),
+  );
+}
+
+export function templateNames(tasks: readonly ShownTask[]): string[] {
+  return [...new Set(tasks.map((task) => task.templateName))]
+    .filter((name) => name !== null)
+    .sort((a, b) => a.localeCompare(b));
+}

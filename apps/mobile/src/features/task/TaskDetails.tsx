@@ -1,0 +1,67 @@
+import { canFail, hasReached } from '@field-agent/domain';
+import type { ShownTask } from '@field-agent/sync';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
+import Package from 'lucide-react-native/icons/package';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsReadOnly, useToday } from '../../phone/context';
+import { Banner } from '../../ui/Banner';
+import { formatMoment, formatWindow } from '../../ui/format';
+import { ListRow, Rows, RuledRow } from '../../ui/ListRow';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { StopsMap } from '../map/StopsMap';
+import { RecordedProof } from '../proof/RecordedProof';
+import { stopsOf } from '../tasks/facts';
+import { statusLabel } from '../tasks/wording';
+import { TaskStops } from './TaskStops';
+
+export const TaskDetails = memo(function TaskDetails({ task }: { task: ShownTask }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const workable = !useIsReadOnly() && canFail(task.status);
+  const open = (page: string): void => router.push(`/task/${task.assignmentId}/${page}`);
+  return (
+    <>
+      {task.dispatchNotes !== '' && <Banner tone="info" title={t('Notes from dispatch')} text={task.dispatchNotes} />}
+      <Rows>
+        <ListRow glyph={Clock} caption={t('Time window')} text={formatWindow(task, today)} />
+        {task.readyAt !== null && !hasReached(task.status, 'picked_up') && (
+          <ListRow glyph={Package} caption={t('Ready for pickup')} text={formatMoment(task.readyAt, today)} />
+        )}
+        {task.templateName !== null && (
+          <ListRow glyph={ClipboardList} caption={t('Template')} text={task.templateName} />
+        )}
+      </Rows>
+      <StopsMap stops={stopsOf(task)} />
+      <TaskStops task={task} />
+      {!task.withheld && (
+        <Rows>
+          <ListRow glyph={UserRound} text={t('Customer contact')} onPress={() => open('contact')} />
+          {workable && task.status !== 'delivered' && (
+            <ListRow glyph={Camera} text={t('Add proof')} onPress={() => open('proof')} />
+          )}
+          {workable && (
+            <ListRow glyph={TriangleAlert} colour="danger" text={t('Mark failed')} onPress={() => open('fail')} />
+          )}
+        </Rows>
+      )}
+      {task.proof && <RecordedProof proof={task.proof} />}
+      <Rows title={t('Timeline')}>
+        <RuledRow>
+          {task.events.map((event) => (
+            <Row key={event.id} spread>
+              <Text>{`${formatMoment(event.at, today)}   ${statusLabel(t, event.status, task.serviceVisit)}`}</Text>
+              {event.note !== undefined && <Text colour="quiet">{event.note}</Text>}
+            </Row>
+          ))}
+        </RuledRow>
+      </Rows>
+    </>
+  );
+});

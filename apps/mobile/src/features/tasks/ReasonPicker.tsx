@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choices } from '../../ui/Choices';
+import { Field } from '../../ui/Field';
+import { TextField } from '../../ui/TextField';
+
+const LONGEST_REASON = 200;
+const OTHER = Symbol('other');
+
+type Props = { label: string; reasons: string[]; initial?: string; onChange: (reason: string) => void };
+
+/** A reason from a list, or in the agent's own words. */
+export function ReasonPicker({ label, reasons, initial = '', onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [ownWords, setOwnWords] = useState(reasons.includes(initial) ? '' : initial);
+  const [choice, setChoice] = useState<string | typeof OTHER>(ownWords ? OTHER : initial);
+  return (
+    <>
+      <Field label={label}>
+        <Choices<typeof choice>
+          label={label}
+          options={[
+            ...reasons.map((reason) => ({ value: reason, label: reason })),
+            { value: OTHER, label: t('Other') },
+          ]}
+          value={choice}
+          onChange={(chosen) => {
+            setChoice(chosen);
+            onChange(chosen === OTHER ? ownWords.trim() : chosen);
+          }}
+        />
+      </Field>
+      {choice === OTHER && (
+        <TextField
+          label={t('In your own words')}
+          autoFocus={ownWords === ''}
+          maxLength={LONGEST_REASON}
+          value={ownWords}
+          onChangeText={(typed) => {
+            setOwnWords(typed);
+            onChange(typed.trim());
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function DeclineReasons({ onChange }: Pick<Props, 'onChange'>): ReactNode {
+  const { t } = useTranslation();
+  const reasons = [t('Too far away'), t('Busy with another task'), t('Ending my shift'), t('Vehicle problem')];
+  return <ReasonPicker label={t('Reason (optional)')} reasons={reasons} onChange={onChange} />;
+}

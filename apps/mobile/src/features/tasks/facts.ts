@@ -1,0 +1,32 @@
+import type { Task } from '@field-agent/contract';
+import { distanceMetres, dropOf, nextStop, pickupOf, type Point, type Stop } from '@field-agent/domain';
+
+export function stopsOf(task: Task): Stop[] {
+  return [pickupOf(task), dropOf(task)].filter((stop) => stop !== null);
+}
+
+/** In a straight line. Without both points there is none. */
+export function distanceBetween(from: Point | null | undefined, to: Point | null): number | null {
+  return from && to ? distanceMetres(from, to) : null;
+}
+
+export function distanceToNextStop(task: Task, position: Point | null): number | null {
+  return distanceBetween(position, nextStop(task).point);
+}
+
+export function earliestFirst({ scheduledStart: a }: Task, { scheduledStart: b }: Task): number {
+  return a < b ? -1 : Number(a > b);
+}
+
+/** An on-demand offer, which the request sheet shows. */
+export function isRequest(task: Task): boolean {
+  return task.kind === 'on_demand' && task.status === 'assigned';
+}
+
+/** Also true before the server has said so. */
+export function hasExpired({ status, endReason, requestExpiresAt }: Task, now: number): boolean {
+  return (
+    endReason === 'expired' ||
+    (status === 'assigned' && requestExpiresAt !== null && Date.parse(requestExpiresAt) <= now)
+  );
+}

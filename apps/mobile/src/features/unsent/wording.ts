@@ -1,0 +1,36 @@
+import { filesOf, type PendingAction, type Phone } from '@field-agent/sync';
+import type { TFunction } from 'i18next';
+import { statusLabel } from '../tasks/wording';
+
+export function nameOfWork(t: TFunction, action: PendingAction, view: Phone['view']): string {
+  if (action.kind === 'profile') return t('Profile change');
+  const { status, assignmentId } = action.payload.step;
+  const step = statusLabel(t, status, view.task(assignmentId)?.serviceVisit);
+  return filesOf(action).length > 0 ? t('{{step}}, with proof', { step }) : step;
+}
+
+type Circumstances = { reachable: boolean; readOnly: boolean; behindAnother: boolean };
+
+export function causeOfWait(
+  t: TFunction,
+  action: PendingAction,
+  { reachable, readOnly, behindAnother }: Circumstances,
+): string {
+  if (readOnly && action.kind === 'profile') return t('Waiting for you to log in again.');
+  switch (action.lastFailure) {
+    case null:
+      if (!reachable) return t('Waiting for a connection.');
+      return behindAnother ? t('Waiting for the step before it.') : t('Sending…');
+    case 'no_reply':
+      return t('The server did not answer.');
+    case 'gateway':
+    case 'unavailable':
+    case 'internal_error':
+    case 'rate_limited':
+      return t('The server is down or busy.');
+    case 'storage_full':
+      return t("The server's disk is full. Tell the office.");
+    default:
+      return t('The server refused it ({{code}}). Tell the office.', { code: action.lastFailure });
+  }
+}
