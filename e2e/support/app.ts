@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { PASSWORD } from '../../apps/server/test/support/fleet.ts';
+import { PASSWORD, sampleImage } from '../../apps/server/test/support/fleet.ts';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -22,6 +22,10 @@ export async function takeStep(phone, label) {
   await button(phone, label).waitFor();
   await phone.waitForTimeout(720);
   await button(phone, label).click();
+}
+
+export async function samplePhoto() {
+  return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await sampleImage().jpeg().toBuffer() };
 }
 
 export async function addPhoto(phone, file, from = 'Gallery') {

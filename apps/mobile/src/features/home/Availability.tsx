@@ -10,6 +10,7 @@ import { formatMoment } from '../../ui/format';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Switch } from '../../ui/Switch';
+import { Text } from '../../ui/Text';
 
 const SLOT = HOUR / 2;
 const LONGEST_SHIFT = 14 * HOUR;

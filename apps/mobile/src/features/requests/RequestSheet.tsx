@@ -1,6 +1,6 @@
 import type { Task } from '@field-agent/contract';
 import { canFail } from '@field-agent/domain';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
@@ -20,6 +20,7 @@ export function RequestSheet({ request, waiting }: { request: Task; waiting: num
   const { t } = useTranslation();
   const phone = usePhone();
   const step = useStep();
+  const openedByPush = usePathname() === `/task/${request.id}`;
   const [accepting, startAccepting] = useTransition();
   const [unreachable, setUnreachable] = useState(false);
   const [declining, setDeclining] = useState<{ reason: string }>();
@@ -37,7 +38,7 @@ export function RequestSheet({ request, waiting }: { request: Task; waiting: num
     if (result.kind === 'refused' && result.problem.status < 500) showError(t('This request has expired.'));
     else if (result.kind !== 'ok') setUnreachable(true);
     else if (hasOtherWork) showDone(t('Added to your tasks.'));
-    else router.navigate(`/task/${request.assignmentId}`);
+    else if (!openedByPush) router.navigate(`/task/${request.assignmentId}`);
   }
 
   const footer = declining ? (
