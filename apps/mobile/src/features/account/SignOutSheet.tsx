@@ -1,4 +1,3 @@
-import type { PendingAction } from '@field-agent/sync';
 import { type ReactNode, useEffect, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhone, useView } from '../../phone/context';
@@ -7,7 +6,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { nameOfWork } from '../unsent/wording';
+import { codeOf, nameOfWork } from '../unsent/wording';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +18,6 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
     if (hasUnsent) phone.resume();
   }, [hasUnsent, phone]);
 
-  const codeOf = (action: PendingAction): string => (action.kind === 'profile' ? '' : action.payload.serviceCode);
   const latestByCode = new Map(unsent.map((action) => [codeOf(action), action]));
   const footer = (
     <>

@@ -1,4 +1,5 @@
 import type { Task } from '@field-agent/contract';
+import type { TFunction } from 'i18next';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useView } from '../../phone/context';
@@ -6,7 +7,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EditList } from './EditList';
 import { EndBanner } from './EndBanner';
-import { editNotices, endNotices, type Notice, refusalNotices } from './news';
+import { editNotices, endNotices, type Mishap, type Notice, mishapNotices } from './news';
 import { markSeen, useIsNew } from './seen';
 
 export function AllNotices(): ReactNode {
@@ -15,7 +16,7 @@ export function AllNotices(): ReactNode {
   const all = useView((view) => view.allTasks());
   const sent = useView((view) => view.sent());
   const ends = useMemo(() => endNotices(all, isNew), [all, isNew]);
-  return draw([...ends, ...refusalNotices(sent, isNew), ...current.flatMap((task) => editNotices(task, isNew))]);
+  return draw([...ends, ...mishapNotices(sent, isNew), ...current.flatMap((task) => editNotices(task, isNew))]);
 }
 
 export function TaskNotices({ task }: { task: Task }): ReactNode {
@@ -23,7 +24,7 @@ export function TaskNotices({ task }: { task: Task }): ReactNode {
   const sent = useView((view) => view.sent()).filter(
     (action) => action.kind !== 'profile' && action.payload.step.assignmentId === task.assignmentId,
   );
-  return draw([...refusalNotices(sent, isNew), ...editNotices(task, isNew)]);
+  return draw([...mishapNotices(sent, isNew), ...editNotices(task, isNew)]);
 }
 
 function draw(notices: Notice[]): ReactNode {
@@ -60,34 +61,29 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
           {gotIt}
         </Banner>
       );
+    case 'mishap':
+      return (
+        <Banner tone="warning" text={describeMishap(t, notice.mishap, notice.code)}>
+          {gotIt}
+        </Banner>
+      );
+  }
+}
+
+function describeMishap(t: TFunction, mishap: Mishap, code: string): string {
+  switch (mishap) {
     case 'late_evidence':
-      return (
-        <Banner
-          tone="warning"
-          text={t(
-            '{{code}}: your work arrived after the task had ended. The office has it as late evidence and can still pay you.',
-            { code: notice.serviceCode },
-          )}
-        >
-          {gotIt}
-        </Banner>
+      return t(
+        '{{code}}: your work arrived after the task had ended. The office has it as late evidence and can still pay you.',
+        { code },
       );
-    case 'accepted_too_late':
-      return (
-        <Banner
-          tone="warning"
-          text={t('{{code}} was not accepted: the offer had changed or ended before your answer arrived.', {
-            code: notice.serviceCode,
-          })}
-        >
-          {gotIt}
-        </Banner>
-      );
+    case 'not_accepted':
+      return t('{{code}} was not accepted: the offer had changed or ended before your answer arrived.', { code });
+    case 'proof_unreadable':
+      return t('{{code}}: the proof could not be read. Add a new photo or signature to complete the task.', { code });
+    case 'file_left_out':
+      return t('{{code}}: a picture could not be read, so the proof was sent without it.', { code });
     case 'profile_refused':
-      return (
-        <Banner tone="warning" text={t('A change to your profile was not accepted. Check it under Profile.')}>
-          {gotIt}
-        </Banner>
-      );
+      return t('A change to your profile was not saved. Check it under Profile.');
   }
 }

@@ -1,15 +1,16 @@
 import type { Task } from '@field-agent/contract';
 import type { SentAction } from '@field-agent/sync';
+import { codeOf } from '../unsent/wording';
 
 /** Something that happened to the agent's work. It shows until they have acknowledged its `ids`. */
 export type Notice = { ids: string[] } & (
   | { kind: 'edited'; task: Task; edits: Task['edits'] }
   | { kind: 'ended'; task: Task }
   | { kind: 'many_cancelled'; tasks: Task[] }
-  | { kind: 'late_evidence'; serviceCode: string }
-  | { kind: 'accepted_too_late'; serviceCode: string }
-  | { kind: 'profile_refused' }
+  | { kind: 'mishap'; mishap: Mishap; code: string }
 );
+
+export type Mishap = 'late_evidence' | 'not_accepted' | 'proof_unreadable' | 'file_left_out' | 'profile_refused';
 
 type IsNew = (id: string) => boolean;
 
@@ -42,19 +43,24 @@ function endIsNews({ endedAt, kind, status, events, goodsDestination }: Task): b
   return wasTheirs && (status === 'cancelled' || goodsDestination !== null || events.at(-1)?.by === 'office');
 }
 
-/** Work that reached the server and could not be applied, once for each assignment. */
-export function refusalNotices(sent: readonly SentAction[], isNew: IsNew): Notice[] {
+/** Work that reached the server, but not as the agent recorded it. A task's steps share one notice. */
+export function mishapNotices(sent: readonly SentAction[], isNew: IsNew): Notice[] {
   const notices = new Map<string, Notice>();
-  for (const action of sent.filter(({ outcome, id }) => outcome !== 'applied' && isNew(id))) {
-    if (action.kind === 'profile') {
-      notices.set(action.id, { kind: 'profile_refused', ids: [action.id] });
-      continue;
-    }
-    const { serviceCode, step } = action.payload;
-    const ids = [...(notices.get(step.assignmentId)?.ids ?? []), action.id];
-    if (action.outcome === 'late_evidence') notices.set(step.assignmentId, { kind: 'late_evidence', ids, serviceCode });
-    else if (step.status === 'accepted')
-      notices.set(step.assignmentId, { kind: 'accepted_too_late', ids, serviceCode });
+  for (const action of sent) {
+    const mishap = mishapOf(action);
+    if (!mishap || !isNew(action.id)) continue;
+    const code = codeOf(action);
+    const key = `${mishap} ${code}`;
+    notices.set(key, { kind: 'mishap', mishap, code, ids: [...(notices.get(key)?.ids ?? []), action.id] });
   }
   return [...notices.values()];
+}
+
+function mishapOf(action: SentAction): Mishap | undefined {
+  const lostFile = Object.values(action.uploadKeys).includes(null);
+  if (action.kind === 'profile') return lostFile || action.outcome !== 'applied' ? 'profile_refused' : undefined;
+  if (action.outcome === 'applied') return lostFile ? 'file_left_out' : undefined;
+  if (action.refusal === 'proof_required') return 'proof_unreadable';
+  if (action.outcome === 'late_evidence') return 'late_evidence';
+  return action.payload.step.status === 'accepted' ? 'not_accepted' : undefined;
 }

@@ -2,6 +2,11 @@ import { filesOf, type PendingAction, type Phone } from '@field-agent/sync';
 import type { TFunction } from 'i18next';
 import { statusLabel } from '../tasks/wording';
 
+/** Empty for a profile change. */
+export function codeOf(action: PendingAction): string {
+  return action.kind === 'profile' ? '' : action.payload.serviceCode;
+}
+
 export function nameOfWork(t: TFunction, action: PendingAction, view: Phone['view']): string {
   if (action.kind === 'profile') return t('Profile change');
   const { status, assignmentId } = action.payload.step;
@@ -21,6 +26,8 @@ export function causeOfWait(
     case null:
       if (!reachable) return t('Waiting for a connection.');
       return behindAnother ? t('Waiting for the step before it.') : t('Sending…');
+    case 'earlier_step_missing':
+      return t('Waiting for the step before it.');
     case 'no_reply':
       return t('The server did not answer.');
     case 'gateway':
