@@ -1,14 +1,14 @@
 import type { Failure } from '@field-agent/contract/client';
 import { StorageError } from '@field-agent/sync';
-import { toast } from 'burnt';
+import { toast } from '../device/toast';
 import { i18n } from '../i18n';
 
 export function showDone(title: string): void {
-  void toast({ title, preset: 'done', haptic: 'success' });
+  toast({ title, preset: 'done', haptic: 'success' });
 }
 
 export function showError(title: string): void {
-  void toast({ title, preset: 'error', haptic: 'error' });
+  toast({ title, preset: 'error', haptic: 'error' });
 }
 
 export function reportError(error: unknown): void {

@@ -1,4 +1,4 @@
-import { isStuck, type PendingAction } from '@field-agent/sync';
+import { isStuck, laneOf, type PendingAction } from '@field-agent/sync';
 import { LegendList } from '@legendapp/list/react-native';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ import { Shield } from '../../ui/Shield';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { RetryButton } from './StuckBanner';
-import { causeOfWait, codeOf, nameOfWork } from './wording';
+import { causeOfWait, nameOfWork } from './wording';
 
 export function UnsentScreen(): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ function UnsentRow({ action }: { action: PendingAction }): ReactNode {
   const reachable = useView((view) => view.isReachable());
   const name = useView((view) => nameOfWork(t, action, view));
   const behindAnother = useView(
-    (view) => view.unsent().find((other) => codeOf(other) === codeOf(action))?.id !== action.id,
+    (view) => view.unsent().find((other) => laneOf(other) === laneOf(action))?.id !== action.id,
   );
   return (
     <RuledRow role="listitem">
