@@ -1,15 +1,4 @@
-import {
-  button,
-  catchLinks,
-  fillIn,
-  logIn,
-  openMenuItem,
-  openTask,
-  radio,
-  shown,
-  takeStep,
-  taskRow,
-} from '../support/app.ts';
+import { button, catchLinks, fillIn, logIn, openMenuItem, openTask, radio, shown, takeStep } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { givenBusiness, NO_PICKUP, windowIn } from './sample-day.ts';
 
