@@ -121,6 +121,15 @@ test('work that meets a cancellation is kept as late evidence', async () => {
   });
 });
 
+test('late evidence is never dated before the step that it follows', async () => {
+  const { server, agent, task } = await givenWork('accepted');
+  await server.office.post(`/office/tasks/${task.id}/cancel`);
+
+  await agent.step(task, 'started', { at: toIso(server.now() - DAY) });
+
+  expect((await server.officeTask(task)).lateEvidence).toMatchObject([{ at: task.events[1].at }]);
+});
+
 test('a delayed step never lands on a newer offer of the same task', async () => {
   const { server, agent, task } = await givenWork('assigned');
   const other = await server.givenAgent();

@@ -20,13 +20,13 @@ export class DurableStore<Tables extends Record<string, object>> {
   readonly #disk: Disk;
   readonly #inTurn = pLimit(1);
   // Unchanged rows and tables keep their identity, which is how screens know not to draw again.
-  readonly #decoded = new Map<string, object>();
+  readonly #decoded = new Map<string, Map<string, object>>();
   readonly #lists = new Map<string, readonly object[]>();
 
   constructor(disk: Disk) {
     this.#disk = disk;
     this.#store.addRowListener(null, null, (_, table, id) => {
-      this.#decoded.delete(`${table}/${id}`);
+      this.#decodedOf(table).delete(id);
       this.#lists.delete(table);
     });
     disk.onOtherWrite?.((write) => void this.#inTurn(() => this.#showOtherTabs(write)));
@@ -37,21 +37,20 @@ export class DurableStore<Tables extends Record<string, object>> {
       afterId = await this.#inTurn(async (from: string) => {
         const rows = await this.#disk.read(table, from, ROWS_PER_READ);
         // Decoded first, so that a damaged row fails the load and not a screen.
-        const decoded = rows.map(({ id, json }) => [`${table}/${id}`, JSON.parse(json ?? '') as object] as const);
+        const decoded = rows.map(({ id, json }) => [id, JSON.parse(json ?? '') as object] as const);
         this.#show({ clearFirst: false, rows });
-        for (const [key, row] of decoded) if (!this.#decoded.has(key)) this.#decoded.set(key, row);
+        const known = this.#decodedOf(table);
+        for (const [id, row] of decoded) if (!known.has(id)) known.set(id, row);
         return rows.at(ROWS_PER_READ - 1)?.id;
       }, afterId).catch(failWith('Could not read the storage'));
     }
   }
 
   get<Table extends keyof Tables & string>(table: Table, id: string): Tables[Table] | undefined {
-    const key = `${table}/${id}`;
-    if (!this.#decoded.has(key)) {
-      const json = this.#json(table, id);
-      if (json !== null) this.#decoded.set(key, JSON.parse(json) as object);
-    }
-    return this.#decoded.get(key) as Tables[Table] | undefined;
+    const known = this.#decodedOf(table);
+    const json = known.has(id) ? null : this.#json(table, id);
+    if (json !== null) known.set(id, JSON.parse(json) as object);
+    return known.get(id) as Tables[Table] | undefined;
   }
 
   rows<Table extends keyof Tables & string>(table: Table): readonly Tables[Table][] {
@@ -84,6 +83,12 @@ export class DurableStore<Tables extends Record<string, object>> {
   subscribe(listener: () => void): () => void {
     const id = this.#store.addTablesListener(listener);
     return () => void this.#store.delListener(id);
+  }
+
+  #decodedOf(table: string): Map<string, object> {
+    const known = this.#decoded.get(table) ?? new Map<string, object>();
+    this.#decoded.set(table, known);
+    return known;
   }
 
   #json(table: string, id: string): string | null {

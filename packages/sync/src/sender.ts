@@ -80,6 +80,12 @@ export function createSender(
   }
 
   async function send(queued: PendingAction, channel: Channel): Promise<number> {
+    if (queued.kind === 'profile') {
+      // After a restore, the sync puts earlier edits back in the queue. Sent after this one, they would undo it.
+      await currentSession()?.sync();
+      const first = inOrder(queue.rows('actions')).find((each) => laneOf(each) === laneOf(queued));
+      if (first?.id !== queued.id) return 0;
+    }
     const action = { ...queued, uploadKeys: { ...queued.uploadKeys } };
     for (const name of filesOf(action).filter((file) => !(file in action.uploadKeys))) {
       const upload = await uploadInTurn(() => uploadFile(platform, channel, name, action.lastFailure));
