@@ -291,6 +291,7 @@ test('a step that sends nothing makes no query', async () => {
   const assignment = await agent.workUntil(task, 'started');
   const ledger = {
     settings: { sendTrackingLinks: true },
+    lateEvidence: [],
     happenings: [{ kind: 'stepped', task, assignment, event: assignment.events.at(-1) }],
   };
 

@@ -96,6 +96,7 @@ test('a delivery is given up after ten tries, can be resent, and leaves the log 
   const { server, receiver, path, log } = await givenWebhook();
   for (let tries = 0; tries < 10; tries++) receiver.answerNext({ status: 404 });
   await server.office.post(`${path}/test`);
+  await server.passTime(0);
   for (let tries = 0; tries < 11; tries++) await server.passTime(27 * HOUR);
   const [failed] = await log('?state=failed');
   expect(failed).toMatchObject({ type: 'webhook.test', attempts: 10, retryAt: null });
