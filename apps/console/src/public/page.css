@@ -125,7 +125,7 @@ header {
   place-items: center;
   box-sizing: border-box;
   min-height: 56px;
-  padding: 0.5rem 1rem;
+  padding: 0.625rem 1rem 0.375rem;
   border: 2px solid var(--outline);
   border-radius: 10px;
   background: var(--surface);
@@ -211,13 +211,13 @@ header {
   background: var(--surface);
 }
 
-details {
+.folded {
   border-block: 1px solid var(--rule);
 }
-summary {
+.folded summary {
   padding-block: 1rem;
   cursor: pointer;
 }
-details p {
+.folded p {
   margin-bottom: 1rem;
 }

@@ -54,16 +54,24 @@ export async function settle(
       .execute();
   }
   // An app that was removed from its phone says nothing about the channel.
-  if (outcome.kind !== 'gone') {
-    const state = lastTry(outcome, tx.now);
-    await tx.query
-      .insertInto('channelStates')
-      .values({ channel, ...state })
-      .onConflict((conflict) => conflict.column('channel').doUpdateSet(state))
-      .execute();
-  }
+  if (outcome.kind !== 'gone') await recordState(tx, channel, lastTry(outcome, tx.now));
   tx.announce({ kind: 'office', topic: 'messages', id: channel });
   return retryAt === null ? undefined : { retryAt };
+}
+
+async function recordState(tx: Transaction, channel: Channel, state: LastTry): Promise<void> {
+  const known = await tx.query
+    .selectFrom('channelStates')
+    .selectAll()
+    .where('channel', '=', channel)
+    .executeTakeFirst();
+  // A burst of pushes must not queue for this one row's lock.
+  if (known?.cause === state.cause && tx.now - (known.lastTriedAt ?? 0) < SECOND) return;
+  await tx.query
+    .insertInto('channelStates')
+    .values({ channel, ...state })
+    .onConflict((conflict) => conflict.column('channel').doUpdateSet(state))
+    .execute();
 }
 
 function backoff(attempts: number): number {

@@ -46,7 +46,7 @@ function deletion({ email, phone }: SupportInfo): HTMLElement {
   const contact = email || phone;
   return el(
     'details',
-    { id: DELETION_ID, ...(location.hash === `#${DELETION_ID}` && { open: '' }) },
+    { id: DELETION_ID, class: 'folded', ...(location.hash === `#${DELETION_ID}` && { open: '' }) },
     el('summary', {}, title),
     el('p', {}, how),
     contact

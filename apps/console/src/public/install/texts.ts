@@ -7,7 +7,7 @@ export const TEXTS = {
     'This address does not use HTTPS, so location, notifications and offline use will not work. Tell your dispatcher.',
   install: 'Install the app',
   getApp: { ios: 'Get it for iPhone', android: 'Get it for Android' },
-  connect: 'Come back here and connect it',
+  connect: 'Come back to connect it',
   openApp: 'Open the app',
   openInBrowser: 'Open it in your browser',
   openWebApp: 'Open the web app',
@@ -24,7 +24,7 @@ export const TEXTS = {
   deletion: {
     title: 'Delete your account',
     how: 'In the app, open the menu, then Profile, then Delete account. You need not install anything: the web app does the same.',
-    kept: 'Your name, contact details, picture, sign-up answers and last position are erased. The dates and fees of your work stay in the books.',
+    kept: 'Your name, contact details, picture, sign-up answers and last position are erased. Your tasks, their proofs and your pay stay in the books, without your name.',
     ask: 'If you cannot log in, ask your dispatcher.',
     askAt: 'If you cannot log in, ask for it at ',
   },

@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import type { Tracking } from '@field-agent/contract';
-import { MapLibreMap, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
+import { MapLibreMap, Marker, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { MAP_COLORS, type MapPin } from '../../ui/map/content.ts';
 import { addLayers, drawPins, framePoints, veilStreets } from '../../ui/map/layers.ts';
@@ -15,6 +15,9 @@ setWorkerUrl(workerUrl);
 export function openMap(container: HTMLElement, styleUrl: string): RideMap {
   // Starting with no streets shows the pins at once, and also when the street map never comes.
   const map = new MapLibreMap({ container, style: { version: 8, sources: {}, layers: [] }, cooperativeGestures: true });
+  // Keeps the pins clear of the map's credits.
+  map.setPadding({ bottom: 32 });
+  const door = new Marker({ color: MAP_COLORS.green });
   let pins: MapPin[] = [];
   let followsRide = true;
 
@@ -33,13 +36,12 @@ export function openMap(container: HTMLElement, styleUrl: string): RideMap {
   return {
     show({ firstName, position, destination }) {
       const [initial] = firstName;
-      pins = [
-        destination && { ...destination, id: 'customer', text: TEXTS.you },
-        position && { ...position, id: 'agent', text: initial, color: MAP_COLORS.yellow },
-      ].filter((pin) => pin !== null);
+      pins = position ? [{ ...position, id: 'agent', text: initial, color: MAP_COLORS.yellow }] : [];
+      if (destination) door.setLngLat(destination).addTo(map);
+      else door.remove();
       map.getCanvas().setAttribute('aria-label', TEXTS.map(firstName));
       drawPins(map, 'pins', pins);
-      if (followsRide) framePoints(map.resize(), pins);
+      if (followsRide) framePoints(map.resize(), destination ? [...pins, destination] : pins);
     },
   };
 }

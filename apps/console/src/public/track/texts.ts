@@ -29,8 +29,6 @@ export const TEXTS = {
   today: (time: string): string => `Today, ${time}`,
   progress: 'Progress',
   map: (firstName: string): string => `Map of where ${firstName} is`,
-  /** On a pin, which has room for three letters. */
-  you: 'You',
   call: 'Call us',
   write: 'Write to us',
   loading: 'Loading…',
