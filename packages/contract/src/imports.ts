@@ -149,6 +149,7 @@ export const importEndpoints = {
   'POST /office/imports/preview': {
     ...sheetUpload,
     summary: 'See how a sheet is read',
+    changesNothing: true,
     description: 'A dry run that lists the first 50 tasks, and gives open questions with the columns instead of a 422.',
     query: Input(ImportOptions.properties),
     problems: ['too_large', 'sheet_unreadable'],

@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 import { IMPORT_LIMITS, type ImportedTask, ImportOptions, type ImportReport } from '@field-agent/contract';
 import { readConfig } from '../config.ts';
 import { SQLITE_FILE } from '../db/database.ts';
+import { announceThroughServer } from '../imports/announce.ts';
 import { importSheet } from '../imports/import-sheet.ts';
 import { howToAnswer } from '../imports/questions.ts';
 import { ReplyWriter } from '../imports/reply-writer.ts';
@@ -83,7 +84,9 @@ async function importFile({ file, options, dryRun, json }: Arguments): Promise<v
     options,
     dryRun,
     actor: { by: 'office', byName: 'Command line' },
-    onBatch(tasks, { done, total }) {
+    async onBatch(tasks, { done, total }) {
+      const ids = tasks.flatMap(({ id }) => id ?? []);
+      if (ids.length > 0 && !config.databaseUrl) await services.db.write((tx) => announceThroughServer(tx, ids));
       if (json) writer.add(tasks);
       else if (dryRun && tasks.length > 0) console.log(tasks.map(describe).join('\n'));
       if (process.stderr.isTTY && !dryRun) process.stderr.write(`\r${done} of ${total}${done === total ? '\n' : ''}`);

@@ -14,7 +14,7 @@ const SPELLINGS = {
 
 function partsOf(text: string): { unit: string; isNegative: boolean; figures: string } {
   const [, before, minus, figures = '', after] = AMOUNT.exec(plainFigures(text)) ?? [];
-  return { unit: before ?? after ?? '', isNegative: !!minus, figures: figures.replace(/[' ’]/g, '') };
+  return { unit: before ?? after ?? '', isNegative: !!minus, figures: figures.replace(/[' ’](?=\d{3})/g, '') };
 }
 
 /** What an amount's own spelling shows. 1.234 can be read `either` way, and 1234 shows nothing. */

@@ -35,8 +35,9 @@ export function describeGoods(rows: Row[]): string {
 }
 
 function itemsIn(row: Row): string[] {
-  const quantities = row.texts('quantity');
-  return row.texts('item').flatMap((text, index) => {
+  const items = row.texts('item');
+  const quantities = items.length > 1 ? row.texts('quantity') : [row.text('quantity')];
+  return items.flatMap((text, index) => {
     // WooCommerce packs an item into one cell: name:Sourdough|product_id:7|quantity:2
     const packed = (key: string): string | undefined =>
       text.includes('|') ? new RegExp(`(?:^|\\|)${key}:([^|]*)`).exec(text)?.[1] : undefined;

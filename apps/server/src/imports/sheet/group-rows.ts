@@ -3,11 +3,7 @@ import { keyword } from './cells.ts';
 import type { Row } from './row.ts';
 
 /** The rows of one order: its line items, or its pickup and its drop. */
-export type RowGroup = {
-  rows: [Row, ...Row[]];
-  /** An earlier row with this order's id and another address. */
-  clash?: Row;
-};
+export type RowGroup = { rows: [Row, ...Row[]] };
 
 export function isPickupRow(row: Row): boolean {
   const type = row.text('stopType');
@@ -23,6 +19,12 @@ function isTicked(row: Row, type: string): boolean {
 /** Detrack's sheet of collections differs from its sheet of deliveries in the headers alone. */
 function isCollection(row: Row): boolean {
   return /^collect.?from/i.test(row.columnName('customerName'));
+}
+
+function isAnotherStop(row: Row, stop: Row): boolean {
+  return (['address', 'start'] as const).some(
+    (field) => row.text(field) && addressKey(row.text(field)) !== addressKey(stop.text(field)),
+  );
 }
 
 export function groupRows(rows: Row[]): RowGroup[] {
@@ -44,12 +46,7 @@ export function groupRows(rows: Row[]): RowGroup[] {
     const address = row.text('address');
     let group = byOrder.get(key);
     const stop = group?.[kind];
-
-    if (address && stop && addressKey(stop.text('address')) !== addressKey(address)) {
-      groups.push({ rows: [row], clash: stop });
-      continue;
-    }
-    if (group) group.rows.push(row);
+    if (group && !(address && stop && isAnotherStop(row, stop))) group.rows.push(row);
     else {
       group = { rows: [row] };
       groups.push(group);

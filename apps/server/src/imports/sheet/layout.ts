@@ -26,11 +26,11 @@ const ROWS_SAMPLED = 200;
 const SHOP_HEADER = /^(lineitemname|financialstatus|ordertotal|orderkey)$/;
 
 export function layOut({ name: sheetName, rows: grid }: Grid, { remembered, corrections }: MappingSources): Layout {
-  const headerAt = findHeader(grid.slice(0, TOP_ROWS));
-  const header = grid[headerAt];
+  const { at: tableAt, hasHeader } = findTable(grid.slice(0, TOP_ROWS));
+  const header = hasHeader ? grid[tableAt] : undefined;
   const isData = (cells: Cell[], index: number): boolean =>
-    index > headerAt && !isBlank(cells) && !header?.every((name, at) => name === cells[at]);
-  const top = grid.slice(0, headerAt + ROWS_SAMPLED).filter(isData);
+    index >= tableAt && !isBlank(cells) && !header?.every((name, at) => name === cells[at]);
+  const top = grid.slice(0, tableAt + ROWS_SAMPLED).filter(isData);
   const usualWidth = commonest(top.map((cells) => cells.length)) ?? 0;
 
   const sampled = Array.from({ length: header?.length ?? usualWidth }, (_, index) => ({
@@ -53,7 +53,7 @@ export function layOut({ name: sheetName, rows: grid }: Grid, { remembered, corr
   grid.forEach((cells, index) => isData(cells, index) && rows.push(new Row(index + 1, cells, shape)));
   return {
     sheetName,
-    hasHeader: header !== undefined,
+    hasHeader,
     isRemembered: known !== undefined,
     isShopExport: columns.some(({ name }) => SHOP_HEADER.test(keyword(name))),
     columns,
@@ -62,19 +62,19 @@ export function layOut({ name: sheetName, rows: grid }: Grid, { remembered, corr
   };
 }
 
-/** -1 for a sheet that starts with its data. */
-function findHeader(top: Cell[][]): number {
+/** Where the table starts, below any title. */
+function findTable(top: Cell[][]): { at: number; hasHeader: boolean } {
   const scores = top.map(countKnownNames);
   const best = Math.max(...scores);
-  if (best >= 2) return scores.indexOf(best);
+  if (best >= 2) return { at: scores.indexOf(best), hasHeader: true };
 
   const texts = top.map((cells) => cells.map((cell) => cellText(cell)).filter(Boolean));
   const namesAddress = texts.findIndex((cells) => cells.some((text) => meaningOf(text)?.field === 'address'));
-  if (namesAddress >= 0) return namesAddress;
-  // Headers that are not known are still words, while an order has a house number, a phone number or a date.
+  if (namesAddress >= 0) return { at: namesAddress, hasHeader: true };
   const usualWidth = commonest(texts.map((cells) => cells.length).filter(Boolean)) ?? 1;
-  const first = texts.findIndex((cells) => cells.length >= Math.min(usualWidth, 3));
-  return texts[first]?.some((text) => /^\d|\d\d|\d[ ,]/.test(text)) ? -1 : first;
+  const at = texts.findIndex((cells) => cells.length >= Math.min(usualWidth, 3));
+  // Headers that are not known are still words, while an order has a house number, a phone number or a date.
+  return { at, hasHeader: !texts[at]?.some((text) => /^\d|\d\d|\d[ ,]/.test(text)) };
 }
 
 function correct(columns: SheetColumn[], corrections: MappingSources['corrections']): void {

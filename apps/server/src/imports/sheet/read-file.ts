@@ -51,15 +51,18 @@ function unclosedQuote(rowsBefore: number): SheetFault {
   return new SheetFault(`Row ${rowsBefore + 1} has a cell that opens with a quotation mark and does not close it`);
 }
 
-/** The one under which the most column names are known, or else the rows are widest. */
+/** The one under which the most column names are known and the rows fit their header, or else the rows are widest. */
 function delimiterOf(text: string): string {
   const top = text.slice(0, 100_000);
   const trials = [',', ';', '\t', '|'].map((delimiter) => {
     const rows = parse(top, { ...CSV, delimiter, to: TOP_ROWS, skip_empty_lines: true, skip_records_with_error: true });
-    const names = Math.max(0, ...rows.map(countKnownNames));
-    return { delimiter, names, width: commonest(rows.map((row) => row.length)) ?? 0 };
+    const scores = rows.map(countKnownNames);
+    const names = Math.max(0, ...scores);
+    const width = commonest(rows.map((row) => row.length)) ?? 0;
+    const headerWidth = rows[scores.indexOf(names)]?.length ?? 0;
+    return { delimiter, names, fit: names > 0 ? -Math.abs(width - headerWidth) : width };
   });
-  return trials.sort((a, b) => b.names - a.names || b.width - a.width)[0]?.delimiter ?? ',';
+  return trials.sort((a, b) => b.names - a.names || b.fit - a.fit)[0]?.delimiter ?? ',';
 }
 
 async function readWorkbook(bytes: Uint8Array, limits: Limits): Promise<Grid[]> {

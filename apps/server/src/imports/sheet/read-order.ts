@@ -38,6 +38,7 @@ const digest = (parts: unknown[]): string => hash('sha256', JSON.stringify(parts
 export function orderReader(context: OrderContext): (groups: RowGroup[]) => OrderBatch {
   const { settings, options } = context;
   const merchantsByName = Map.groupBy(context.merchants, ({ name }) => keyword(name));
+  const rowsByKey = new Map<string, number>();
   const twins = new Map<string, number>();
 
   function money(row: Row, field: SheetField): Money | undefined {
@@ -105,8 +106,13 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
 
     const place = addressKey(drop.address) || drop.point;
     const order = { row: row.number, task, day, addressHash: digest([place]) };
-    if (task.externalId && context.isShopExport) return { ...order, day: undefined, key: `shop ${task.externalId}` };
-    if (task.externalId) return { ...order, key: `${day} id ${task.externalId}` };
+    if (task.externalId) {
+      const key = `${context.isShopExport ? 'shop' : day} id ${task.externalId}`;
+      const earlier = rowsByKey.get(key);
+      if (earlier) throw row.fault('orderId', `is also the id of row ${earlier}, which has another address or time`);
+      rowsByKey.set(key, row.number);
+      return { ...order, key, day: context.isShopExport ? undefined : day };
+    }
     // Leaves out what is given for all rows, and what people mend between two tries: phone, pin and fee.
     const content = digest([place, keyword(drop.name), addressKey(ownPickup.address), schedule, task.dispatchNotes]);
     // Two equal rows are two parcels.
@@ -115,11 +121,10 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
     return { ...order, key: `${day} ${content} ${nth}` };
   }
 
-  function readGroup({ rows, clash }: RowGroup, batch: OrderBatch): void {
+  function readGroup({ rows }: RowGroup, batch: OrderBatch): void {
     const [first] = rows;
     if (first.isTotal()) return;
     for (const row of rows) row.checkWidth();
-    if (clash) throw first.fault('orderId', `is also the id of row ${clash.number}, which has another address`);
 
     const { drops, pickups } = Object.groupBy(rows, (row) => (isPickupRow(row) ? 'pickups' : 'drops'));
     const lines = drops ?? rows;

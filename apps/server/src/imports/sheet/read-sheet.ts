@@ -107,7 +107,8 @@ function layoutNotes(layout: Layout, groups: RowGroup[], defaultDay: string): (s
   };
   return [
     layout.isRemembered && 'The columns are read as they were last corrected.',
-    !layout.hasHeader && !layout.isRemembered && 'The sheet has no header, so its columns are known by what they hold.',
+    !layout.hasHeader &&
+      `The sheet has no header. Its orders start in row ${layout.rows[0]?.number}; check the columns.`,
     layout.rows.length === 0 && 'The sheet has no rows below its header.',
     gaps('date', `the day is ${defaultDay}`),
     gaps('fee', 'the fee for all rows applies'),

@@ -43,7 +43,9 @@ export function recogniseByName(columns: Sampled[]): SheetField[] {
     // Whoever pays may live elsewhere, but theirs is often the only phone number.
     if (hasOwnAddress && /^billing(?!phone|email)/.test(key)) return undefined;
     if (key.startsWith('productitem') && has(/^lineitem1$/)) return undefined;
-    return meaningOf(name);
+    const meaning = meaningOf(name);
+    // Of two columns called "Address", either may be the pickup's.
+    return keys.indexOf(key) === keys.lastIndexOf(key) || meaning?.field === 'notes' ? meaning : undefined;
   });
 
   return meanings.map((meaning, index) => {
