@@ -71,8 +71,8 @@ function findTable(top: Cell[][]): { at: number; hasHeader: boolean } {
   const texts = top.map((cells) => cells.map((cell) => cellText(cell)).filter(Boolean));
   const namesAddress = texts.findIndex((cells) => cells.some((text) => meaningOf(text)?.field === 'address'));
   if (namesAddress >= 0) return { at: namesAddress, hasHeader: true };
-  const usualWidth = commonest(texts.map((cells) => cells.length).filter(Boolean)) ?? 1;
-  const at = texts.findIndex((cells) => cells.length >= Math.min(usualWidth, 3));
+  const widest = Math.max(1, ...texts.map((cells) => cells.length));
+  const at = texts.findIndex((cells) => cells.length >= Math.min(widest, 3));
   // Headers that are not known are still words, while an order has a house number, a phone number or a date.
   return { at, hasHeader: !texts[at]?.some((text) => /^\d|\d\d|\d[ ,]/.test(text)) };
 }

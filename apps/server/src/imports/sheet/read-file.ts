@@ -58,8 +58,8 @@ function delimiterOf(text: string): string {
     const rows = parse(top, { ...CSV, delimiter, to: TOP_ROWS, skip_empty_lines: true, skip_records_with_error: true });
     const scores = rows.map(countKnownNames);
     const names = Math.max(0, ...scores);
-    const width = commonest(rows.map((row) => row.length)) ?? 0;
-    const headerWidth = rows[scores.indexOf(names)]?.length ?? 0;
+    const [headerWidth = 0, ...widths] = rows.slice(scores.indexOf(names)).map((row) => row.length);
+    const width = commonest(widths) ?? headerWidth;
     return { delimiter, names, fit: names > 0 ? -Math.abs(width - headerWidth) : width };
   });
   return trials.sort((a, b) => b.names - a.names || b.fit - a.fit)[0]?.delimiter ?? ',';
