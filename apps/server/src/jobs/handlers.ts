@@ -1,3 +1,4 @@
+import { importedTasksHandler } from '../imports/announce.ts';
 import { letterHandler } from '../messages/outbox.ts';
 import { pushHandler } from '../messages/push.ts';
 import { roundPushHandler } from '../messages/task-pushes.ts';
@@ -13,4 +14,5 @@ export const JOB_HANDLERS: JobHandler<unknown>[] = [
   letterHandler,
   deliveryHandler,
   removeFileHandler,
+  importedTasksHandler,
 ];
