@@ -7,7 +7,7 @@ const LONGEST_ENTRY = 500;
 const LONGEST_NAME = 200;
 const EMAIL = /(?<![^\s,;|<>"():])[^\s,;|<>"():@]*@[^\s,;|<>"():]*/g;
 // It starts like a number, so that the 1 of "Sample Rider 1 0151 …" stays with the name.
-const PHONE = /(?:\(?\+\d|\(\d|\b0|\b\d{2})[\d ()./-]{4,}\d/g;
+const PHONE = /(?:\(?\+\d|\(\d|\b0|\b\d{3}|(?<=^|[,;:|\t] ?)\d)[\d ()./-]{4,}\d/g;
 const SEPARATORS = /[\s,;|<>"()]+/;
 const HEADING = /\b(e-?mail|phone|mobile|number)\b/i;
 // A mail program gives all on one line: `A <a@example.com>, B <b@example.com>`, or the bare addresses.
