@@ -1,5 +1,5 @@
 import { api } from '@field-agent/contract';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { callerAt, fileForm, OFFICE_API_KEY, PASSWORD } from './support/fleet.ts';
 import { brokenValues, oddValues, ordinaryValue } from './support/schema-inputs.ts';
@@ -94,7 +94,7 @@ test(`odd input within a schema never makes the server fail (seed ${SEED})`, asy
       ...Object.fromEntries(parts.map((part) => [part, oddValues(endpoint[part], known)])),
       ...(endpoint.body === 'file' && { body: fc.uint8Array().map((bytes) => fileForm(bytes)) }),
     });
-    for (const input of fc.sample(inputs, { seed: SEED, numRuns: RUNS })) {
+    for (const input of await fc.sample(inputs, { seed: SEED, numRuns: RUNS })) {
       expect.soft((await send(input)).status, `${route} with ${JSON.stringify(input).slice(0, 600)}`).toBeLessThan(500);
     }
   });

@@ -1,5 +1,6 @@
 import type { AgentGroup, QueryOf, ReplyOf } from '@field-agent/contract';
 import type { UserRow } from '../accounts/tables.ts';
+import { plain } from '../board/search.ts';
 import type { Reader } from '../db/database.ts';
 import { listAgents } from './queries.ts';
 
@@ -49,8 +50,4 @@ export async function searchRoster(
 function groupOf({ state, inviteExpiresAt }: Pick<UserRow, 'state' | 'inviteExpiresAt'>): AgentGroup {
   if (state === 'approved') return inviteExpiresAt === null ? 'active' : 'invited';
   return state === 'pending' ? state : 'deactivated';
-}
-
-function plain(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }

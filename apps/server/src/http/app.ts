@@ -54,6 +54,8 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
     // Fastify's own lines hold the whole URL, and some URLs hold a token.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendProblem,
+    // Above every schema's own limit, whose refusal names the field.
+    routerOptions: { maxParamLength: 1000 },
     trustProxy: services.config.trustedProxies,
     // Long enough for photos over a very slow link.
     requestTimeout: 30 * MINUTE,

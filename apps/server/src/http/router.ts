@@ -55,7 +55,12 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
       },
       preValidation(request, _, done) {
         if (takesJson) request.body ??= {};
-        done();
+        // A form is not read into the body, so its fields would be lost without a word.
+        done(
+          takesJson && request.isMultipart()
+            ? new Refusal('unsupported_media_type', 'Send application/json')
+            : undefined,
+        );
       },
       async handler(request, reply) {
         void reply.code(statuses?.[0] ?? 200);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { UPLOAD_LIMITS } from '@field-agent/contract';
+import { SECOND } from '@field-agent/domain';
 import type { FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import pLimit, { type LimitFunction } from 'p-limit';
@@ -10,6 +11,9 @@ import { consumeFile } from '../http/router.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { storeUpload } from './uploads.ts';
+
+/** A phone that loses its signal closes nothing, and its next try must not wait behind that one. */
+const LONGEST_SILENCE = 30 * SECOND;
 
 type Receiver = (caller: Caller, request: FastifyRequest) => Promise<{ key: string }>;
 
@@ -26,7 +30,11 @@ export function createReceiver(needs: Needs<'config' | 'db' | 'files' | 'clock' 
     await using spool = await open(path, 'wx+', 0o600);
     // Without a name, it is gone after a crash too, with the location that its metadata may hold.
     await rm(path);
-    await consumeFile(request, UPLOAD_LIMITS.bytes, (part) => spool.writeFile(part.file));
+    const silence = setTimeout(() => request.raw.destroy(), LONGEST_SILENCE);
+    await consumeFile(request, UPLOAD_LIMITS.bytes, (part) => {
+      request.raw.on('data', () => silence.refresh());
+      return spool.writeFile(part.file);
+    }).finally(() => clearTimeout(silence));
     return await beingStored(storeUpload, needs, caller.id, async () => {
       const { size } = await spool.stat();
       return (await spool.read(Buffer.alloc(size), 0, size, 0)).buffer;

@@ -1,5 +1,5 @@
 // Inputs derived from a JSON schema. None of them is a web address, so none makes the server call anybody.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** The first of each is ordinary, and the others are as odd as the schema allows. */
 const BY_FORMAT = {

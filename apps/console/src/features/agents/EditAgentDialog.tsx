@@ -3,10 +3,10 @@ import { Select, SimpleGrid, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { upperFirst } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { Temporal } from 'temporal-polyfill';
 import { useSettings } from '../../api/office.ts';
 import { useWrite } from '../../api/queries.ts';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
+import { fromWallClock, wallClock } from '../../ui/wall-clock.ts';
 import type { AgentDialogProps } from './AgentDialogs.tsx';
 
 export function EditAgentDialog({ agent, onClose }: AgentDialogProps): ReactNode {
@@ -20,12 +20,7 @@ export function EditAgentDialog({ agent, onClose }: AgentDialogProps): ReactNode
       vehicleType: agent.vehicleType,
       vehicleColour: agent.vehicleColour,
       vehiclePlate: agent.vehiclePlate,
-      shiftEndsAt: agent.shiftEndsAt
-        ? Temporal.Instant.from(agent.shiftEndsAt)
-            .toZonedDateTimeISO(timeZone)
-            .toPlainDateTime()
-            .toString({ smallestUnit: 'minute' })
-        : '',
+      shiftEndsAt: wallClock(agent.shiftEndsAt, timeZone),
       templateAnswers: Object.fromEntries(fields.map(({ key }) => [key, agent.templateAnswers[key] ?? ''])),
     },
   });
@@ -38,10 +33,7 @@ export function EditAgentDialog({ agent, onClose }: AgentDialogProps): ReactNode
       ...profile,
       templateAnswers:
         templateAnswers && (changesTo(before.templateAnswers, templateAnswers) as typeof templateAnswers),
-      shiftEndsAt:
-        shiftEndsAt === ''
-          ? null
-          : shiftEndsAt && Temporal.PlainDateTime.from(shiftEndsAt).toZonedDateTime(timeZone).toInstant().toString(),
+      shiftEndsAt: shiftEndsAt === '' ? null : shiftEndsAt && fromWallClock(shiftEndsAt, timeZone),
     };
     save.mutate({ params: { id: agent.id }, body });
   }

@@ -1,25 +1,15 @@
-import { CURRENCIES, REGIONS } from '@field-agent/domain';
-import { Button, Fieldset, PasswordInput, Select, Stack, TextInput } from '@mantine/core';
+import { Button, Fieldset, PasswordInput, Stack, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { useLocation, useNavigate } from 'react-router';
 import { storeTokens } from '../../api/client.ts';
 import { useWrite } from '../../api/queries.ts';
+import { BusinessFields } from '../settings/BusinessFields.tsx';
 import { Entrance } from './Entrance.tsx';
 import { PASSWORD_RULE } from './new-password.tsx';
 import classes from './sign-in.module.css';
 
 const browserTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-const timeZones = [...new Set([browserTimeZone, ...Intl.supportedValuesOf('timeZone')])];
-const regions = named(REGIONS, 'region');
-const currencies = named(CURRENCIES, 'currency');
-
-function named(codes: string[], type: 'region' | 'currency'): { value: string; label: string }[] {
-  const names = new Intl.DisplayNames('en', { type });
-  return codes
-    .map((value) => ({ value, label: `${names.of(value)} (${value})` }))
-    .sort((a, b) => a.label.localeCompare(b.label));
-}
 
 export function SetupPage(): ReactNode {
   const token = useLocation().hash.slice(1);
@@ -40,25 +30,15 @@ export function SetupPage(): ReactNode {
     },
   });
 
-  const choice = { searchable: true, required: true, allowDeselect: false };
   return (
     <Entrance
       title="Set up your business"
-      hint="You can change all of this later, under Settings."
+      hint="The details of the business can be changed later, under Settings."
       onSubmit={form.onSubmit((values) => setUp.mutate({ body: { ...values, token } }))}
     >
       <Fieldset variant="unstyled" classNames={{ legend: classes.legend }} legend="The business">
         <Stack gap="sm">
-          <TextInput label="Business name" required {...form.getInputProps('business.name')} />
-          <Select label="Time zone" data={timeZones} {...choice} {...form.getInputProps('business.timeZone')} />
-          <Select
-            label="Region"
-            description="Phone numbers without a country code are read as this country's."
-            data={regions}
-            {...choice}
-            {...form.getInputProps('business.region')}
-          />
-          <Select label="Currency" data={currencies} {...choice} {...form.getInputProps('business.currency')} />
+          <BusinessFields inputOf={(field) => form.getInputProps(`business.${field}`)} />
         </Stack>
       </Fieldset>
       <Fieldset variant="unstyled" classNames={{ legend: classes.legend }} legend="Your owner's account">
