@@ -1,5 +1,6 @@
 import type { Agent } from '@field-agent/contract';
 import { Anchor, Button, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Signpost } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link, useParams } from 'react-router';
 import { useMe } from '../../api/office.ts';
@@ -8,6 +9,7 @@ import { useFormat } from '../../ui/format.ts';
 import { Loaded } from '../../ui/Loaded.tsx';
 import { Page, Section } from '../../ui/Page.tsx';
 import { StreetMap } from '../../ui/StreetMap.tsx';
+import { AgentDevice } from '../messages/AgentDevice.tsx';
 import { actionsFor, type AgentAction } from './actions.tsx';
 import { AgentFacts } from './AgentFacts.tsx';
 import { AgentState } from './AgentState.tsx';
@@ -24,6 +26,9 @@ function AgentView({ agent }: { agent: Agent }): ReactNode {
   const [chosen, setChosen] = useState<AgentAction>();
   const buttons = (
     <>
+      <Button component={Link} to={`/?agent=${agent.id}`} variant="default" leftSection={<Signpost size={16} />}>
+        Tasks
+      </Button>
       {actionsFor(agent).map((action) => (
         <Button
           key={action.label}
@@ -53,6 +58,7 @@ function AgentView({ agent }: { agent: Agent }): ReactNode {
           <AgentFacts agent={agent} />
         </Section>
         <Stack gap="xl">
+          <AgentDevice agentId={agent.id} />
           <LastPosition agent={agent} />
         </Stack>
       </SimpleGrid>
