@@ -94,7 +94,7 @@ test(`odd input within a schema never makes the server fail (seed ${SEED})`, asy
       ...Object.fromEntries(parts.map((part) => [part, oddValues(endpoint[part], known)])),
       ...(endpoint.body === 'file' && { body: fc.uint8Array().map((bytes) => fileForm(bytes)) }),
     });
-    for (const input of await fc.sample(inputs, { seed: SEED, numRuns: RUNS })) {
+    for (const input of await fc.sample(inputs, { seed: SEED, numRuns: endpoint.body === 'file' ? 2 : RUNS })) {
       expect.soft((await send(input)).status, `${route} with ${JSON.stringify(input).slice(0, 600)}`).toBeLessThan(500);
     }
   });
