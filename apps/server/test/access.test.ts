@@ -61,7 +61,7 @@ test("every route and the socket admit only their roles, and show no agent anoth
     ["a deactivated agent's hand-in token", callerAt(url, deactivated.login.handInToken), 'hand_in'],
     ['a dispatcher', await givenStaff(server, 'dispatcher'), 'dispatcher'],
     ['the owner', await givenStaff(server, 'owner'), 'owner'],
-  ];
+  ] as const;
   const endsTheLogin = ['DELETE /me', 'POST /auth/logout'];
   const routes = [...Object.keys(api).filter((route) => !endsTheLogin.includes(route)), ...endsTheLogin];
 
