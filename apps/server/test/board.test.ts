@@ -100,3 +100,21 @@ test('the map shows those who are available or hold a task, and nobody off duty'
   expect(agents.map((agent) => agent.available)).toEqual([true, false, false]);
   expect((await home.get('/office/board/positions')).status).toBe(403);
 });
+
+test('a failure stays on the board for days, until it is retried or dismissed', async () => {
+  const { office, givenAgent, givenTask, passTime } = await givenServer();
+  const agent = await givenAgent();
+  const [retried, dismissed] = [
+    await givenTask({ agent, status: 'started' }),
+    await givenTask({ agent, status: 'started' }),
+  ];
+  for (const task of [retried, dismissed]) await agent.step(task, 'failed', { proof: { failureReason: 'Nobody in' } });
+  await passTime(5 * DAY);
+  const board = async () => (await office.get('/office/board/tasks')).body.tasks;
+  expect(await board()).toMatchObject([{ failureOpen: true }, { failureOpen: true }]);
+
+  await office.post('/office/tasks/bulk', { tasks: [{ id: retried.id }], retry: {} });
+  await office.post(`/office/tasks/${dismissed.id}/dismiss-failure`);
+
+  expect(await board()).toMatchObject([{ serviceCode: 'SRV-10003', status: 'unassigned' }]);
+});
