@@ -166,7 +166,7 @@ test('the board works by keyboard alone, in the dark, and says when the server i
   async function tabTo(text, key = 'Tab') {
     for (let stop = 0; stop < 40; stop++) {
       await keyboard.press(key);
-      if ((await focused.textContent()).startsWith(text)) return;
+      if ((await desk.evaluate(() => document.activeElement.textContent)).startsWith(text)) return;
     }
     throw new Error(`${key} never reaches ${text}`);
   }

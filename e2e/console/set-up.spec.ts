@@ -41,6 +41,7 @@ test('an owner changes each setting, and a dispatcher cannot', async ({ server, 
   await open('Dispatch');
   await desk.getByLabel('Manual').check();
   await desk.getByLabel('Seconds to answer').fill('45');
+  await desk.getByLabel('Bike').fill('12,5');
   await desk.getByLabel('Send customers a tracking link').check();
   await save();
 
@@ -67,17 +68,19 @@ test('an owner changes each setting, and a dispatcher cannot', async ({ server, 
   expect((await server.office.get('/office/settings')).body).toMatchObject({
     dispatchMode: 'manual',
     offerSeconds: 45,
+    vehicleSpeeds: { bike: 12.5 },
     sendTrackingLinks: true,
     taskTemplates: [{ name: 'Parcel', baseFee: '3.50' }],
     failureReasons: ['Customer refused', 'Wrong address', 'Order not available', 'Goods damaged', 'Vehicle problem'],
     signupTemplate: { fields: [{ label: 'District', type: 'dropdown', options: ['North', 'South'] }] },
   });
 
-  const owner = (await server.office.get('/office/staff')).body.staff[0];
-  await succeeded(
-    server.office.post('/office/staff', { name: 'Sample Partner', email: 'partner@example.com', role: 'owner' }),
+  const { key } = await succeeded(server.office.post('/office/keys', { name: 'Sample Desk', role: 'dispatcher' }));
+  await desk.evaluate(
+    (accessToken) => localStorage.setItem('field-agent-console', JSON.stringify({ accessToken })),
+    key,
   );
-  await succeeded(server.office.patch(`/office/staff/${owner.id}`, { role: 'dispatcher' }));
+  await desk.reload();
   await expect(desk.getByText('Only an owner can open this page')).toBeVisible();
   await expect(desk.getByRole('link', { name: 'Staff' })).toBeHidden();
 });

@@ -8,7 +8,7 @@ import { useSettingsForm } from './useSettingsForm.ts';
 
 export function BusinessPage(): ReactNode {
   const { name, timeZone, region, currency, support } = useSettings();
-  const editing = useSettingsForm({ name, timeZone, region, currency, support });
+  const editing = useSettingsForm({ name, timeZone, region, currency, support }, (values) => values);
   const inputOf = editing.form.getInputProps;
   return (
     <Page title="Business">

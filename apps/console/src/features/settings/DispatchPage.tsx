@@ -1,4 +1,5 @@
-import { Anchor, NumberInput, Radio, Stack, Switch, Text } from '@mantine/core';
+import type { VehicleType } from '@field-agent/domain';
+import { Anchor, NumberInput, Radio, SimpleGrid, Stack, Switch, Text, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useSettings } from '../../api/office.ts';
@@ -7,9 +8,24 @@ import { SettingsForm } from './SettingsForm.tsx';
 import { useCanWriteToPeople } from './useCanWriteToPeople.ts';
 import { useSettingsForm } from './useSettingsForm.ts';
 
+const VEHICLES: Record<VehicleType, string> = { bike: 'Bike', scooter: 'Scooter', car: 'Car', van: 'Van' };
+
+function forEachVehicle<From, To>(
+  { bike, scooter, car, van }: Record<VehicleType, From>,
+  convert: (value: From) => To,
+): Record<VehicleType, To> {
+  return { bike: convert(bike), scooter: convert(scooter), car: convert(car), van: convert(van) };
+}
+
 export function DispatchPage(): ReactNode {
-  const { dispatchMode, offerSeconds, sendTrackingLinks } = useSettings();
-  const editing = useSettingsForm({ dispatchMode, offerSeconds, sendTrackingLinks });
+  const { dispatchMode, offerSeconds, sendTrackingLinks, vehicleSpeeds } = useSettings();
+  const editing = useSettingsForm(
+    { dispatchMode, offerSeconds, sendTrackingLinks, vehicleSpeeds: forEachVehicle(vehicleSpeeds, String) },
+    (values) => ({
+      ...values,
+      vehicleSpeeds: forEachVehicle(values.vehicleSpeeds, (typed) => Number(typed.replace(',', '.'))),
+    }),
+  );
   const inputOf = editing.form.getInputProps;
   return (
     <Page title="Dispatch">
@@ -35,11 +51,26 @@ export function DispatchPage(): ReactNode {
             maw="16rem"
             required
             hideControls
-            min={1}
-            max={3600}
             allowDecimal={false}
             {...inputOf('offerSeconds')}
           />
+        </Section>
+        <Section
+          title="Speed in town"
+          description="In km/h along the straight line. Dispatch and planning estimate rides with it."
+        >
+          <SimpleGrid cols={{ base: 2, xs: 4 }}>
+            {Object.entries(VEHICLES).map(([type, label]) => (
+              <TextInput
+                key={type}
+                label={label}
+                required
+                inputMode="decimal"
+                pattern=" *[0-9]+([.,][0-9]+)? *"
+                {...inputOf(`vehicleSpeeds.${type}`)}
+              />
+            ))}
+          </SimpleGrid>
         </Section>
         <Section title="Customers">
           <Switch
