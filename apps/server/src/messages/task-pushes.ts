@@ -18,7 +18,6 @@ const ROUND_PUSH: JobKind<{ phone: Phone; timing: Timing }> = { name: 'send_roun
 
 /** One push per phone and kind of news, however many tasks it is about. */
 export async function queuePushes(tx: Transaction, ledger: Ledger): Promise<void> {
-  if (ledger.happenings.filter(({ kind }) => kind === 'created').length > 1) await keepGathering(tx);
   const newsByAgent = Map.groupBy(ledger.happenings.flatMap(newsIn), ({ assignment }) => assignment.agentId);
   if (newsByAgent.size === 0) return;
 
@@ -77,20 +76,6 @@ function toPush(
   const count = new Set(tasks.map(({ id }) => id)).size;
   const only = count === 1 ? tasks[0] : undefined;
   return { ...PUSH_TEXTS[kind](count, only?.serviceCode ?? ''), ...timing, data: { kind, agentId, taskId: only?.id } };
-}
-
-/** An import commits in parts, and an agent's next row may be many parts away. */
-async function keepGathering(tx: Transaction): Promise<void> {
-  const gathering = tx.query
-    .selectFrom('jobs')
-    .select('id')
-    .where('kind', '=', ROUND_PUSH.name)
-    .where('attempts', '=', 0);
-  const jobs = await tx.lockRows(gathering, { skipLocked: true }).execute();
-  await tx.updateRows(
-    'jobs',
-    jobs.map(({ id }) => ({ id, runAt: tx.now + GATHERS_FOR })),
-  );
 }
 
 export const roundPushHandler: JobHandler<{ phone: Phone; timing: Timing }> = {
