@@ -10,7 +10,9 @@ const { values } = parseArgs({
 if (!/^\d+$/.test(values.seed) || !/^[1-9]\d*$/.test(values.shifts)) fail('--seed and --shifts take whole numbers.');
 
 const totals = new Map<string, number>();
-const shifts = Number(values.shifts);
+let shifts = Number(values.shifts);
+// A long run can be cut short. It finishes its seed, and still prints its counts.
+process.on('SIGINT', () => (shifts = 0));
 for (let seed = Number(values.seed), done = 0; done < shifts; seed++, done += SHIFTS_PER_SEED) {
   const counts = await simulate(seed, Math.min(SHIFTS_PER_SEED, shifts - done)).catch((error: unknown) => {
     console.error(error);
