@@ -22,8 +22,11 @@ test('a 120-row sheet with one impossible date, imported twice, makes 119 tasks'
   await choose(desk, sheet);
   await desk.getByLabel("Agent's fee").fill('4,50');
   await expect(desk.getByRole('row', { name: /^2 Sample Customer 1 / })).toContainText('€4.50');
+  await desk.route(/office\/imports\?/, async (request) => {
+    await expect(desk.getByRole('progressbar', { name: 'Import progress' })).toBeAttached();
+    await request.continue();
+  });
   await press(desk, 'Import 119 tasks');
-  await expect(desk.getByRole('progressbar', { name: 'Import progress' })).toBeAttached();
   await expect(desk.getByText('119 tasks imported')).toBeVisible();
   await expect(desk.getByRole('row', { name: '58 Date "31.02.2037" is not a date that exists' })).toBeVisible();
 

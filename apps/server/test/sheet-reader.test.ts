@@ -6,7 +6,7 @@ import { readSheet } from '../src/imports/sheet/read-sheet.ts';
 const BERLIN = { timeZone: 'Europe/Berlin', region: 'DE', currency: 'EUR', taskTemplates: [] };
 
 async function read(file, { options = {}, limits, merchants = [], ...settings } = {}) {
-  const { summary, readOrders } = await readSheet({
+  const { summary, nextOrders } = await readSheet({
     bytes: Array.isArray(file) ? Buffer.from(file.join('\n')) : file,
     limits: { ...IMPORT_LIMITS, ...limits },
     settings: { ...BERLIN, ...settings },
@@ -16,7 +16,7 @@ async function read(file, { options = {}, limits, merchants = [], ...settings } 
     remembered: [],
     corrections: new Map(),
   });
-  const { orders, skipped, rejected } = readOrders(0, summary.orderCount);
+  const { orders, skipped, rejected } = nextOrders(summary.orderCount);
   return { ...summary, skipped, rejected, tasks: orders.map(({ task }) => task), keys: orders.map(({ key }) => key) };
 }
 

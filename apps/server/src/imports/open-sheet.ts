@@ -20,7 +20,7 @@ const TIME_TO_PARSE = 2 * MINUTE;
 export function openSheet(request: SheetRequest): SheetReader {
   const worker = new Worker(new URL('sheet-worker.ts', import.meta.url), {
     workerData: request,
-    resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 16 },
+    resourceLimits: { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 8 },
   });
   const messages = on(worker, 'message', { close: ['exit'] });
 
@@ -44,10 +44,10 @@ export function openSheet(request: SheetRequest): SheetReader {
       return first;
     },
     async *batches(orderCount, size) {
-      worker.postMessage([0, size]);
+      worker.postMessage(size);
       for (let to = size; to - size < orderCount; to += size) {
         const batch = await receive<OrderBatch>();
-        worker.postMessage([to, to + size]);
+        worker.postMessage(size);
         yield { ...batch, done: Math.min(to, orderCount) };
       }
     },

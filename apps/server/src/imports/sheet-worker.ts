@@ -5,7 +5,7 @@ import { readSheet, type SheetRequest } from './sheet/read-sheet.ts';
 
 try {
   const sheet = await readSheet(workerData as SheetRequest);
-  parentPort?.on('message', ([from, to]: [number, number]) => parentPort?.postMessage(sheet.readOrders(from, to)));
+  parentPort?.on('message', (count: number) => parentPort?.postMessage(sheet.nextOrders(count)));
   parentPort?.postMessage(sheet.summary);
 } catch (error) {
   if (!(error instanceof SheetFault)) throw error;

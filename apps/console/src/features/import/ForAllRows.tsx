@@ -27,7 +27,7 @@ export function ForAllRows({ options, errors, onChange }: Props): ReactNode {
   const { pickupAddress: address = '', pickupLat: lat = null, pickupLng: lng = null } = options;
 
   return (
-    <Section title="For all rows" description="Used wherever the sheet has no value of its own.">
+    <Section title="For all rows" description="Used where the sheet has no value.">
       <SimpleGrid cols={{ base: 1, xs: 2, md: 1 }} verticalSpacing="sm">
         <TextInput label="Day" type="date" {...typed('day')} />
         {taskTemplates.length > 0 && (

@@ -10,11 +10,16 @@ import { ForAllRows } from './ForAllRows.tsx';
 import { ImportResult } from './ImportResult.tsx';
 import { ReadingTabs } from './ReadingTabs.tsx';
 import { Spelling } from './Spelling.tsx';
-import { useImport, usePreview } from './use-import.ts';
+import { type ImportReply, useImport, usePreview } from './use-import.ts';
 
 /** A browser also fails to send a file that was saved again after it was chosen. */
 function causeOf({ problem, message }: ApiError): string {
   return problem ? message : `${message}, or the file has changed and must be chosen again.`;
+}
+
+function outcomeOf({ questions, counts: { tasks, skipped, rejected } }: ImportReply): string {
+  if (questions.length > 0) return 'Waiting for your answer';
+  return `${counted(tasks, 'task')}, ${skipped.toLocaleString()} skipped, ${rejected.toLocaleString()} rejected`;
 }
 
 export function SheetReview({ file, onClose }: { file: File; onClose: () => void }): ReactNode {
@@ -27,7 +32,7 @@ export function SheetReview({ file, onClose }: { file: File; onClose: () => void
   const { reply, error, isCurrent, retry } = usePreview(file, options);
   const { run, progress } = useImport(file);
   const faults = error?.problem?.fields ?? [];
-  const counts = (run.data ?? reply)?.counts;
+  const counts = reply?.counts;
 
   return (
     <Stack component="form" gap="lg" onSubmit={(event) => event.preventDefault()}>
@@ -38,9 +43,7 @@ export function SheetReview({ file, onClose }: { file: File; onClose: () => void
             {file.name}
           </Text>
           <Text size="sm" c="dimmed" role="status">
-            {counts
-              ? `${counted(counts.tasks, 'task')}, ${counts.skipped.toLocaleString()} skipped, ${counts.rejected.toLocaleString()} rejected`
-              : !error && 'Reading the sheet'}
+            {reply ? outcomeOf(run.data ?? reply) : !error && 'Reading the sheet'}
           </Text>
         </Stack>
         {!isCurrent && !error && <Loader size="sm" />}

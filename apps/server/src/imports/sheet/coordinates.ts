@@ -13,7 +13,7 @@ export function isInhabitedLatitude(lat: number): boolean {
   return lat > -56 && lat < 79;
 }
 
-function toDegrees(text: string): number {
+export function toDegrees(text: string): number {
   const [, figures, side = ''] =
     /^([-+]?\d+(?:[.,]\d+)?(?:e[-+]?\d+)?) ?°? ?([NSEW])?$/i.exec(plainFigures(text)) ?? [];
   const degrees = Number(figures?.replace(',', '.'));

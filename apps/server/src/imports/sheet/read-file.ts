@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import type { IMPORT_LIMITS } from '@field-agent/contract';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { type Cell, commonest, isBlank } from './cells.ts';
@@ -10,6 +11,7 @@ export type Limits = Record<keyof typeof IMPORT_LIMITS, number>;
 export type Grid = { name: string; rows: Cell[][] };
 
 const CSV: Options = {
+  bom: true,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
@@ -34,16 +36,16 @@ function tooLarge(cause: string): SheetFault {
 }
 
 function readCsv(bytes: Uint8Array, limits: Limits): string[][] {
+  if (!isUtf8(bytes)) throw new SheetFault(`The file is not UTF-8 text. ${SAVE_AGAIN}`);
+  const text = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
     const rows = parse(text, { ...CSV, delimiter: delimiterOf(text), to: limits.rows + TOP_ROWS + 1 });
     // Stray quotes are let through, as in 9" pie. One that opens a cell swallows the rows up to the next quote.
     const swallowing = rows.findIndex((row) => row.some((cell) => /^"[^"]*[\r\n]/.test(cell)));
     if (swallowing >= 0) throw unclosedQuote(swallowing);
     return rows;
   } catch (error) {
-    if (error instanceof CsvError) throw unclosedQuote(Number(error.records));
-    throw error instanceof TypeError ? new SheetFault(`The file is not UTF-8 text. ${SAVE_AGAIN}`) : error;
+    throw error instanceof CsvError ? unclosedQuote(Number(error.records)) : error;
   }
 }
 
@@ -52,8 +54,8 @@ function unclosedQuote(rowsBefore: number): SheetFault {
 }
 
 /** The one under which the most column names are known and the rows fit their header, or else the rows are widest. */
-function delimiterOf(text: string): string {
-  const top = text.slice(0, 100_000);
+function delimiterOf(text: Buffer): string {
+  const top = text.subarray(0, 100_000);
   const trials = [',', ';', '\t', '|'].map((delimiter) => {
     const rows = parse(top, { ...CSV, delimiter, to: TOP_ROWS, skip_empty_lines: true, skip_records_with_error: true });
     const scores = rows.map(countKnownNames);

@@ -27,7 +27,7 @@ export type SheetSummary = Pick<ImportReport, 'columns' | 'sheets' | 'notes' | '
   orderCount: number;
 };
 
-export type Sheet = { summary: SheetSummary; readOrders(from: number, to: number): OrderBatch };
+export type Sheet = { summary: SheetSummary; nextOrders(count: number): OrderBatch };
 
 export async function readSheet(request: SheetRequest): Promise<Sheet> {
   const { options, settings, merchants } = request;
@@ -73,8 +73,14 @@ export async function readSheet(request: SheetRequest): Promise<Sheet> {
       notes: notes.flatMap((note) => note || []),
       orderCount: groups.length,
     },
-    readOrders: (from, to) => read(groups.slice(from, to)),
+    nextOrders: inBatches(groups, read),
   };
+}
+
+/** Lets go of rows once they are read, which gives their memory back while the import runs. */
+function inBatches(groups: RowGroup[], read: (batch: RowGroup[]) => OrderBatch): Sheet['nextOrders'] {
+  const unread = groups.toReversed();
+  return (count) => read(unread.splice(Math.max(0, unread.length - count)).reverse());
 }
 
 type Question = ImportReport['questions'][number] | undefined;
@@ -105,10 +111,12 @@ function layoutNotes(layout: Layout, groups: RowGroup[], defaultDay: string): (s
     const more = others.length > 0 ? ` and ${others.length} more` : '';
     return !!first && `The ${field} is empty in row ${first.rows[0].number}${more}, so ${outcome}.`;
   };
+  const unused = layout.columns.filter(({ field, sample }) => field === 'ignore' && sample);
   return [
     layout.isRemembered && 'The columns are read as they were last corrected.',
     !layout.hasHeader &&
       `The sheet has no header. Its orders start in row ${layout.rows[0]?.number}; check the columns.`,
+    !layout.hasHeader && unused.length > 0 && `Not used: ${unused.map(({ name }) => name).join(', ')}.`,
     layout.rows.length === 0 && 'The sheet has no rows below its header.',
     gaps('date', `the day is ${defaultDay}`),
     gaps('fee', 'the fee for all rows applies'),

@@ -1,7 +1,7 @@
 import type { SheetField } from '@field-agent/contract';
 import { keyword } from './cells.ts';
 import { type Meaning, meaningOf } from './column-names.ts';
-import { isInhabitedLatitude } from './coordinates.ts';
+import { isInhabitedLatitude, toDegrees } from './coordinates.ts';
 
 /** A column's header, and its first values that are not empty. */
 export type Sampled = { name: string; values: string[] };
@@ -57,7 +57,7 @@ export function recogniseByName(columns: Sampled[]): SheetField[] {
 }
 
 const SHAPES: [SheetField, RegExp][] = [
-  ['dropLat', /^[-−]?\d{1,3}[.,]\d{4,}$/],
+  ['dropLat', /^[-−(]?\d{1,3}[.,]\d{4,}(e[-+]?\d+|[-)])?$/i],
   ['date', /^\d{1,4}([-/.])\d{1,2}\1\d{2,4}$/],
   ['start', /^\d{1,2}:\d\d/],
   ['customerEmail', /^[^\s@]+@\S+$/],
@@ -94,7 +94,7 @@ export function recogniseByContent(columns: Sampled[]): SheetField[] {
 
   const coordinates = placesOf('dropLat');
   const latitudes = coordinates.filter((index) =>
-    columns[index]?.values.every((value) => isInhabitedLatitude(Number.parseInt(value.replace('−', '-')))),
+    columns[index]?.values.every((value) => isInhabitedLatitude(toDegrees(value))),
   );
   if (coordinates.length === 2 && latitudes.length === 1) {
     for (const index of coordinates) fields[index] = index === latitudes[0] ? 'dropLat' : 'dropLng';
