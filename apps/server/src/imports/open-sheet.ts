@@ -16,11 +16,16 @@ export type SheetReader = {
 
 const TIME_TO_PARSE = 2 * MINUTE;
 
+/** In MB. The more heap a thread may have, the longer its garbage stays, so it gets what its file may need. */
+function heapFor(file: Uint8Array): number {
+  return Math.min(1024, Math.max(256, (file.length / 1e6) * 40));
+}
+
 /** Reads a sheet in a thread of its own. */
 export function openSheet(request: SheetRequest): SheetReader {
   const worker = new Worker(new URL('sheet-worker.ts', import.meta.url), {
     workerData: request,
-    resourceLimits: { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 8 },
+    resourceLimits: { maxOldGenerationSizeMb: heapFor(request.bytes), maxYoungGenerationSizeMb: 8 },
   });
   const messages = on(worker, 'message', { close: ['exit'] });
 
