@@ -161,8 +161,9 @@ test('an export runs no formula, adds nothing where it came from, and imports el
   expect((await home.send(sample)).counts).toMatchObject({ tasks: 2, rejected: 0 });
 });
 
-test('the command imports beside a running server, and names each bad row', async () => {
-  const { env, stored } = await givenOffice();
+test('the command imports beside a running server, tells its consoles, and names each bad row', async () => {
+  const { env, office, stored } = await givenOffice();
+  const { messages } = await office.listen();
   const file = join(env.DATA_DIR, 'orders.csv');
   writeFileSync(file, 'Address,Date\n1 Example Street,\n2 Example Street,31.02.2037');
 
@@ -170,5 +171,7 @@ test('the command imports beside a running server, and names each bad row', asyn
 
   expect(stdout).toContain('Rejected row 3, Date: "31.02.2037" is not a date that exists');
   expect(code).toBe(2);
-  expect(await stored()).toMatchObject([{ fee: '4.50', currency: 'EUR', pickupAddress: 'Depot' }]);
+  const tasks = await stored();
+  expect(tasks).toMatchObject([{ fee: '4.50', currency: 'EUR', pickupAddress: 'Depot' }]);
+  await expect.poll(() => JSON.stringify(messages), { timeout: 10_000 }).toContain(tasks[0].id);
 });
