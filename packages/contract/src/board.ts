@@ -6,7 +6,7 @@ import { OfficeTask } from './office-tasks.ts';
 
 export const boardProblems = {} as const;
 
-const BoardTask = Type.Pick(OfficeTask, [
+export const BoardTask = Type.Pick(OfficeTask, [
   'id',
   'serviceCode',
   'kind',

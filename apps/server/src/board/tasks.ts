@@ -1,4 +1,4 @@
-import type { BoardTask, QueryOf, ReplyOf } from '@field-agent/contract';
+import { BoardTask, type QueryOf, type ReplyOf } from '@field-agent/contract';
 import { localDate, toIso } from '@field-agent/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { Temporal } from 'temporal-polyfill';
@@ -9,29 +9,7 @@ import type { TaskRow } from '../tasks/tables.ts';
 
 const MOST_OF_A_KIND = 10_000;
 
-const COLUMNS = [
-  'id',
-  'serviceCode',
-  'kind',
-  'status',
-  'agentId',
-  'assignmentId',
-  'templateId',
-  'merchantName',
-  'customerName',
-  'customerAddress',
-  'dropLat',
-  'dropLng',
-  'scheduledStart',
-  'scheduledEnd',
-  'nobodyFoundAt',
-  'failureOpen',
-  'retriedAsId',
-  'revision',
-  'updatedAt',
-  'endedAt',
-  'erasedAt',
-] as const;
+const COLUMNS = Object.keys(BoardTask.properties) as (keyof BoardTask)[];
 
 type BriefRow = Pick<TaskRow, keyof BoardTask>;
 
