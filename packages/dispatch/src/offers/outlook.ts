@@ -47,6 +47,12 @@ function followHeldTasks(outlook: Outlook, round: Round): void {
     else trips.push(toTrip(order, [order], speed));
   }
 
+  const arrived = agent.held.find((task) => task.status === 'arrived_merchant');
+  if (arrived && carried.length === 0 && trips[0]?.orders.some((order) => order.id === arrived.id)) {
+    outlook.place = trips[0].from;
+    outlook.free = (arrived.statusAt - round.now) / MINUTE;
+  }
+
   const arrivalAt = (spot: Spot | null): number => outlook.free + Math.ceil(metresBetween(outlook.place, spot) / speed);
   for (const { to, workMinutes } of nearestFirst(outlook.place, carried)) {
     outlook.free = Math.max(0, arrivalAt(to) + HALF_STOP + workMinutes) + HALF_STOP;

@@ -2,7 +2,7 @@
 export const WEIGHTS = {
   /** A minute past the end of the window, on top of the waiting. */
   late: 1,
-  riding: 0.05,
+  riding: 0.07,
   /** A minute of an agent's shift, when there is one open task for each agent. */
   agentTime: 0.2,
   /** The share of the ride back to where orders come from that counts as time spent. */
@@ -18,10 +18,10 @@ export const WEIGHTS = {
   later: 0,
   end: 0,
   rush: 1,
-  margin: 1,
+  margin: 2,
   reach: 4000,
   scarce: 0,
   floor: 0,
-  curve: 0,
+  curve: 0.005,
   trip: 0,
 };

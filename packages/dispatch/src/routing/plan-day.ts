@@ -3,8 +3,8 @@ import { metresPerMinute } from '../travel.ts';
 import { searchRoutes } from './search.ts';
 import { completeRound, type OrderedStop, type RoutedTask, stopsLeft, type TaskStop, toProblem } from './stops.ts';
 
-const EFFORT_PER_STOP = 120_000;
-const MOST_EFFORT = 200_000_000;
+const EFFORT_PER_STOP = 60_000;
+const MOST_EFFORT = 80_000_000;
 /** How much longer than an even share a round may be. */
 const UNEVENNESS = 1.05;
 

@@ -26,6 +26,10 @@ export type Problem = {
   effort: number;
 };
 
+export function lastStop({ first, second }: Job): number {
+  return second ?? first;
+}
+
 /** From the beginning of one stop to reaching the next. Stops at one place share their time. */
 export function legMinutes(ride: number): number {
   return ride > 0 ? STOP_MINUTES + ride : 0;

@@ -4,6 +4,8 @@ import { FINISH_WEIGHT, type Job, LATE_WEIGHT, legMinutes, type Problem, type Ri
 export type Route = {
   rider: Rider;
   stops: number[];
+  /** Metres to each stop from the one before. */
+  legs: number[];
   /** When work at each stop begins. */
   begins: number[];
   /** How much later each stop could be reached without adding lateness there or further on. */
@@ -19,6 +21,7 @@ export type Insertion = { cost: number; firstAt: number; secondAt: number };
 export function timeRoute(problem: Problem, rider: Rider, stops: number[]): Route {
   const { metres, opens, due } = problem;
   problem.effort += stops.length;
+  const legs: number[] = [];
   const begins: number[] = [];
   const slack: number[] = [];
   const waiting: number[] = [];
@@ -27,7 +30,7 @@ export function timeRoute(problem: Problem, rider: Rider, stops: number[]): Rout
   let cost = 0;
   for (let at = 0; at < stops.length; at++) {
     const stop = stops[at]!;
-    const ride = metres[place]![stop]! / rider.metresPerMinute;
+    const ride = (legs[at] = metres[place]![stop]!) / rider.metresPerMinute;
     const arrival = begin + legMinutes(ride);
     begin = Math.max(arrival, opens[stop]!);
     const spare = Math.min(due[stop]!, rider.shiftEnd) - begin;
@@ -43,7 +46,7 @@ export function timeRoute(problem: Problem, rider: Rider, stops: number[]): Rout
     slack[at] = waiting[at]! + Math.min(slack[at]!, slack[at + 1]!);
     waiting[at]! += waiting[at + 1]!;
   }
-  return { rider, stops, begins, slack, waiting, cost: cost + FINISH_WEIGHT * begin };
+  return { rider, stops, legs, begins, slack, waiting, cost: cost + FINISH_WEIGHT * begin };
 }
 
 export function withJob(problem: Problem, route: Route, job: Job, { firstAt, secondAt }: Insertion): Route {
@@ -56,7 +59,7 @@ export function withJob(problem: Problem, route: Route, job: Job, { firstAt, sec
 /** The cheapest way to add a job to a route, if that adds less than `limit`. */
 export function cheapestInsertion(problem: Problem, route: Route, job: Job, limit: number): Insertion | null {
   const { metres, opens } = problem;
-  const { stops, begins, rider } = route;
+  const { stops, legs, begins, rider } = route;
   const speed = rider.metresPerMinute;
   const { first, second } = job;
   const fromFirst = metres[first]!;
@@ -67,7 +70,7 @@ export function cheapestInsertion(problem: Problem, route: Route, job: Job, limi
   for (let firstAt = stops.length; firstAt >= 0; firstAt--) {
     const before = firstAt === 0 ? rider.start : stops[firstAt - 1]!;
     const after = firstAt < stops.length ? stops[firstAt]! : -1;
-    let cost = (fromFirst[before]! + (after < 0 ? 0 : fromFirst[after]! - metres[before]![after]!)) / speed;
+    let cost = (fromFirst[before]! + (after < 0 ? 0 : fromFirst[after]! - legs[firstAt]!)) / speed;
     // Among stops at one place, such as a depot, the order makes no difference.
     if (cost >= best.cost || (after >= 0 && second !== null && fromFirst[after] === 0)) continue;
     const setsOut = firstAt === 0 ? START_BEGINS : begins[firstAt - 1]!;
