@@ -3,7 +3,7 @@ import { metresPerMinute } from '../travel.ts';
 import { searchRoutes } from './search.ts';
 import { completeRound, type OrderedStop, type RoutedTask, stopsLeft, type TaskStop, toProblem } from './stops.ts';
 
-const EFFORT_PER_STOP = 60_000;
+const EFFORT_PER_PAIR_OF_STOPS = 500;
 const MOST_EFFORT = 80_000_000;
 /** How much longer than an even share a round may be. */
 const UNEVENNESS = 1.05;
@@ -28,7 +28,8 @@ export function planDay<Task extends DayTask>({ startsAt, speeds, agents, tasks 
     job.rider = problem.riders[agents.findIndex(({ id }) => id === located[job.first]?.task.agentId)];
   }
 
-  const routes = searchRoutes(problem, Math.min(MOST_EFFORT, EFFORT_PER_STOP * located.length));
+  const effort = Math.min(MOST_EFFORT, EFFORT_PER_PAIR_OF_STOPS * located.length ** 2);
+  const routes = searchRoutes(problem, { effort, firstTolerance: 1, lastTolerance: 0.03 });
   const rounds = starts.map((start, index) => {
     const route = routes[index]?.stops.flatMap((stop) => located[stop] ?? []) ?? [];
     return { start, route, tasks: new Set(route.map((stop) => stop.task)), unlocated: [] as TaskStop<Task>[] };

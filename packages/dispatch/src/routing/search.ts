@@ -7,8 +7,9 @@ import { createRuin } from './ruin.ts';
 const NEIGHBOURS = 30;
 /** Most tries look only at the routes that serve a job's neighbours. */
 const WIDE_SHARE = 0.1;
-/** The share of the first try's tolerance that is left at the last. */
-const COOLING = 0.03;
+
+/** A tolerance is how much worse a try may typically be and still be kept, in mean rides between two stops. */
+type Search = { effort: number; firstTolerance: number; lastTolerance: number };
 
 const costOf = (routes: Route[]): number => routes.reduce((sum, route) => sum + route.cost, 0);
 
@@ -16,7 +17,7 @@ const costOf = (routes: Route[]): number => routes.reduce((sum, route) => sum + 
  * Ruin and recreate: cut out a few runs of stops that lie near each other, and put their jobs back where they cost
  * least. Early tries may make things a little worse, to get out of dead ends.
  */
-export function searchRoutes(problem: Problem, effort: number): Route[] {
+export function searchRoutes(problem: Problem, { effort, firstTolerance, lastTolerance }: Search): Route[] {
   const random = seededRandom(1);
   const near = createNeighbours(problem);
   const ruin = createRuin(problem, near, random);
@@ -26,12 +27,12 @@ export function searchRoutes(problem: Problem, effort: number): Route[] {
   let current = recreate(empty, urgentFirst, true);
   let best = current;
   if (problem.jobs.length < 2) return best;
-  const tolerance = meanRideMinutes(problem, current);
+  const meanRide = meanRideMinutes(problem, current);
   while (problem.effort < effort) {
     const { routes, jobs } = ruin(current);
     const candidate = recreate(routes, shuffled(jobs, random), routes.length < 5 || random() < WIDE_SHARE);
-    const allowance = -Math.log(1 - random()) * tolerance * COOLING ** (problem.effort / effort);
-    if (costOf(candidate) >= costOf(current) + allowance) continue;
+    const tolerance = meanRide * firstTolerance * (lastTolerance / firstTolerance) ** (problem.effort / effort);
+    if (costOf(candidate) >= costOf(current) - tolerance * Math.log(1 - random())) continue;
     current = candidate;
     if (costOf(current) < costOf(best)) best = current;
   }
