@@ -10,12 +10,14 @@ import { agentForOffer, offer, SYSTEM } from '../tasks/moves.ts';
 import type { TaskRow } from '../tasks/tables.ts';
 import { Fleet, type FleetAgent } from './fleet.ts';
 import { whyOffered, whyWaiting } from './reasons.ts';
-import { withPauses } from './slices.ts';
+import { inBatches, withPauses } from './slices.ts';
 import { recentPickups, type Waiting, waitingTasks } from './waiting.ts';
 
 const BETWEEN_ROUNDS = 5 * SECOND;
-/** A burst of changes shares one round. The longer rounds take, the longer they gather, which leaves time for requests. */
-const GATHER = { least: 20, timesLastRound: 6, most: 300 };
+/** A burst of changes shares one round. */
+const GATHER_FOR = 20;
+/** Resting after a long round leaves most of the time to requests. */
+const REST = { timesLastRound: 8, most: 400 };
 const NEEDS_A_PERSON = new Set<Wait['why']>(['nobody_available', 'all_asked', 'shifts_end']);
 
 type DispatchNeeds = Needs<'db' | 'door' | 'clock' | 'settings' | 'positions' | 'log'>;
@@ -33,10 +35,10 @@ export function startDispatching(needs: DispatchNeeds): Loop {
       await runRound(needs);
       rest = BETWEEN_ROUNDS;
     });
-    restsUntil = performance.now() + Math.min(GATHER.most, GATHER.timesLastRound * (performance.now() - began));
+    restsUntil = performance.now() + Math.min(REST.most, REST.timesLastRound * (performance.now() - began));
     return rest;
   });
-  const wake = (): void => loop.wake(GATHER.least);
+  const wake = (): void => loop.wake(GATHER_FOR);
   needs.db.signals.on('dispatch', wake).on('settings', wake);
   return loop;
 }
@@ -69,21 +71,21 @@ async function dispatchOnce(needs: DispatchNeeds, fleet: Fleet): Promise<void> {
   );
 
   const byId = new Map(tasks.map((task) => [task.id, task]));
-  const offered = [...Map.groupBy(offers, ({ agentId }) => agentId).values()].flatMap((own) =>
-    own.map(async (chosen, earlier) => {
-      const [task, agent] = [byId.get(chosen.taskId), agents.get(chosen.agentId)];
-      if (task && agent && (await door.submit(offerTo(agent, task, chosen, earlier)))) return;
-      fleet.markChanged(chosen.agentId);
-      db.signals.emit('dispatch', { kind: 'dispatch' });
-    }),
-  );
-  const explained = waits.map(async (wait) => {
+  const offersSoFar = new Map<string, number>();
+  await inBatches(offers, async (chosen) => {
+    const [task, agent] = [byId.get(chosen.taskId), agents.get(chosen.agentId)];
+    const earlier = offersSoFar.get(chosen.agentId) ?? 0;
+    offersSoFar.set(chosen.agentId, earlier + 1);
+    if (task && agent && (await door.submit(offerTo(agent, task, chosen, earlier)))) return;
+    fleet.markChanged(chosen.agentId);
+    db.signals.emit('dispatch', { kind: 'dispatch' });
+  });
+  const news = waits.flatMap((wait) => {
     const task = byId.get(wait.taskId);
     const reason = whyWaiting(wait, (id) => agents.get(id)?.name ?? '', now);
-    const nobody = NEEDS_A_PERSON.has(wait.why);
-    if (task && task.row.dispatchReason !== reason) await door.submit(explain(task, reason, nobody));
+    return task && task.row.dispatchReason !== reason ? explain(task, reason, NEEDS_A_PERSON.has(wait.why)) : [];
   });
-  await Promise.all([...offered, ...explained]);
+  await inBatches(news, door.submit);
 }
 
 /** The round read without locks, so the task may have been edited, offered or ended since. */

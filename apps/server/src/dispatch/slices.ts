@@ -2,12 +2,20 @@
 import { setImmediate } from 'node:timers/promises';
 
 const ROWS_PER_SLICE = 300;
+const CHANGES_PER_BATCH = 50;
 const MILLISECONDS_PER_SLICE = 5;
 
 export async function inSlices<Item>(items: Item[], work: (slice: Item[]) => Promise<void>): Promise<void> {
   for (let start = 0; start < items.length; start += ROWS_PER_SLICE) {
     await setImmediate();
     await work(items.slice(start, start + ROWS_PER_SLICE));
+  }
+}
+
+/** Submits a batch at once, so that it shares a commit, and the next only when that is done. */
+export async function inBatches<Item>(items: Item[], submit: (item: Item) => Promise<void>): Promise<void> {
+  for (let start = 0; start < items.length; start += CHANGES_PER_BATCH) {
+    await Promise.all(items.slice(start, start + CHANGES_PER_BATCH).map((item) => submit(item)));
   }
 }
 

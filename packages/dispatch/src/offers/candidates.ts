@@ -44,7 +44,8 @@ export function findCandidates(
     const joins = open !== null && open.trip.merchant === order.merchant;
     const ride = joins ? 0 : metresBetween(schedule.place, order.from) / speed;
     const pickup = Math.max(0, order.ready, (joins ? open.arrival : free) + Math.ceil(ride) + HALF_STOP);
-    if (pickup > schedule.shiftEnd) continue;
+    const ownKind = located ? Math.max(spare.worst, free === 0 ? idle.worst : 0) : unlocated.worst;
+    if (pickup > schedule.shiftEnd || pickup > Math.max(best.worst, ownKind)) continue;
     const done = pickup + carrying / speed + 3 * HALF_STOP;
     const absence =
       costOfAbsence(schedule, done, order.remoteness) - costOfAbsence(schedule, free, schedule.remoteness);

@@ -1,3 +1,4 @@
+import type { PLAN_LIMITS } from '@field-agent/contract';
 import { SECOND } from '@field-agent/domain';
 import { Button, Group, MultiSelect, TextInput } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
@@ -13,6 +14,7 @@ import { Page } from '../../ui/Page.tsx';
 import { Rounds } from './Rounds.tsx';
 
 const PLANNING_TIMEOUT = 60 * SECOND;
+const MOST_AGENTS: typeof PLAN_LIMITS.agents = 200;
 
 export function PlanPage(): ReactNode {
   const format = useFormat();
@@ -57,9 +59,10 @@ export function PlanPage(): ReactNode {
           searchable
           hidePickedOptions
           limit={50}
+          maxValues={MOST_AGENTS}
           flex="1 1 18rem"
         />
-        <Button variant="default" onClick={() => choose({ agentIds: approved.map(({ id }) => id) })}>
+        <Button variant="default" disabled={approved.length > MOST_AGENTS} onClick={() => choose({ agentIds: approved.map(({ id }) => id) })}>
           Everybody
         </Button>
         <Button

@@ -9,7 +9,7 @@ import { StopList } from './StopList.tsx';
 
 // No yellow or red, which mean that a person is needed.
 const COLORS = [MAP_COLORS.green, MAP_COLORS.blue, '#7B3FA0', '#8A5A1E', '#0B7285', '#A61E6D', '#5C6F0F', '#3B3F8F'];
-const HEIGHT = 'max(24rem, 100dvh - 19rem)';
+const HEIGHT = 'max(24rem, 100dvh - 24rem)';
 
 type Props = { rounds: PlannedRound[]; agents: Map<string, BoardAgent>; assigning: boolean; onAssign: () => void };
 
@@ -81,7 +81,7 @@ function RoundHeading({ round, name }: { round: PlannedRound; name: string | und
       </Group>
       <Text size="sm" c="dimmed">
         {first && last
-          ? `${counted(round.stops.length, 'stop')} · ${kilometres(round.metres)} · ${format.window(first.expectedAt, last.expectedAt)}`
+          ? `${counted(round.stops.length, 'stop')}, ${kilometres(round.metres)}, ${format.time(first.expectedAt)} – ${format.time(last.expectedAt)}`
           : 'Not needed'}
       </Text>
     </>

@@ -26,7 +26,7 @@ export function StopList({ stops }: Pick<PlannedRound, 'stops'>): ReactNode {
                   !point && 'not on the map',
                 ]
                   .filter(Boolean)
-                  .join(' · ')}
+                  .join(', ')}
               </Text>
             </Table.Td>
             <Table.Td ta="end" w="5.5rem">
