@@ -1,4 +1,3 @@
-import type { Outlook } from './outlook.ts';
 import type { Round } from './round.ts';
 import { metresBetween, type Spot, toSpot } from './spots.ts';
 import { WEIGHTS } from './weights.ts';
@@ -8,23 +7,21 @@ export type Market = { now: number; minutePrice: number; metresFromDemand(spot: 
 
 /** Further than this from every pickup, one place is as bad as another. */
 const TOWN_METRES = 15_000;
+const REACH_METRES = 4000;
+const HIGHEST_LOAD = 2;
 
-export function marketOf({ now, recentPickups }: Round, fleet: Outlook[], dueSoon: number): Market {
+export function marketOf({ now, agents, recentPickups }: Round, waiting: number): Market {
   const pickups = recentPickups.map(toSpot);
-  const load = fleet.reduce((sum, { agent }) => sum + agent.held.length, dueSoon) / fleet.length;
-  const pull = (metres: number): number => Math.exp(-Math.min(metres, TOWN_METRES) / WEIGHTS.reach);
-  let w = pickups.map((at) =>
-    WEIGHTS.scarce ? (0.3 + fleet.reduce((s, o) => s + pull(metresBetween(o.place, at)), 0)) ** -WEIGHTS.scarce : 1,
-  );
-  const total = w.reduce((a, b) => a + b, 0);
+  const load = agents.reduce((sum, { held }) => sum + held.length, waiting) / agents.length;
   return {
     now,
-    minutePrice: WEIGHTS.agentTime * Math.min(load, WEIGHTS.cap) ** WEIGHTS.power,
+    minutePrice: WEIGHTS.agentTime * Math.min(load, HIGHEST_LOAD),
     // A mean in which the nearer pickups count for more.
     metresFromDemand(spot) {
       if (!spot || pickups.length === 0) return 0;
-      const mean = pickups.reduce((sum, at, i) => sum + (w[i] ?? 0) * pull(metresBetween(spot, at)), 0) / total;
-      return -WEIGHTS.reach * Math.log(mean);
+      let pull = 0;
+      for (const at of pickups) pull += Math.exp(-Math.min(metresBetween(spot, at), TOWN_METRES) / REACH_METRES);
+      return -REACH_METRES * Math.log(pull / pickups.length);
     },
   };
 }

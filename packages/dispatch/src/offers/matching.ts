@@ -1,7 +1,6 @@
 import { seededRandom, shuffled } from '../random.ts';
 import { cheapestAddition, type Schedule, setTrips, type Way, without } from './schedule.ts';
 import { type Order, toTrip, type Trip } from './trips.ts';
-import { WEIGHTS } from './weights.ts';
 
 /** `bare` is how the agent would take the order with only the `held` orders besides. */
 type Option = { schedule: Schedule; alone: Trip; bare: Way; held: number };
@@ -11,6 +10,9 @@ export type Match = { order: Order; options: Option[]; chosen: Schedule | null }
 
 const UNMATCHED_COST = 1e6;
 const MOST_MOVED = 6;
+const MOST_PASSES = 12;
+const MOST_TRIES = 2000;
+const MOST_SAVED_BY_OTHERS = 3;
 const ROUNDING = 1e-10;
 
 /**
@@ -35,10 +37,11 @@ export function* matchOrders(matches: Match[]): Generator<void, void> {
   }
 
   for (const match of matches) yield rematch([match]);
-  for (let pass = 0; pass < WEIGHTS.tries; pass++) {
+  const passes = Math.min(MOST_PASSES, Math.ceil(MOST_TRIES / matches.length));
+  for (let pass = 0; pass < passes; pass++) {
     for (const match of matches) {
       const moved = withRivals(match);
-      if (moved.length > 1 || pass === WEIGHTS.tries - 1) yield rematch(moved);
+      if (moved.length > 1 || pass === passes - 1) yield rematch(moved);
     }
   }
 }
@@ -79,7 +82,7 @@ function cheapestWay({ order, options }: Match): Way | null {
   for (const { schedule, alone, bare, held } of options) {
     const least: number = best?.added ?? Infinity;
     // Other orders pencilled in only make an agent dearer, unless they share the pickup or lead towards it.
-    if (bare.added - WEIGHTS.margin > least && !schedule.trips.some((trip) => trip.merchant === order.merchant))
+    if (bare.added - MOST_SAVED_BY_OTHERS > least && !schedule.trips.some((trip) => trip.merchant === order.merchant))
       continue;
     const way = countOrders(schedule.trips) === held ? bare : cheapestAddition(schedule, alone);
     if (way.added < least) best = way;

@@ -1,10 +1,10 @@
-import { byLongestWait, findCandidates } from './candidates.ts';
+import { byLongestWait, createFinder } from './candidates.ts';
 import { decide } from './decide.ts';
 import { marketOf } from './market.ts';
 import { matchOrders, toMatch } from './matching.ts';
 import { outlookOf } from './outlook.ts';
 import type { Decisions, Round, Wait, WaitingTask } from './round.ts';
-import { type Schedule, toSchedule } from './schedule.ts';
+import type { Schedule } from './schedule.ts';
 import { metresBetween } from './spots.ts';
 import { type Order, toOrder } from './trips.ts';
 
@@ -27,12 +27,11 @@ export function* planOffers(round: Round): Generator<void, Decisions> {
   if (soon.length === 0) return { offers: [], waits };
 
   const outlooks = yield* mapInSteps(round.agents, LIGHT_WORK_PER_STEP, (agent) => outlookOf(agent, round));
-  const market = marketOf(round, outlooks, soon.length);
-  const fleet = yield* mapInSteps(outlooks, LIGHT_WORK_PER_STEP, (outlook) => toSchedule(outlook, market));
-  const claimed = new Set<Schedule>();
+  const market = marketOf(round, soon.length);
+  const findCandidates = createFinder(outlooks, market);
   const wanted = yield* mapInSteps(soon, 1, ({ task, order }): Wanted => {
     order.remoteness = market.metresFromDemand(order.to);
-    const candidates = findCandidates(order, task.excludedAgentIds, fleet, claimed);
+    const candidates = findCandidates(order, task.excludedAgentIds);
     if (candidates.length === 0) waits.push({ taskId: task.id, why: whyNobody(task, round) });
     return { task, order, candidates };
   });

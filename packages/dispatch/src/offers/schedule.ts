@@ -7,6 +7,8 @@ import { WEIGHTS } from './weights.ts';
 
 /** Further ahead than this, new orders will have overturned any plan. */
 const MOST_TRIPS = 3;
+/** The next minutes' orders are mostly known, so it is an agent's later minutes that unknown orders will miss. */
+const PRICE_DOUBLES_AFTER = 60;
 
 /** The trips pencilled in for one agent. An open trip that they already hold stays the first. */
 export type Schedule = Outlook & {
@@ -46,8 +48,8 @@ export function toSchedule({ agent, speed, located, place, free, open }: Outlook
 
 /** Time after the shift is no loss to later orders, so the far drops go to those who are about to go home. */
 export function costOfAbsence({ minutePrice, shiftEnd, speed }: Schedule, free: number, remoteness: number): number {
-  const r = Math.max(WEIGHTS.floor, Math.min(shiftEnd - WEIGHTS.end, free + (WEIGHTS.rideBack * remoteness) / speed));
-  return minutePrice * r * (1 + (r - 60) * WEIGHTS.curve);
+  const away = Math.max(0, Math.min(shiftEnd, free + (WEIGHTS.rideBack * remoteness) / speed));
+  return minutePrice * away * (1 + away / PRICE_DOUBLES_AFTER);
 }
 
 /** Infinite if a pickup would fall after the shift. Each trip's times are added to `timings`. */
@@ -67,7 +69,7 @@ export function costOf(schedule: Schedule, trips: Trip[], timings?: Timing[]): n
     for (const { after, due } of trip.drops) {
       cost += handicap + waited + after + WEIGHTS.late * Math.max(0, pickup + after - due);
     }
-    cost += (WEIGHTS.riding * (metres + trip.metres)) / speed + WEIGHTS.trip * schedule.minutePrice;
+    cost += (WEIGHTS.riding * (metres + trip.metres)) / speed;
     free = pickup + trip.minutes;
     place = trip.to;
     remoteness = trip.remoteness;

@@ -20,7 +20,9 @@ export function orderStops<Task extends RoutedTask>(day: AgentDay<Task>): Ordere
   const effort = Math.min(EFFORT.most, EFFORT.perStopCubed * located.length ** 3);
   const routes =
     located.length <= EXACT_UP_TO
-      ? searchRoutes(problem, { ...TOLERANCES, effort: Math.min(effort, EFFORT.beforeExact) }).map((known) => exactRoute(problem, known))
+      ? searchRoutes(problem, { ...TOLERANCES, effort: Math.min(effort, EFFORT.beforeExact) }).map((known) =>
+          exactRoute(problem, known),
+        )
       : searchRoutes(problem, { ...TOLERANCES, effort });
   const route = routes.flatMap(({ stops }) => stops.flatMap((stop) => located[stop] ?? []));
   const unlocated = ahead.flat().filter((stop) => !stop.point);

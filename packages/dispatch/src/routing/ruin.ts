@@ -7,7 +7,11 @@ const MOST_CUTS = 3;
 const TURNING_SHARE = 0.3;
 
 /** Gives a function that cuts a few runs of stops out of one neighbourhood, and returns their jobs. */
-export function createRuin(problem: Problem, near: (job: Job) => Job[], random: () => number): (routes: Route[]) => { routes: Route[]; jobs: Job[] } {
+export function createRuin(
+  problem: Problem,
+  near: (job: Job) => Job[],
+  random: () => number,
+): (routes: Route[]) => { routes: Route[]; jobs: Job[] } {
   const below = (count: number): number => Math.floor(random() * count);
   const jobAt: Job[] = [];
   for (const job of problem.jobs) jobAt[lastStop(job)] = jobAt[job.first] = job;

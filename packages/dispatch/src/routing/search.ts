@@ -53,7 +53,10 @@ function createNeighbours({ metres, jobs }: Problem): (job: Job) => Job[] {
   };
 }
 
-function createRecreate(problem: Problem, near: (job: Job) => Job[]): (from: Route[], jobs: Job[], wide: boolean) => Route[] {
+function createRecreate(
+  problem: Problem,
+  near: (job: Job) => Job[],
+): (from: Route[], jobs: Job[], wide: boolean) => Route[] {
   const everyRoute = problem.riders.map((_, index) => index);
   const lastSeenOn = problem.opens.map(() => 0);
 

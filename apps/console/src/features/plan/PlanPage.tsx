@@ -62,7 +62,11 @@ export function PlanPage(): ReactNode {
           maxValues={MOST_AGENTS}
           flex="1 1 18rem"
         />
-        <Button variant="default" disabled={approved.length > MOST_AGENTS} onClick={() => choose({ agentIds: approved.map(({ id }) => id) })}>
+        <Button
+          variant="default"
+          disabled={approved.length > MOST_AGENTS}
+          onClick={() => choose({ agentIds: approved.map(({ id }) => id) })}
+        >
           Everybody
         </Button>
         <Button
