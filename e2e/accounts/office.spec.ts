@@ -4,7 +4,7 @@ import { expectAccessible } from '../support/axe.ts';
 import { openConsole } from '../support/desk.ts';
 import { expect, test } from '../support/fixtures.ts';
 
-test('the office invites a list, reviews a sign-up, edits, gives a code and deactivates', async ({ server, desk }) => {
+test('the office invites a list, reviews a sign-up, edits, gives a code and deletes', async ({ server, desk }) => {
   const dialog = desk.getByRole('dialog');
   const row = (name) => desk.getByRole('row', { name });
   await openConsole(desk, server, 'agents');
@@ -65,6 +65,9 @@ test('the office invites a list, reviews a sign-up, edits, gives a code and deac
   await button(dialog, 'Deactivate').click();
   await expect(button(desk, 'Reactivate')).toBeVisible();
   expect((await newcomer.get('/me')).status).toBe(401);
+  await button(desk, 'Delete account').click();
+  await button(dialog, 'Delete account').click();
+  await expect(desk.getByRole('heading', { name: 'Deleted agent' })).toBeVisible();
 });
 
 test('an owner makes a key, reads the audit log, and invites a dispatcher who then logs in', async ({

@@ -1,6 +1,6 @@
 import { VEHICLE_TYPES } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
-import { AGENT, type Endpoints, OFFICE } from './endpoint.ts';
+import { AGENT, type Endpoints, OFFICE, OWNER } from './endpoint.ts';
 import {
   ById,
   Done,
@@ -159,6 +159,14 @@ export const agentEndpoints = {
     body: Input({ ...ProfileEdit.properties, ...Addresses, shiftEndsAt: Type.Optional(Nullable(Time)) }),
     reply: Agent,
     problems: ['account_exists'],
+  },
+  'DELETE /office/agents/{id}': {
+    summary: "Delete an agent's account",
+    description: 'The same as `DELETE /me`, for an agent who can no longer log in.',
+    access: OWNER,
+    params: ById,
+    reply: Agent,
+    problems: ['task_under_way'],
   },
   'POST /office/agents/{id}/invite': {
     summary: 'Invite an agent again',

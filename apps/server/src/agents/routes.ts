@@ -26,6 +26,7 @@ export function agentRoutes(route: Router, services: Services): void {
   route('POST /office/invites', ({ body }) => inviteList(services, body.list));
   route('GET /office/agents/{id}', ({ params }) => getAgent(services.db, params.id));
   route('PATCH /office/agents/{id}', ({ params, body }) => editAgent(services, params.id, body));
+  route('DELETE /office/agents/{id}', ({ params }) => deleteAccount(services, params.id));
   route('POST /office/agents/{id}/invite', ({ params }) => inviteAgain(services, params.id));
   route('POST /office/agents/{id}/code', ({ params }) => makeSignInCode(services, params.id));
   route('POST /office/agents/{id}/approve', ({ params }) => approveAgent(services, params.id));

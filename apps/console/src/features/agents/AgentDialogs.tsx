@@ -45,6 +45,23 @@ export function DeactivateDialog({ agent, onClose }: AgentDialogProps): ReactNod
   );
 }
 
+export function DeleteDialog({ agent: { id, name }, onClose }: AgentDialogProps): ReactNode {
+  const erase = useWrite('DELETE /office/agents/{id}', { onSuccess: onClose });
+  return (
+    <ConfirmDialog
+      danger
+      title={`Delete the account of ${name}?`}
+      confirmLabel="Delete account"
+      pending={erase.isPending}
+      onConfirm={() => erase.mutate({ params: { id } })}
+      onClose={onClose}
+    >
+      Their name, contact details, picture and answers are erased for good. Their tasks and pay stay without a name, so
+      pay them first.
+    </ConfirmDialog>
+  );
+}
+
 export function InviteAgainDialog({
   route,
   person,

@@ -22,14 +22,14 @@ export function AgentPage(): ReactNode {
 }
 
 function AgentView({ agent }: { agent: Agent }): ReactNode {
-  const isOwner = useMe().role === 'owner';
+  const me = useMe();
   const [chosen, setChosen] = useState<AgentAction>();
   const buttons = (
     <>
       <Button component={Link} to={`/?agent=${agent.id}`} variant="default" leftSection={<Signpost size={16} />}>
         Tasks
       </Button>
-      {actionsFor(agent).map((action) => (
+      {actionsFor(agent, me).map((action) => (
         <Button
           key={action.label}
           variant="default"
@@ -48,7 +48,7 @@ function AgentView({ agent }: { agent: Agent }): ReactNode {
         <Section
           title="Profile"
           actions={
-            isOwner && (
+            me.role === 'owner' && (
               <Anchor component={Link} size="sm" to={`/settings/audit?subjectId=${agent.id}`}>
                 Changes by the office
               </Anchor>

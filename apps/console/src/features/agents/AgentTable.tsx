@@ -3,7 +3,7 @@ import { ActionIcon, Anchor, Button, Group, Menu, Table, VisuallyHidden } from '
 import { Ellipsis } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { useSettings } from '../../api/office.ts';
+import { useMe, useSettings } from '../../api/office.ts';
 import { useFormat } from '../../ui/format.ts';
 import { actionsFor, type AgentAction, REVIEW } from './actions.tsx';
 import { vehicleOf } from './AgentFacts.tsx';
@@ -56,6 +56,7 @@ export function AgentTable({ agents, onChoose }: { agents: Agent[]; onChoose: On
 }
 
 function RowActions({ agent, onChoose }: { agent: Agent; onChoose: OnChoose }): ReactNode {
+  const me = useMe();
   const showsEverything = useSettings().signupTemplate.fields.length === 0 && !agent.photoUrl;
   return (
     <Group justify="end" gap="xs" wrap="nowrap">
@@ -74,7 +75,7 @@ function RowActions({ agent, onChoose }: { agent: Agent; onChoose: OnChoose }): 
           </ActionIcon>
         </Menu.Target>
         <Menu.Dropdown>
-          {actionsFor(agent).map((action) => (
+          {actionsFor(agent, me).map((action) => (
             <Menu.Item
               key={action.label}
               leftSection={<action.icon size={16} />}

@@ -1,10 +1,11 @@
-import type { Agent } from '@field-agent/contract';
-import { KeyRound, type LucideIcon, MailPlus, Pencil, UserCheck, UserX } from 'lucide-react';
+import type { Agent, Staff } from '@field-agent/contract';
+import { KeyRound, type LucideIcon, MailPlus, Pencil, Trash2, UserCheck, UserX } from 'lucide-react';
 import type { ComponentType } from 'react';
 import {
   type AgentDialogProps,
   ApproveDialog,
   DeactivateDialog,
+  DeleteDialog,
   InviteAgainDialog,
   SignInCodeDialog,
 } from './AgentDialogs.tsx';
@@ -14,6 +15,7 @@ export type AgentAction = {
   label: string;
   icon: LucideIcon;
   states: Agent['state'][];
+  ownerOnly?: boolean;
   Dialog: ComponentType<AgentDialogProps>;
 };
 
@@ -32,8 +34,9 @@ const ACTIONS: AgentAction[] = [
     ),
   },
   { label: 'Deactivate', icon: UserX, states: ['pending', 'approved'], Dialog: DeactivateDialog },
+  { label: 'Delete account', icon: Trash2, states: ['deactivated'], ownerOnly: true, Dialog: DeleteDialog },
 ];
 
-export function actionsFor({ state }: Agent): AgentAction[] {
-  return ACTIONS.filter(({ states }) => states.includes(state));
+export function actionsFor({ state }: Agent, { role }: Staff): AgentAction[] {
+  return ACTIONS.filter(({ states, ownerOnly }) => states.includes(state) && (role === 'owner' || !ownerOnly));
 }
