@@ -1,7 +1,7 @@
 import { primary, required, type SchemaTools } from '../db/schema.ts';
 
 /** Written once the file is safely stored. Never removed for being unused: its proof may be weeks behind. */
-export type UploadRow = { key: string; agentId: string; contentType: string; size: number; createdAt: number };
+type UploadRow = { key: string; agentId: string; contentType: string; size: number; createdAt: number };
 
 export type UploadTables = { uploads: UploadRow };
 
