@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { on } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { MINUTE } from '@field-agent/domain';
@@ -19,8 +18,7 @@ const TIME_TO_PARSE = 2 * MINUTE;
 
 /** In MB. The more heap a thread may have, the longer its garbage stays, so it gets what its file may need. */
 function heapFor(file: Uint8Array): number {
-  const [forText, forWorkbook] = [16, 40];
-  return Math.min(1024, Math.max(256, (file.length / 1e6) * (isUtf8(file) ? forText : forWorkbook)));
+  return Math.min(1024, Math.max(256, (file.length / 1e6) * 40));
 }
 
 /** Reads a sheet in a thread of its own. */
