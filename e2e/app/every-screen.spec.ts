@@ -43,7 +43,7 @@ for (const { name, colorScheme, width, height, fontSize } of LOOKS) {
     let count = 0;
     async function check(screen, text) {
       await shown(phone, text).first().waitFor();
-      await expectAccessible(phone);
+      await expect.soft(expectAccessible(phone), screen).resolves.toBeUndefined();
       expect.soft(await phone.evaluate(findLayoutFaults, CONTROLS), screen).toEqual([]);
       if (process.env.SCREENSHOTS)
         await phone.screenshot({

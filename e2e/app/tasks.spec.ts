@@ -64,7 +64,7 @@ test('a round is accepted in one tap and put in order, with no network', async (
   await phone.context().setOffline(true);
   await takeStep(phone, 'Accept all 4');
 
-  await expect(button(phone, 'Next stop: Near Street')).toContainText('680 m');
+  await expect(phone.getByTestId('next-stop')).toContainText('680 mNear Street');
   await button(phone, 'All 4 stops on the map').click();
   await expect(phone.getByRole('img', { name: 'Map of the stops' })).toBeVisible();
   await expect(phone.getByRole('button', { name: 'SRV-' })).toHaveText(inOrder);

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 2,
   },
-  tile: { flexGrow: 1, flexDirection: 'column', gap: 2, minWidth: 72, paddingHorizontal: SPACE.xs },
+  tile: { flexGrow: 1, flexDirection: 'column', gap: 2, minWidth: '30%', paddingHorizontal: SPACE.xs },
   label: { textAlign: 'center' },
   icon: { width: TARGET.other, height: TARGET.other, alignItems: 'center', justifyContent: 'center' },
   outlined: { borderWidth: 2, borderRadius: RADIUS.control },

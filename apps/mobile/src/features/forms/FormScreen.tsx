@@ -3,7 +3,7 @@ import { createContext, type ReactNode, use, useState } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
-import { reportError } from '../../phone/errors';
+import { reportError, showError } from '../../phone/errors';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
@@ -39,10 +39,13 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
   function submit(): void {
     if (isSubmitting) return;
     form
-      .handleSubmit(async (values) => {
-        const message = await onSubmit(values);
-        if (message) form.setError('root', { message });
-      })()
+      .handleSubmit(
+        async (values) => {
+          const message = await onSubmit(values);
+          if (message) form.setError('root', { message });
+        },
+        () => showError(t('Check the marked fields.')),
+      )()
       .catch(reportError);
   }
 
@@ -54,9 +57,7 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
 
   const footer = (
     <>
-      {Object.keys(errors).length > 0 && (
-        <Banner tone="danger" text={errors.root?.message ?? t('Check the marked fields.')} />
-      )}
+      {errors.root?.message && <Banner tone="danger" text={errors.root.message} />}
       <Button kind="main" label={submitLabel} busy={isSubmitting} onPress={submit} />
     </>
   );

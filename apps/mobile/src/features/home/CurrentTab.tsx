@@ -1,4 +1,4 @@
-import { nextStop, totalsByCurrency } from '@field-agent/domain';
+import { totalsByCurrency } from '@field-agent/domain';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Route from 'lucide-react-native/icons/route';
@@ -11,13 +11,11 @@ import { Banner } from '../../ui/Banner';
 import { Empty } from '../../ui/Empty';
 import { formatTotals } from '../../ui/format';
 import { ListRow, Rows } from '../../ui/ListRow';
-import { Shield } from '../../ui/Shield';
 import { SPACE } from '../../ui/theme';
 import { DutyBanners } from '../duty/DutyBanners';
 import { AllNotices } from '../notices/Notices';
 import { StopSign } from '../tasks/StopSign';
 import { TaskList } from '../tasks/TaskList';
-import { addressOf } from '../tasks/wording';
 import { AcceptAllButton } from './AcceptAllButton';
 import { AccountBanners } from './AccountBanners';
 import { ShiftEndRow } from './Availability';
@@ -33,13 +31,15 @@ export function CurrentTab({ round: { stops, next, offered, listed } }: { round:
       <AccountBanners />
       <AllNotices />
       {next && (
+        // A screen reader reads it as text, and has the main button for opening it.
         <Pressable
-          role="button"
-          aria-label={t('Next stop: {{address}}', { address: addressOf(nextStop(next)) })}
+          testID="next-stop"
+          accessible={false}
+          tabIndex={-1}
           onPress={() => router.navigate(`/task/${next.assignmentId}`)}
           style={({ pressed }) => pressed && styles.pressed}
         >
-          <StopSign task={next} badge={<Shield code={next.serviceCode} colour="onSign" />} />
+          <StopSign task={next} named />
         </Pressable>
       )}
       {!readOnly && <DutyBanners />}

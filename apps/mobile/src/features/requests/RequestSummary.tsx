@@ -33,11 +33,11 @@ export function RequestSummary({ request }: { request: Task }): ReactNode {
                 marker={<Icon glyph={STOP_GLYPHS[stop.kind]} colour="onSign" size={16} />}
               >
                 <Row spread>
-                  <Text type="strong" colour="onSign">
+                  <Text type="strong" colour="onSign" mostScale={1.4}>
                     {stopLabel(t, stop, request)}
                   </Text>
                   {leg !== null && (
-                    <Text type="strong" colour="onSign">
+                    <Text type="strong" colour="onSign" mostScale={1.4}>
                       {formatDistance(leg)}
                     </Text>
                   )}

@@ -23,7 +23,7 @@ export function WelcomeScreen(): ReactNode {
   const server = useChosenServer();
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colours.ground }]}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.column, styles.content]}>
         <Sign>
           <Row style={styles.greeting}>
             <View style={styles.fill}>
@@ -38,30 +38,27 @@ export function WelcomeScreen(): ReactNode {
           </Row>
         </Sign>
         <Road />
-        <View style={styles.choices}>
-          {server ? (
-            <>
-              <Rows>
-                <ListRow
-                  glyph={QrCode}
-                  caption={t('Server')}
-                  text={server.replace('https://', '')}
-                  onPress={() => router.push('/join')}
-                />
-              </Rows>
-              <Button label={t('Sign up')} onPress={() => router.push('/sign-up')} />
-              <Button kind="main" label={t('Log in')} onPress={() => router.push('/log-in')} />
-            </>
-          ) : (
-            <Button
-              kind="main"
-              label={t('Connect to your company')}
+        {server !== undefined && (
+          <Rows>
+            <ListRow
               glyph={QrCode}
+              caption={t('Server')}
+              text={server.replace('https://', '')}
               onPress={() => router.push('/join')}
             />
-          )}
-        </View>
+          </Rows>
+        )}
       </ScrollView>
+      <View style={[styles.column, styles.choices]}>
+        {server ? (
+          <>
+            <Button label={t('Sign up')} onPress={() => router.push('/sign-up')} />
+            <Button kind="main" label={t('Log in')} onPress={() => router.push('/log-in')} />
+          </>
+        ) : (
+          <Button kind="main" label={t('Connect to your company')} onPress={() => router.push('/join')} />
+        )}
+      </View>
     </SafeAreaView>
   );
 }
@@ -91,15 +88,9 @@ function Road(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: 640,
-    alignSelf: 'center',
-    padding: SPACE.l,
-    paddingTop: 2 * SPACE.xl,
-  },
+  column: { width: '100%', maxWidth: 640, alignSelf: 'center', paddingHorizontal: SPACE.l },
+  content: { flexGrow: 1, paddingTop: 2 * SPACE.xl },
   greeting: { paddingVertical: SPACE.l },
-  road: { flexGrow: 1, minHeight: 96, marginHorizontal: -SPACE.l },
-  choices: { gap: SPACE.m },
+  road: { flexGrow: 1, minHeight: 64, marginHorizontal: -SPACE.l },
+  choices: { gap: SPACE.s, paddingVertical: SPACE.l },
 });

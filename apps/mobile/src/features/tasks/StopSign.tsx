@@ -4,31 +4,30 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useHere } from '../../phone/context';
-import { formatDistance } from '../../ui/format';
+import { useHere, useToday } from '../../phone/context';
+import { formatDistance, formatWindow } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
+import { Shield } from '../../ui/Shield';
 import { Sign } from '../../ui/Sign';
 import { Text } from '../../ui/Text';
 import { useIsCramped } from '../../ui/theme';
 import { distanceToNextStop } from './facts';
 import { addressOf, stopLabel } from './wording';
 
-/** Where a task goes next. `badge` stands before the kind of stop. */
-export function StopSign({ task, badge }: { task: Task; badge?: ReactNode }): ReactNode {
+/** Where a task goes next. Away from the task's own screen, `named` adds which task it is and when. */
+export function StopSign({ task, named = false }: { task: Task; named?: boolean }): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const cramped = useIsCramped();
   const distance = distanceToNextStop(task, useHere());
   const stop = nextStop(task);
   return (
     <Sign>
       <Row spread>
-        <Row wrap>
-          {badge}
-          <Text type="strong" colour="onSign">
-            {stopLabel(t, stop, task)}
-          </Text>
-        </Row>
+        <Text type="strong" colour="onSign" mostScale={1.4}>
+          {stopLabel(t, stop, task)}
+        </Text>
         {distance !== null && (
           <Text type="title" colour="onSign">
             {formatDistance(distance)}
@@ -44,6 +43,14 @@ export function StopSign({ task, badge }: { task: Task; badge?: ReactNode }): Re
         </View>
         {!cramped && <Icon glyph={ArrowUpRight} colour="onSign" size={52} />}
       </Row>
+      {named && (
+        <Row spread>
+          <Shield code={task.serviceCode} colour="onSign" />
+          <Text type="small" colour="onSign">
+            {formatWindow(task, today)}
+          </Text>
+        </Row>
+      )}
     </Sign>
   );
 }

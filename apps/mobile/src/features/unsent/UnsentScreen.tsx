@@ -32,9 +32,11 @@ export function UnsentScreen(): ReactNode {
             recycleItems={false}
             style={styles.fill}
             ListHeaderComponent={
-              <Text role="none" colour="quiet" style={styles.intro}>
-                {t('All of this is safe on this phone, and is sent by itself as soon as it can be.')}
-              </Text>
+              <View style={styles.intro}>
+                <Text colour="quiet">
+                  {t('All of this is safe on this phone, and is sent by itself as soon as it can be.')}
+                </Text>
+              </View>
             }
           />
         </View>
