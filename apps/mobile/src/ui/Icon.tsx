@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import { type Colour, useColours } from './theme';
 
@@ -11,7 +11,7 @@ export type Glyph = LucideIcon;
 
 const POINTS_ALONG_TEXT = new Set<Glyph>([ArrowLeft, ChevronLeft, ChevronRight]);
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Drawing,
   colour = 'text',
   size = 24,
@@ -26,6 +26,6 @@ export function Icon({
       <Drawing color={colours[colour]} size={size} strokeWidth={2.5} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

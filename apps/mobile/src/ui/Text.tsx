@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { type Colour, TYPE, typeStyle, useColours } from './theme';
 
@@ -9,7 +9,7 @@ type Props = TextProps & {
   mostScale?: number;
 };
 
-export function Text({
+export const Text = memo(function Text({
   type = 'body',
   colour = 'text',
   mostScale = TYPE[type].mostScale,
@@ -24,4 +24,4 @@ export function Text({
       style={[typeStyle(type, mostScale), { color: colours[colour], flexShrink: 1 }, style]}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import { type OrderedStop, orderStops } from '@field-agent/dispatch';
 import { canFail, isUnderWay } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useHere, usePhone, useToday, useView } from '../../phone/context';
 import { dayOf } from '../../ui/format';
 import { earliestFirst, isRequest } from '../tasks/facts';
@@ -18,9 +18,10 @@ export type Round = {
 
 export function useRound(): Round {
   const { view } = usePhone();
-  const position = useHere();
+  // Ordering a long round takes longer than a tap may.
+  const position = useDeferredValue(useHere());
   const today = useToday();
-  const current = useView(() => view.currentTasks());
+  const current = useDeferredValue(useView(() => view.currentTasks()));
   const vehicle = useView(() => view.agent()?.vehicleType ?? 'bike');
   return useMemo(() => {
     const byTime = current.filter((task) => !isRequest(task)).sort(earliestFirst);

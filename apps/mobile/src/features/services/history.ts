@@ -8,10 +8,17 @@ export function newestFirst(tasks: readonly ShownTask[]): ShownTask[] {
 
 /** Tasks with no distance come last, in the order that they had. */
 export function nearestFirst(tasks: readonly ShownTask[], position: Point): ShownTask[] {
-  return tasks
-    .map((task) => ({ task, metres: distanceToNextStop(task, position) ?? Number.MAX_VALUE }))
+  const located: { task: ShownTask; metres: number }[] = [];
+  const others: ShownTask[] = [];
+  for (const task of tasks) {
+    const metres = distanceToNextStop(task, position);
+    if (metres === null) others.push(task);
+    else located.push({ task, metres });
+  }
+  return located
     .sort((a, b) => a.metres - b.metres)
-    .map(({ task }) => task);
+    .map(({ task }) => task)
+    .concat(others);
 }
 
 /** Null lets all through. */
