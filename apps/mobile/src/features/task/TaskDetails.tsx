@@ -1,4 +1,4 @@
-import { canFail, hasReached } from '@field-agent/domain';
+import { hasReached } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
@@ -9,7 +9,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsReadOnly, useToday } from '../../phone/context';
+import { useToday } from '../../phone/context';
 import { Banner } from '../../ui/Banner';
 import { formatMoment, formatWindow } from '../../ui/format';
 import { ListRow, Rows, RuledRow } from '../../ui/ListRow';
@@ -24,8 +24,6 @@ import { TaskStops } from './TaskStops';
 export const TaskDetails = memo(function TaskDetails({ task }: { task: ShownTask }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const workable = !useIsReadOnly() && canFail(task.status);
-  const open = (page: string): void => router.push(`/task/${task.assignmentId}/${page}`);
   return (
     <>
       {task.dispatchNotes !== '' && <Banner tone="info" title={t('Notes from dispatch')} text={task.dispatchNotes} />}
@@ -40,17 +38,31 @@ export const TaskDetails = memo(function TaskDetails({ task }: { task: ShownTask
       </Rows>
       <StopsMap stops={stopsOf(task)} />
       <TaskStops task={task} />
-      {!task.withheld && (
-        <Rows>
-          <ListRow glyph={UserRound} text={t('Customer contact')} onPress={() => open('contact')} />
-          {workable && task.status !== 'delivered' && (
-            <ListRow glyph={Camera} text={t('Add proof')} onPress={() => open('proof')} />
-          )}
-          {workable && (
-            <ListRow glyph={TriangleAlert} colour="danger" text={t('Mark failed')} onPress={() => open('fail')} />
-          )}
-        </Rows>
+    </>
+  );
+});
+
+type ActionProps = { assignmentId: string; canFail: boolean; canAddProof: boolean };
+
+export const TaskActions = memo(function TaskActions({ assignmentId, canFail, canAddProof }: ActionProps): ReactNode {
+  const { t } = useTranslation();
+  const open = (page: string): void => router.push(`/task/${assignmentId}/${page}`);
+  return (
+    <Rows>
+      <ListRow glyph={UserRound} text={t('Customer contact')} onPress={() => open('contact')} />
+      {canAddProof && <ListRow glyph={Camera} text={t('Add proof')} onPress={() => open('proof')} />}
+      {canFail && (
+        <ListRow glyph={TriangleAlert} colour="danger" text={t('Mark failed')} onPress={() => open('fail')} />
       )}
+    </Rows>
+  );
+});
+
+export const TaskRecord = memo(function TaskRecord({ task }: { task: ShownTask }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <>
       {task.proof && <RecordedProof proof={task.proof} />}
       <Rows title={t('Timeline')}>
         <RuledRow>

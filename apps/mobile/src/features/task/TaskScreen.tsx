@@ -1,4 +1,4 @@
-import { isOpen, nextStatus, nextStop } from '@field-agent/domain';
+import { canFail, isOpen, nextStatus, nextStop } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { router } from 'expo-router';
 import Headset from 'lucide-react-native/icons/headset';
@@ -29,7 +29,7 @@ import { WithTask } from '../tasks/WithTask';
 import { stepLabel } from '../tasks/wording';
 import { StuckBanner } from '../unsent/StuckBanner';
 import { DeclineButton } from './DeclineButton';
-import { TaskDetails } from './TaskDetails';
+import { TaskActions, TaskDetails, TaskRecord } from './TaskDetails';
 
 export function TaskScreen(): ReactNode {
   return <WithTask screen={Task} />;
@@ -43,6 +43,7 @@ function Task({ task }: { task: ShownTask }): ReactNode {
   // The sign and the button answer a tap first. The long part below them follows.
   const settled = useDeferredValue<ShownTask | null>(task, null);
   const open = isOpen(task.status) && !expired;
+  const workable = canFail(task.status) && !readOnly;
   const stop = nextStop(task);
   return (
     <Screen
@@ -76,7 +77,19 @@ function Task({ task }: { task: ShownTask }): ReactNode {
         <StatusChips task={task} />
         <Text type="figure">{formatFee(task)}</Text>
       </Row>
-      {settled && <TaskDetails task={settled} />}
+      {settled && (
+        <>
+          <TaskDetails task={settled} />
+          {!task.withheld && (
+            <TaskActions
+              assignmentId={task.assignmentId}
+              canFail={workable}
+              canAddProof={workable && task.status !== 'delivered'}
+            />
+          )}
+          <TaskRecord task={settled} />
+        </>
+      )}
     </Screen>
   );
 }
