@@ -1,7 +1,7 @@
 import type { OfficeTask } from '@field-agent/contract';
 import { Anchor, Box, CloseButton, Group, Stack, Title } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { Activity, memo, type ReactNode, useDeferredValue } from 'react';
 import { Link } from 'react-router';
 import { Facts } from '../../ui/Facts.tsx';
 import { Loaded } from '../../ui/Loaded.tsx';
@@ -36,11 +36,10 @@ export function Side({ board, filters: { task: id, agent, day, q }, setFilters }
         />
         {board.shown.length > 0 && <MapLegend />}
       </Box>
-      {id ? (
-        <SelectedTask key={id} id={id} setFilters={setFilters} />
-      ) : (
+      {id && <SelectedTask key={id} id={id} setFilters={setFilters} />}
+      <Activity mode={id ? 'hidden' : 'visible'}>
         <OnDuty selectedId={agent} setFilters={setFilters} />
-      )}
+      </Activity>
     </div>
   );
 }
