@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { fleetAt, OFFICE_API_KEY, PASSWORD } from '../../../server/test/support/fleet.ts';
 import { runCommand } from '../../../server/test/support/process.ts';
+import '../../index';
 import { device, serverAddress } from './device';
 
 let command;
@@ -36,10 +37,32 @@ export async function takeStep(name) {
   later.mockRestore();
 }
 
+/** What is on the phone's disk stays, and so do the system's services. */
+export const killApp = () => screen.unmount();
+
+export async function fillIn(values) {
+  for (const [label, text] of Object.entries(values))
+    await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
 export async function logIn(agent) {
   await openApp('/log-in');
-  await fireEvent.changeText(await screen.findByLabelText('Email or mobile number'), agent.email);
-  await fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+  await fillIn({ 'Email or mobile number': agent.email, Password: PASSWORD });
   await press('Log in');
   await screen.findByRole('switch', { name: 'Available' });
+}
+
+export async function openMenuItem(name) {
+  await press('Menu');
+  await press(name);
+}
+
+export async function sign() {
+  const pad = await screen.findByLabelText('Signature pad');
+  for (const [event, locationX] of [
+    ['responderGrant', 10],
+    ['responderMove', 90],
+    ['responderRelease', 90],
+  ])
+    await fireEvent(pad, event, { nativeEvent: { locationX, locationY: 40 } });
 }

@@ -20,7 +20,7 @@ import { sampleImage } from '../../../server/test/support/fleet.ts';
 export const node = runInThisContext('({ fetch, WebSocket, FormData, Blob, AbortController })');
 const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
 
-export const ONE_PIXEL_PNG =
+const ONE_PIXEL_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
 export const device = {
@@ -144,6 +144,10 @@ export const fileSystem = {
   },
 };
 
+export const svgView = { toDataURL: (_view, _options, answer) => answer(ONE_PIXEL_PNG) };
+
+let photosTaken = 0;
+
 function temporaryFile() {
   mkdirSync(join(device.folder, 'cache'), { recursive: true });
   return join(device.folder, 'cache', `${randomUUID()}.jpg`);
@@ -152,7 +156,7 @@ function temporaryFile() {
 /** As a camera saves it: lying on its side, with the phone's make. */
 export async function takePhoto({ width = 2400, height = 1800 } = {}) {
   const uri = temporaryFile();
-  await sampleImage({ width, height })
+  await sampleImage({ width, height, background: `hsl(${++photosTaken * 47}, 50%, 50%)` })
     .withExif({ IFD0: { Make: 'Sample' } })
     .withMetadata({ orientation: 6 })
     .toFile(uri);

@@ -14,7 +14,10 @@ jest.mock('expo-file-system', () => require('./device').fileSystem);
 jest.mock('expo-network', () => require('./device').network);
 jest.mock('expo-image-picker', () => require('./device').imagePicker);
 jest.mock('react-native-compressor', () => require('./device').compressor);
-jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-image-manipulator', () => require('./device').imageManipulator);
+jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({ default: require('./device').svgView }));
+// The tests mount the router themselves.
+jest.mock('expo-router/entry', () => ({}));
 jest.mock('expo-sqlite/kv-store', () => require('./device').keyValueStore);
 jest.mock('expo-camera', () => ({ Camera: require('./device').imagePicker, CameraView: 'CameraView' }));
 jest.mock('expo-location', () => require('./services').location);

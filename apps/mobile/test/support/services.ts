@@ -1,6 +1,6 @@
 // The system's location, notification and sound services, with the rules that their native modules enforce.
 import { EventEmitter } from 'node:events';
-import { AppState, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 const events = new EventEmitter().setMaxListeners(0);
 const tasks = new Map();
@@ -18,7 +18,10 @@ export function resetServices() {
     registeredForPush: false,
     lastTap: null,
     heard: [],
+    opened: [],
   });
+  Linking.openURL = jest.fn(async (url) => system.opened.push(url));
+  Linking.openSettings = jest.fn(async () => {});
   AppState.currentState = 'active';
   AppState.addEventListener = (_name, listener) => on('appState')(listener);
 }
