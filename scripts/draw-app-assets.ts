@@ -7,11 +7,9 @@ import { MOBILE } from './programs.ts';
 const [GREEN, YELLOW, WHITE] = ['#00553A', '#FFD21F', '#FFFFFF'];
 
 /** A road that bears right, as on a direction sign, around the origin of a square of 100. */
-function arrow(scale: number, start = YELLOW): string {
-  return `<g transform="scale(${scale})">
-    <path d="M-15 10V8Q-15 2 -10 -3L19 -27M-2 -29H21V-6" fill="none" stroke="${WHITE}" stroke-width="10"
-      stroke-linecap="round" stroke-linejoin="round"/>
-    <circle cx="-15" cy="27" r="8" fill="${start}"/></g>`;
+function arrow(scale: number, colour = YELLOW): string {
+  return `<path transform="scale(${scale})" d="M-17 31V16Q-17 8 -11 2L18 -27M-8 -29H20V-1" fill="none"
+    stroke="${colour}" stroke-width="12" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
 const ground = (radius: number): string =>

@@ -57,16 +57,13 @@ async function throughApp(photo: string): Promise<Record<string, Buffer>> {
   const params = { id };
   for (const status of STATUS_ORDER.slice(1, -1)) await rider('POST /tasks/{id}/status', { params, body: { status } });
 
-  await page.goto(`${server.url}/app/task/${(await rider('GET /tasks/{id}', { params })).assignmentId}`);
-  await button('Add proof').click();
+  await page.goto(`${server.url}/app/task/${(await rider('GET /tasks/{id}', { params })).assignmentId}/proof`);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button('Gallery').click()]);
   await chooser.setFiles(photo);
   const thumbnail = await page.locator('img[src^="blob:"]').getAttribute('src', PATIENCE);
   const onPhone = await page.evaluate(async (uri) => (await fetch(uri)).bytes(), thumbnail ?? '');
 
   let key: string | undefined;
-  // The app ignores a tap that follows another too closely.
-  await page.waitForTimeout(750);
   await button('Complete').click();
   await expect
     .poll(async () => (key = (await rider('GET /tasks/{id}', { params })).proof?.photoKeys[0]), PATIENCE)

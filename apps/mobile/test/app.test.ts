@@ -6,12 +6,19 @@ import { Linking, Platform, Vibration } from 'react-native';
 import sharp from 'sharp';
 import { PASSWORD } from '../../server/test/support/fleet.ts';
 import { files } from '../src/device/files';
-import { fillIn, givenServer, killApp, logIn, openApp, openMenuItem, press, sign, takeStep } from './support/app';
+import { fillIn, findButton, killApp, logIn, openApp, openMenuItem, press, sign, takeStep } from './support/app';
 import { compressor, device, imagePicker, setOnline, takePhoto } from './support/device';
+import { givenServer } from './support/server';
 import { deliverFix, deliverPush, notifications, setAppState, system, tapPush } from './support/services';
 
-let server;
-beforeEach(async () => (server = await givenServer()));
+const server = givenServer();
+
+// Jest compiles modules as they are first drawn, which can outlast a request's timeout.
+test('a fresh install opens on Welcome', async () => {
+  await openApp();
+  await press('Log in');
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+}, 300_000);
 
 const officeSees = (path, expected) =>
   waitFor(async () => expect((await server.office.get(`/office/${path}`)).body).toMatchObject(expected));
@@ -74,9 +81,9 @@ test('Accept: a tap on the push starts the app at the request', async () => {
   tapPush({ kind: 'request', agentId: agent.id, taskId: task.id });
   await openApp();
   await takeStep('Accept');
-  await screen.findByRole('button', { name: 'Start' });
+  await findButton('Start');
   await press('Back');
-  await screen.findByRole('button', { name: new RegExp(`${task.serviceCode}.*Accepted`) });
+  await findButton(new RegExp(`${task.serviceCode}.*Accepted`));
   expect(system.lastTap).toBeNull();
 });
 
@@ -168,7 +175,7 @@ test('Offline sync: a proof survives the app being killed under the camera, and 
   await screen.findByLabelText(`Remove photo ${photos}`);
 
   await takeStep('Complete');
-  await screen.findByRole('button', { name: /Successful.*Pending sync/ });
+  await findButton(/Successful.*Pending sync/);
   await act(() => setOnline(true));
   await officeSees(`tasks/${task.id}`, {
     status: 'successful',
@@ -195,7 +202,7 @@ test('Earnings and Filter: both work from the cache after a restart with no netw
   await killApp();
   setOnline(false);
   await openApp('/services');
-  await screen.findByRole('button', { name: row(failed) });
+  await findButton(row(failed));
   await fireEvent.press(screen.getByRole('radio', { name: 'Started' }));
   await waitFor(() => expect(screen.getByRole('button', { name: /SRV-/ })).toHaveAccessibleName(row(started)));
   await openMenuItem('Earnings');
@@ -235,19 +242,19 @@ test("a push of the phone's previous account opens nothing", async () => {
   const agent = await server.givenAgent();
   const task = await server.givenTask({ agent, status: 'accepted' });
   await logIn(agent);
-  await screen.findByRole('button', { name: row(task) });
+  await findButton(row(task));
 
   await act(async () => tapPush({ kind: 'cancelled', agentId: previous.id, taskId: task.id }));
   expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
   await act(async () => tapPush({ kind: 'edited', agentId: agent.id, taskId: task.id }));
-  await screen.findByRole('button', { name: 'Back' });
+  await findButton('Back');
 });
 
 test('with the switch on, a new address, a cancellation and a request are read aloud', async () => {
   const agent = await server.givenAgent({ available: true });
   const task = await server.givenTask({ agent, status: 'started' });
   await logIn(agent);
-  await screen.findByRole('button', { name: row(task) });
+  await findButton(row(task));
   await openMenuItem('Headset');
   await fireEvent.press(await screen.findByRole('switch', { name: 'Read aloud' }));
   const heardLast = (...sounds) => waitFor(() => expect(system.heard.slice(-2)).toEqual(sounds));

@@ -1,36 +1,32 @@
-import { join } from 'node:path';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { fleetAt, OFFICE_API_KEY, PASSWORD } from '../../../server/test/support/fleet.ts';
-import { runCommand } from '../../../server/test/support/process.ts';
+import { PASSWORD } from '../../../server/test/support/fleet.ts';
 import '../../index';
-import { device, serverAddress } from './device';
-
-let command;
-afterEach(() => command?.stop('SIGKILL'));
-
-export async function givenServer() {
-  command = runCommand({ DATA_DIR: join(device.folder, 'server'), PORT: '0', OFFICE_API_KEY });
-  const { url } = await command.serving();
-  serverAddress.builtInServer = url;
-  return fleetAt(url);
-}
+import { device } from './device';
 
 export async function openApp(initialUrl = '/') {
+  // The router's helper turns fake timers on. The disk stays shut until they are off, or the app's first timers are lost.
+  const { promise, resolve } = Promise.withResolvers();
+  device.diskReady = promise;
   await renderRouter('./app', { initialUrl });
-  // The router's helper turns fake timers on, and the real server does not follow them.
   jest.useRealTimers();
+  await act(async () => resolve());
 }
 
+// A search by role is slow, and at the default pace it would leave the app no time to run.
+const UNHURRIED = { interval: 200 };
+
+export const findButton = (name) => screen.findByRole('button', { name, disabled: false }, UNHURRIED);
+
 export async function press(name) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await fireEvent.press(await findButton(name));
 }
 
 let secondsSkipped = 0;
 
 /** Skips the time in which the app ignores a second tap. */
 export async function takeStep(name) {
-  const target = await screen.findByRole('button', { name, disabled: false });
+  const target = await findButton(name);
   const tapTime = performance.now() + ++secondsSkipped * 1000;
   const later = jest.spyOn(performance, 'now').mockReturnValue(tapTime);
   await fireEvent.press(target);
@@ -49,7 +45,7 @@ export async function logIn(agent) {
   await openApp('/log-in');
   await fillIn({ 'Email or mobile number': agent.email, Password: PASSWORD });
   await press('Log in');
-  await screen.findByRole('switch', { name: 'Available' });
+  await screen.findByLabelText('Available');
 }
 
 export async function openMenuItem(name) {

@@ -63,6 +63,7 @@ export const network = {
 
 export const sqlite = {
   async openDatabaseAsync(name) {
+    await device.diskReady;
     const database = new DatabaseSync(join(device.folder, name));
     return {
       execAsync: async (sql) => database.exec(sql),

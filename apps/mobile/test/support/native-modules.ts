@@ -6,6 +6,8 @@ import { resetDevice } from './device';
 import { resetServices } from './services';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+// jest-expo poses as Expo Go.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('burnt', () => ({ toast: jest.fn() }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
 jest.mock('expo-sqlite', () => require('./device').sqlite);
@@ -15,7 +17,7 @@ jest.mock('expo-network', () => require('./device').network);
 jest.mock('expo-image-picker', () => require('./device').imagePicker);
 jest.mock('react-native-compressor', () => require('./device').compressor);
 jest.mock('expo-image-manipulator', () => require('./device').imageManipulator);
-jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({ default: require('./device').svgView }));
+jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({ default: require('./device').svgView }));
 // The tests mount the router themselves.
 jest.mock('expo-router/entry', () => ({}));
 jest.mock('expo-sqlite/kv-store', () => require('./device').keyValueStore);

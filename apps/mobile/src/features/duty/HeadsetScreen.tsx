@@ -1,29 +1,27 @@
 import Headphones from 'lucide-react-native/icons/headphones';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
-import { SPACE, TARGET, useColours } from '../../ui/theme';
+import { SPACE } from '../../ui/theme';
 import { announce, isSpeechOn, setSpeechOn } from './announce';
 
 export function HeadsetScreen(): ReactNode {
   const { t } = useTranslation();
-  const colours = useColours();
   const [speech, setSpeech] = useState(isSpeechOn);
   const [tests, setTests] = useState(0);
   useEffect(() => (tests > 0 ? announce('request', t('This is how a new task sounds.')) : undefined), [tests, t]);
 
-  function toggle(): void {
-    setSpeechOn(!speech);
-    setSpeech(!speech);
+  function choose(on: boolean): void {
+    setSpeechOn(on);
+    setSpeech(on);
   }
 
   return (
@@ -38,21 +36,12 @@ export function HeadsetScreen(): ReactNode {
           {t("Pair your helmet or headset in the phone's Bluetooth settings. Calls and requests then play in it.")}
         </Text>
       </Row>
-      <Pressable
-        role="switch"
-        aria-label={t('Read aloud')}
-        aria-checked={speech}
-        onPress={toggle}
-        style={({ pressed }) => [styles.choice, { borderColor: colours.rule }, pressed && styles.pressed]}
-      >
-        <View style={styles.words}>
-          <Text type="strong">{t('Read aloud')}</Text>
-          <Text type="small" colour="quiet">
-            {t('Requests, cancellations and address changes')}
-          </Text>
-        </View>
-        <Icon glyph={speech ? SquareCheck : Square} colour={speech ? 'good' : 'quiet'} size={36} />
-      </Pressable>
+      <View style={styles.choice}>
+        <Switch label={t('Read aloud')} checked={speech} onChange={choose} />
+        <Text type="small" colour="quiet">
+          {t('Requests, cancellations and address changes are spoken.')}
+        </Text>
+      </View>
       {tests > 0 && (
         <Banner
           tone="info"
@@ -68,17 +57,4 @@ export function HeadsetScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  intro: { gap: SPACE.l },
-  choice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    minHeight: TARGET.main,
-    paddingVertical: SPACE.m,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-  },
-  words: { flex: 1 },
-  pressed: { opacity: 0.6 },
-});
+const styles = StyleSheet.create({ intro: { gap: SPACE.l }, choice: { gap: SPACE.s } });
