@@ -86,7 +86,7 @@ test('a new version waits for the next start', async ({ server, installed }) => 
   await installed.getByLabel('Email or mobile number').fill('half-typed');
 
   version = 2;
-  await installed.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await installed.evaluate(async () => (await navigator.serviceWorker.ready).update());
   await expect.poll(isWaiting).toBe(true);
   await expect(installed.getByLabel('Email or mobile number')).toHaveValue('half-typed');
 
