@@ -85,6 +85,7 @@ for (const { name, colorScheme, width, height, fontSize } of LOOKS) {
     });
 
     await test.step('a task', async () => {
+      await expect(phone.getByTestId('next-stop')).toContainText(task.serviceCode);
       await press('Open the next stop');
       await check('task', 'Ring twice');
       await button(phone, 'Mark failed').scrollIntoViewIfNeeded();
