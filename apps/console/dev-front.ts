@@ -21,7 +21,7 @@ export const devFront: Plugin = {
     middlewares.use((request, response, next) => {
       const { url = '', headers } = request;
       // In development Expo's router knows no base path, so the app lives at the root.
-      const location = url.replace(/^\/app\b\/*/, '/').replace(/^\/console$/, '/console/');
+      const location = url.replace(/^\/app(\/+|(?=\?)|$)/, '/').replace(/^\/console$/, '/console/');
       if (location !== url) return void response.writeHead(302, { location }).end();
       if (headers['sec-fetch-dest'] === 'document' && !/^\/(console|docs|openapi|track|install)/.test(url))
         request.url = '/';

@@ -91,3 +91,14 @@ test('a repeated profile edit does not undo a later one', async () => {
 
   expect(body).toMatchObject({ vehicleColour: 'Blue', receipt: { actionId: 'first', outcome: 'applied' } });
 });
+
+test("going on duty keeps the end that the office set for this shift, and drops the last shift's", async () => {
+  const { office, givenAgent, passTime, now } = await givenServer();
+  const agent = await givenAgent();
+  const shiftEndsAt = new Date(now() + HOUR).toISOString();
+  await office.patch(`/office/agents/${agent.id}`, { shiftEndsAt });
+
+  expect((await agent.patch('/me', { available: true })).body.shiftEndsAt).toBe(shiftEndsAt);
+  await passTime(2 * HOUR);
+  expect((await agent.patch('/me', { available: true })).body.shiftEndsAt).toBeNull();
+});

@@ -143,3 +143,15 @@ test('no token, code or password reaches the log, or stays in the database', asy
   expect(secrets.filter((secret) => logs.join().includes(secret) || stored.includes(secret))).toEqual([]);
   expect(logs.join()).not.toMatch(new RegExp(`\\b${sent}\\b`));
 });
+
+test("whoever signed up with somebody else's address is out once its holder logs in by code", async () => {
+  const { stranger, givenAgent, mail } = await givenServerWithChannels();
+  const squatter = await givenAgent({ approved: false });
+  const identifier = squatter.email;
+  await stranger.post('/auth/code', { identifier });
+
+  await succeeded(stranger.post('/auth/login', { identifier, code: codeIn(await mail.next()) }));
+
+  expect((await squatter.get('/me')).status).toBe(401);
+  expect((await stranger.post('/auth/login', { identifier, password: PASSWORD })).status).toBe(401);
+});

@@ -94,3 +94,15 @@ test('work that syncs after its period closed goes on the next statement', async
   expect((await office.get(`/office/paydays/${first.id}`)).body.statements).toMatchObject([{ totals: euros('7.50') }]);
   expect(second.statements).toMatchObject([{ totals: euros('4.10') }]);
 });
+
+test('a payday cannot close days to come, and a repeated adjustment pays once', async () => {
+  const { office, agent, today, earnedOn } = await givenPayroll();
+  const bonus = { amount: '3.00', currency: 'EUR', reason: 'Rain', actionId: 'bonus-1' };
+  const adjust = (body) => office.post(`/office/agents/${agent.id}/adjustments`, body);
+
+  await Promise.all([adjust(bonus), adjust(bonus)]);
+
+  expect((await adjust({ ...bonus, amount: '4.00' })).body.code).toBe('action_id_reused');
+  expect(await earnedOn(today)).toEqual(euros('3.00'));
+  expect((await office.post('/office/paydays', { lastDay: addDays(today, 1) })).status).toBe(422);
+});

@@ -67,7 +67,11 @@ test('merchants are saved, changed and removed', async () => {
 });
 
 test('an address is looked up with the key, which no reply or log shows, and a link is never opened', async () => {
-  const places = { '1 Example Street': [nominatimPlace(52.5, 13.4), nominatimPlace(52, 13, 16)], broken: 500 };
+  const unrankedTown = { lat: '52', lon: '13', class: 'place', type: 'town' };
+  const places = {
+    '1 Example Street': [nominatimPlace(52.5, 13.4), nominatimPlace(52, 13, 16), unrankedTown],
+    broken: 500,
+  };
   const { GEOCODER_URL, requests } = await givenGeocoder((address) => places[address]);
   const { office, logs } = await givenServer({ GEOCODER_URL: `${GEOCODER_URL}/v1`, GEOCODER_KEY: 'sample-key' });
 

@@ -128,6 +128,7 @@ test('an answer of 410 turns a webhook off until the owner turns it on, and a re
   await server.passTime(6 * SECOND);
 
   expect((await events()).map(({ data }) => data.serviceCode)).toEqual(['SRV-10001', 'SRV-10003']);
+  expect(await server.services().db.query.selectFrom('webhookDeliveries').selectAll().execute()).toEqual([]);
 });
 
 test('a replaced secret still verifies for a day', async () => {

@@ -3,6 +3,7 @@ import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE, OWNER } from './endpoint.ts';
 import { Amount, ById, Currency, Done, Id, Input, LocalDate, Name, Nullable, OneOf, Time } from './fields.ts';
 import { LateEvidence } from './office-tasks.ts';
+import { ActionId } from './tasks.ts';
 
 export const payProblems = {
   nothing_to_pay: [409, 'There is nothing to pay'],
@@ -93,9 +94,16 @@ export const payEndpoints = {
       'The agent sees it on a line of its own, with the reason. A mistake is put right by another adjustment.',
     access: OFFICE,
     params: ById,
-    body: Input({ amount: Amount, currency: Type.Optional(Currency), reason: Name, date: Type.Optional(LocalDate) }),
+    body: Input({
+      amount: Amount,
+      currency: Type.Optional(Currency),
+      reason: Name,
+      date: Type.Optional(LocalDate),
+      actionId: Type.Optional(ActionId),
+    }),
     reply: StoredPayLine,
     statuses: [201],
+    problems: ['action_id_reused'],
   },
   'GET /office/late-evidence': {
     summary: 'Recorded work that waits for a decision',

@@ -49,8 +49,10 @@ export async function logInAgent(
     return redeemCode(
       needs,
       { userId: claim.user?.id, guesser: claim.guesser, kind: 'sent', code },
-      async (tx, user) => {
-        await voidInvite(tx, user);
+      async (tx, user, { kind }) => {
+        // Anybody can sign up with this address, but only its holder gets the code.
+        const mayBeSquatted = kind === 'sent' && !user.wasApproved;
+        await (mayBeSquatted ? voidPassword(tx, user.id) : voidInvite(tx, user));
         return startAgentLogin(tx, user.id, needs.newId());
       },
     );
@@ -78,7 +80,10 @@ export async function logInStaff(
 
 /** Ends an agent's open invite, with any login that was made with its password. */
 export async function voidInvite(tx: Transaction, { id, inviteExpiresAt }: UserRow): Promise<void> {
-  if (inviteExpiresAt === null) return;
+  if (inviteExpiresAt !== null) await voidPassword(tx, id);
+}
+
+async function voidPassword(tx: Transaction, id: string): Promise<void> {
   await changeUser(tx, id, { passwordHash: null, inviteExpiresAt: null });
   await endLogins(tx, id);
   await changeAgent(tx, id, {});

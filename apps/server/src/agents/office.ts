@@ -10,7 +10,7 @@ import type { Needs } from '../services.ts';
 import { freeAddresses, moveToAddresses } from './addresses.ts';
 import { changeAgent } from './locks.ts';
 import { readPastedList } from './pasted-list.ts';
-import { dutyColumns, editProfile } from './profile.ts';
+import { editProfile } from './profile.ts';
 import { getAgent, insertAgent } from './queries.ts';
 import { lockAgentUser } from './standing.ts';
 
@@ -89,7 +89,7 @@ export function editAgent(
 ): Promise<Agent> {
   return db.write(async (tx) => {
     const user = await lockAgentUser(tx, agentId);
-    await editProfile(tx, settings.current, agentId, edit, dutyColumns(edit, tx.now));
+    await editProfile(tx, settings.current, agentId, edit);
     if ('email' in edit || 'phone' in edit)
       await moveToAddresses(tx, user, readAddresses({ ...user, ...edit }, settings.current.region));
     return getAgent(tx, agentId);

@@ -1,4 +1,4 @@
-import type { BodyOf, ProfileEdit, ReplyOf, Settings } from '@field-agent/contract';
+import type { Agent, BodyOf, ReplyOf, Settings } from '@field-agent/contract';
 import type { Transaction } from '../db/database.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
@@ -19,7 +19,7 @@ export async function changeOwnProfile(
   const { actionId } = change;
   const outcome = await db.write(async (tx) => {
     await lockAgent(tx, agentId);
-    const apply = (): Promise<void> => editProfile(tx, settings.current, agentId, change, dutyColumns(change, tx.now));
+    const apply = (): Promise<void> => editProfile(tx, settings.current, agentId, change);
     if (actionId === undefined) return apply().then(() => undefined);
 
     const [known] = (await findReceipts(tx, [receiptId(agentId, actionId)])).values();
@@ -39,10 +39,12 @@ function keepIfInvalid(error: unknown): Refusal {
   throw error;
 }
 
-export function dutyColumns({ available, shiftEndsAt, timeZone }: OwnChange, now: number): Partial<AgentRow> {
+function dutyColumns({ available, shiftEndsAt, timeZone }: OwnChange, stored: Agent, now: number): Partial<AgentRow> {
   const columns: Partial<AgentRow> = { timeZone };
   if (available !== undefined) {
-    Object.assign(columns, { available: available ? 1 : 0, missedRequests: 0, idleSince: now, shiftEndsAt: null });
+    Object.assign(columns, { available: available ? 1 : 0, missedRequests: 0, idleSince: now });
+    // The end of a shift goes with that shift. One that the office entered for the coming shift stays.
+    if (!available || Date.parse(stored.shiftEndsAt ?? '') <= now) columns.shiftEndsAt = null;
   }
   if (shiftEndsAt !== undefined) columns.shiftEndsAt = shiftEndsAt === null ? null : Date.parse(shiftEndsAt);
   return columns;
@@ -53,8 +55,7 @@ export async function editProfile(
   tx: Transaction,
   { signupTemplate, region }: Settings,
   agentId: string,
-  edit: ProfileEdit,
-  otherColumns: Partial<AgentRow> = {},
+  edit: OwnChange,
 ): Promise<void> {
   const { name, photoKey, vehicleType, vehiclePlate, vehicleColour, templateAnswers: typed } = edit;
   const answered = signupTemplate.fields.filter((field) => typed && field.key in typed);
@@ -63,11 +64,12 @@ export async function editProfile(
   const keys = [photoKey, ...photoAnswers].filter((key): key is string => Boolean(key));
   requireUploads(await findUploads(tx, keys), agentId, keys);
 
+  const stored = await getAgent(tx, agentId);
   const template = typed && {
     templateId: signupTemplate.id,
-    templateAnswers: JSON.stringify({ ...(await getAgent(tx, agentId)).templateAnswers, ...answers }),
+    templateAnswers: JSON.stringify({ ...stored.templateAnswers, ...answers }),
   };
   const vehicle = { vehicleType, vehiclePlate: vehiclePlate?.trim(), vehicleColour: vehicleColour?.trim() };
-  await changeAgent(tx, agentId, { photoKey, ...vehicle, ...template, ...otherColumns });
+  await changeAgent(tx, agentId, { photoKey, ...vehicle, ...template, ...dutyColumns(edit, stored, tx.now) });
   if (name) await tx.query.updateTable('users').set({ name: name.trim() }).where('id', '=', agentId).execute();
 }

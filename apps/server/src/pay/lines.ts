@@ -3,7 +3,7 @@ import { formatAmount, localDate, minorUnits, type PayLine, toIso } from '@field
 import { lockAgent, type LockedAgent, nextVersion, saveAgents } from '../agents/locks.ts';
 import type { Transaction } from '../db/database.ts';
 import { readAmount } from '../http/typed-values.ts';
-import { invalidField } from '../refusal.ts';
+import { invalidField, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import type { PayLineRow } from './tables.ts';
 
@@ -30,13 +30,19 @@ export async function insertPayLines(tx: Transaction, rows: PayLineRow[]): Promi
 export function addAdjustment(
   { db, settings, newId }: Needs<'db' | 'settings' | 'newId'>,
   agentId: string,
-  { amount, currency = settings.current.currency, reason, date }: BodyOf<'POST /office/agents/{id}/adjustments'>,
+  {
+    amount,
+    currency = settings.current.currency,
+    reason,
+    date,
+    actionId,
+  }: BodyOf<'POST /office/agents/{id}/adjustments'>,
 ): Promise<StoredPayLine> {
   if (readAmount('amount', amount.replace('-', ''), currency) === 0) throw invalidField('amount', 'must not be zero');
   return db.write(async (tx) => {
     const agent = await lockAgent(tx, agentId);
     const line: PayLine = {
-      id: newId(),
+      id: `adjustment:${agentId}:${actionId ?? newId()}`,
       kind: 'adjustment',
       taskId: null,
       serviceCode: null,
@@ -50,6 +56,14 @@ export function addAdjustment(
     await insertPayLines(tx, [row]);
     await saveAgents(tx, [agent]);
     tx.announce({ kind: 'agent', agentId });
-    return toStoredPayLine(row);
+    const stored = await getPayLine(tx, line.id);
+    if (minorUnits(stored) !== row.amount || stored.reason !== line.reason) throw new Refusal('action_id_reused');
+    return stored;
   });
+}
+
+export async function getPayLine(tx: Transaction, id: string): Promise<StoredPayLine> {
+  return toStoredPayLine(
+    await tx.query.selectFrom('payLines').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
+  );
 }

@@ -1,8 +1,8 @@
 import type { AgentEarnings, BodyOf, Payday, ReplyOf } from '@field-agent/contract';
-import { toIso } from '@field-agent/domain';
+import { localDate, toIso } from '@field-agent/domain';
 import { lockAgents, nextVersion, saveAgents } from '../agents/locks.ts';
 import type { Reader, Transaction } from '../db/database.ts';
-import { notFound, Refusal } from '../refusal.ts';
+import { invalidField, notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { agentNames } from '../tasks/office/view.ts';
 import { byAgentName, sumByAgent } from './earnings.ts';
@@ -12,8 +12,13 @@ export function unclaimedEarnings(db: Reader, lastDay: string): Promise<AgentEar
   return sumByAgent(db, db.query.selectFrom('payLines').where('paydayId', 'is', null).where('date', '<=', lastDay));
 }
 
-export function closePayday({ db, newId }: Needs<'db' | 'newId'>, lastDay: string): Promise<Payday> {
+export function closePayday(
+  { db, newId, settings }: Needs<'db' | 'newId' | 'settings'>,
+  lastDay: string,
+): Promise<Payday> {
   return db.write(async (tx) => {
+    if (lastDay > localDate(tx.now, settings.current.timeZone))
+      throw invalidField('lastDay', 'must not be in the future');
     const paydayId = newId();
     const agentIds = (await unclaimedEarnings(tx, lastDay)).map(({ agentId }) => agentId);
     const versions = await takeVersions(tx, agentIds);

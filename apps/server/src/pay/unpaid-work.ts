@@ -8,7 +8,7 @@ import type { Change } from '../tasks/door.ts';
 import { payFee } from '../tasks/moves.ts';
 import { agentNames, toLateEvidence } from '../tasks/office/view.ts';
 import type { LateEvidenceRow } from '../tasks/tables.ts';
-import { toStoredPayLine } from './lines.ts';
+import { getPayLine } from './lines.ts';
 import { ENDED_WITHOUT_FEE } from './tables.ts';
 
 const MOST_EVIDENCE_LISTED = 1000;
@@ -29,10 +29,7 @@ export function payAnyway({ db, door }: Needs<'db' | 'door'>, work: Work): Promi
     if (refusal) throw refusal;
     await settleEvidence(tx, work, 'paid');
     tx.announce({ kind: 'agent', agentId: work.agentId });
-    const id = feeLineId({ id: work.taskId, agentId: work.agentId });
-    return toStoredPayLine(
-      await tx.query.selectFrom('payLines').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
-    );
+    return getPayLine(tx, feeLineId({ id: work.taskId, agentId: work.agentId }));
   });
 }
 
@@ -41,14 +38,15 @@ function payForTrip(work: Work, evidence: LateEvidenceRow[]): Change<undefined> 
   const lastEvidenceOf = ({ assignmentId }: Task): LateEvidenceRow | undefined =>
     evidence.findLast((row) => row.assignmentId === assignmentId);
   const wasWorked = (assignment: Task): boolean =>
-    lastEvidenceOf(assignment) !== undefined || (assignment.endedAt !== null && hasEvent(assignment, 'accepted'));
+    lastEvidenceOf(assignment) !== undefined || hasEvent(assignment, 'accepted');
 
   return {
     ...work,
     decide(ledger) {
       if (!ledger.task(work.taskId)) return notFound('task');
       const trip = newestOf(work.agentId, ledger.assignments(work.taskId).filter(wasWorked));
-      if (!trip)
+      // One that can still succeed would then be owed a fee that was already written.
+      if (!trip || (trip.endedAt === null && ledger.agentOf(trip).state === 'approved'))
         return new Refusal('nothing_to_pay', 'This agent has no ended trip on this task. Add an adjustment instead');
       const late = lastEvidenceOf(trip);
       payFee(ledger, trip, late ? (JSON.parse(late.action) as Action).at : (trip.endedAt ?? trip.updatedAt));

@@ -6,7 +6,14 @@ import type { Needs } from '../services.ts';
 import { isLink, readMapPoint } from './map-links.ts';
 import { findPins } from './pins.ts';
 
-type NominatimPlace = { lat: string; lon: string; display_name?: string; place_rank?: number };
+type NominatimPlace = {
+  lat: string;
+  lon: string;
+  display_name?: string;
+  place_rank?: number;
+  class?: string;
+  type?: string;
+};
 
 /** Nominatim ranks a street 26 or 27 and a house 30. The middle of a town or postcode is no place to deliver to. */
 const RANK_OF_A_STREET = 26;
@@ -30,10 +37,16 @@ export async function lookUp({ config }: Needs<'config'>, address: string): Prom
   const parameters = { format: 'json', limit: '5', q: address, key: config.geocoderKey };
   for (const [name, value] of Object.entries(parameters)) if (value) url.searchParams.set(name, value);
 
-  return (await fetchPlaces(url)).flatMap(({ lat, lon, display_name = address, place_rank = RANK_OF_A_STREET }) => {
+  return (await fetchPlaces(url)).filter(isStreetOrDoor).flatMap(({ lat, lon, display_name = address }) => {
     const point = readMapPoint(`geo:${lat},${lon}`);
-    return point && place_rank >= RANK_OF_A_STREET ? [{ ...point, label: display_name, source: 'look_up' }] : [];
+    return point ? [{ ...point, label: display_name, source: 'look_up' }] : [];
   });
+}
+
+/** Hosted services take only `format=json`, where older versions give no rank. */
+function isStreetOrDoor(place: NominatimPlace): boolean {
+  if (place.place_rank !== undefined) return place.place_rank >= RANK_OF_A_STREET;
+  return place.class === 'place' ? place.type === 'house' : place.class !== 'boundary';
 }
 
 async function fetchPlaces(url: URL, triesLeft = 2): Promise<NominatimPlace[]> {

@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@field-agent/domain';
 import { type Loop, startLoop } from '../jobs/loop.ts';
 import type { Needs } from '../services.ts';
+import { dropOldDeliveries } from '../webhooks/deliveries.ts';
 import { eraseCustomers } from './erase.ts';
 
 const TASKS_PER_BATCH = 100;
@@ -10,6 +11,8 @@ const REST = { betweenBatches: 100, whenDone: 10 * MINUTE };
 export function startRetention(needs: Needs<'db' | 'door' | 'newId' | 'settings' | 'clock' | 'log'>): Loop {
   const { db, settings, clock, log } = needs;
   const loop = startLoop(log, 'Erasing old customers', async () => {
+    // A webhook that has gone quiet does not tidy its own log.
+    await db.write((tx) => dropOldDeliveries(tx, 2000));
     // What cannot be undone must not rest on this node's copy of the setting.
     await settings.reload();
     const { retentionDays } = settings.current;

@@ -113,12 +113,12 @@ export async function eraseFromDeliveries(tx: Transaction, taskIds: string[]): P
 }
 
 /** A few with each try, which outpaces the log's growth and never makes one long transaction. */
-export async function dropOldDeliveries(tx: Transaction): Promise<void> {
+export async function dropOldDeliveries(tx: Transaction, most = 10): Promise<void> {
   const old = tx.query
     .selectFrom('webhookDeliveries')
     .select('id')
     .where('createdAt', '<', tx.now - KEPT_FOR);
-  const few = old.where('state', '!=', 'pending').orderBy('createdAt').limit(10);
+  const few = old.where('state', '!=', 'pending').orderBy('createdAt').limit(most);
   await tx.query
     .deleteFrom('webhookDeliveries')
     .where('id', 'in', tx.lockRows(few, { skipLocked: true }))

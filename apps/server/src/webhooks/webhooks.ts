@@ -79,10 +79,10 @@ export function replaceSecret(needs: Needs<'db' | 'webhooks' | 'clock'>, id: str
   }));
 }
 
-/** Its deliveries can no longer be listed or sent, and leave the table with age. */
 export function removeWebhook(needs: Needs<'db' | 'webhooks'>, id: string): Promise<object> {
   return writeWebhook(needs, id, async (tx) => {
     await getWebhook(tx, id);
+    await tx.query.deleteFrom('webhookDeliveries').where('webhookId', '=', id).execute();
     await tx.query.deleteFrom('webhooks').where('id', '=', id).execute();
     return {};
   });

@@ -1,6 +1,7 @@
 import { SegmentedControl, Select, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import type { ReactNode } from 'react';
+import { randomId } from '@mantine/hooks';
+import { type ReactNode, useState } from 'react';
 import { useApi, useWrite } from '../../api/queries.ts';
 import { AmountInput } from '../../ui/AmountInput.tsx';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
@@ -12,10 +13,12 @@ const DIRECTIONS = [
 
 export function AdjustmentDialog({ onClose }: { onClose: () => void }): ReactNode {
   const agents = useApi('GET /office/agents', {}, ['agents']).data?.agents ?? [];
+  // So that pressing the button again after a lost reply does not pay twice.
+  const [actionId] = useState(() => randomId(''));
   const form = useForm({ initialValues: { agentId: '', direction: 'add', amount: '', reason: '' } });
   const adjust = useWrite('POST /office/agents/{id}/adjustments', { form, onSuccess: onClose });
   const { agentId, direction, amount, reason } = form.values;
-  const body = { amount: direction === 'deduct' ? `-${amount}` : amount, reason };
+  const body = { amount: direction === 'deduct' ? `-${amount}` : amount, reason, actionId };
   return (
     <ConfirmDialog
       title="Adjust pay"
