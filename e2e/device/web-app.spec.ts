@@ -71,7 +71,7 @@ test('the app can be installed, takes a push, and opens with no server', async (
   for (const file of [/heic-to-\w+\.js/, /request\.\w+\.wav/, /Overpass\w+\.\w+\.ttf/]) expect(kept).toMatch(file);
 });
 
-test('a new version waits for the next start', async ({ server, installed }) => {
+test('a new version waits until the app has been closed', async ({ server, installed }) => {
   let version = 1;
   const front = await listen(async (request, response) => {
     const reply = await fetch(server.url + request.url);
@@ -80,7 +80,7 @@ test('a new version waits for the next start', async ({ server, installed }) => 
     response.end(request.url === '/app/sw.js' ? `// ${version}` : '');
   });
   const isWaiting = () =>
-    installed.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)).catch(() => 'reloading');
+    installed.evaluate(async () => Boolean((await navigator.serviceWorker.getRegistration('/app/')).waiting));
   await installed.goto(`${front}/app/log-in`);
   await untilControlled(installed);
   await installed.getByLabel('Email or mobile number').fill('half-typed');
@@ -90,8 +90,9 @@ test('a new version waits for the next start', async ({ server, installed }) => 
   await expect.poll(isWaiting).toBe(true);
   await expect(installed.getByLabel('Email or mobile number')).toHaveValue('half-typed');
 
-  await installed.reload({ waitUntil: 'commit' });
+  await installed.goto(`${front}/health`);
   await expect.poll(isWaiting).toBe(false);
+  await installed.goto(`${front}/app/log-in`);
   await expect(button(installed, 'Log in')).toBeVisible();
 });
 

@@ -27,11 +27,5 @@ async function openApp(notification) {
   await open?.focus();
 }
 
-/** Another window would go on running the old version, whose files the new one deletes. */
-async function takeOverIfAlone() {
-  if ((await appWindows()).length <= 1) await self.skipWaiting();
-}
-
 self.addEventListener('push', (event) => event.waitUntil(showPush(event.data.json())));
 self.addEventListener('notificationclick', (event) => event.waitUntil(openApp(event.notification)));
-self.addEventListener('message', (event) => event.data === 'take-over' && event.waitUntil(takeOverIfAlone()));

@@ -6,11 +6,6 @@ export const prepareOfflineStart: typeof Native.prepareOfflineStart = async () =
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   // Or the browser may clear unsent work when space runs short.
   void navigator.storage.persist();
-
-  const registration = await navigator.serviceWorker.register(publicUrl('sw.js'));
-  // A new version downloads in the background and takes over only here, at a start, when nothing is half done.
-  if (registration.waiting && navigator.serviceWorker.controller) {
-    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
-    registration.waiting.postMessage('take-over');
-  }
+  // A new version downloads in the background, and takes over only once the app has been closed.
+  await navigator.serviceWorker.register(publicUrl('sw.js'));
 };
