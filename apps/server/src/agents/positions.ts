@@ -3,7 +3,8 @@ import { startLoop } from '../jobs/loop.ts';
 import type { Needs } from '../services.ts';
 import type { PositionRow } from './tables.ts';
 
-const ROWS_PER_STATEMENT = 500;
+const KEEP_THE_NEWER = `on conflict ("agentId")
+  do update set lat = excluded.lat, lng = excluded.lng, at = excluded.at where excluded.at >= positions.at`;
 
 export type Positions = {
   report(agentId: string, point: Point): void;
@@ -21,22 +22,7 @@ export function startPositions({ db, clock, log }: Needs<'db' | 'clock' | 'log'>
     const rows = [...waiting.values()].sort((a, b) => (a.agentId < b.agentId ? -1 : 1));
     waiting.clear();
     await db.write(async (tx) => {
-      for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-        await tx.query
-          .insertInto('positions')
-          .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-          .onConflict((conflict) =>
-            conflict
-              .column('agentId')
-              .doUpdateSet((eb) => ({
-                lat: eb.ref('excluded.lat'),
-                lng: eb.ref('excluded.lng'),
-                at: eb.ref('excluded.at'),
-              }))
-              .whereRef('excluded.at', '>=', 'positions.at'),
-          )
-          .execute();
-      }
+      await tx.insertRows('positions', rows, KEEP_THE_NEWER);
       tx.announce({ kind: 'office', topic: 'positions', id: '' });
     });
   }

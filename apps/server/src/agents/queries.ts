@@ -1,6 +1,7 @@
 import type { Agent } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
 import type { Reader, Transaction } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { notFound } from '../refusal.ts';
 import { announceAgent, MISSES_BEFORE_UNAVAILABLE } from './locks.ts';
 import type { AgentRow } from './tables.ts';
@@ -33,15 +34,18 @@ export async function getAgent(db: Reader, id: string): Promise<Agent> {
   return agent;
 }
 
-export async function listAgents(db: Reader, ids?: string[]): Promise<Agent[]> {
-  const everyone = db.query
+const selectAgents = ({ query }: Reader) =>
+  query
     .selectFrom('agents')
     .innerJoin('users', 'users.id', 'agents.id')
     .leftJoin('positions', 'positions.agentId', 'agents.id')
     .selectAll('agents')
     .select(['state', 'name', 'email', 'phone', 'inviteExpiresAt', 'createdAt', 'lat', 'lng', 'at'])
     .orderBy('agents.id');
-  const rows = await (ids ? everyone.where(db.isAnyOf('agents.id', ids)) : everyone).execute();
+const selectByIds = prepared((db, ids: string[]) => selectAgents(db).where(db.isAnyOf('agents.id', ids)));
+
+export async function listAgents(db: Reader, ids?: string[]): Promise<Agent[]> {
+  const rows = await (ids ? selectByIds(db, ids) : selectAgents(db).execute());
   return rows.map((row) => ({
     id: row.id,
     authUserId: row.id,

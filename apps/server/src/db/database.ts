@@ -17,7 +17,7 @@ export const SQLITE_FILE = 'field-agent.db';
 export type Transaction = Pick<Engine, 'isAnyOf' | 'lockRows'> & {
   query: Query;
   now: number;
-  insertRows<Table extends keyof Tables>(table: Table, rows: Tables[Table][]): Promise<void>;
+  insertRows<Table extends keyof Tables>(table: Table, rows: Tables[Table][], onConflict?: string): Promise<void>;
   /** Sets the given columns, the same ones in each row, by id. */
   updateRows<Table extends keyof Tables>(
     table: Table,
@@ -57,7 +57,8 @@ export async function openDatabase(config: Config, { clock, log }: Needs<'clock'
           now: clock(),
           isAnyOf: engine.isAnyOf,
           lockRows: engine.lockRows,
-          insertRows: async (table, rows) => (rows.length > 0 ? engine.insertRows(query, table, rows) : undefined),
+          insertRows: async (table, rows, onConflict) =>
+            rows.length > 0 ? engine.insertRows(query, table, rows, onConflict) : undefined,
           updateRows: async (table, rows) => (rows.length > 0 ? engine.updateRows(query, table, rows) : undefined),
           announce: (signal) => void announced.push(signal),
         }),

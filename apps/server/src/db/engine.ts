@@ -15,8 +15,8 @@ export type Engine = {
   keyType: RawBuilder<unknown>;
   isAnyOf(column: string, values: readonly string[]): Expression<SqlBool>;
   lockRows<Select extends Lockable<Select>>(select: Select, options?: { skipLocked: boolean }): Select;
-  /** Rows of one call have the same columns. */
-  insertRows(query: Query, table: string, rows: Row[]): Promise<void>;
+  /** Rows of one call have the same columns. `onConflict` is that clause, in SQL that both engines read. */
+  insertRows(query: Query, table: string, rows: Row[], onConflict?: string): Promise<void>;
   updateRows(query: Query, table: string, rows: Row[]): Promise<void>;
   /** Skips `work` while another node holds the lock of that name. */
   onOneNode(name: string, work: () => Promise<void>): Promise<void>;

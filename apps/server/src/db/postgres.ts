@@ -27,9 +27,9 @@ export async function openPostgres(url: string, log: Logger, onSignal: (signal: 
     isAnyOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
     lockRows: (select, options) =>
       options?.skipLocked ? select.forNoKeyUpdate().skipLocked() : select.forNoKeyUpdate(),
-    async insertRows(transaction, table, rows) {
+    async insertRows(transaction, table, rows, onConflict = '') {
       const columns = columnsOf(rows).map(quoted).join();
-      const text = `insert into ${quoted(table)} (${columns}) select ${columns} from ${rowsOf(table)}`;
+      const text = `insert into ${quoted(table)} (${columns}) select ${columns} from ${rowsOf(table)} ${onConflict}`;
       await transaction.executeQuery(CompiledQuery.raw(text, [JSON.stringify(rows)]));
     },
     async updateRows(transaction, table, rows) {

@@ -8,6 +8,7 @@ import {
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
+  type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { columnsOf, type Engine, quoted } from './engine.ts';
@@ -39,6 +40,18 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** SQLite has no arrays, so a list is bound as JSON. */
+function takingLists(statement: Sqlite.Statement): SqliteStatement {
+  const bound = (values: readonly unknown[]): unknown[] =>
+    values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+  return {
+    reader: statement.reader,
+    all: (values) => statement.all(bound(values)),
+    run: (values) => statement.run(bound(values)),
+    iterate: (values) => statement.iterate(bound(values)),
+  };
+}
+
 export function openSqlite(path: string): Engine {
   const file = new Sqlite(path);
   file.pragma('journal_mode = WAL');
@@ -46,7 +59,10 @@ export function openSqlite(path: string): Engine {
   // Erased customers and sent codes are zeroed in their pages.
   file.pragma('secure_delete = FAST');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (text) => file.prepare(text) });
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: 500,
+    memoMethod: (text) => takingLists(file.prepare(text)),
+  });
   const database = { prepare: (text: string) => statements.memo(text), close: () => void file.close() };
   const dialect = Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new ImmediateDriver(database, file),
@@ -58,13 +74,13 @@ export function openSqlite(path: string): Engine {
     name: 'sqlite',
     query,
     keyType: sql`text`,
-    isAnyOf: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+    isAnyOf: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${values}))`,
     lockRows: (select) => select,
     // There is one connection, so these two run inside the caller's transaction.
-    async insertRows(_, table, rows) {
+    async insertRows(_, table, rows, onConflict = '') {
       const columns = columnsOf(rows);
       const insert = database.prepare(
-        `insert into ${quoted(table)} (${columns.map(quoted).join()}) values (${columns.map(() => '?').join()})`,
+        `insert into ${quoted(table)} (${columns.map(quoted).join()}) values (${columns.map(() => '?').join()}) ${onConflict}`,
       );
       for (const row of rows) insert.run(columns.map((column) => row[column]));
     },

@@ -1,13 +1,14 @@
 import type { SyncPage } from '@field-agent/contract';
-import { toIso, withholdWhenDue } from '@field-agent/domain';
+import { toIso } from '@field-agent/domain';
 import { getAgent } from '../agents/queries.ts';
 import type { Reader } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { toStoredPayLine } from '../pay/lines.ts';
 import { statementsBetween } from '../pay/statements.ts';
-import { invalidField } from '../refusal.ts';
+import { invalidField, notFound } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { describeBusiness } from '../settings/business.ts';
-import { parseAssignment } from '../tasks/assignments.ts';
+import { jsonForAgent, type StoredAssignment } from '../tasks/assignments.ts';
 
 /** A page is a range of the agent's change counter. Each value is in at most one row, which bounds its size. */
 const VERSIONS_PER_PAGE = 1000;
@@ -15,22 +16,64 @@ const VERSIONS_PER_PAGE = 1000;
 /** The phone has every row whose version is above `oldest` and up to `newest`. */
 type Cursor = { epoch: string; newest: number; oldest: number; settingsVersion: number };
 
-type Rows = Pick<SyncPage, 'tasks' | 'payLines' | 'statements'>;
+type Rows = Pick<SyncPage, 'payLines' | 'statements'> & { tasks: StoredAssignment[] };
+
+/** Most pages hold no pay, and the newest versions spare them those queries. */
+type Counters = { agentId: string; newestPayLine: number; newestStatement: number };
+
+/** Each of its tasks is JSON already. */
+type Page = Omit<SyncPage, 'tasks'> & { tasks: string[] };
+
+const countersOf = prepared(({ query }, agentId: string) => {
+  const newestIn = (table: 'payLines' | 'statements') =>
+    query
+      .selectFrom(table)
+      .select(({ fn, lit }) => fn.coalesce(fn.max('version'), lit(0)).as('newest'))
+      .where('agentId', '=', agentId)
+      .$asScalar();
+  return query
+    .selectFrom('agents')
+    .select(['id as agentId', 'changeCounter', 'version'])
+    .select([newestIn('payLines').as('newestPayLine'), newestIn('statements').as('newestStatement')])
+    .where('id', '=', agentId);
+});
+const openAssignments = prepared(({ query }, agentId: string) =>
+  query
+    .selectFrom('assignments')
+    .select(['task', 'endedAt'])
+    .where('agentId', '=', agentId)
+    .where('endedAt', 'is', null),
+);
+const assignmentsBetween = prepared(({ query }, agentId: string, above: number, upTo: number) =>
+  query
+    .selectFrom('assignments')
+    .select(['task', 'endedAt'])
+    .where('agentId', '=', agentId)
+    .where('version', '>', above)
+    .where('version', '<=', upTo)
+    .orderBy('version'),
+);
+const payLinesBetween = prepared(({ query }, agentId: string, above: number, upTo: number) =>
+  query
+    .selectFrom('payLines')
+    .selectAll()
+    .where('agentId', '=', agentId)
+    .where('version', '>', above)
+    .where('version', '<=', upTo),
+);
 
 export async function readSyncPage(
   needs: Needs<'db' | 'clock' | 'settings' | 'config'>,
   agentId: string,
   after?: string,
-): Promise<SyncPage> {
+): Promise<Page> {
   const { db, clock, settings } = needs;
   const epoch = settings.epoch.slice(-12);
   const given = after ? parseCursor(after) : undefined;
   // Read before the rows: whatever commits in between has a higher version, and comes with the next page.
-  const { changeCounter, version } = await db.query
-    .selectFrom('agents')
-    .select(['changeCounter', 'version'])
-    .where('id', '=', agentId)
-    .executeTakeFirstOrThrow();
+  const [counters] = await countersOf(db, agentId);
+  if (!counters) throw notFound('agent');
+  const { changeCounter, version } = counters;
   const known = given?.epoch === epoch && given.newest <= changeCounter ? given : undefined;
 
   const next: Cursor = {
@@ -41,20 +84,21 @@ export async function readSyncPage(
     settingsVersion: settings.version,
   };
   const business = known?.settingsVersion === settings.version ? undefined : describeBusiness(needs);
+  const agent = !known || version > known.newest ? await getAgent(db, agentId) : undefined;
   let rows: Rows;
   if (known && known.newest < changeCounter) {
     next.newest = Math.min(changeCounter, known.newest + VERSIONS_PER_PAGE);
-    rows = await rowsBetween(db, agentId, known.newest, next.newest);
+    rows = await rowsBetween(db, counters, known.newest, next.newest);
   } else {
     const upTo = next.oldest;
     next.oldest = Math.max(0, upTo - VERSIONS_PER_PAGE);
-    rows = await historyBetween(db, agentId, next.oldest, upTo, { withOpenTasks: !known });
+    rows = await historyBetween(db, counters, next.oldest, upTo, { withOpenTasks: !known });
   }
 
   return {
     ...rows,
-    tasks: rows.tasks.map((task) => withholdWhenDue(task, clock())),
-    agent: !known || version > known.newest ? await getAgent(db, agentId) : undefined,
+    tasks: rows.tasks.map((task) => jsonForAgent(task, clock())),
+    agent,
     business,
     cursor: [next.epoch, next.newest, next.oldest, next.settingsVersion].join('.'),
     more: next.newest < changeCounter || next.oldest > 0,
@@ -71,37 +115,30 @@ function parseCursor(text: string): Cursor {
   return { epoch, newest, oldest: Math.min(oldest, newest), settingsVersion };
 }
 
-async function rowsBetween(db: Reader, agentId: string, above: number, upTo: number): Promise<Rows> {
+async function rowsBetween(db: Reader, counters: Counters, above: number, upTo: number): Promise<Rows> {
   if (upTo <= above) return { tasks: [], payLines: [], statements: [] };
-  const assignments = db.query.selectFrom('assignments').select('task').where('agentId', '=', agentId);
-  const payLines = db.query.selectFrom('payLines').selectAll().where('agentId', '=', agentId);
+  const { agentId, newestPayLine, newestStatement } = counters;
   return {
-    tasks: (
-      await assignments.where('version', '>', above).where('version', '<=', upTo).orderBy('version').execute()
-    ).map(parseAssignment),
-    payLines: (await payLines.where('version', '>', above).where('version', '<=', upTo).execute()).map(toStoredPayLine),
-    statements: await statementsBetween(db, agentId, above, upTo),
+    payLines: newestPayLine > above ? (await payLinesBetween(db, agentId, above, upTo)).map(toStoredPayLine) : [],
+    statements: newestStatement > above ? await statementsBetween(db, agentId, above, upTo) : [],
+    // Last, so that the bulk of a page is not held in memory while other queries wait.
+    tasks: await assignmentsBetween(db, agentId, above, upTo),
   };
 }
 
 /** The first page leads with every open task, however old. Later ones leave them out. */
 async function historyBetween(
   db: Reader,
-  agentId: string,
+  counters: Counters,
   above: number,
   upTo: number,
   { withOpenTasks }: { withOpenTasks: boolean },
 ): Promise<Rows> {
-  const { tasks, ...pay } = await rowsBetween(db, agentId, above, upTo);
+  const { tasks, ...pay } = await rowsBetween(db, counters, above, upTo);
   const ended = tasks.filter((task) => task.endedAt !== null);
   if (!withOpenTasks) return { tasks: ended, ...pay };
 
-  const open = db.query
-    .selectFrom('assignments')
-    .select('task')
-    .where('agentId', '=', agentId)
-    .where('endedAt', 'is', null);
-  const openTasks =
-    above === 0 ? tasks.filter((task) => task.endedAt === null) : (await open.execute()).map(parseAssignment);
-  return { tasks: [...openTasks, ...ended], ...pay };
+  const open =
+    above === 0 ? tasks.filter((task) => task.endedAt === null) : await openAssignments(db, counters.agentId);
+  return { tasks: [...open, ...ended], ...pay };
 }
