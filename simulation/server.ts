@@ -8,6 +8,7 @@ import { runRound } from '../apps/server/src/dispatch/rounds.ts';
 import { createApp } from '../apps/server/src/http/app.ts';
 import { runDueJobs } from '../apps/server/src/jobs/runner.ts';
 import { openServices, type Services } from '../apps/server/src/services.ts';
+import { messageFor } from '../apps/server/src/sync/sockets.ts';
 
 /** Never looked up: requests are handed to the server in memory. */
 export const ADDRESS = 'http://fleet.invalid';
@@ -53,9 +54,7 @@ export class SimulatedServer {
       newId: () => `${this.#clock()}-${this.#name}${String(++this.#ids).padStart(9, '0')}`,
       publicUrl: () => ADDRESS,
     });
-    services.db.signals.on('agent', ({ agentId, taskId, isRequest }) => {
-      this.sockets.emit(agentId, { title: isRequest ? 'New task' : 'Changed', data: { taskId } });
-    });
+    services.db.signals.on('agent', (signal) => this.sockets.emit(signal.agentId, messageFor(signal)));
     this.#running = { services, app: await createApp(services) };
   }
 

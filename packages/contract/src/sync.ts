@@ -23,7 +23,8 @@ export type SyncPage = Static<typeof SyncPage>;
 /** What the server sends on the `/events` WebSocket. A message only says what to fetch, so losing one loses nothing. */
 export type SocketMessage =
   | { title: 'Ready' | 'Pong'; data: Record<string, never> }
-  | { title: 'New task' | 'Changed'; data: { taskId?: string } }
+  /** With a `version`, that task alone changed, and whoever holds it in that version need not fetch. */
+  | { title: 'New task' | 'Changed'; data: { taskId?: string; version?: number } }
   /** To the office: the ids that changed, by topic, such as `tasks` and `agents`. */
   | { title: 'Office changed'; data: Record<string, string[]> };
 

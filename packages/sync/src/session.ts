@@ -1,4 +1,4 @@
-import type { SyncPage, Tokens } from '@field-agent/contract';
+import type { SocketMessage, SyncPage, Tokens } from '@field-agent/contract';
 import {
   type Client,
   createClient,
@@ -14,13 +14,15 @@ import { type Login, sendAgain } from './queue.ts';
 const SYNC_EVERY = { withSocket: 5 * MINUTE, withoutSocket: 15 * SECOND };
 /** A slower round trip says too little about when the server read its clock. */
 const LONGEST_CLOCK_READING = 4 * SECOND;
+/** The socket tells of this phone's own step a moment before the step's reply brings the same news. */
+const WAIT_FOR_OWN_REPLY = SECOND;
 
 /** An active login's link to its server. It keeps the cache caught up until it is closed. */
 export type Session = {
   login: Login;
   call: Client;
   withToken: WithToken;
-  /** Resolves once a sync that began after this call has ended, however it went. */
+  /** Resolves once a sync that began after this call has ended, however it went. A busy server is not asked. */
   sync(): Promise<void>;
   absorb(news: News): Promise<void>;
   reportPosition(point: Point): Promise<boolean>;
@@ -39,6 +41,7 @@ export function openSession(stores: Stores, login: Login, events: SessionEvents)
   let cancelNextSync = (): void => {};
   let lastSync = Promise.resolve();
   let syncIsWaiting = false;
+  let serverIsBusy = false;
 
   // A reply can arrive after another agent has signed in. Nothing of it may then be kept.
   const isCurrent = (): boolean => !closed && currentLogin(queue)?.id === login.id;
@@ -71,6 +74,7 @@ export function openSession(stores: Stores, login: Login, events: SessionEvents)
       const result = await call('GET /sync', { query: { after } });
       if (!isCurrent()) return false;
       events.onReachable(result.kind === 'ok');
+      if (result.kind === 'refused' && result.retryAfterSeconds) stayAway(result.retryAfterSeconds * SECOND);
       if (result.kind !== 'ok') return false;
 
       const page = result.value;
@@ -85,6 +89,19 @@ export function openSession(stores: Stores, login: Login, events: SessionEvents)
       });
     }
     return true;
+  }
+
+  /** Neither sync nor socket tries again before then. Spread out, so that a fleet does not return in one instant. */
+  function stayAway(duration: number): void {
+    serverIsBusy = true;
+    if (!socketIsOpen) socket.close();
+    cancelNextSync = platform.setTimer(comeBack, duration * (1 + platform.random()));
+  }
+
+  function comeBack(): void {
+    serverIsBusy = false;
+    if (!socketIsOpen) socket.reconnect();
+    void sync();
   }
 
   function measureClock(serverTime: number, sentAt: number, receivedAt: number): Promise<void> {
@@ -114,6 +131,7 @@ export function openSession(stores: Stores, login: Login, events: SessionEvents)
 
   async function syncOnce(): Promise<void> {
     syncIsWaiting = false;
+    if (serverIsBusy) return;
     cancelNextSync();
     let caughtUp = false;
     try {
@@ -123,7 +141,7 @@ export function openSession(stores: Stores, login: Login, events: SessionEvents)
       events.onError(error);
     }
     const delay = caughtUp && socketIsOpen ? SYNC_EVERY.withSocket : SYNC_EVERY.withoutSocket;
-    if (!closed) cancelNextSync = platform.setTimer(() => void sync(), delay);
+    if (!closed && !serverIsBusy) cancelNextSync = platform.setTimer(() => void sync(), delay);
   }
 
   function sync(): Promise<void> {
@@ -132,18 +150,33 @@ export function openSession(stores: Stores, login: Login, events: SessionEvents)
     return lastSync;
   }
 
+  function hear({ title, data }: SocketMessage): void {
+    if (title === 'Pong') return;
+    if (title !== 'Changed' || data.version === undefined) return void sync();
+    const { taskId, version } = data;
+    const syncIfNews = (): void => {
+      if (!cache.rows('openTasks').some((task) => task.id === taskId && task.version >= version)) void sync();
+    };
+    const isSending = queue
+      .rows('actions')
+      .some(({ kind, payload }) => kind !== 'profile' && payload.taskId === taskId);
+    if (isSending) platform.setTimer(syncIfNews, WAIT_FOR_OWN_REPLY);
+    else syncIfNews();
+  }
+
   void sync();
   const socket = keepSocketOpen({
     server: login.server,
     network: platform,
     token: () => tokens?.accessToken,
-    onMessage({ title }) {
+    onMessage(message) {
       socketIsOpen = true;
-      if (title !== 'Pong') void sync();
+      hear(message);
     },
     // The sync also renews the access token, in case that is why the socket was turned away.
     onDrop() {
       socketIsOpen = false;
+      if (serverIsBusy) socket.close();
       void sync();
     },
   });
@@ -156,9 +189,10 @@ export function openSession(stores: Stores, login: Login, events: SessionEvents)
     absorb: absorbNews,
     // On the heartbeat a position costs a twentieth of the data that a request does.
     reportPosition: async ({ lat, lng }) =>
-      socket.ping({ lat, lng }) || (await call('PUT /me/position', { body: { lat, lng } })).kind !== 'unreachable',
+      socket.ping({ lat, lng }) ||
+      (!serverIsBusy && (await call('PUT /me/position', { body: { lat, lng } })).kind === 'ok'),
     reconnect() {
-      socket.reconnect();
+      if (!serverIsBusy) socket.reconnect();
       void sync();
     },
     close() {

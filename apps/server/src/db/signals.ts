@@ -1,6 +1,6 @@
 /** Word of a commit, to every node. Signals only make things sooner: timers and syncs catch what a lost one misses. */
 export type Signal =
-  | { kind: 'agent'; agentId: string; taskId?: string; isRequest?: boolean }
+  | { kind: 'agent'; agentId: string; taskId?: string; isRequest?: boolean; version?: number }
   | { kind: 'office'; topic: string; id: string }
   /** A user's logins, keys or state changed. */
   | { kind: 'access'; userId: string }

@@ -9,12 +9,15 @@ import {
   type Route,
 } from '@field-agent/contract';
 import { SERVER_MARK } from '@field-agent/contract/client';
+import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Callers } from '../accounts/callers.ts';
 import { spend } from '../accounts/limits.ts';
 import { invalidField, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { createAuditor, isAudited } from '../staff/audit.ts';
+import { compressText } from './compression.ts';
+import { createLanes, laneOf } from './overload.ts';
 
 type Call<R extends Route> = Omit<RequestOf<R>, Api[R] extends { body: 'file' } ? 'body' : never> & {
   caller: Api[R]['access'] extends 'public' ? undefined : Caller;
@@ -30,6 +33,7 @@ export type Router = <R extends Route>(route: R, handle: (call: Call<R>) => Answ
 export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db' | 'clock' | 'newId' | 'log'>): Router {
   app.decorateRequest('caller', undefined);
   const audit = createAuditor(needs);
+  const inLane = createLanes();
 
   return <R extends Route>(route: R, handle: (call: Call<R>) => unknown) => {
     const endpoint: Endpoint = api[route];
@@ -38,6 +42,24 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
     const takesJson = body !== undefined && body !== 'file';
     const addsRows = access !== 'public' && ['POST', 'PATCH'].includes(method) && route !== 'POST /auth/logout';
     const audited = isAudited(route);
+    const lane = laneOf(route);
+
+    async function serve(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
+      void reply.code(statuses?.[0] ?? 200);
+      const caller = request.getDecorator<Caller>('caller');
+      if (addsRows && caller.isUnapproved) await needs.db.write((tx) => spend(tx, 'writesByUnapproved', caller.id));
+      const answer = await handle({
+        params: request.params,
+        query: request.query,
+        body: request.body,
+        caller,
+        request,
+        reply,
+      } as never);
+      if (audited) await audit(caller, route, request, answer);
+      return answer;
+    }
+
     app.route({
       method,
       url: path.replace(/\{(\w+)\}/g, ':$1'),
@@ -62,23 +84,18 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
             : undefined,
         );
       },
-      async handler(request, reply) {
-        void reply.code(statuses?.[0] ?? 200);
-        const caller = request.getDecorator<Caller>('caller');
-        if (addsRows && caller.isUnapproved) await needs.db.write((tx) => spend(tx, 'writesByUnapproved', caller.id));
-        const answer = await handle({
-          params: request.params,
-          query: request.query,
-          body: request.body,
-          caller,
-          request,
-          reply,
-        } as never);
-        if (audited) await audit(caller, route, request, answer);
-        return answer;
-      },
+      // After the body is read, so a slow sender takes nobody's place.
+      handler: (request, reply) => (lane ? inLane(lane, () => serve(request, reply)) : serve(request, reply)),
+      serializerCompiler: ({ schema }) => serializerFor(schema as Schema),
+      onSend: compressText,
     });
   };
+}
+
+/** Compiled at its first use, since most endpoints are rare and each would cost memory and time at start. */
+function serializerFor(schema: Schema): (answer: unknown) => string {
+  let serialize: ((answer: unknown) => string) | undefined;
+  return (answer) => (serialize ??= fastJson(schema))(answer);
 }
 
 /** The caller of a request, if they have one of the roles. */

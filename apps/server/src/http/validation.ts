@@ -30,7 +30,12 @@ const FORMATS: Record<string, { message: string; validate?: (value: string) => b
 export function createValidatorCompiler(): FastifySchemaCompiler<object> {
   // Only a URL needs its text turned into numbers. In a body, `"fee": 7.5` is a mistake to report.
   const [forBody, forUrl] = [createAjv(false), createAjv(true)];
-  return ({ schema, httpPart }) => (httpPart === 'body' ? forBody : forUrl).compile(schema);
+  return ({ schema, httpPart }) =>
+    (input) => {
+      // Ajv compiles a schema once, and so only those that are used.
+      const validate = (httpPart === 'body' ? forBody : forUrl).compile(schema);
+      return validate(input) || { error: validate.errors ?? [] };
+    };
 }
 
 function createAjv(coerceTypes: boolean): Ajv {

@@ -5,6 +5,9 @@ import type { FastifyInstance } from 'fastify';
 import { Check } from 'typebox/value';
 import type { Caller } from '../accounts/callers.ts';
 import { liveLoginIds } from '../accounts/logins.ts';
+import type { SignalEvents } from '../db/signals.ts';
+import { createLanes } from '../http/overload.ts';
+import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 
 const CLOSE_UNAUTHENTICATED = 4401;
@@ -22,6 +25,7 @@ export async function serveSockets(
 ): Promise<void> {
   const listenersByUser = new Map<string, Set<Listener>>();
   const office = new Set<Listener>();
+  const inLane = createLanes();
   let revocations = 0;
 
   function admit(listener: Listener): void {
@@ -65,9 +69,7 @@ export async function serveSockets(
 
   const tellOffice = gatherChanges((data) => send(office, { title: 'Office changed', data }));
   db.signals
-    .on('agent', ({ agentId, taskId, isRequest }) => {
-      send(listenersByUser.get(agentId) ?? [], { title: isRequest ? 'New task' : 'Changed', data: { taskId } });
-    })
+    .on('agent', (signal) => send(listenersByUser.get(signal.agentId) ?? [], messageFor(signal)))
     .on('office', ({ topic, id }) => office.size > 0 && tellOffice(topic, id))
     .on('access', ({ userId }) => {
       revocations++;
@@ -92,12 +94,16 @@ export async function serveSockets(
     ).unref();
     socket.once('message', (message: Buffer) => {
       clearTimeout(deadline);
-      authenticate(socket, message).catch((err: unknown) => {
-        log.error({ err }, 'Could not check a socket');
+      inLane('sockets', () => authenticate(socket, message)).catch((err: unknown) => {
+        if (!(err instanceof Refusal)) log.error({ err }, 'Could not check a socket');
         socket.close(CLOSE_TRY_AGAIN);
       });
     });
   });
+}
+
+export function messageFor({ taskId, isRequest, version }: SignalEvents['agent'][0]): SocketMessage {
+  return { title: isRequest ? 'New task' : 'Changed', data: { taskId, version } };
 }
 
 function readMessage(message: Buffer): { token?: unknown; data?: unknown } {

@@ -163,11 +163,17 @@ export class Ledger {
     for (const { id } of this.#movedTasks.union(this.#rewrittenTasks))
       tx.announce({ kind: 'office', topic: 'tasks', id });
     for (const { taskId } of this.lateEvidence) tx.announce({ kind: 'office', topic: 'tasks', id: taskId });
-    for (const { id, agentId, taskId } of rows) {
-      tx.announce({ kind: 'agent', agentId, taskId, isRequest: this.#newAssignmentIds.has(id) });
-    }
+    for (const assignment of this.#changedAssignments.values()) this.#announce(assignment);
     for (const [agent, before] of agents) if (agent.version > before) announceAgent(tx, agent.id);
     if (this.happenings.some(concernsDispatch)) tx.announce({ kind: 'dispatch' });
+  }
+
+  #announce(assignment: Task): void {
+    const { id: taskId, assignmentId, agentId, version } = assignment;
+    const agent = this.agentOf(assignment);
+    const isRequest = this.#newAssignmentIds.has(assignmentId);
+    const isOnlyChange = this.#countersBefore.get(agent) === agent.changeCounter - 1;
+    this.#tx.announce({ kind: 'agent', agentId, taskId, isRequest, ...(isOnlyChange && !isRequest && { version }) });
   }
 }
 
