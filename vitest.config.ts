@@ -1,8 +1,12 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
-export default defineConfig({
+/** Folders that need other programs, or minutes. Each runs only with `--mode` and its name. */
+const APART = ['cluster', 'install'];
+
+export default defineConfig(({ mode }) => ({
   test: {
     include: ['{packages/*,apps/server,apps/console}/test/**/*.test.ts'],
+    exclude: [...defaultExclude, ...APART.filter((name) => name !== mode).map((name) => `**/test/${name}/**`)],
     // Generous, because only a hang should fail a test. Speed is the benchmarks' business.
     testTimeout: 120_000,
     hookTimeout: 60_000,
@@ -11,4 +15,4 @@ export default defineConfig({
     isolate: false,
     maxWorkers: 2,
   },
-});
+}));

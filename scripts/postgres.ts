@@ -6,9 +6,9 @@ import { findOrFetch, findProgram, freePort, installFromDebian, IS_ROOT_ON_DEBIA
 
 const NOBODY = 65_534;
 
-export type Postgres = { url: string; restart(): void };
+export type Postgres = { url: string; crashAndRestart(): void; stop(): void };
 
-/** A throw-away PostgreSQL on loopback, which is stopped and removed when this process exits. */
+/** A throw-away PostgreSQL on loopback, which is stopped and removed when this process exits at the latest. */
 export async function startPostgres({ durable }: { durable: boolean }): Promise<Postgres> {
   const debianFolders = (): string[] => globSync('/usr/lib/postgresql/*/bin');
   if (IS_ROOT_ON_DEBIAN && !findProgram(['initdb'], debianFolders())) await installFromDebian(['postgresql']);
@@ -28,10 +28,10 @@ export async function startPostgres({ durable }: { durable: boolean }): Promise<
     call('pg_ctl', '--log', join(folder, 'log'), '--options', settings, '--wait', ...args);
   call('initdb', '--username', 'postgres', '--auth', 'trust', '--encoding', 'UTF8', '--no-locale', '--no-sync');
   control('start');
-  process.once('exit', () => {
+  const stop = atExit(() => {
     control('--mode', 'immediate', 'stop');
     rmSync(folder, { recursive: true });
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
-  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, restart: () => control('--mode', 'fast', 'restart') };
+  const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
+  return { url, crashAndRestart: () => control('--mode', 'immediate', 'restart'), stop };
 }

@@ -71,6 +71,16 @@ export async function findOrFetch(program: string, condaPackage: string, otherFo
   return join(prefix, 'bin', program);
 }
 
+/** Runs `cleanUp` when this process ends, or earlier if the returned function is called. */
+export function atExit(cleanUp: () => void): () => void {
+  const exit = (): never => process.exit(1);
+  process.once('exit', cleanUp).once('SIGINT', exit).once('SIGTERM', exit);
+  return () => {
+    process.off('exit', cleanUp).off('SIGINT', exit).off('SIGTERM', exit);
+    cleanUp();
+  };
+}
+
 export async function freePort(): Promise<number> {
   await using probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');

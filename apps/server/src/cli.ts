@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { OperatorError } from './operator-error.ts';
 
@@ -11,6 +10,9 @@ const commands: Record<string, Command> = {
     load: () => import('./commands/demo.ts'),
   },
   import: { summary: 'Create tasks from a CSV or XLSX order sheet', load: () => import('./commands/import.ts') },
+  backup: { summary: 'Write the database and files to one archive', load: () => import('./commands/backup.ts') },
+  restore: { summary: 'Fill an empty installation from an archive', load: () => import('./commands/restore.ts') },
+  doctor: { summary: 'Check the installation, and say what to fix', load: () => import('./commands/doctor.ts') },
   'reset-password': {
     summary: 'Give an owner or dispatcher a new password',
     load: () => import('./commands/reset-password.ts'),

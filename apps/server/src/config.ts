@@ -1,7 +1,9 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { OperatorError } from './operator-error.ts';
 
 export type Env = Record<string, string | undefined>;
+
+export type BucketConfig = { url: string; region: string | undefined; accessKeyId: string; secretAccessKey: string };
 
 export type Config = {
   port: number;
@@ -9,6 +11,11 @@ export type Config = {
   publicUrl: string | undefined;
   dataDir: string;
   databaseUrl: string | undefined;
+  /** Where files are kept, if not under `dataDir`. */
+  bucket: BucketConfig | undefined;
+  /** `to` is a folder or a bucket. With `nightsKept` at 0 there are no nightly backups. */
+  backups: { to: string | BucketConfig; nightsKept: number };
+  metricsKey: string | undefined;
   mapStyleUrl: string;
   officeApiKey: string | undefined;
   /** Addresses and ranges of reverse proxies whose X-Forwarded-For is believed. */
@@ -27,12 +34,17 @@ export type Config = {
 };
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+const BUCKET_ADDRESS = "a bucket's http(s) address, such as https://BUCKET.s3.eu-central-1.amazonaws.com";
 
 export function readConfig(env: Env): Config {
   const isPort = (value: string): boolean => /^\d+$/.test(value) && Number(value) <= 65_535;
   const isOrigin = (value: string): boolean => isWebAddress(value) && new URL(value).pathname === '/';
   const isHostList = (value: string): boolean => /^[\w.:[\]\s,-]+$/.test(value);
   const publicUrl = setting(env, 'PUBLIC_URL', 'an address with no path, such as https://fleet.example.com', isOrigin);
+  const dataDir = resolve(env.DATA_DIR?.trim() || 'data');
+  const bucketUrl = setting(env, 'S3_URL', BUCKET_ADDRESS, isBucketAddress);
+  const key = (name: string): string | undefined =>
+    setting(env, name, '32 characters or more, with no spaces', (value) => /^[!-~]{32,}$/.test(value));
   return {
     port: Number(setting(env, 'PORT', 'a whole number up to 65535', isPort) ?? 4000),
     trustedProxies: env.TRUSTED_PROXIES?.trim() || 'loopback',
@@ -40,14 +52,15 @@ export function readConfig(env: Env): Config {
     geocoderKey: env.GEOCODER_KEY?.trim() || undefined,
     host: env.HOST?.trim() || '127.0.0.1',
     publicUrl: publicUrl && new URL(publicUrl).origin,
-    dataDir: resolve(env.DATA_DIR?.trim() || 'data'),
+    dataDir,
+    bucket: bucketUrl ? readBucket(env, bucketUrl, 'S3') : undefined,
+    backups: readBackups(env, dataDir),
     databaseUrl: setting(env, 'DATABASE_URL', 'a postgres:// address', hasProtocol('postgres', 'postgresql')),
     mapStyleUrl:
       setting(env, 'MAP_STYLE_URL', 'an http(s) address', isWebAddress) ??
       'https://tiles.openfreemap.org/styles/liberty',
-    officeApiKey: setting(env, 'OFFICE_API_KEY', '32 characters or more, with no spaces', (key) =>
-      /^[!-~]{32,}$/.test(key),
-    ),
+    officeApiKey: key('OFFICE_API_KEY'),
+    metricsKey: key('METRICS_KEY'),
     logLevel:
       setting(env, 'LOG_LEVEL', `one of ${LOG_LEVELS.join(', ')}`, (level) => LOG_LEVELS.includes(level)) ?? 'info',
     ...readChannels(env),
@@ -58,6 +71,28 @@ export function readConfig(env: Env): Config {
     iosAppUrl: setting(env, 'IOS_APP_URL', 'an http(s) address', isWebAddress),
     androidAppUrl: setting(env, 'ANDROID_APP_URL', 'an http(s) address', isWebAddress),
   };
+}
+
+function readBucket(env: Env, url: string, prefix: string): BucketConfig {
+  const names = { accessKeyId: `${prefix}_ACCESS_KEY_ID`, secretAccessKey: `${prefix}_SECRET_ACCESS_KEY` };
+  const keys = together(env, names);
+  if (!keys) throw new OperatorError(`${Object.values(names).join(' and ')} must be set for the bucket ${url}.`);
+  return { ...keys, url: url.replace(/\/+$/, ''), region: env[`${prefix}_REGION`]?.trim() || undefined };
+}
+
+function readBackups(env: Env, dataDir: string): Config['backups'] {
+  const isPlace = (value: string): boolean => isBucketAddress(value) || !value.includes('://');
+  const place = setting(env, 'BACKUP_TO', `a folder or ${BUCKET_ADDRESS}`, isPlace);
+  const nights = setting(env, 'BACKUP_NIGHTS', 'a whole number up to 999', (value) => /^\d{1,3}$/.test(value));
+  // Each backup holds every photo, so few are kept on the data's own disk.
+  const nightsKept = Number(nights ?? (place ? 7 : 2));
+  if (!place) return { to: join(dataDir, 'backups'), nightsKept };
+  const prefix = env.BACKUP_S3_ACCESS_KEY_ID || env.BACKUP_S3_SECRET_ACCESS_KEY ? 'BACKUP_S3' : 'S3';
+  return { to: isBucketAddress(place) ? readBucket(env, place, prefix) : resolve(place), nightsKept };
+}
+
+function isBucketAddress(value: string): boolean {
+  return isWebAddress(value) && !/[@?#]/.test(value);
 }
 
 function readChannels(env: Env): Pick<Config, 'mail' | 'twilio' | 'apns' | 'fcm'> {

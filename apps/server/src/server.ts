@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { startNightlyBackups } from './backups/nightly.ts';
 import type { Config } from './config.ts';
 import { startDispatching } from './dispatch/rounds.ts';
 import { createApp } from './http/app.ts';
@@ -13,13 +14,19 @@ export async function startServer(config: Config, surroundings: Partial<Surround
   let url = '';
   const services = await openServices(config, { publicUrl: () => config.publicUrl ?? url, ...surroundings });
   const app = await createApp(services);
+  if (config.metricsKey) (await import('./operations/metrics.ts')).serveMetrics(app, services, config.metricsKey);
   try {
     url = await listen(app, config);
   } catch (error) {
     await services.close();
     throw error;
   }
-  const loops = [startJobs(services), startDispatching(services), startRetention(services)];
+  const loops = [
+    startJobs(services),
+    startDispatching(services),
+    startRetention(services),
+    startNightlyBackups(services),
+  ];
 
   async function stop(): Promise<void> {
     await app.close();
@@ -34,7 +41,8 @@ export async function startServer(config: Config, surroundings: Partial<Surround
 
 async function listen(app: FastifyInstance, { host, port }: Config): Promise<string> {
   try {
-    return await app.listen({ host, port });
+    // After a restart, a whole fleet connects in the same second.
+    return await app.listen({ host, port, backlog: 4096 });
   } catch (error) {
     throw new OperatorError(
       errorCode(error) === 'EADDRINUSE'

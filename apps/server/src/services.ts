@@ -1,4 +1,3 @@
-import { access, constants, mkdir } from 'node:fs/promises';
 import type { Clock } from '@field-agent/domain';
 import { destination, type Logger, pino } from 'pino';
 import { v7 as uuid } from 'uuid';
@@ -7,10 +6,11 @@ import { type Positions, startPositions } from './agents/positions.ts';
 import type { Config } from './config.ts';
 import { type Database, openDatabase } from './db/database.ts';
 import { type Channels, openChannels } from './messages/channels/channels.ts';
-import { errorCode, OperatorError } from './operator-error.ts';
+import { prepareDataDir } from './operations/data-dir.ts';
 import { loadSettings, type SettingsStore } from './settings/store.ts';
 import { createDoor, type Door } from './tasks/door.ts';
-import { diskFiles, type FileStore } from './uploads/file-store.ts';
+import type { FileStore } from './uploads/file-store.ts';
+import { openFiles } from './uploads/open-files.ts';
 import { type LiveWebhooks, watchWebhooks } from './webhooks/webhooks.ts';
 
 /** What tests and the simulation put their own in place of. */
@@ -49,7 +49,7 @@ export async function openServices(
   await prepareDataDir(config.dataDir);
   const channels = openChannels({ config, clock });
   const db = await openDatabase(config, { clock, log });
-  const settings = await loadSettings({ db, log, newId });
+  const settings = await loadSettings({ db, log, newId, clock });
   const positions = startPositions({ db, clock, log });
   const webhooks = await watchWebhooks({ db, log });
   return {
@@ -64,7 +64,7 @@ export async function openServices(
     channels,
     webhooks,
     jobsUnderWay: new Set(),
-    files: diskFiles(config.dataDir),
+    files: await openFiles(config),
     callers: createCallers({ db, clock, config }),
     door: createDoor({ db, newId, settings, config, publicUrl, webhooks }),
     async close() {
@@ -73,15 +73,4 @@ export async function openServices(
       await db.close();
     },
   };
-}
-
-async function prepareDataDir(dataDir: string): Promise<void> {
-  try {
-    await mkdir(dataDir, { recursive: true, mode: 0o700 });
-    await access(dataDir, constants.W_OK);
-  } catch (error) {
-    throw new OperatorError(
-      `Cannot write to ${dataDir} (${errorCode(error)}). Set DATA_DIR to a folder you can write to.`,
-    );
-  }
 }

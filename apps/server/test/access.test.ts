@@ -11,9 +11,9 @@ const OUTSIDE_THE_CONTRACT =
 
 // Said again here, so that opening an endpoint up takes two edits.
 const OPEN_TO_ANYBODY =
-  /^(POST \/(auth\/(signup|login|code|password|refresh)|office\/(setup|login))|GET \/(business|signup-template|support|health|time|app-links|push\/web-key|tracking\/\{token\}))$/;
+  /^(POST \/(auth\/(signup|login|code|password|refresh)|office\/(setup|login))|GET \/(business|signup-template|support|health|ready|time|app-links|push\/web-key|tracking\/\{token\}))$/;
 const OWNERS_ALONE =
-  /^\w+ \/office\/(staff|keys|audit|webhook|erasures|paydays)|^(?!GET)\w+ \/office\/(settings|signup-template)|^DELETE \/office\/agents/;
+  /^\w+ \/office\/(staff|keys|audit|webhook|erasures|paydays|resume)|^(?!GET)\w+ \/office\/(settings|signup-template)|^DELETE \/office\/agents/;
 
 test('every route that is served declares its access', async () => {
   const served = [];

@@ -39,7 +39,7 @@ test('a full database answers 507 and writes nothing, and the same step succeeds
 });
 
 test('a disk that fills up in mid-file answers 507 and keeps no part of it', async () => {
-  const server = await givenServer();
+  const server = await givenServer({ S3_URL: '' });
   const agent = await server.givenAgent();
   const photo = await sampleImage().jpeg().toBuffer();
   const writing = vi.spyOn(fs.promises, 'writeFile').mockImplementationOnce(async (path, bytes) => {
@@ -58,7 +58,7 @@ test('a disk that fills up in mid-file answers 507 and keeps no part of it', asy
 });
 
 test('a partial file that a killed server left is removed', async () => {
-  const server = await givenServer();
+  const server = await givenServer({ S3_URL: '' });
   const folder = join(server.env.DATA_DIR, 'partial-uploads');
   fs.mkdirSync(folder);
   fs.writeFileSync(join(folder, 'left'), 'half');

@@ -59,7 +59,7 @@ test('a file that is too large, has too many pixels or is cut off is refused wit
   expect(await upload(vast)).toMatchObject(refusal(422, 'too_many_pixels'));
   expect(await upload(photo.subarray(0, 200))).toMatchObject(refusal(422, 'not_an_image'));
   expect(await upload('')).toMatchObject(refusal(422, 'not_an_image'));
-  expect(readdirSync(env.DATA_DIR).join()).not.toContain('incoming');
+  expect(readdirSync(env.DATA_DIR).join()).not.toContain('scratch');
 });
 
 const shade = (index) =>

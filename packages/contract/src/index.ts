@@ -7,6 +7,7 @@ export * from './endpoint.ts';
 export * from './imports.ts';
 export * from './messages.ts';
 export * from './office-tasks.ts';
+export * from './operations.ts';
 export * from './pay.ts';
 export * from './places.ts';
 export * from './privacy.ts';

@@ -4,6 +4,7 @@ import { useIsLoggedIn } from '../api/client.ts';
 import { useLiveUpdates } from '../api/live.ts';
 import { MeContext, SettingsContext } from '../api/office.ts';
 import { queryClient, useApi } from '../api/queries.ts';
+import { BackupBanner } from '../features/backups/BackupBanner.tsx';
 import { LogInPage } from '../features/sign-in/LogInPage.tsx';
 import { Loaded } from '../ui/Loaded.tsx';
 import { Gantry } from './Gantry.tsx';
@@ -25,6 +26,7 @@ function Office(): ReactNode {
       <SettingsContext value={settings.data}>
         <Gantry />
         <main id="main" tabIndex={-1} style={{ outline: 0 }}>
+          <BackupBanner />
           <Outlet />
         </main>
         {!live && (

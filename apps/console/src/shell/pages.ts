@@ -4,6 +4,7 @@ import {
   Building2,
   CircleX,
   ClipboardList,
+  DatabaseBackup,
   FileUp,
   Flag,
   KeyRound,
@@ -73,6 +74,13 @@ export const SETTINGS_GROUPS: Record<string, ConsolePage[]> = {
       icon: ClipboardList,
       ownerOnly: true,
       load: async () => (await import('../features/settings/SignUpPage.tsx')).SignUpPage,
+    },
+    {
+      path: 'backups',
+      label: 'Backups',
+      icon: DatabaseBackup,
+      ownerOnly: true,
+      load: async () => (await import('../features/backups/BackupsPage.tsx')).BackupsPage,
     },
     {
       path: 'start',

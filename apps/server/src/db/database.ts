@@ -70,7 +70,11 @@ export async function openDatabase(config: Config, { clock, log }: Needs<'clock'
   };
 }
 
-async function openEngine(config: Config, { log }: Needs<'log'>, emit: (signal: Signal) => void): Promise<Engine> {
+export async function openEngine(
+  config: Config,
+  { log }: Needs<'log'>,
+  emit: (signal: Signal) => void,
+): Promise<Engine> {
   const file = join(config.dataDir, SQLITE_FILE);
   try {
     return config.databaseUrl

@@ -1,5 +1,6 @@
 import { type AccountTables, createAccountTables } from '../accounts/tables.ts';
 import { type AgentTables, createAgentTables } from '../agents/tables.ts';
+import { type BackupTables, createBackupTables } from '../backups/tables.ts';
 import { createImportTables, type ImportTables } from '../imports/tables.ts';
 import { createJobTables, type JobTables } from '../jobs/tables.ts';
 import { createMessageTables, type MessageTables } from '../messages/tables.ts';
@@ -20,6 +21,7 @@ export type Tables = SettingsTables &
   UploadTables &
   PayTables &
   JobTables &
+  BackupTables &
   PrivacyTables &
   PlaceTables &
   ImportTables &
@@ -36,6 +38,7 @@ export async function createTables(tools: SchemaTools): Promise<void> {
   await createUploadTables(tools);
   await createPayTables(tools);
   await createJobTables(tools);
+  await createBackupTables(tools);
   await createPrivacyTables(tools);
   await createPlaceTables(tools);
   await createImportTables(tools);

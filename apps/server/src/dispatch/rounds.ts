@@ -53,7 +53,7 @@ export function runRound(needs: DispatchNeeds): Promise<void> {
 
 async function dispatchOnce(needs: DispatchNeeds, fleet: Fleet): Promise<void> {
   const { db, door, clock, settings, positions } = needs;
-  if (settings.current.dispatchMode === 'manual') return;
+  if (settings.isPaused || settings.current.dispatchMode === 'manual') return;
   const now = clock();
   const tasks = await waitingTasks(needs, now);
   if (tasks.length === 0) return;

@@ -12,6 +12,7 @@ import { describeApi } from './openapi.ts';
 /** `hashed` matches the files whose names change with their content. */
 type Build = { root: string; hashed: RegExp };
 
+// The installed package's bundle lies as deep as this file, so these paths hold there too.
 const folder = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 const APP: Build = { root: folder('../../../mobile/dist'), hashed: /[.-][0-9a-f]{32}[.@]/ };
 const CONSOLE: Build = { root: folder('../../../console/dist'), hashed: /^assets\b/ };

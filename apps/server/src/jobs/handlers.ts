@@ -7,12 +7,12 @@ import { expiryHandler } from '../tasks/expiry.ts';
 import { deliveryHandler } from '../webhooks/deliver.ts';
 import type { JobHandler } from './job.ts';
 
+/** These wait after a restore, since what the backup holds may have gone out already. */
+export const OUTGOING: JobHandler<unknown>[] = [pushHandler, roundPushHandler, letterHandler, deliveryHandler];
+
 export const JOB_HANDLERS: JobHandler<unknown>[] = [
   expiryHandler,
-  pushHandler,
-  roundPushHandler,
-  letterHandler,
-  deliveryHandler,
+  ...OUTGOING,
   removeFileHandler,
   importedTasksHandler,
 ];

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '@field-agent/domain';
 import type { Services } from '../services.ts';
-import { JOB_HANDLERS } from './handlers.ts';
+import { JOB_HANDLERS, OUTGOING } from './handlers.ts';
 import type { JobHandler, JobResult } from './job.ts';
 import { type Loop, startLoop } from './loop.ts';
 import type { JobRow } from './tables.ts';
@@ -58,7 +58,9 @@ export async function runDueJobs(services: Services): Promise<void> {
   }
 }
 
-async function nextRunAt({ db }: Services, { kind }: JobHandler<unknown>): Promise<number> {
+async function nextRunAt({ db, settings }: Services, handler: JobHandler<unknown>): Promise<number> {
+  if (settings.isPaused && OUTGOING.includes(handler)) return Infinity;
+  const { kind } = handler;
   const next = db.query.selectFrom('jobs').select('runAt').where('kind', '=', kind.name).orderBy('runAt').limit(1);
   return (await next.executeTakeFirst())?.runAt ?? Infinity;
 }

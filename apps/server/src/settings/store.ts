@@ -26,21 +26,29 @@ const DEFAULTS: Settings = {
   ],
 };
 
-type Snapshot = { current: Settings; version: number; epoch: string };
+type Snapshot = { current: Settings; version: number; epoch: string; restoredAt: number | null; isPaused: boolean };
 
 /** This node's copy of the settings, so that reading one costs no query. */
 export type SettingsStore = Snapshot & { reload(): Promise<void> };
 
-export async function loadSettings({ db, log, newId }: Needs<'db' | 'log' | 'newId'>): Promise<SettingsStore> {
+export async function loadSettings({
+  db,
+  log,
+  newId,
+  clock,
+}: Needs<'db' | 'log' | 'newId' | 'clock'>): Promise<SettingsStore> {
   await db.query
     .insertInto('settings')
-    .values({ id: 1, epoch: newId(), version: 1, values: '{}' })
+    .values({ id: 1, epoch: newId(), createdAt: clock(), version: 1, values: '{}' })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
   async function read(): Promise<Snapshot> {
-    const { epoch, version, values } = await db.query.selectFrom('settings').selectAll().executeTakeFirstOrThrow();
-    return { epoch, version, current: withDefaults(values) };
+    const { epoch, version, values, restoredAt, restoredFrom } = await db.query
+      .selectFrom('settings')
+      .selectAll()
+      .executeTakeFirstOrThrow();
+    return { epoch, version, current: withDefaults(values), restoredAt, isPaused: restoredFrom !== null };
   }
 
   const store: SettingsStore = {

@@ -5,6 +5,7 @@ import { dirname, join } from 'node:path';
 export type FileStore = {
   /** Resolves once the whole file would survive a power cut. A failure leaves nothing behind. */
   put(key: string, bytes: Buffer): Promise<void>;
+  /** Fails with the code ENOENT if there is no such file. */
   get(key: string): Promise<Buffer>;
   remove(key: string): Promise<void>;
 };
@@ -46,7 +47,7 @@ async function removeLeftovers(folder: string): Promise<void> {
 }
 
 /** A new name is on disk only once its folder is. Windows cannot flush one, and journals names itself. */
-async function flushFolder(path: string): Promise<void> {
+export async function flushFolder(path: string): Promise<void> {
   if (process.platform === 'win32') return;
   await using folder = await open(path);
   await folder.sync();

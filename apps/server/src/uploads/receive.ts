@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { open, rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import { UPLOAD_LIMITS } from '@field-agent/contract';
 import { SECOND } from '@field-agent/domain';
 import type { FastifyRequest } from 'fastify';
@@ -8,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Caller } from '../accounts/callers.ts';
 import { consumeFile } from '../http/router.ts';
+import { openScratchFile } from '../operations/data-dir.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { storeUpload } from './uploads.ts';
@@ -26,10 +24,8 @@ export function createReceiver(needs: Needs<'config' | 'db' | 'files' | 'clock' 
 
   const receive: Receiver = async (caller, request) => {
     if (request.raw.destroyed) throw new Refusal('malformed_request', 'The upload was broken off');
-    const path = join(needs.config.dataDir, `${randomUUID()}.incoming`);
-    await using spool = await open(path, 'wx+', 0o600);
-    // Without a name, it is gone after a crash too, with the location that its metadata may hold.
-    await rm(path);
+    // An original must not outlast a crash, since its metadata may hold a location.
+    await using spool = await openScratchFile(needs.config.dataDir);
     const silence = setTimeout(() => request.raw.destroy(), LONGEST_SILENCE);
     await consumeFile(request, UPLOAD_LIMITS.bytes, (part) => {
       request.raw.on('data', () => silence.refresh());

@@ -7,7 +7,10 @@ const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 
 /** The `field-agent` command as a process of its own, with only the given settings. */
 export function runCommand(env, args = []) {
-  const child = spawn(process.execPath, [CLI, ...args], { env, cwd: tmpdir() });
+  return watchCommand(spawn(process.execPath, [CLI, ...args], { env, cwd: tmpdir() }));
+}
+
+export function watchCommand(child) {
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (chunk) => (output.stdout += chunk));
   child.stderr.on('data', (chunk) => (output.stderr += chunk));

@@ -11,7 +11,7 @@ import { runDueJobs } from '../../src/jobs/runner.ts';
 import { startServer } from '../../src/server.ts';
 import { fleetAt, OFFICE_API_KEY } from './fleet.ts';
 
-/** Settings for an empty installation, on PostgreSQL when TEST_DATABASE_URL is set. It is removed after the test. */
+/** Settings for an empty installation that lasts for one test. `npm run test:cluster` puts it on PostgreSQL and S3. */
 export async function emptyInstallation() {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'field-agent-test-'));
   onTestFinished(() => rmSync(DATA_DIR, { recursive: true, force: true }));
@@ -20,7 +20,12 @@ export async function emptyInstallation() {
     PORT: '0',
     OFFICE_API_KEY,
     DATABASE_URL: process.env.TEST_DATABASE_URL ? await emptyDatabase() : '',
+    ...(process.env.TEST_BUCKET && emptyFolderIn(JSON.parse(process.env.TEST_BUCKET))),
   };
+}
+
+function emptyFolderIn(bucket) {
+  return { ...bucket, S3_URL: `${bucket.S3_URL}/${randomUUID()}` };
 }
 
 async function emptyDatabase() {

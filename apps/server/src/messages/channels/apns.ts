@@ -3,10 +3,9 @@ import { once } from 'node:events';
 import { type ClientHttp2Session, connect, type OutgoingHttpHeaders } from 'node:http2';
 import { json } from 'node:stream/consumers';
 import { type Clock, MINUTE, SECOND } from '@field-agent/domain';
-import { SignJWT } from 'jose';
 import type { Config } from '../../config.ts';
 import { cachedBearer, readKeyFile } from './credentials.ts';
-import { ACCEPTED, errorBody, failureByStatus, VENDOR_TIMEOUT } from './outcome.ts';
+import { ACCEPTED, errorBody, failureByStatus, type Outcome, VENDOR_TIMEOUT } from './outcome.ts';
 import { type Push, ringOf, type Sender } from './senders.ts';
 
 type Reply = { status: number; reason?: string; timestamp?: number };
@@ -24,11 +23,12 @@ export function apnsSender(
 ): Sender<Push> {
   const key = readKeyFile('APNS_KEY_FILE', keyFile, "Apple's .p8 key file", createPrivateKey);
   // Apple refuses a token older than an hour, and a new one within 20 minutes.
-  const bearer = cachedBearer(clock, 40 * MINUTE, () =>
-    new SignJWT({ iss: teamId, iat: Math.floor(clock() / SECOND) })
+  const bearer = cachedBearer(clock, 40 * MINUTE, async () => {
+    const { SignJWT } = await import('jose');
+    return new SignJWT({ iss: teamId, iat: Math.floor(clock() / SECOND) })
       .setProtectedHeader({ alg: 'ES256', kid: keyId })
-      .sign(key),
-  );
+      .sign(key);
+  });
   let session: ClientHttp2Session | undefined;
 
   async function post(headers: OutgoingHttpHeaders, body: object): Promise<Reply> {
@@ -47,35 +47,49 @@ export function apnsSender(
     }
   }
 
-  return {
-    close: () => session?.destroy(),
-    async send(deviceToken, push) {
-      const { title, body, data, collapseId, expiresAt } = push;
-      const token = bearer.get();
-      const level = data.kind === 'request' ? 'time-sensitive' : 'active';
-      const {
-        status,
-        reason = '',
-        timestamp,
-      } = await post(
-        {
-          ':path': `/3/device/${encodeURIComponent(deviceToken)}`,
-          authorization: `bearer ${await token}`,
-          'apns-topic': bundleId,
-          'apns-push-type': 'alert',
-          'apns-priority': 10,
-          'apns-expiration': Math.floor(expiresAt / SECOND),
-          'apns-collapse-id': collapseId,
-        },
-        { aps: { alert: { title, body }, sound: ringOf(push).sound, 'interruption-level': level }, body: data },
-      );
-      if (status === 200) return ACCEPTED;
+  async function send(deviceToken: string, push: Push): Promise<Outcome> {
+    const { title, body, data, collapseId, expiresAt } = push;
+    const token = bearer.get();
+    const level = data.kind === 'request' ? 'time-sensitive' : 'active';
+    const {
+      status,
+      reason = '',
+      timestamp,
+    } = await post(
+      {
+        ':path': `/3/device/${encodeURIComponent(deviceToken)}`,
+        authorization: `bearer ${await token}`,
+        'apns-topic': bundleId,
+        'apns-push-type': 'alert',
+        'apns-priority': 10,
+        'apns-expiration': Math.floor(expiresAt / SECOND),
+        'apns-collapse-id': collapseId,
+      },
+      { aps: { alert: { title, body }, sound: ringOf(push).sound, 'interruption-level': level }, body: data },
+    );
+    if (status === 200) return ACCEPTED;
 
-      const cause = `APNs ${status} ${reason}${HINTS[reason] ?? ''}`;
-      if (status === 410) return { kind: 'gone', cause, since: timestamp };
-      if (reason !== 'ExpiredProviderToken') return failureByStatus(status, cause, status >= 500 ? 15 * MINUTE : 0);
-      bearer.discard(token);
-      return { kind: 'later', cause };
+    const cause = `APNs ${status} ${reason}${HINTS[reason] ?? ''}`;
+    if (status === 410) return { kind: 'gone', cause, since: timestamp };
+    if (reason !== 'ExpiredProviderToken') return failureByStatus(status, cause, status >= 500 ? 15 * MINUTE : 0);
+    bearer.discard(token);
+    return { kind: 'later', cause };
+  }
+
+  return {
+    send,
+    // Apple has no call that only checks a key, so this pushes to a token that no phone has.
+    async check() {
+      const push: Push = {
+        title: '',
+        body: '',
+        data: { kind: 'test', agentId: '' },
+        collapseId: 'check',
+        expiresAt: 0,
+      };
+      const outcome = await send('0'.repeat(64), push);
+      if (outcome.kind !== 'accepted' && !outcome.cause.includes('BadDeviceToken')) throw new Error(outcome.cause);
     },
+    close: () => session?.destroy(),
   };
 }

@@ -13,7 +13,7 @@ export type LetterChannel = Exclude<Channel, PushPlatform>;
 
 type Senders = Record<LetterChannel, Sender<Letter> | undefined> & Record<PushPlatform, Sender<Push> | undefined>;
 
-/** Every way out of the server. A channel that is not set up has no sender. */
+/** Every way out of the server. A channel that is not set up has no sender, and each loads its library at first use. */
 export type Channels = Senders & { outside: Outside; close(): Promise<void> };
 
 export function isSetUp({ mail, twilio, apns, fcm }: Config, channel: Channel): boolean {

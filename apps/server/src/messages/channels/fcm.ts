@@ -1,6 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
 import { type Clock, DAY, HOUR, MINUTE, SECOND } from '@field-agent/domain';
-import { SignJWT } from 'jose';
 import type { Config } from '../../config.ts';
 import { cachedBearer, readKeyFile } from './credentials.ts';
 import { ACCEPTED, errorBody, failureByStatus, retryAfter, VENDOR_TIMEOUT } from './outcome.ts';
@@ -26,6 +25,7 @@ export function fcmSender({ serviceAccountFile, url }: NonNullable<Config['fcm']
 
   // Google's access tokens last an hour.
   const bearer = cachedBearer(clock, 50 * MINUTE, async () => {
+    const { SignJWT } = await import('jose');
     const iat = Math.floor(clock() / SECOND);
     const claims = { iss: account.client_email, aud: account.token_uri, scope: SCOPE, iat, exp: iat + HOUR / SECOND };
     const assertion = await new SignJWT(claims).setProtectedHeader({ alg: 'RS256', typ: 'JWT' }).sign(account.key);
@@ -40,6 +40,7 @@ export function fcmSender({ serviceAccountFile, url }: NonNullable<Config['fcm']
   });
 
   return {
+    check: bearer.get,
     async send(deviceToken, push) {
       const token = bearer.get();
       const response = await fetch(`${url}/v1/projects/${account.project_id}/messages:send`, {

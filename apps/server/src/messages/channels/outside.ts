@@ -2,7 +2,7 @@
 import { lookup } from 'node:dns';
 import { isIP, type LookupFunction } from 'node:net';
 import ipaddr from 'ipaddr.js';
-import { Agent, request } from 'undici';
+import type { Dispatcher } from 'undici';
 import { VENDOR_TIMEOUT } from './outcome.ts';
 
 type Reply = { status: number; headers: Record<string, string | string[] | undefined> };
@@ -49,20 +49,21 @@ const lookUpPublic: LookupFunction = (hostname, options, done) => {
 };
 
 export function openOutside(allowedHosts: string[]): Outside {
-  const trusting = new Agent();
-  const guarded = new Agent({ connect: { lookup: lookUpPublic, autoSelectFamily: true } });
+  let trusting: Dispatcher | undefined;
+  let guarded: Dispatcher | undefined;
   return {
     async post(url, headers, body) {
       const fault = addressFault(url, allowedHosts);
       if (fault) throw new Error(`The address ${fault}`);
-      const dispatcher = isAllowed(new URL(url), allowedHosts) ? trusting : guarded;
+      const { Agent, request } = (await import('undici')).default;
+      const dispatcher = isAllowed(new URL(url), allowedHosts) ? (trusting ??= new Agent()) : (guarded ??= new Agent({ connect: { lookup: lookUpPublic, autoSelectFamily: true } }));
       const signal = AbortSignal.timeout(VENDOR_TIMEOUT);
       const reply = await request(url, { method: 'POST', headers, body, dispatcher, signal });
       await reply.body.dump();
       return { status: reply.statusCode, headers: reply.headers };
     },
     async close() {
-      await Promise.all([trusting.destroy(), guarded.destroy()]);
+      await Promise.all([trusting?.destroy(), guarded?.destroy()]);
     },
   };
 }

@@ -16,6 +16,8 @@ export type Push = {
 /** One vendor. `send` rejects when the vendor cannot be reached. */
 export type Sender<Message> = {
   send(to: string, message: Message, needs: Needs<'db' | 'settings' | 'publicUrl'>): Promise<Outcome>;
+  /** Tries the credentials without reaching anybody, and rejects with what is wrong. */
+  check?(): Promise<unknown>;
   close?(): void;
 };
 

@@ -1,5 +1,5 @@
 import ipaddr from 'ipaddr.js';
-import { createTransport } from 'nodemailer';
+import type { Transporter } from 'nodemailer';
 import type { Config } from '../../config.ts';
 import { ACCEPTED, VENDOR_TIMEOUT } from './outcome.ts';
 import type { Letter, Sender } from './senders.ts';
@@ -12,7 +12,7 @@ export function tlsRules(smtpUrl: string): { requireTLS: boolean; tls: { rejectU
 }
 
 export function smtpSender({ url, from }: NonNullable<Config['mail']>): Sender<Letter> {
-  const transport = createTransport({
+  const options = {
     // Options in the query could turn TLS off.
     url: url.replace(/\?.*/, ''),
     ...tlsRules(url),
@@ -20,13 +20,16 @@ export function smtpSender({ url, from }: NonNullable<Config['mail']>): Sender<L
     connectionTimeout: VENDOR_TIMEOUT,
     greetingTimeout: VENDOR_TIMEOUT,
     socketTimeout: VENDOR_TIMEOUT,
-  });
+  };
+  const transport = async (): Promise<Transporter> => (await import('nodemailer')).default.createTransport(options);
 
   return {
+    check: async () => (await transport()).verify(),
     async send(to, { subject, text }, { settings, publicUrl }) {
       try {
+        const mailer = await transport();
         // With one recipient, a refusal rejects: it is never partial.
-        await transport.sendMail({
+        await mailer.sendMail({
           from: from ?? { name: settings.current.name, address: `no-reply@${new URL(publicUrl()).hostname}` },
           to: { name: '', address: to },
           subject,

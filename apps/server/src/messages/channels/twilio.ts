@@ -9,11 +9,18 @@ export function twilioSender(
   { accountSid, authToken, from, url }: NonNullable<Config['twilio']>,
   clock: Clock,
 ): Sender<Letter> {
+  const messages = `${url}/2010-04-01/Accounts/${accountSid}/Messages.json`;
+  const headers = { authorization: `Basic ${btoa(`${accountSid}:${authToken}`)}` };
   return {
+    async check() {
+      const response = await fetch(`${messages}?PageSize=1`, { headers, signal: AbortSignal.timeout(VENDOR_TIMEOUT) });
+      const { message = response.statusText } = await errorBody<{ message: string }>(response.json());
+      if (!response.ok) throw new Error(`Twilio ${response.status}: ${message}`);
+    },
     async send(to, { text, expiresAt }) {
-      const response = await fetch(`${url}/2010-04-01/Accounts/${accountSid}/Messages.json`, {
+      const response = await fetch(messages, {
         method: 'POST',
-        headers: { authorization: `Basic ${btoa(`${accountSid}:${authToken}`)}` },
+        headers,
         body: new URLSearchParams({
           To: to,
           [/^MG[0-9a-f]{32}$/i.test(from) ? 'MessagingServiceSid' : 'From']: from,

@@ -1,7 +1,7 @@
 import { ECDH, hash } from 'node:crypto';
 import type { WebPushPayload } from '@field-agent/contract';
 import { type Clock, SECOND } from '@field-agent/domain';
-import { generateRequestDetails, generateVAPIDKeys, type PushSubscription, type VapidKeys } from 'web-push';
+import type { PushSubscription, VapidKeys } from 'web-push';
 import type { Reader } from '../../db/database.ts';
 import { ACCEPTED, failureByStatus, retryAfter } from './outcome.ts';
 import type { Outside } from './outside.ts';
@@ -12,6 +12,7 @@ export async function webPushKeys(db: Reader): Promise<VapidKeys> {
   const stored = db.query.selectFrom('webPushKeys').select(['publicKey', 'privateKey']);
   const keys = await stored.executeTakeFirst();
   if (keys) return keys;
+  const { generateVAPIDKeys } = (await import('web-push')).default;
   await db.query
     .insertInto('webPushKeys')
     .values({ id: 1, ...generateVAPIDKeys() })
@@ -39,6 +40,7 @@ export function webPushSender(outside: Outside, clock: Clock): Sender<Push> {
       const payload: WebPushPayload = { title, body, tag: collapseId, data };
       const { email } = settings.current.support;
       const subject = email ? `mailto:${email}` : `https://${new URL(publicUrl()).host}`;
+      const { generateRequestDetails } = (await import('web-push')).default;
       const request = generateRequestDetails(JSON.parse(token) as PushSubscription, JSON.stringify(payload), {
         vapidDetails: { subject, ...(await webPushKeys(db)) },
         TTL: Math.max(0, Math.floor((expiresAt - clock()) / SECOND)),

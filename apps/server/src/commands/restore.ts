@@ -1,0 +1,37 @@
+import { createReadStream, existsSync } from 'node:fs';
+import { basename } from 'node:path';
+import { toIso } from '@field-agent/domain';
+import { addressOf, openPlace } from '../backups/places.ts';
+import { restore, type Source, verify } from '../backups/restore.ts';
+import { type Config, readConfig } from '../config.ts';
+import { errorMessage, OperatorError } from '../operator-error.ts';
+import { typedPath } from './typed-path.ts';
+
+export async function run(args: string[]): Promise<void> {
+  const onlyChecks = args.includes('--check');
+  const [typed, ...rest] = args.filter((arg) => arg !== '--check');
+  if (!typed || typed.startsWith('-') || rest.length > 0)
+    throw new OperatorError('Usage: field-agent restore [--check] ARCHIVE');
+  const config = readConfig(process.env);
+  const source = await findArchive(config, typed);
+
+  const reading = onlyChecks ? verify(source) : restore(config, source, Date.now());
+  const { at, tasks, files } = await reading.catch((error: unknown) => {
+    throw error instanceof OperatorError ? error : new OperatorError(`Nothing was restored: ${errorMessage(error)}.`);
+  });
+  const contents = `backup of ${toIso(at)} (tasks: ${tasks}, files: ${files})`;
+  console.log(
+    onlyChecks
+      ? `The ${contents} is whole.`
+      : `Restored the ${contents}.\nStart the server. Offers and messages are paused until the owner resumes them in the console.`,
+  );
+}
+
+/** A file, or else the name or address of an archive in the place for backups. */
+async function findArchive({ backups }: Config, typed: string): Promise<Source> {
+  const [path, name] = [typedPath(typed), basename(typed)];
+  const namesStoredArchive = [name, `${addressOf(backups.to)}/${name}`].includes(typed);
+  if (existsSync(path) || !namesStoredArchive) return () => createReadStream(path);
+  const place = await openPlace(backups.to);
+  return () => place.getStream(name);
+}
