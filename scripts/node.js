@@ -48,7 +48,7 @@ export function handOver(node, args, env) {
 
 export function run(program, programArgs, options) {
   // Progress goes to standard error, so that a command's own output can be piped.
-  const { status } = spawnSync(program, programArgs, { cwd: root, stdio: ['ignore', 2, 2], ...options });
+  const { status } = spawnSync(program, programArgs, { stdio: ['ignore', 2, 2], ...options });
   if (status !== 0) fail(`${program} ${programArgs[0]} failed. Its message is above.`);
 }
 

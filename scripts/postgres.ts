@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { chownSync, globSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { findOrFetch, findProgram, freePort, installFromDebian, IS_ROOT_ON_DEBIAN } from './programs.ts';
+import { atExit, findOrFetch, findProgram, freePort, installFromDebian, IS_ROOT_ON_DEBIAN } from './programs.ts';
 
 const NOBODY = 65_534;
 

@@ -70,7 +70,7 @@ test('a bucket or a place for backups that is set wrongly is named', () => {
 test('every setting that the server reads is in the manual', () => {
   const read = (path) => readFileSync(new URL(path, import.meta.url), 'utf8');
   const manual = read('../../../docs/settings.md') + read('../../../docs/messages.md');
-  const asked = new Set();
+  const asked = new Set<string>();
   const given = { S3_ACCESS_KEY_ID: 'id', S3_SECRET_ACCESS_KEY: 'secret', BACKUP_TO: 'https://files.example.com' };
 
   readConfig(new Proxy(given, { get: (env, name) => asked.add(name) && env[name] }));

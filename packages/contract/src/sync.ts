@@ -37,5 +37,9 @@ export const syncEndpoints = {
     query: Input({ after: Type.Optional(Text(200, 'The `cursor` of the last reply.')) }),
     reply: SyncPage,
   },
-  'GET /time': { summary: "The server's clock", access: 'public', reply: Type.Object({ serverTime: Time }) },
+  'GET /time': {
+    summary: "The server's clock and epoch",
+    access: 'public',
+    reply: Type.Object({ serverTime: Time, epoch: SyncPage.properties.epoch }),
+  },
 } as const satisfies Endpoints;

@@ -53,8 +53,8 @@ export type SentAction = PendingAction & {
 export type QueueTables = {
   format: { version: number };
   logins: Login;
-  /** By account. A restore from a backup changes the server's epoch. */
-  accounts: { server: string; epoch: string };
+  /** By account. A restore from a backup changes the server's epoch. `mayBeLost` until it has synced after one. */
+  accounts: { account: Account; server: string; epoch: string; addresses: string[]; mayBeLost?: true };
   /** By server: what to add to the phone's clock. */
   clocks: { offset: number };
   actions: PendingAction;
@@ -87,12 +87,16 @@ export function laneOf(action: PendingAction): string {
 }
 
 /** For a server that has lost what it confirmed. Whatever it still has, its receipts will tell. */
-export function sendAgain(queue: Queue, isLost: (sent: SentAction) => boolean): RowChange<QueueTables>[] {
+export function sendAgain(
+  queue: Queue,
+  isLost: (sent: SentAction) => boolean,
+  change?: Partial<SendingState>,
+): RowChange<QueueTables>[] {
   return queue
     .rows('sent')
     .filter(isLost)
     .flatMap(({ confirmedAt: _confirmedAt, outcome: _outcome, refusal: _refusal, ...action }) => [
-      ['actions', action.id, { ...action, attempts: 0, lastFailure: null }],
+      ['actions', action.id, { ...action, attempts: 0, lastFailure: null, ...change }],
       ['sent', action.id, null],
       ['deadlines', action.id, null],
     ]);

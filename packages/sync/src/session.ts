@@ -1,4 +1,4 @@
-import type { SocketMessage, SyncPage, Tokens } from '@field-agent/contract';
+import type { SocketMessage, Tokens } from '@field-agent/contract';
 import {
   type Client,
   createClient,
@@ -9,7 +9,8 @@ import {
 import { MINUTE, type Point, SECOND } from '@field-agent/domain';
 import { absorb, cursorOf, type News, ONLY } from './cache.ts';
 import { currentLogin, markCurrentLogin, readTokens, renewTokens, type Stores } from './logins.ts';
-import { type Login, sendAgain } from './queue.ts';
+import type { Login } from './queue.ts';
+import { noticeRestore } from './restores.ts';
 
 const SYNC_EVERY = { withSocket: 5 * MINUTE, withoutSocket: 15 * SECOND };
 /** A slower round trip says too little about when the server read its clock. */
@@ -79,7 +80,7 @@ export function openSession(stores: Stores, login: Login, events: SessionEvents)
 
       const page = result.value;
       await measureClock(Date.parse(page.serverTime), sentAt, platform.now());
-      await noticeRestore(page);
+      await queue.commit(() => noticeRestore(queue, login, page));
       more = page.more;
       await cache.commit(() => {
         // A page only continues the cache that asked for it, which may since have been cleared or moved by another tab.
@@ -110,16 +111,6 @@ export function openSession(stores: Stores, login: Login, events: SessionEvents)
     const error = Math.abs(offset - (queue.get('clocks', login.server)?.offset ?? 0));
     const isBetter = error > (roundTrip <= LONGEST_CLOCK_READING ? Math.max(roundTrip / 2, 250) : roundTrip);
     return queue.commit(() => (isBetter ? [['clocks', login.server, { offset }]] : []));
-  }
-
-  /** The epoch is kept with the queue, since the cursor that would also tell is gone after a sign-out. */
-  function noticeRestore({ epoch, restored }: SyncPage): Promise<void> {
-    const { account, server } = login;
-    return queue.commit(() =>
-      restored || queue.get('accounts', account)?.epoch !== epoch
-        ? [['accounts', account, { server, epoch }], ...sendAgain(queue, (sent) => sent.account === account)]
-        : [],
-    );
   }
 
   async function reportTimeZone(): Promise<void> {

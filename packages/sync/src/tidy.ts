@@ -3,6 +3,7 @@ import { DAY, HOUR } from '@field-agent/domain';
 import type { RowChange } from './durable-store.ts';
 import type { Stores } from './logins.ts';
 import { filesOf, filesOfDraft, laneOf, type Queue, type QueueTables } from './queue.ts';
+import { reviveAfterRestore } from './restores.ts';
 import type { View } from './view.ts';
 
 const KEEP_FINISHED_FOR = 48 * HOUR;
@@ -20,6 +21,7 @@ export async function deleteExpiredWork(stores: Stores, view: View, sync: () => 
   await sync();
   const time = await createClient(server, platform)('GET /time', {});
   if (time.kind !== 'ok') return;
+  await queue.commit(() => reviveAfterRestore(queue, server, time.value.epoch));
 
   const now = Date.parse(time.value.serverTime);
   const namedBefore = namedFiles(queue);

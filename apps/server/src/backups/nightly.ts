@@ -1,4 +1,4 @@
-import { addAbortListener, once } from 'node:events';
+import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { HOUR, localDate, MINUTE } from '@field-agent/domain';
 import { type Loop, startLoop } from '../jobs/loop.ts';
@@ -62,9 +62,11 @@ async function isDue({ db, settings, clock }: BackupNeeds): Promise<boolean> {
 }
 
 async function inWorker(workerData: BackupOrder, signal: AbortSignal): Promise<void> {
+  signal.throwIfAborted();
   const worker = new Worker(new URL('backup-worker.ts', import.meta.url), { workerData });
-  using _ = addAbortListener(signal, () => worker.postMessage('stop'));
-  await once(worker, 'exit');
+  const stop = (): void => worker.postMessage('stop');
+  signal.addEventListener('abort', stop);
+  await once(worker, 'exit').finally(() => signal.removeEventListener('abort', stop));
 }
 
 /** Goes by this installation's own record, so it removes nothing that it did not write. Failures never count as kept. */

@@ -68,7 +68,7 @@ export async function readSyncPage(
   after?: string,
 ): Promise<Page> {
   const { db, clock, settings } = needs;
-  const epoch = settings.epoch.slice(-12);
+  const epoch = shortEpoch(settings);
   const given = after ? parseCursor(after) : undefined;
   // Read before the rows: whatever commits in between has a higher version, and comes with the next page.
   const [counters] = await countersOf(db, agentId);
@@ -141,4 +141,8 @@ async function historyBetween(
   const open =
     above === 0 ? tasks.filter((task) => task.endedAt === null) : await openAssignments(db, counters.agentId);
   return { tasks: [...open, ...ended], ...pay };
+}
+
+export function shortEpoch({ epoch }: { epoch: string }): string {
+  return epoch.slice(-12);
 }

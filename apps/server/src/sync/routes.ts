@@ -1,7 +1,7 @@
 import { toIso } from '@field-agent/domain';
 import type { Router } from '../http/router.ts';
 import type { Services } from '../services.ts';
-import { readSyncPage } from './pages.ts';
+import { readSyncPage, shortEpoch } from './pages.ts';
 
 export function syncRoutes(route: Router, services: Services): void {
   route('GET /sync', async ({ caller, query, reply }) => {
@@ -14,5 +14,5 @@ export function syncRoutes(route: Router, services: Services): void {
       );
     return { ...page, tasks: [] };
   });
-  route('GET /time', () => ({ serverTime: toIso(services.clock()) }));
+  route('GET /time', () => ({ serverTime: toIso(services.clock()), epoch: shortEpoch(services.settings) }));
 }

@@ -38,6 +38,8 @@ function answerOnce(ledger: Ledger, request: AgentStep): Receipt | Refusal | und
 
   expireIfDue(ledger, request.taskId);
   const assignment = ownAssignment(ledger, request);
+  // A restore may have undone their approval. With no receipt, the work stays on the phone until they have it again.
+  if (!assignment && ledger.agent(agentId)?.state === 'pending') return notFound('task');
   const assignmentId = assignment?.assignmentId ?? lostAssignmentId(ledger, request);
   const missing = assignmentId && missingUpload(ledger.uploads, agentId, uploadKeysOf(proof));
   if (missing) return missing;
@@ -86,9 +88,9 @@ function ownAssignment(ledger: Ledger, { taskId, agentId, assignmentId }: AgentS
 }
 
 /** After a restore, a phone may hold work on an assignment that the server has never heard of. */
-function lostAssignmentId(ledger: Ledger, { taskId, agentId, assignmentId }: AgentStep): string | undefined {
+function lostAssignmentId(ledger: Ledger, { taskId, assignmentId }: AgentStep): string | undefined {
   const isSomebodyElses = ledger.assignments(taskId).some((each) => each.assignmentId === assignmentId);
-  return isSomebodyElses || ledger.agent(agentId)?.state === 'pending' ? undefined : assignmentId;
+  return isSomebodyElses ? undefined : assignmentId;
 }
 
 /** Recorded work is kept. A slip on a task that can still be worked, or a step that is there already, is not. */

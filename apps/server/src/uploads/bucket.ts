@@ -56,9 +56,9 @@ export function openBucket({ url, ...credentials }: BucketConfig): Bucket {
   }
 
   return {
-    put: async (key, bytes) => void (await exchange('PUT', key, bytes)),
+    put: (key, bytes) => exchange('PUT', key, bytes).then(() => {}),
     get: (key) => exchange('GET', key),
-    remove: async (key) => void (await exchange('DELETE', key)),
+    remove: (key) => exchange('DELETE', key).then(() => {}),
     async *getStream(key) {
       yield* (await send('GET', key)).body ?? [];
     },

@@ -56,7 +56,9 @@ export function openOutside(allowedHosts: string[]): Outside {
       const fault = addressFault(url, allowedHosts);
       if (fault) throw new Error(`The address ${fault}`);
       const { Agent, request } = (await import('undici')).default;
-      const dispatcher = isAllowed(new URL(url), allowedHosts) ? (trusting ??= new Agent()) : (guarded ??= new Agent({ connect: { lookup: lookUpPublic, autoSelectFamily: true } }));
+      const dispatcher = isAllowed(new URL(url), allowedHosts)
+        ? (trusting ??= new Agent())
+        : (guarded ??= new Agent({ connect: { lookup: lookUpPublic, autoSelectFamily: true } }));
       const signal = AbortSignal.timeout(VENDOR_TIMEOUT);
       const reply = await request(url, { method: 'POST', headers, body, dispatcher, signal });
       await reply.body.dump();

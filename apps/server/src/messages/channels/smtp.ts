@@ -21,7 +21,7 @@ export function smtpSender({ url, from }: NonNullable<Config['mail']>): Sender<L
     greetingTimeout: VENDOR_TIMEOUT,
     socketTimeout: VENDOR_TIMEOUT,
   };
-  const transport = async (): Promise<Transporter> => (await import('nodemailer')).default.createTransport(options);
+  const transport = async (): Promise<Transporter> => (await import('nodemailer')).createTransport(options);
 
   return {
     check: async () => (await transport()).verify(),

@@ -12,7 +12,7 @@ export async function webPushKeys(db: Reader): Promise<VapidKeys> {
   const stored = db.query.selectFrom('webPushKeys').select(['publicKey', 'privateKey']);
   const keys = await stored.executeTakeFirst();
   if (keys) return keys;
-  const { generateVAPIDKeys } = (await import('web-push')).default;
+  const { generateVAPIDKeys } = await import('web-push');
   await db.query
     .insertInto('webPushKeys')
     .values({ id: 1, ...generateVAPIDKeys() })
@@ -40,7 +40,7 @@ export function webPushSender(outside: Outside, clock: Clock): Sender<Push> {
       const payload: WebPushPayload = { title, body, tag: collapseId, data };
       const { email } = settings.current.support;
       const subject = email ? `mailto:${email}` : `https://${new URL(publicUrl()).host}`;
-      const { generateRequestDetails } = (await import('web-push')).default;
+      const { generateRequestDetails } = await import('web-push');
       const request = generateRequestDetails(JSON.parse(token) as PushSubscription, JSON.stringify(payload), {
         vapidDetails: { subject, ...(await webPushKeys(db)) },
         TTL: Math.max(0, Math.floor((expiresAt - clock()) / SECOND)),
