@@ -27,3 +27,13 @@ export function invalidField(field: string, message: string): Refusal {
 export function notFound(what: string): Refusal {
   return new Refusal('not_found', `There is no such ${what}`);
 }
+
+/** For a check that throws, where the refusal has to be returned. */
+export function orRefusal<Value>(check: () => Value): Value | Refusal {
+  try {
+    return check();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}

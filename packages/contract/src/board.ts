@@ -4,8 +4,6 @@ import { type Endpoints, OFFICE } from './endpoint.ts';
 import { Input, LocalDate, Nullable, Text, Time } from './fields.ts';
 import { OfficeTask } from './office-tasks.ts';
 
-export const boardProblems = {} as const;
-
 export const BoardTask = Type.Pick(OfficeTask, [
   'id',
   'serviceCode',
@@ -67,7 +65,7 @@ export const boardEndpoints = {
     reply: Type.Object({ agents: Type.Array(BoardAgent) }),
   },
   'GET /office/board/positions': {
-    summary: 'Where the agents are who are available or hold a task',
+    summary: 'Where the agents are who are available or have a task under way',
     access: OFFICE,
     reply: Type.Object({ positions: Type.Array(AgentPosition), serverTime: Time }),
   },

@@ -1,4 +1,13 @@
-import { type Static, type TObject, type TProperties, type TSchema, type TString, type TUnsafe, Type } from 'typebox';
+import {
+  type Static,
+  type TObject,
+  type TOptional,
+  type TProperties,
+  type TSchema,
+  type TString,
+  type TUnsafe,
+  Type,
+} from 'typebox';
 
 /** PostgreSQL can store neither a NUL nor half a surrogate pair. */
 export const STORABLE_TEXT = '^[^\\u0000\\p{Cs}]*$';
@@ -10,6 +19,13 @@ export function Text(maxLength: number, description?: string): TString {
 // These two avoid `anyOf`, which serialises slowly and gives one error for each branch.
 export function Nullable<Schema extends TSchema & { type: string }>(schema: Schema): TUnsafe<Static<Schema> | null> {
   return Type.Unsafe({ ...schema, type: [schema.type, 'null'] });
+}
+
+/** A field of a request that may be left out, or be null for none. */
+export function Maybe<Schema extends TSchema & { type: string }>(
+  schema: Schema,
+): TOptional<TUnsafe<Static<Schema> | null>> {
+  return Type.Optional(Nullable(schema));
 }
 
 export function OneOf<const Value extends string | null>(

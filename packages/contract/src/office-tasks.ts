@@ -1,8 +1,8 @@
 import { STATUS_ORDER, TASK_STATUSES } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE } from './endpoint.ts';
-import { ById, Email, Id, Input, Latitude, Longitude, Name, Nullable, OneOf, Text, Time } from './fields.ts';
-import { EndReason, Proof, StatusEvent, Task, TaskDetails, TaskKind } from './tasks.ts';
+import { ById, Email, Id, Input, Latitude, Longitude, Maybe, Name, Nullable, OneOf, Text, Time } from './fields.ts';
+import { ActionId, EndReason, Proof, StatusEvent, Task, TaskDetails, TaskKind } from './tasks.ts';
 
 export const officeTaskProblems = {
   task_closed: [409, 'This task has ended'],
@@ -57,6 +57,7 @@ export const OfficeTask = Type.Object({
   events: Type.Array(StatusEvent, { description: 'Those of the current assignment.' }),
   proof: Nullable(Proof),
   cancellation: Nullable(Type.Object({ at: Time, byName: Type.String(), reason: Type.String() })),
+  firstPickup: Task.properties.firstPickup,
   goodsDestination: Task.properties.goodsDestination,
   failureOpen: Type.Boolean({ description: 'It failed, and nobody has retried or dismissed it yet.' }),
   retryOfId: Nullable(Type.String({ description: 'The attempt before this one.' })),
@@ -71,7 +72,26 @@ export const OfficeTask = Type.Object({
 });
 export type OfficeTask = Static<typeof OfficeTask>;
 
-const TaskEdit = Type.Partial(Type.Object({ ...TaskDetails.properties, customerEmail: Email }));
+const details = TaskDetails.properties;
+
+const TaskEdit = Type.Object({
+  ...Type.Partial(TaskDetails).properties,
+  customerName: Maybe(details.customerName),
+  customerPhone: Maybe(details.customerPhone),
+  customerEmail: Maybe(Email),
+  customerAddress: Maybe(details.customerAddress),
+  merchantName: Maybe(details.merchantName),
+  merchantPhone: Maybe(details.merchantPhone),
+  pickupAddress: Maybe(details.pickupAddress),
+  dispatchNotes: Maybe(details.dispatchNotes),
+  requestExpiresAt: Maybe(
+    Type.String({
+      ...Time,
+      description:
+        'Only for a scheduled task. The end of its window when left out, and again when the window is moved.',
+    }),
+  ),
+});
 export type TaskEdit = Static<typeof TaskEdit>;
 
 const NewTask = Input({
@@ -79,9 +99,7 @@ const NewTask = Input({
   kind: TaskKind,
   agentId: Type.Optional(Nullable(Id)),
   externalId: Type.Optional(Nullable(Type.String({ ...Name, description: 'Your own id. Makes a repeat harmless.' }))),
-  requestExpiresAt: Type.Optional(
-    Nullable(Type.String({ ...Time, description: 'For a scheduled task. The end of its window when left out.' })),
-  ),
+  actionId: Type.Optional(ActionId),
 });
 export type NewTask = Static<typeof NewTask>;
 
@@ -94,10 +112,10 @@ const Assigning = Input({
   agentId: Id,
   handover: Type.Optional(Input({ address: Name, lat: Type.Optional(Latitude), lng: Type.Optional(Longitude) })),
 });
-const goodsDestination = Type.Optional(Text(500, 'Where goods already picked up go. The pickup when left out.'));
-const Cancelling = Input({ reason: Type.Optional(Text(1000)), goodsDestination });
+const goodsDestination = Maybe(Text(500, 'Where goods already picked up go. The pickup when left out.'));
+const Cancelling = Input({ reason: Maybe(Text(1000)), goodsDestination });
 const Closing = Input({ outcome: OneOf(['successful', 'failed']), reason: Name, goodsDestination });
-const Retrying = Input(Type.Partial(Type.Omit(NewTask, ['externalId'])).properties);
+const Retrying = Input(Type.Partial(Type.Omit(NewTask, ['externalId', 'actionId'])).properties);
 
 export const officeTaskEndpoints = {
   'POST /office/tasks': {
@@ -109,7 +127,7 @@ export const officeTaskEndpoints = {
     body: NewTask,
     reply: OfficeTask,
     statuses: [201, 200],
-    problems: ['agent_not_approved', 'agent_unavailable'],
+    problems: ['agent_not_approved', 'agent_unavailable', 'action_id_reused'],
   },
   'GET /office/tasks': {
     summary: 'List tasks, newest first',

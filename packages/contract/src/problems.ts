@@ -1,6 +1,5 @@
 import { type Static, Type } from 'typebox';
 import { accountProblems } from './accounts.ts';
-import { boardProblems } from './board.ts';
 import { dispatchProblems } from './dispatch.ts';
 import { OneOf } from './fields.ts';
 import { importProblems } from './imports.ts';
@@ -35,7 +34,6 @@ export const PROBLEMS = {
   ...payProblems,
   ...privacyProblems,
   ...staffProblems,
-  ...boardProblems,
   ...dispatchProblems,
   ...placeProblems,
   ...importProblems,

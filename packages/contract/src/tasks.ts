@@ -9,6 +9,7 @@ import {
   Input,
   Latitude,
   Longitude,
+  Maybe,
   Nullable,
   OneOf,
   Phone,
@@ -23,6 +24,7 @@ export const taskProblems = {
   agent_deactivated: [409, 'This agent has been deactivated'],
   earlier_step_missing: [409, 'The step before this one has not arrived'],
   proof_required: [422, 'Add a photo or a signature'],
+  proof_too_early: [422, 'Send the proof with the step that ends the task: successful or failed'],
   reason_required: [422, 'Give a reason'],
   upload_missing: [422, 'This agent has uploaded no such file'],
   action_id_reused: [422, 'This actionId was used for another action'],
@@ -41,6 +43,7 @@ export type Receipt = Static<typeof Receipt>;
 
 export const StatusEvent = Type.Object({
   id: Type.String(),
+  taskId: Type.String(),
   status: OneOf(TASK_STATUSES),
   at: Time,
   receivedAt: Type.Optional(Time),
@@ -58,7 +61,18 @@ const ProofContent = Type.Object({
   failureReason: Nullable(Text(200)),
 });
 
-export const Proof = Type.Object({ id: Type.String(), ...ProofContent.properties, createdAt: Time });
+export const Proof = Type.Object({
+  id: Type.String(),
+  taskId: Type.String(),
+  ...ProofContent.properties,
+  createdAt: Time,
+});
+
+const ProofInput = Input({
+  ...Type.Partial(ProofContent).properties,
+  photoKeys: Maybe(ProofContent.properties.photoKeys),
+  notes: Maybe(ProofContent.properties.notes),
+});
 
 /** What the office says about a task, and may edit while it is open. */
 export const TaskDetails = Type.Object({
@@ -114,6 +128,11 @@ export const Task = Type.Object(
       }),
       { description: 'What the office changed since the offer.' },
     ),
+    firstPickup: Type.Optional(
+      Type.Pick(TaskDetails, ['pickupAddress', 'pickupLat', 'pickupLng'], {
+        description: 'Where the goods came from, once a handover point has become the pickup.',
+      }),
+    ),
     goodsDestination: Nullable(Type.String({ description: 'Where the goods go when the task ends after pickup.' })),
     endedAt: Nullable(Time),
     endReason: EndReason,
@@ -143,8 +162,8 @@ const Step = Input({
   at: Type.Optional(Time),
   lat: Type.Optional(Nullable(Latitude)),
   lng: Type.Optional(Nullable(Longitude)),
-  note: Type.Optional(Text(1000)),
-  proof: Type.Optional(Input(Type.Partial(ProofContent).properties)),
+  note: Maybe(Text(1000)),
+  proof: Maybe(ProofInput),
 });
 export type Step = Static<typeof Step>;
 
@@ -153,6 +172,7 @@ const stepProblems = [
   'request_expired',
   'earlier_step_missing',
   'proof_required',
+  'proof_too_early',
   'reason_required',
   'upload_missing',
   'action_id_reused',
@@ -171,7 +191,8 @@ export const taskEndpoints = {
   },
   'POST /tasks/{id}/hand-in': {
     summary: 'Hand in a step after the login has ended',
-    description: 'The same as taking the step, but the reply says nothing about the task.',
+    description:
+      'The same as taking the step, for tasks offered before the login ended. The reply says nothing about the task.',
     access: ['hand_in'],
     params: ById,
     body: Step,

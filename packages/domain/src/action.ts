@@ -1,10 +1,11 @@
-import { type Proof, type ProofInput, toProof, uploadKeysOf } from './proof.ts';
-import { canFail, isOpen, nextStatus, type TaskStatus } from './status.ts';
+import { isEmptyProof, type Proof, type ProofInput, toProof, uploadKeysOf } from './proof.ts';
+import { canFail, isOpen, nextStatus, takesProof, type TaskStatus } from './status.ts';
 
 export const ACTORS = ['agent', 'office', 'system'] as const;
 
 export type StatusEvent = {
   id: string;
+  taskId: string;
   status: TaskStatus;
   at: string;
   receivedAt?: string;
@@ -16,16 +17,17 @@ export type StatusEvent = {
 };
 
 /** A wish to change a status. Once applied, it is the event with the same id. */
-export type Action = StatusEvent & { proof?: ProofInput };
+export type Action = Omit<StatusEvent, 'taskId'> & { proof?: ProofInput };
 
 type Progress = {
+  id: string;
   status: TaskStatus;
   events: StatusEvent[];
   proof: Proof | null;
   endedAt: string | null;
 };
 
-export type StepRefusal = 'invalid_step' | 'proof_required' | 'reason_required';
+export type StepRefusal = 'invalid_step' | 'proof_required' | 'proof_too_early' | 'reason_required';
 
 export type Outcome<Task> = { kind: 'applied'; task: Task } | { kind: 'refused'; code: StepRefusal };
 
@@ -41,8 +43,11 @@ export function applyAction<Task extends Progress>(task: Task, action: Action): 
     task: {
       ...task,
       status: action.status,
-      events: [...task.events, { ...event, at }],
-      proof: proof ? toProof(proof, action.id, at) : task.proof,
+      events: [...task.events, { ...event, taskId: task.id, at }],
+      proof:
+        proof && takesProof(action.status)
+          ? toProof(proof, { id: action.id, taskId: task.id, createdAt: at })
+          : task.proof,
       endedAt: isOpen(action.status) ? null : at,
     },
   };
@@ -57,7 +62,7 @@ function isReachable(from: TaskStatus, { status, by }: Action): boolean {
 
 function findMissingEvidence({ status, by, note, proof }: Action): StepRefusal | undefined {
   if (status === 'failed') return proof?.failureReason?.trim() ? undefined : 'reason_required';
-  if (status !== 'successful') return undefined;
+  if (status !== 'successful') return !proof || isEmptyProof(proof) ? undefined : 'proof_too_early';
   // The office closes a task for a dead phone, and has only its word to give.
   if (by === 'office') return note?.trim() ? undefined : 'reason_required';
   return uploadKeysOf(proof).length > 0 ? undefined : 'proof_required';

@@ -33,6 +33,29 @@ export function toPoint(lat: number | null, lng: number | null): Point | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 
+/** Other systems send 0,0 for "not known", and nobody delivers to the open sea. */
+export function isNowhere(lat: number | null | undefined, lng: number | null | undefined): boolean {
+  return !lat && !lng;
+}
+
+/** A task's pickup as it was before a handover point took its place. */
+export type FirstPickup = Pick<TaskPlaces, 'pickupAddress' | 'pickupLat' | 'pickupLng'>;
+
+/** Where the goods came from, and go back to. */
+export function originOf(task: FirstPickup & { firstPickup?: FirstPickup }): FirstPickup {
+  const { pickupAddress, pickupLat, pickupLng } = task.firstPickup ?? task;
+  return { pickupAddress, pickupLat, pickupLng };
+}
+
+/** Where the goods of an ended task are to be found, with the pin if the task knows one. */
+export function whereGoodsAre(task: Parameters<typeof originOf>[0] & { goodsDestination: string | null }): FirstPickup {
+  const origin = originOf(task);
+  const pickupAddress = task.goodsDestination ?? origin.pickupAddress;
+  const { pickupLat = null, pickupLng = null } =
+    [origin, task].find((each) => each.pickupAddress === pickupAddress) ?? {};
+  return { pickupAddress, pickupLat, pickupLng };
+}
+
 export function pickupOf(task: TaskPlaces): Stop | null {
   const point = toPoint(task.pickupLat, task.pickupLng);
   if (!task.pickupAddress && !point) return null;

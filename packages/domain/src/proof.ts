@@ -4,25 +4,35 @@ export const PROOF_LIMITS = { photos: 5, notesLength: 1000, photoEdge: 1600, pho
 export const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2] as const;
 
 export type ProofInput = {
-  photoKeys?: string[];
+  photoKeys?: string[] | null;
   signatureKey?: string | null;
-  notes?: string;
+  notes?: string | null;
   failureReason?: string | null;
 };
 
-export type Proof = Required<ProofInput> & { id: string; createdAt: string };
+type Origin = { id: string; taskId: string; createdAt: string };
+
+export type Proof = Origin & {
+  photoKeys: string[];
+  signatureKey: string | null;
+  notes: string;
+  failureReason: string | null;
+};
+
+export function isEmptyProof(proof: ProofInput): boolean {
+  return !Object.values(proof).flat().some(Boolean);
+}
 
 export function uploadKeysOf(proof: ProofInput | null | undefined): string[] {
   return [...(proof?.photoKeys ?? []), ...(proof?.signatureKey ? [proof.signatureKey] : [])];
 }
 
-export function toProof(input: ProofInput, id: string, createdAt: string): Proof {
+export function toProof(input: ProofInput, origin: Origin): Proof {
   return {
-    id,
+    ...origin,
     photoKeys: input.photoKeys ?? [],
     signatureKey: input.signatureKey ?? null,
     notes: input.notes ?? '',
     failureReason: input.failureReason ?? null,
-    createdAt,
   };
 }

@@ -35,3 +35,17 @@ export function isUnderWay(status: TaskStatus): boolean {
 export function canFail(status: TaskStatus): boolean {
   return isOpen(status) && hasReached(status, 'accepted');
 }
+
+export function takesProof(status: TaskStatus): boolean {
+  return status === 'successful' || status === 'failed';
+}
+
+export function carriesGoods({
+  status,
+  serviceVisit,
+}: {
+  status: TaskStatus | 'unassigned';
+  serviceVisit: boolean;
+}): boolean {
+  return (status === 'picked_up' || status === 'delivered') && !serviceVisit;
+}

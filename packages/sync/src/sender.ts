@@ -123,9 +123,10 @@ export function createSender(
     return Math.max(delay, failure.kind === 'refused' ? (failure.retryAfterSeconds ?? 0) * SECOND : 0);
   }
 
-  /** Unless another tab has had it confirmed in the meantime. */
+  /** Unless another tab has had it confirmed in the meantime, or it has moved to the agent's new account. */
   function update(action: PendingAction): Promise<void> {
-    return queue.commit(() => (queue.get('actions', action.id) ? [['actions', action.id, action]] : []));
+    const { id, account } = action;
+    return queue.commit(() => (queue.get('actions', id)?.account === account ? [['actions', id, action]] : []));
   }
 
   async function run(lane: string, errand: Errand): Promise<void> {

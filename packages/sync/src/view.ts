@@ -84,7 +84,7 @@ function ofAccount<Each extends PendingAction>(actions: readonly Each[], account
 export function toAction(action: StepAction): Action {
   const { status, at, note } = action.payload.step;
   const proof = action.kind === 'proof' ? proofInput(action.payload.proof, (name) => name) : undefined;
-  return { id: action.id, status, at, by: 'agent', note, proof };
+  return { id: action.id, status, at, by: 'agent', note: note ?? undefined, proof };
 }
 
 /** Confirmed steps count too: one that was handed in reaches the cache only with the next sync. */

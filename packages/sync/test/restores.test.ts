@@ -88,3 +88,24 @@ test('work of an agent whose approval the backup lacks arrives once they are app
 
   await expectLateEvidence(road, task, agent);
 });
+
+test("work of an account that the backup lacks goes to that agent's new one, and to nobody else's", async () => {
+  const road = await givenRoad(undefined, { DATABASE_URL: '' });
+  const goBack = await backUp(road);
+  const { agent } = await road.server.addAgent(2);
+  await road.signIn(agent);
+  const task = await road.givenTask('delivered', { agentId: agent.id });
+  await road.settle();
+  road.link.isOnline = false;
+  await road.workUntil(task, 'successful');
+
+  await goBack();
+  await road.goOnline();
+  await road.signIn((await road.server.addAgent(3)).agent);
+  await road.time.pass(2 * MINUTE);
+  const rejoined = (await road.server.addAgent(2)).agent;
+  await road.signIn(rejoined);
+  await road.time.pass(3 * MINUTE);
+
+  await expectLateEvidence(road, task, rejoined);
+});

@@ -72,7 +72,7 @@
 .settings {
   display: grid;
   grid-template-columns: 14.5rem minmax(0, 1fr);
-  min-height: calc(100dvh - var(--gantry-height));
+  min-height: calc(100dvh - var(--gantry-height) - var(--banner-height, 0px));
 
   > nav {
     padding: 1rem 0.75rem;

@@ -68,9 +68,28 @@ export async function endLogins(
   // Refresh tokens go first: that waits for a refresh under way, whose new access token the second delete then sees.
   const { numDeletedRows } = await tokens.where('kind', '=', 'refresh').executeTakeFirstOrThrow();
   await tokens.where('kind', '=', 'access').execute();
+  await tx.query
+    .updateTable('tokens')
+    .set({ loginEndedAt: tx.now })
+    .where('userId', '=', userId)
+    .where('loginId', comparison, loginId)
+    .where('loginEndedAt', 'is', null)
+    .execute();
   await dropPushTokens(tx, userId, [comparison, loginId]);
   tx.announce({ kind: 'access', userId });
   return Number(numDeletedRows);
+}
+
+/** When a hand-in token's login was ended or ran out. For one that is still live, when it would run out. */
+export async function endOfLogin(db: Reader, { id: userId, loginId }: Caller): Promise<number> {
+  const token = await db.query
+    .selectFrom('tokens')
+    .select(['expiresAt', 'loginEndedAt'])
+    .where((where) => where.and({ userId, loginId, kind: 'hand_in' }))
+    .executeTakeFirst();
+  if (!token) throw new Refusal('unauthenticated');
+  // It is renewed together with the refresh token.
+  return Math.min(token.loginEndedAt ?? Infinity, token.expiresAt - LIFETIMES.hand_in + LIFETIMES.refresh);
 }
 
 export function logOut({ db }: Needs<'db'>, caller: Caller): Promise<object> {

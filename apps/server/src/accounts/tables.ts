@@ -27,6 +27,8 @@ export type TokenRow = {
   loginId: string;
   userId: string;
   expiresAt: number;
+  /** Only of a hand-in token, which outlives its login. */
+  loginEndedAt?: number | null;
 };
 
 /** A user has at most one code of each kind. */
@@ -98,6 +100,7 @@ export async function createAccountTables({ schema, key }: SchemaTools): Promise
     .addColumn('loginId', key, required)
     .addColumn('userId', key, required)
     .addColumn('expiresAt', 'bigint', required)
+    .addColumn('loginEndedAt', 'bigint')
     .execute();
   await schema.createIndex('tokensByUser').on('tokens').columns(['userId', 'loginId']).execute();
   await schema.createTable('setupTokens').addColumn('hash', key, primary).execute();

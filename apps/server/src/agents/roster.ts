@@ -1,7 +1,7 @@
 import type { AgentGroup, QueryOf, ReplyOf } from '@field-agent/contract';
 import type { UserRow } from '../accounts/tables.ts';
-import { plain } from '../board/search.ts';
 import type { Reader } from '../db/database.ts';
+import { plain } from '../plain-text.ts';
 import { listAgents } from './queries.ts';
 
 const PAGE = 50;

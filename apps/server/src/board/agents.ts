@@ -1,5 +1,5 @@
 import type { AgentPosition, BoardAgent } from '@field-agent/contract';
-import { toIso } from '@field-agent/domain';
+import { isUnderWay, STATUS_ORDER, toIso } from '@field-agent/domain';
 import type { Reader } from '../db/database.ts';
 
 export async function boardAgents(db: Reader): Promise<BoardAgent[]> {
@@ -14,7 +14,11 @@ export async function boardAgents(db: Reader): Promise<BoardAgent[]> {
 
 /** Where somebody went off duty may be their home, so the map does not show it. */
 export async function positionsOnDuty(db: Reader): Promise<AgentPosition[]> {
-  const holders = db.query.selectFrom('assignments').select('assignments.agentId').where('endedAt', 'is', null);
+  const holders = db.query
+    .selectFrom('assignments')
+    .select('assignments.agentId')
+    .where('endedAt', 'is', null)
+    .where('status', 'in', STATUS_ORDER.filter(isUnderWay));
   const rows = await db.query
     .selectFrom('positions')
     .innerJoin('agents', 'agents.id', 'positions.agentId')

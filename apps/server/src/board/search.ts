@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { QueryOf, ReplyOf } from '@field-agent/contract';
 import { sql } from 'kysely';
 import type { Reader } from '../db/database.ts';
+import { plain } from '../plain-text.ts';
 import { briefTasks, toBoardTask } from './tasks.ts';
 
 type Search = QueryOf<'GET /office/board/search'>;
@@ -54,14 +55,6 @@ function matcherFor(typed: string): (text: string) => boolean {
     const candidate = plain(text);
     return words.every((word) => candidate.includes(word)) || (number !== '' && text.includes(number));
   };
-}
-
-/** With no accents and in one letter case, for comparing. */
-export function plain(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toUpperCase();
 }
 
 async function idsByCode(db: Reader, text: string): Promise<string[]> {

@@ -1,7 +1,7 @@
 import { BoardTask, type QueryOf, type ReplyOf } from '@field-agent/contract';
 import { localDate, toIso } from '@field-agent/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { Temporal } from 'temporal-polyfill';
+import { dayBounds } from '../days.ts';
 import type { Reader } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
 import type { Needs } from '../services.ts';
@@ -36,9 +36,7 @@ export async function boardTasks(
   { day, ids }: QueryOf<'GET /office/board/tasks'>,
 ): Promise<ReplyOf<'GET /office/board/tasks'>> {
   const { timeZone } = settings.current;
-  const date = Temporal.PlainDate.from(day ?? localDate(clock(), timeZone));
-  const from = date.toZonedDateTime(timeZone).epochMilliseconds;
-  const until = date.add({ days: 1 }).toZonedDateTime(timeZone).epochMilliseconds;
+  const { from, until } = dayBounds(day ?? localDate(clock(), timeZone), timeZone);
 
   const tasks = briefTasks(db, ids?.split(',')).limit(MOST_OF_A_KIND + 1);
   const open = tasks.where('endedAt', 'is', null).orderBy('scheduledStart');

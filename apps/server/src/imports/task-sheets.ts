@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import type { QueryOf } from '@field-agent/contract';
 import { addDays, formatAmount, localDate, minorUnits } from '@field-agent/domain';
-import { Temporal } from 'temporal-polyfill';
+import { dayBounds } from '../days.ts';
 import type { Reader } from '../db/database.ts';
 import { invalidField } from '../refusal.ts';
 import type { Needs } from '../services.ts';
@@ -58,8 +58,6 @@ export function exportTasks(
 ): Readable {
   if (to < from) throw invalidField('to', 'must not be before the first day');
   const { timeZone, taskTemplates } = settings.current;
-  const startOf = (date: string, days: number): number =>
-    Temporal.PlainDate.from(date).add({ days }).toZonedDateTime(timeZone).epochMilliseconds;
   // Sweden writes 2027-03-02 09:00:00, which every spreadsheet reads as a time.
   const clock = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
   const time = (at: number | null): string => (at === null ? '' : clock.format(at));
@@ -92,7 +90,7 @@ export function exportTasks(
 
   async function* lines(): AsyncGenerator<string> {
     yield toCsv([Object.keys(columns)]);
-    for await (const tasks of tasksStarting(db, startOf(from, 0), startOf(to, 1))) {
+    for await (const tasks of tasksStarting(db, dayBounds(from, timeZone).from, dayBounds(to, timeZone).until)) {
       const nameOf = await agentNames(
         db,
         tasks.flatMap(({ agentId }) => (agentId ? { agentId } : [])),

@@ -1,4 +1,4 @@
-import type { Point } from '@field-agent/domain';
+import { isNowhere, type Point } from '@field-agent/domain';
 
 const NUMBER = String.raw`([-+]?\d{1,3}(?:\.\d+)?)`;
 const PAIR = new RegExp(String.raw`^(?:loc:)?\s*${NUMBER}\s*,\s*${NUMBER}\s*(?:[,;(]|$)`);
@@ -18,7 +18,7 @@ export function isLink(text: string): boolean {
 export function readMapPoint(text: string): Point | undefined {
   const url = isLink(text) ? URL.parse(text.trim()) : null;
   const [lat, lng] = ((url ? pairInLink(url) : typedPair(text.trim())) ?? []).map(Number);
-  if (lat === undefined || lng === undefined || (lat === 0 && lng === 0)) return undefined;
+  if (lat === undefined || lng === undefined || isNowhere(lat, lng)) return undefined;
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : undefined;
 }
 

@@ -1,5 +1,5 @@
 import type { Pin, TaskEdit } from '@field-agent/contract';
-import type { Point } from '@field-agent/domain';
+import { isNowhere, type Point } from '@field-agent/domain';
 import type { Reader, Transaction } from '../db/database.ts';
 
 const STOPS = [
@@ -61,8 +61,7 @@ export async function listPins(db: Reader, startsWith = ''): Promise<{ pins: Pin
 export function unpinnedStops(task: TaskEdit): (StopFields & { text: string })[] {
   return STOPS.flatMap((stop) => {
     const text = task[stop.address]?.trim();
-    // Other systems send 0,0 for "not known".
-    return text && !task[stop.lat] && !task[stop.lng] ? [{ ...stop, text }] : [];
+    return text && isNowhere(task[stop.lat], task[stop.lng]) ? [{ ...stop, text }] : [];
   });
 }
 

@@ -1,3 +1,4 @@
+import { isNowhere } from '@field-agent/domain';
 import type { Router } from '../http/router.ts';
 import { invalidField } from '../refusal.ts';
 import type { Services } from '../services.ts';
@@ -16,7 +17,7 @@ export function placeRoutes(route: Router, services: Services): void {
   route('DELETE /office/merchants/{id}', ({ params }) => removeMerchant(services, params.id).then(emptyReply));
   route('GET /office/pins', async ({ query }) => ({ ...(await listPins(db, query.startsWith)), canLookUp }));
   route('PUT /office/pins', ({ body }) => {
-    if (body.lat === 0 && body.lng === 0) throw invalidField('lat', 'and lng must not both be 0');
+    if (isNowhere(body.lat, body.lng)) throw invalidField('lat', 'and lng must not both be 0');
     return db.write((tx) => rememberPin(tx, body)).then(emptyReply);
   });
   route('DELETE /office/pins', ({ query }) => db.write((tx) => forgetPins(tx, [query.address])).then(emptyReply));

@@ -1,17 +1,17 @@
 import { type CustomerTask, MOST_TASKS_PER_ERASURE } from '@field-agent/contract';
-import { type Action, parseIdentifier, toIso, withholdCustomerData } from '@field-agent/domain';
-import { sql } from 'kysely';
-import type { Transaction } from '../db/database.ts';
+import { parseIdentifier, toIso, withholdCustomerData } from '@field-agent/domain';
 import { forgetPins } from '../places/pins.ts';
+import { nameKey } from '../plain-text.ts';
 import { notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import type { Change } from '../tasks/door.ts';
 import { eraseTrackingLinks } from '../tracking/links.ts';
 import { eraseFromDeliveries } from '../webhooks/deliveries.ts';
-import { removeProofFiles } from './proof-files.ts';
+import { eraseEvidence } from './evidence.ts';
 
 const NO_CUSTOMER = {
   customerName: '',
+  customerKey: '',
   customerPhone: '',
   customerEmail: '',
   customerAddress: '',
@@ -31,7 +31,7 @@ export async function findCustomerTasks(
     .select(['id', 'serviceCode', 'customerName', 'customerAddress', 'endedAt'])
     .where((eb) =>
       eb.or([
-        sql<boolean>`lower("customerName") = lower(${customer})`,
+        eb('customerKey', '=', nameKey(customer) || customer),
         eb('serviceCode', '=', customer.toUpperCase()),
         ...(contact ? [eb(contact.kind === 'email' ? 'customerEmail' : 'customerPhone', '=', contact.value)] : []),
       ]),
@@ -57,8 +57,7 @@ export function eraseCustomers({ db, door, newId }: Needs<'db' | 'door' | 'newId
       if (result instanceof Refusal) throw result;
       return result;
     });
-    await eraseLateEvidence(tx, taskIds);
-    await removeProofFiles(tx, taskIds, newId);
+    await eraseEvidence(tx, taskIds, newId);
     await forgetPins(tx, addresses);
     await eraseFromDeliveries(tx, taskIds);
     await eraseTrackingLinks(tx, taskIds);
@@ -95,17 +94,4 @@ function eraseAgentsCopy({ taskId, agentId }: { taskId: string; agentId: string 
       return [...copies.map((copy) => copy.customerAddress), ...earlierAddresses.map(({ from }) => String(from))];
     },
   };
-}
-
-async function eraseLateEvidence(tx: Transaction, taskIds: string[]): Promise<void> {
-  const rows = await tx.query
-    .selectFrom('lateEvidence')
-    .select(['id', 'action'])
-    .where(tx.isAnyOf('taskId', taskIds))
-    .execute();
-  const bare = rows.map((row) => {
-    const { id, status, at, receivedAt, by } = JSON.parse(row.action) as Action;
-    return { id: row.id, action: JSON.stringify({ id, status, at, receivedAt, by }) };
-  });
-  await tx.updateRows('lateEvidence', bare);
 }

@@ -11,11 +11,7 @@ export async function createPrivacyTables({ schema, key }: SchemaTools): Promise
   await schema.createIndex('proofFilesByTask').on('proofFiles').column('taskId').execute();
   await schema.createIndex('proofFilesByKey').on('proofFiles').column('key').execute();
 
-  await schema
-    .createIndex('tasksByCustomerName')
-    .on('tasks')
-    .column(sql`lower("customerName")`)
-    .execute();
+  await schema.createIndex('tasksByCustomerName').on('tasks').column('customerKey').execute();
   await schema.createIndex('tasksByCustomerPhone').on('tasks').column('customerPhone').execute();
   await schema.createIndex('tasksByCustomerEmail').on('tasks').column('customerEmail').execute();
   const isKept = sql<boolean>`"endedAt" is not null and "erasedAt" is null`;

@@ -2,16 +2,19 @@ import type { Settings, Task, TaskDetails, TaskEdit, TaskTemplate } from '@field
 import {
   distanceMetres,
   dropOf,
+  type FirstPickup,
   formatAmount,
   HOUR,
+  isNowhere,
   minorUnits,
   pickupOf,
   type TaskPlaces,
   toIso,
 } from '@field-agent/domain';
 import { readAmount, readEmail, readPhone } from '../http/typed-values.ts';
+import { nameKey } from '../plain-text.ts';
 import { invalidField } from '../refusal.ts';
-import type { DetailColumns } from './tables.ts';
+import type { DetailColumns, TaskRow } from './tables.ts';
 
 export function detailsOf(task: DetailColumns): TaskDetails {
   return {
@@ -35,6 +38,10 @@ export function detailsOf(task: DetailColumns): TaskDetails {
   };
 }
 
+export function firstPickupOf({ firstPickup }: TaskRow): FirstPickup | undefined {
+  return firstPickup === null ? undefined : (JSON.parse(firstPickup) as FirstPickup);
+}
+
 /** The assignment keeps its own copy of the template's name and kind, so history outlives the template. */
 export function detailsForAgent(
   task: DetailColumns,
@@ -49,7 +56,15 @@ export function findTemplate(settings: Settings, id: string | null | undefined):
 }
 
 /** Checks what the office sent, on top of the `stored` details for an edit, and fills in what it left out. */
-export function readDetails(sent: TaskEdit, settings: Settings, now: number, stored?: DetailColumns): DetailColumns {
+export function readDetails(
+  sent: TaskEdit & Partial<Pick<Task, 'kind'>>,
+  settings: Settings,
+  now: number,
+  stored?: TaskRow,
+): DetailColumns {
+  if (sent.requestExpiresAt && (stored ?? sent).kind === 'on_demand') {
+    throw invalidField('requestExpiresAt', 'is only for a scheduled task. An on-demand request waits for offerSeconds');
+  }
   const given = { ...(stored && whatStillHolds(stored, sent)), ...sent };
   const template = findTemplate(settings, given.templateId);
   if (given.templateId && !template && given.templateId !== stored?.templateId) {
@@ -58,10 +73,13 @@ export function readDetails(sent: TaskEdit, settings: Settings, now: number, sto
   const places = readPlaces(given, settings.region);
   const currency = given.currency ?? settings.currency;
   const feeTemplate = currency === settings.currency ? template : undefined;
+  const window = readWindow(given, now);
   return {
     templateId: given.templateId ?? null,
     ...places,
-    ...readWindow(given, now),
+    customerKey: nameKey(places.customerName),
+    ...window,
+    requestExpiresAt: readDeadline(sent, window, stored),
     readyAt: given.readyAt ? Date.parse(given.readyAt) : null,
     fee: given.fee === undefined ? defaultFee(feeTemplate, places, currency) : readAmount('fee', given.fee, currency),
     currency,
@@ -73,7 +91,7 @@ export function readDetails(sent: TaskEdit, settings: Settings, now: number, sto
 /** A pin belongs to its address. Kept under a new one, it would send Directions to the old door. */
 export function whatStillHolds(stored: DetailColumns, sent: TaskEdit): TaskEdit {
   const changes = (field: 'customerAddress' | 'pickupAddress'): boolean =>
-    (sent[field]?.trim() ?? stored[field]) !== stored[field];
+    sent[field] !== undefined && (sent[field]?.trim() ?? '') !== stored[field];
   return {
     ...detailsOf(stored),
     customerEmail: stored.customerEmail,
@@ -109,11 +127,19 @@ function readCoordinates(
 ): [number | null, number | null] {
   if (lat === null && lng !== null) throw invalidField(`${stop}Lat`, `is required with ${stop}Lng`);
   if (lng === null && lat !== null) throw invalidField(`${stop}Lng`, `is required with ${stop}Lat`);
-  // Other systems send 0,0 for "not known", and nobody delivers to the open sea.
-  return lat === 0 && lng === 0 ? [null, null] : [lat, lng];
+  return isNowhere(lat, lng) ? [null, null] : [lat, lng];
 }
 
-function readWindow(given: TaskEdit, now: number): Pick<DetailColumns, 'scheduledStart' | 'scheduledEnd'> {
+type Window = Pick<DetailColumns, 'scheduledStart' | 'scheduledEnd'>;
+
+/** A deadline belongs to the window that it was set for. */
+function readDeadline({ requestExpiresAt }: TaskEdit, window: Window, stored?: DetailColumns): number | null {
+  if (requestExpiresAt !== undefined) return requestExpiresAt === null ? null : Date.parse(requestExpiresAt);
+  const stays = window.scheduledStart === stored?.scheduledStart && window.scheduledEnd === stored.scheduledEnd;
+  return stays ? stored.requestExpiresAt : null;
+}
+
+function readWindow(given: TaskEdit, now: number): Window {
   const end = given.scheduledEnd === undefined ? undefined : Date.parse(given.scheduledEnd);
   const scheduledStart =
     given.scheduledStart === undefined ? Math.min(now, end ?? now) : Date.parse(given.scheduledStart);

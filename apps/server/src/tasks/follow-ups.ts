@@ -1,5 +1,6 @@
 import type { Transaction } from '../db/database.ts';
 import { queuePushes } from '../messages/task-pushes.ts';
+import { eraseLatecomers } from '../privacy/evidence.ts';
 import { recordProofFiles } from '../privacy/proof-files.ts';
 import type { Needs } from '../services.ts';
 import { sendTrackingLinks } from '../tracking/links.ts';
@@ -16,6 +17,7 @@ export type FollowUpNeeds = Needs<'config' | 'newId' | 'publicUrl' | 'webhooks'>
 export async function followUp(tx: Transaction, ledger: Ledger, needs: FollowUpNeeds): Promise<void> {
   await scheduleExpiries(tx, ledger);
   await recordProofFiles(tx, ledger);
+  await eraseLatecomers(tx, ledger);
   await queuePushes(tx, ledger);
   await sendTrackingLinks(tx, ledger, needs);
   await queueTaskEvents(tx, ledger, needs);

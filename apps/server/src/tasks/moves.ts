@@ -1,10 +1,20 @@
 // The few moves that every change to a task is made of.
 import type { Task } from '@field-agent/contract';
-import { type Action, applyAction, feeLine, hasReached, HOUR, type Outcome, SECOND, toIso } from '@field-agent/domain';
+import {
+  type Action,
+  applyAction,
+  carriesGoods,
+  feeLine,
+  HOUR,
+  originOf,
+  type Outcome,
+  SECOND,
+  toIso,
+} from '@field-agent/domain';
 import { type LockedAgent, MISSES_BEFORE_UNAVAILABLE, nextVersion } from '../agents/locks.ts';
 import { toPayLineRow } from '../pay/lines.ts';
 import { invalidField, Refusal } from '../refusal.ts';
-import { detailsForAgent } from './details.ts';
+import { detailsForAgent, firstPickupOf } from './details.ts';
 import type { Ledger } from './ledger.ts';
 import type { TaskRow } from './tables.ts';
 
@@ -37,9 +47,10 @@ export function offer(ledger: Ledger, task: TaskRow, agent: LockedAgent, actor: 
     status: 'assigned',
     ...detailsForAgent(task, ledger.settings),
     requestExpiresAt: toIso(requestDeadline(ledger, task)),
-    events: [actionNow(ledger, 'assigned', actor)],
+    events: [{ ...actionNow(ledger, 'assigned', actor), taskId: task.id }],
     proof: null,
     edits: [],
+    firstPickup: firstPickupOf(task),
     goodsDestination: null,
     endedAt: null,
     endReason: null,
@@ -56,7 +67,7 @@ export function offer(ledger: Ledger, task: TaskRow, agent: LockedAgent, actor: 
 export function requestDeadline({ now, settings }: Ledger, task: TaskRow): number {
   if (task.kind === 'on_demand') return now + settings.offerSeconds * SECOND;
   // A task handed out after its deadline or its window still needs time for an answer.
-  return [task.answerBy ?? 0, task.scheduledEnd].find((deadline) => deadline > now) ?? now + HOUR;
+  return [task.requestExpiresAt ?? 0, task.scheduledEnd].find((deadline) => deadline > now) ?? now + HOUR;
 }
 
 type Ending = Partial<Pick<Task, 'endReason' | 'goodsDestination'>>;
@@ -67,9 +78,8 @@ export function step(ledger: Ledger, task: TaskRow, before: Task, action: Action
   if (outcome.kind === 'refused') return outcome;
 
   const { status, events, endedAt } = outcome.task;
-  const leavesGoods = hasReached(before.status, 'picked_up') && (status === 'failed' || status === 'cancelled');
-  const goodsDestination =
-    (leavesGoods && !before.serviceVisit && (ending.goodsDestination || before.pickupAddress)) || null;
+  const leavesGoods = carriesGoods(before) && (status === 'failed' || status === 'cancelled');
+  const goodsDestination = (leavesGoods && (ending.goodsDestination || originOf(before).pickupAddress)) || null;
   const assignment = ledger.putAssignment({ ...outcome.task, endReason: ending.endReason ?? null, goodsDestination });
   const { agentId, assignmentId } = assignment;
 

@@ -9,6 +9,10 @@ export type DetailColumns = Omit<TaskDetails, 'scheduledStart' | 'scheduledEnd' 
   readyAt: number | null;
   fee: number;
   customerEmail: string;
+  /** The name's `nameKey`. */
+  customerKey: string;
+  /** The office's own deadline for answering a scheduled task. */
+  requestExpiresAt: number | null;
 };
 
 /** What changes as a task is offered and worked. */
@@ -27,8 +31,8 @@ export type TaskRow = TaskState &
     serviceCode: string;
     externalId: string | null;
     kind: Task['kind'];
-    /** The office's own deadline for answering a scheduled task. */
-    answerBy: number | null;
+    /** JSON. Set by the first handover. */
+    firstPickup: string | null;
     nobodyFoundAt: number | null;
     /** Agents who only missed a request up to this time may be asked again. */
     missesForgivenAt: number;
@@ -82,6 +86,8 @@ export type TaskTables = {
   assignments: AssignmentRow;
   receipts: ReceiptRow;
   lateEvidence: LateEvidenceRow;
+  /** By the `actionId` of the request that made the task. */
+  creations: { id: string; bodyHash: string; taskId: string };
   counters: { name: string; value: number };
 };
 
@@ -100,6 +106,7 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('kind', 'text', required)
     .addColumn('templateId', key)
     .addColumn('customerName', 'text', required)
+    .addColumn('customerKey', key, required)
     .addColumn('customerPhone', 'text', required)
     .addColumn('customerEmail', 'text', required)
     .addColumn('customerAddress', 'text', required)
@@ -116,7 +123,8 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('fee', 'bigint', required)
     .addColumn('currency', 'text', required)
     .addColumn('dispatchNotes', 'text', required)
-    .addColumn('answerBy', 'bigint')
+    .addColumn('requestExpiresAt', 'bigint')
+    .addColumn('firstPickup', 'text')
     .addColumn('nobodyFoundAt', 'bigint')
     .addColumn('missesForgivenAt', 'bigint', required)
     .addColumn('dispatchReason', 'text', required)
@@ -175,5 +183,11 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .where(sql<boolean>`"resolution" is null`)
     .execute();
 
+  await schema
+    .createTable('creations')
+    .addColumn('id', key, primary)
+    .addColumn('bodyHash', 'text', required)
+    .addColumn('taskId', key, required)
+    .execute();
   await schema.createTable('counters').addColumn('name', key, primary).addColumn('value', 'bigint', required).execute();
 }

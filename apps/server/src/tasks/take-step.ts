@@ -1,10 +1,13 @@
 import type { Receipt, Step, Task } from '@field-agent/contract';
-import { type Action, eventTime, nextStatus, toIso, uploadKeysOf, withholdWhenDue } from '@field-agent/domain';
+import { type Action, nextStatus, toIso, uploadKeysOf, withholdWhenDue } from '@field-agent/domain';
+import type { Caller } from '../accounts/callers.ts';
+import { endOfLogin } from '../accounts/logins.ts';
 import { notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { missingUpload } from '../uploads/queries.ts';
 import { newestOf } from './assignments.ts';
 import { expireIfDue } from './expiry.ts';
+import { isWorthKeeping, keepAsEvidence } from './late-evidence.ts';
 import type { Ledger } from './ledger.ts';
 import { step } from './moves.ts';
 import { answerOf, checkReplay, newReceipt, receiptId } from './receipts.ts';
@@ -12,7 +15,14 @@ import { answerOf, checkReplay, newReceipt, receiptId } from './receipts.ts';
 type AgentStep = Step & { agentId: string; taskId: string };
 type Stepped = Task & { receipt?: Receipt };
 
-export function takeStep({ door }: Needs<'door'>, request: AgentStep): Promise<Stepped> {
+type StepNeeds = Needs<'db' | 'door' | 'settings'>;
+
+/** An ended login hands in only what it can have seen, so a stolen phone cannot touch the agent's later work. */
+export async function handInStep(needs: StepNeeds, caller: Caller, request: AgentStep): Promise<Stepped> {
+  return takeStep(needs, request, toIso(await endOfLogin(needs.db, caller)));
+}
+
+export function takeStep({ door, settings }: StepNeeds, request: AgentStep, offeredBy?: string): Promise<Stepped> {
   const { taskId, agentId, actionId, follows, proof } = request;
   return door.submit({
     taskId,
@@ -20,7 +30,9 @@ export function takeStep({ door }: Needs<'door'>, request: AgentStep): Promise<S
     receiptIds: [actionId, follows].flatMap((id) => (id ? receiptId(agentId, id) : [])),
     uploadKeys: uploadKeysOf(proof),
     decide(ledger) {
-      const answer = answerOnce(ledger, request);
+      // This refusal gets no receipt, since the phone may hold a later login's token too.
+      if (offeredBy && (ownAssignment(ledger, request)?.events[0]?.at ?? '') > offeredBy) return notFound('task');
+      const answer = answerOnce(ledger, request, settings.restoredAt !== null);
       if (answer instanceof Refusal) return answer;
       const assignment = ownAssignment(ledger, request);
       return assignment ? { ...withholdWhenDue(assignment, ledger.now), receipt: answer } : notFound('task');
@@ -29,7 +41,7 @@ export function takeStep({ door }: Needs<'door'>, request: AgentStep): Promise<S
 }
 
 /** Looks for the action's receipt before anything else, so that a repeat adds nothing. */
-function answerOnce(ledger: Ledger, request: AgentStep): Receipt | Refusal | undefined {
+function answerOnce(ledger: Ledger, request: AgentStep, wasRestored: boolean): Receipt | Refusal | undefined {
   const { agentId, actionId, follows, proof } = request;
   const known = actionId && ledger.receipt(receiptId(agentId, actionId));
   if (known) return checkReplay(known, request);
@@ -38,27 +50,17 @@ function answerOnce(ledger: Ledger, request: AgentStep): Receipt | Refusal | und
 
   expireIfDue(ledger, request.taskId);
   const assignment = ownAssignment(ledger, request);
-  // A restore may have undone their approval. With no receipt, the work stays on the phone until they have it again.
-  if (!assignment && ledger.agent(agentId)?.state === 'pending') return notFound('task');
   const assignmentId = assignment?.assignmentId ?? lostAssignmentId(ledger, request);
+  // With no receipt the work stays on the phone, in case a restore undid the agent's approval or went unrecorded.
+  const isDoubtful = ledger.agent(agentId)?.state === 'pending' || (assignmentId !== undefined && !wasRestored);
+  if (!assignment && isDoubtful) return notFound('task');
   const missing = assignmentId && missingUpload(ledger.uploads, agentId, uploadKeysOf(proof));
   if (missing) return missing;
 
   const action = toAction(ledger, { ...request, note: noteOf(request, assignment) });
   const refusal = tryStep(ledger, assignment, action);
   const kept = refusal !== undefined && assignmentId !== undefined && isWorthKeeping(request, assignment, refusal);
-  if (kept) {
-    const { taskId } = request;
-    const previous = assignment?.events.findLast(({ by, status }) => by === 'agent' || status === 'assigned');
-    ledger.lateEvidence.push({
-      id: ledger.newId(),
-      taskId,
-      assignmentId,
-      agentId,
-      action: JSON.stringify({ ...action, at: eventTime(action, previous) }),
-      resolution: null,
-    });
-  }
+  if (kept) keepAsEvidence(ledger, { taskId: request.taskId, assignmentId, agentId }, assignment, action);
   if (!actionId) return refusal;
 
   const receipt = newReceipt({ agentId, actionId, body: request, refusal, kept, now: ledger.now });
@@ -77,6 +79,7 @@ function tryStep(ledger: Ledger, assignment: Task | undefined, action: Action): 
   if (outcome.code === 'proof_required')
     return new Refusal(outcome.code, 'A successful task needs a photo or a signature in its proof');
   if (outcome.code === 'reason_required') return new Refusal(outcome.code, 'A failed task needs proof.failureReason');
+  if (outcome.code !== 'invalid_step') return new Refusal(outcome.code);
   const next = nextStatus(assignment.status);
   const hint = next ? `; its next step is ${next}` : '';
   return new Refusal(outcome.code, `The task is ${assignment.status}, so it cannot become ${action.status}${hint}`);
@@ -93,18 +96,8 @@ function lostAssignmentId(ledger: Ledger, { taskId, assignmentId }: AgentStep): 
   return isSomebodyElses ? undefined : assignmentId;
 }
 
-/** Recorded work is kept. A slip on a task that can still be worked, or a step that is there already, is not. */
-function isWorthKeeping({ status, proof, follows }: Step, assignment: Task | undefined, refusal: Refusal): boolean {
-  if (status === 'assigned' || status === 'declined' || status === 'cancelled') return false;
-  // A request is accepted only once the server says so, so nobody rode on this answer.
-  if (status === 'accepted' && assignment?.kind === 'on_demand') return false;
-  if (!assignment || uploadKeysOf(proof).length > 0 || refusal.problem.code === 'agent_deactivated') return true;
-  if (assignment.events.some((event) => event.status === status && event.by === 'agent')) return false;
-  return assignment.endedAt !== null || follows !== undefined;
-}
-
 /** An edit that commits first wins, but the office should know what the agent agreed to, and can add an adjustment. */
-function noteOf({ note, shownFee }: Step, assignment: Task | undefined): string | undefined {
+function noteOf({ note, shownFee }: Step, assignment: Task | undefined): Step['note'] {
   if (!shownFee || !assignment) return note;
   const { amount, currency } = shownFee;
   if (amount === assignment.fee && currency === assignment.currency) return note;

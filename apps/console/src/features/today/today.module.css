@@ -1,7 +1,7 @@
 .today {
   display: grid;
   grid-template: minmax(0, 1fr) / minmax(0, min(58%, 56rem)) minmax(0, 1fr);
-  height: calc(100dvh - var(--gantry-height));
+  height: calc(100dvh - var(--gantry-height) - var(--banner-height, 0px));
   min-height: 30rem;
 }
 

@@ -1,5 +1,5 @@
 import type { SheetField } from '@field-agent/contract';
-import { distanceMetres, type Point } from '@field-agent/domain';
+import { distanceMetres, isNowhere, type Point } from '@field-agent/domain';
 import { plainFigures } from './cells.ts';
 import { ValueFault } from './faults.ts';
 import type { Row } from './row.ts';
@@ -42,7 +42,7 @@ export function readPoint(row: Row, [latField, lngField]: Axes): Point | undefin
     return degrees;
   };
   const [lat, lng] = [row.read(latField, within(90, 'latitude')), row.read(lngField, within(180, 'longitude'))];
-  if (!lat && !lng) return undefined;
+  if (isNowhere(lat, lng)) return undefined;
   if (lat === undefined) throw row.fault(lngField, 'has no latitude to go with it');
   if (lng === undefined) throw row.fault(latField, 'has no longitude to go with it');
   if (!isInhabitedLatitude(lat)) throw row.fault(latField, 'lies near a pole. Are latitude and longitude swapped?');

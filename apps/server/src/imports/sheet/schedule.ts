@@ -2,6 +2,7 @@ import type { NewTask, SheetField } from '@field-agent/contract';
 import { addDays, localDate, MINUTE, SECOND, toIso } from '@field-agent/domain';
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
+import { dayBounds } from '../../days.ts';
 import { keyword } from './cells.ts';
 import type { Moment } from './dates.ts';
 import type { Row } from './row.ts';
@@ -16,11 +17,10 @@ const HOURS = 3600;
 export function scheduleReader({ timeZone, defaultDay, readMoments }: Calendar): (drop: Row, pickup?: Row) => Schedule {
   // A sheet repeats a few dates and times on every row, and a time zone's rules are slow to apply.
   const moments = new LRUCache<string, Moment[]>({ max: 20_000, memoMethod: (text) => readMoments(text) });
-  const dayStarts = new LRUCache<string, number>({
+  const days = new LRUCache<string, ReturnType<typeof dayBounds>>({
     max: 1000,
-    memoMethod: (date) => Temporal.PlainDate.from(date).toZonedDateTime(timeZone).epochMilliseconds,
+    memoMethod: (date) => dayBounds(date, timeZone),
   });
-  const dayEnds = new LRUCache<string, number>({ max: 1000, memoMethod: (date) => dayStarts.memo(addDays(date, 1)) });
 
   function momentsIn(row: Row | undefined, field: SheetField): Moment[] {
     // Route4Me counts seconds from midnight.
@@ -34,8 +34,8 @@ export function scheduleReader({ timeZone, defaultDay, readMoments }: Calendar):
   function instant(row: Row, field: SheetField, date: string, { seconds = 0, offset }: Moment): number {
     const onTheClock = Date.parse(date) + seconds * SECOND;
     if (offset !== undefined) return onTheClock - offset * MINUTE;
-    const dayStart = dayStarts.memo(date);
-    if (seconds === 0 || dayEnds.memo(date) - dayStart === 24 * HOURS * SECOND) return dayStart + seconds * SECOND;
+    const dayStart = days.memo(date).from;
+    if (seconds === 0 || days.memo(date).until - dayStart === 24 * HOURS * SECOND) return dayStart + seconds * SECOND;
     try {
       const local = Temporal.PlainDateTime.from(toIso(onTheClock).slice(0, -1));
       return local.toZonedDateTime(timeZone, { disambiguation: 'reject' }).epochMilliseconds;
@@ -63,7 +63,7 @@ export function scheduleReader({ timeZone, defaultDay, readMoments }: Calendar):
       const isOvernight = to.seconds === 0 || ((from.seconds ?? 0) >= 18 * HOURS && to.seconds <= 6 * HOURS);
       end = instant(drop, endField, to.date ?? (isOvernight ? addDays(date, 1) : date), to);
     } else if (to || from.seconds === undefined) {
-      end = dayEnds.memo(to?.date ?? date) - MINUTE;
+      end = days.memo(to?.date ?? date).until - MINUTE;
     }
     if (end !== undefined && end < start) throw drop.fault(endField, 'ends the window before it starts');
 

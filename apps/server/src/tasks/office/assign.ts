@@ -1,7 +1,7 @@
-import type { BodyOf, Task } from '@field-agent/contract';
-import { hasReached, toIso } from '@field-agent/domain';
-import { invalidField, Refusal } from '../../refusal.ts';
-import { readDetails } from '../details.ts';
+import type { BodyOf } from '@field-agent/contract';
+import { carriesGoods, originOf, toIso } from '@field-agent/domain';
+import { invalidField, orRefusal, Refusal } from '../../refusal.ts';
+import { firstPickupOf, readDetails } from '../details.ts';
 import type { Change } from '../door.ts';
 import { actionNow, type Actor, agentForOffer, offer, step } from '../moves.ts';
 import { onOpenTask, type Seen } from './change.ts';
@@ -24,10 +24,10 @@ export function assignTask(
         pickupLat: handover.lat ?? null,
         pickupLng: handover.lng ?? null,
       };
-      ledger.changeTask(task, {
-        ...readDetails(pickup, ledger.settings, ledger.now, task),
-        revision: task.revision + 1,
-      });
+      const details = orRefusal(() => readDetails(pickup, ledger.settings, ledger.now, task));
+      if (details instanceof Refusal) return details;
+      const firstPickup = JSON.stringify(originOf({ ...task, firstPickup: firstPickupOf(task) }));
+      ledger.changeTask(task, { ...details, firstPickup, revision: task.revision + 1 });
     }
     if (held) {
       const ending = { endReason: 'taken_back', goodsDestination: handover?.address } as const;
@@ -51,9 +51,10 @@ export function unassignTask(taskId: string, { assignmentId }: Seen, actor: Acto
 
 export function cancelTask(
   taskId: string,
-  { reason = '', goodsDestination, assignmentId }: BodyOf<'POST /office/tasks/{id}/cancel'>,
+  { reason: given, goodsDestination, assignmentId }: BodyOf<'POST /office/tasks/{id}/cancel'>,
   actor: Actor,
 ): Change<undefined> {
+  const reason = given ?? '';
   return onOpenTask({ taskId, assignmentId }, (ledger, task) => {
     const held = ledger.openAssignment(taskId);
     if (held) step(ledger, task, held, actionNow(ledger, 'cancelled', actor, reason), { goodsDestination });
@@ -62,8 +63,4 @@ export function cancelTask(
     ledger.happenings.push({ kind: 'cancelled', task });
     return undefined;
   });
-}
-
-function carriesGoods({ status, serviceVisit }: Task): boolean {
-  return hasReached(status, 'picked_up') && !serviceVisit;
 }

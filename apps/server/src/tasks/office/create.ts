@@ -1,4 +1,6 @@
+import { hash } from 'node:crypto';
 import type { NewTask } from '@field-agent/contract';
+import stringify from 'safe-stable-stringify';
 import type { Transaction } from '../../db/database.ts';
 import { fillRememberedPins } from '../../places/pins.ts';
 import { Refusal } from '../../refusal.ts';
@@ -30,7 +32,7 @@ export function draftTask(
       agentId: null,
       assignmentId: null,
       ...readDetails(given, settings.current, now),
-      answerBy: given.requestExpiresAt ? Date.parse(given.requestExpiresAt) : null,
+      firstPickup: null,
       nobodyFoundAt: null,
       missesForgivenAt: 0,
       dispatchReason: '',
@@ -93,10 +95,34 @@ export async function createTask(
   given: NewTask,
   actor: Actor,
 ): Promise<Creation> {
+  const bodyHash = given.actionId && hash('sha256', stringify(given), 'base64url');
   await fillRememberedPins(needs.db, [given]);
   const draft = draftTask(needs, given);
-  const [creation] = await needs.db.write((tx) => createTasks(tx, needs, [draft], actor));
-  return creation as Creation;
+  return needs.db.write(async (tx) => {
+    const request = given.actionId && bodyHash ? { id: given.actionId, bodyHash } : undefined;
+    const earlier = request && (await findCreation(tx, request));
+    if (earlier) return earlier;
+    const [creation] = (await createTasks(tx, needs, [draft], actor)) as [Creation];
+    if (request) await tx.insertRows('creations', [{ ...request, taskId: creation.id }]);
+    return creation;
+  });
+}
+
+async function findCreation(tx: Transaction, request: { id: string; bodyHash: string }): Promise<Creation | undefined> {
+  await lockServiceNumber(tx);
+  const known = await tx.query
+    .selectFrom('creations')
+    .innerJoin('tasks', 'tasks.id', 'creations.taskId')
+    .select(['taskId', 'bodyHash', 'serviceCode'])
+    .where('creations.id', '=', request.id)
+    .executeTakeFirst();
+  if (known && known.bodyHash !== request.bodyHash) {
+    throw new Refusal(
+      'action_id_reused',
+      `An earlier try created ${known.serviceCode} with other values. Edit that task`,
+    );
+  }
+  return known && { id: known.taskId, isNew: false };
 }
 
 async function lockServiceNumber(tx: Transaction): Promise<number> {

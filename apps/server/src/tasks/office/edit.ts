@@ -1,6 +1,6 @@
 import type { BodyOf, Task, TaskDetails } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
-import { Refusal } from '../../refusal.ts';
+import { orRefusal, Refusal } from '../../refusal.ts';
 import { detailsForAgent, detailsOf, readDetails } from '../details.ts';
 import type { Change } from '../door.ts';
 import type { Ledger } from '../ledger.ts';
@@ -14,7 +14,8 @@ const MOST_EDITS_KEPT = 50;
 export function editTask(taskId: string, { revision, ...edit }: BodyOf<'PATCH /office/tasks/{id}'>): Change<undefined> {
   return onOpenTask({ taskId }, (ledger, task) => {
     if (revision !== undefined && revision !== task.revision) return new Refusal('stale_edit');
-    const details = readDetails(edit, ledger.settings, ledger.now, task);
+    const details = orRefusal(() => readDetails(edit, ledger.settings, ledger.now, task));
+    if (details instanceof Refusal) return details;
     const held = ledger.openAssignment(taskId);
     const changesFee = details.fee !== task.fee || details.currency !== task.currency;
     if (changesFee && held && held.status !== 'assigned') {
@@ -22,8 +23,9 @@ export function editTask(taskId: string, { revision, ...edit }: BodyOf<'PATCH /o
     }
 
     const edits = differences(task, details, toIso(ledger.now));
+    const movesDeadline = details.requestExpiresAt !== task.requestExpiresAt && held?.status === 'assigned';
     ledger.changeTask(task, { ...details, revision: task.revision + 1 });
-    if (edits.length === 0) return undefined;
+    if (edits.length === 0 && !movesDeadline) return undefined;
     ledger.happenings.push({ kind: 'edited', task, edits, assignment: held && showEdits(ledger, task, held, edits) });
     return undefined;
   });

@@ -1,10 +1,11 @@
 import type { BodyOf, NewTask } from '@field-agent/contract';
+import { type FirstPickup, whereGoodsAre } from '@field-agent/domain';
 import type { Reader } from '../../db/database.ts';
 import { fillRememberedPins } from '../../places/pins.ts';
 import { notFound, Refusal } from '../../refusal.ts';
 import type { Needs } from '../../services.ts';
 import { assignmentsOf } from '../assignments.ts';
-import { findTemplate, whatStillHolds } from '../details.ts';
+import { findTemplate, firstPickupOf, whatStillHolds } from '../details.ts';
 import type { Change } from '../door.ts';
 import type { Actor } from '../moves.ts';
 import type { TaskRow } from '../tables.ts';
@@ -25,15 +26,14 @@ export function retryTask(
     if (first.retriedAsId) return { id: first.retriedAsId, isNew: false };
     if (first.status !== 'failed' && first.status !== 'cancelled') throw new Refusal('not_retriable');
 
-    const sent = { pickupAddress: await whereTheGoodsAre(tx, first), ...changes };
     const given: NewTask = {
-      ...whatStillHolds(first, sent),
+      ...whatStillHolds({ ...first, ...(await nextPickup(tx, first)) }, changes),
       kind: first.kind,
       templateId: findTemplate(needs.settings.current, first.templateId)?.id,
       scheduledStart: undefined,
       scheduledEnd: undefined,
       readyAt: null,
-      ...sent,
+      ...changes,
     };
     await fillRememberedPins(tx, [given]);
     const draft = draftTask(needs, given);
@@ -57,8 +57,8 @@ export function dismissFailure(taskId: string): Change<undefined> {
   };
 }
 
-async function whereTheGoodsAre(db: Reader, task: TaskRow): Promise<string> {
+async function nextPickup(db: Reader, task: TaskRow): Promise<FirstPickup> {
   const assignments = (await assignmentsOf(db, [task.id])).get(task.id);
   const last = assignments?.find(({ assignmentId }) => assignmentId === task.assignmentId);
-  return last?.goodsDestination ?? task.pickupAddress;
+  return whereGoodsAre({ ...task, firstPickup: firstPickupOf(task), goodsDestination: last?.goodsDestination ?? null });
 }

@@ -3,7 +3,7 @@ import { type Action, toIso, toProof } from '@field-agent/domain';
 import type { Reader } from '../../db/database.ts';
 import { notFound } from '../../refusal.ts';
 import { assignmentsOf } from '../assignments.ts';
-import { detailsOf } from '../details.ts';
+import { detailsOf, firstPickupOf } from '../details.ts';
 import type { LateEvidenceRow, TaskRow } from '../tables.ts';
 
 type NameOf = (agentId: string) => string;
@@ -55,7 +55,8 @@ function toOfficeTask(row: TaskRow, assignments: Task[], evidence: LateEvidenceR
     ...row,
     ...detailsOf(row),
     agentName: row.agentId && nameOf(row.agentId),
-    requestExpiresAt: current?.requestExpiresAt ?? toIso(row.answerBy),
+    requestExpiresAt: current?.requestExpiresAt ?? toIso(row.requestExpiresAt),
+    firstPickup: firstPickupOf(row),
     nobodyFoundAt: toIso(row.nobodyFoundAt),
     events: current?.events ?? [],
     proof: current?.proof ?? null,
@@ -87,6 +88,6 @@ export function toLateEvidence({ action: json, ...row }: LateEvidenceRow, nameOf
     ...row,
     id: action.id,
     agentName: nameOf(row.agentId),
-    proof: proof ? toProof(proof, action.id, action.at) : null,
+    proof: proof ? toProof(proof, { id: action.id, taskId: row.taskId, createdAt: action.at }) : null,
   };
 }

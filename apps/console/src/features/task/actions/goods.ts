@@ -1,6 +1,9 @@
 import type { BoardTask, TaskTemplate } from '@field-agent/contract';
+import { carriesGoods } from '@field-agent/domain';
 
 export function hasGoodsOnBoard({ status, templateId }: BoardTask, templates: TaskTemplate[]): boolean {
-  const isVisit = (): boolean => templates.some(({ id, serviceVisit }) => id === templateId && serviceVisit);
-  return (status === 'picked_up' || status === 'delivered') && !isVisit();
+  return carriesGoods({
+    status,
+    serviceVisit: templates.some(({ id, serviceVisit }) => id === templateId && serviceVisit),
+  });
 }

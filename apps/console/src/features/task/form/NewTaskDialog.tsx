@@ -1,5 +1,6 @@
 import type { OfficeTask } from '@field-agent/contract';
-import type { ReactNode } from 'react';
+import { randomId } from '@mantine/hooks';
+import { type ReactNode, useState } from 'react';
 import { useSettings } from '../../../api/office.ts';
 import { useWrite } from '../../../api/queries.ts';
 import { FormDialog } from './FormDialog.tsx';
@@ -12,6 +13,8 @@ export function NewTaskDialog({ retryOf, onCreated, onClose }: Props): ReactNode
   const { timeZone, taskTemplates } = useSettings();
   const templateId = taskTemplates.find(({ id }) => id === retryOf?.templateId)?.id ?? null;
   const form = useTaskForm(retryOf ? { ...retryValuesOf(retryOf, timeZone), templateId } : EMPTY_TASK);
+  // So that pressing the button again after a lost reply makes no second task.
+  const [actionId] = useState(() => randomId(`${Date.now()}-`));
   function onSuccess(task: OfficeTask): void {
     onClose();
     onCreated(task);
@@ -22,7 +25,7 @@ export function NewTaskDialog({ retryOf, onCreated, onClose }: Props): ReactNode
   function submit(values: TaskValues): void {
     const body = toNewTask(values, timeZone);
     if (retryOf) retry.mutate({ params: { id: retryOf.id }, body });
-    else create.mutate({ body });
+    else create.mutate({ body: { ...body, actionId } });
   }
 
   return (

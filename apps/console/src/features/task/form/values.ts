@@ -1,4 +1,5 @@
 import type { NewTask, OfficeTask, TaskEdit } from '@field-agent/contract';
+import { whereGoodsAre } from '@field-agent/domain';
 import { fromWallClock, wallClock } from '../../../ui/wall-clock.ts';
 import type { Place } from '../../places/PlaceField.tsx';
 
@@ -67,9 +68,12 @@ export function valuesOf(task: OfficeTask, timeZone: string): TaskValues {
 
 /** The next attempt starts where the goods were left, and needs a window of its own. */
 export function retryValuesOf(task: OfficeTask, timeZone: string): TaskValues {
-  const values = { ...valuesOf(task, timeZone), scheduledStart: '', scheduledEnd: '', readyAt: '' };
-  const address = task.goodsDestination ?? task.pickupAddress;
-  return address === task.pickupAddress ? values : { ...values, pickupAddress: { ...NO_PLACE, address } };
+  return {
+    ...valuesOf({ ...task, ...whereGoodsAre(task) }, timeZone),
+    scheduledStart: '',
+    scheduledEnd: '',
+    readyAt: '',
+  };
 }
 
 export function changedValues(before: TaskValues, after: TaskValues): Partial<TaskValues> {
