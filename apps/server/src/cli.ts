@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { restartWithLeanHeap } from './heap.ts';
 import { OperatorError } from './operator-error.ts';
 
 type Command = { summary: string; load(): Promise<{ run(args: string[]): Promise<void> }> };
@@ -20,6 +21,7 @@ const commands: Record<string, Command> = {
 };
 
 const [name = 'serve', ...args] = process.argv.slice(2);
+if (name === 'serve') restartWithLeanHeap();
 
 try {
   if (existsSync('.env')) process.loadEnvFile();
