@@ -43,7 +43,8 @@ export function keepSocketOpen(options: Options): LiveSocket {
     let cancelTimer = network.setTimer(drop, REQUEST_TIMEOUT);
 
     const socket = network.openSocket(`${options.server.replace(/^http/, 'ws')}/events`, {
-      opened: () => socket.send(JSON.stringify({ token: options.token() })),
+      // Android ignores the closing of a socket that is still connecting.
+      opened: () => (current ? socket.send(JSON.stringify({ token: options.token() })) : socket.close()),
       received: (text) => {
         if (!current) return;
         failures = 0;
