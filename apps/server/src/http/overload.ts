@@ -21,6 +21,7 @@ const SPECIAL_LANES: Partial<Record<Route, Lane | null>> = {
   'POST /office/login': 'passwords',
   // A busy node is still alive.
   'GET /health': null,
+  'GET /ready': null,
   // A slow phone would hold its place for minutes. Photos wait on disk instead, and take turns there.
   'POST /uploads': null,
 };
