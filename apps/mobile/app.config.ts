@@ -1,6 +1,7 @@
 // docs/building-the-app.md lists the settings read here, and says what each permission is for.
 import type { ExpoConfig } from 'expo/config';
 import { withInfoPlist } from 'expo/config-plugins';
+import prompts from './src/locales/ios-permissions.json' with { type: 'json' };
 
 const { APP_NAME, APP_ID, APP_ALLOW_HTTP, EAS_PROJECT_ID, GOOGLE_SERVICES_JSON, WEB_BASE_URL } = process.env;
 
@@ -9,7 +10,7 @@ const allowHttp = APP_ALLOW_HTTP === 'true';
 const GREEN = '#00553A';
 const STATUS_ICON = './assets/notification-icon.png';
 
-const cameraPermission = "The camera takes proof of delivery and profile photos, and reads your office's QR code.";
+const cameraPermission = prompts.en.NSCameraUsageDescription;
 
 /** Libraries ask for these, and the app uses none. */
 const blockedPermissions = [
@@ -45,13 +46,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(Object.entries(prompts).map(([language, ios]) => [language, { ios }])),
   ios: {
     bundleIdentifier: id,
     config: { usesNonExemptEncryption: false },
     // Lets a request through a Focus, such as Driving.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
-      NSLocalNetworkUsageDescription: "The app reaches your office's server when that is on the same network.",
+      NSLocalNetworkUsageDescription: prompts.en.NSLocalNetworkUsageDescription,
       // iOS ignores the first key when the second is present.
       NSAppTransportSecurity: allowHttp ? { NSAllowsArbitraryLoads: true } : { NSAllowsLocalNetworking: true },
     },
@@ -78,15 +80,15 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission,
-        photosPermission: 'You can choose photos as proof of delivery, and for your profile.',
+        photosPermission: prompts.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
+    ['expo-localization', { supportedLocales: Object.keys(prompts) }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'While you are on duty, your position brings you nearby tasks and shows dispatch and your customer where you are.',
+        locationWhenInUsePermission: prompts.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,

@@ -310,3 +310,15 @@ test('a key file that cannot be used stops the start, and names its setting', as
     'FCM_SERVICE_ACCOUNT_FILE must name',
   );
 });
+
+test("a push is in the agent's language", async () => {
+  const { vendor, server, agent, request } = await givenPhone(givenApns);
+  expect((await agent.patch('/me', { language: 'de' })).status).toBe(422);
+  await succeeded(agent.patch('/me', { language: 'es' }));
+
+  const { serviceCode } = await request();
+  expect(JSON.stringify(await vendor.next())).toContain(`Toca para aceptar o rechazar ${serviceCode}.`);
+  await succeeded(server.office.post(`/office/agents/${agent.id}/test-push`));
+  await server.passTime(1);
+  expect(JSON.stringify(await vendor.next())).toContain('Prueba de la central');
+});

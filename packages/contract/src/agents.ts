@@ -1,4 +1,4 @@
-import { VEHICLE_TYPES } from '@field-agent/domain';
+import { LANGUAGES, VEHICLE_TYPES } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { AGENT, type Endpoints, OFFICE, OWNER } from './endpoint.ts';
 import {
@@ -43,6 +43,7 @@ export const Agent = Type.Object({
   unavailableReason: OneOf(['missed_requests', null], 'Set when the server turned availability off.'),
   shiftEndsAt: Nullable(Time),
   timeZone: Type.String(),
+  language: OneOf(LANGUAGES, 'Pushes are written in it.'),
   lastLat: Nullable(Type.Number()),
   lastLng: Nullable(Type.Number()),
   lastPositionAt: Nullable(Time),
@@ -98,6 +99,7 @@ export const agentEndpoints = {
       available: Type.Optional(Type.Boolean()),
       shiftEndsAt: Type.Optional(Nullable(Time)),
       timeZone: Type.Optional(TimeZone),
+      language: Type.Optional(OneOf(LANGUAGES)),
       actionId: Type.Optional(ActionId),
     }),
     reply: Type.Object({ ...Agent.properties, receipt: Type.Optional(Receipt) }),

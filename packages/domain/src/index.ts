@@ -2,6 +2,7 @@ export * from './action.ts';
 export * from './earnings.ts';
 export * from './geo.ts';
 export * from './identifiers.ts';
+export * from './languages.ts';
 export * from './money.ts';
 export * from './privacy.ts';
 export * from './proof.ts';

@@ -96,6 +96,17 @@ header {
 .quiet {
   color: var(--quiet);
 }
+.languages {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  font-size: 0.9375rem;
+
+  a {
+    padding: 0.75rem 0.5rem;
+    color: var(--quiet);
+  }
+}
 .large {
   font-size: 1.5rem;
   font-weight: 800;

@@ -36,7 +36,14 @@ export function explainFailure(failure: Failure): string {
       return i18n.t('Finish the task that you have started first.');
     case 'rate_limited':
       return i18n.t('Too many tries. Wait a moment.');
+    case 'invalid_fields':
+      return i18n.t('Something that you entered is not valid. Check it and try again.');
+    case 'unauthenticated':
+    case 'login_ended':
+      return i18n.t('Your login has ended. Log in again.');
+    case 'agent_deactivated':
+      return i18n.t('The office has deactivated this account.');
     default:
-      return failure.problem.detail;
+      return i18n.t('The server refused it ({{code}}). Tell the office.', { code: failure.problem.code });
   }
 }

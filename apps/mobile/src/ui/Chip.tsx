@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
-import type { ChoiceProps } from './Choices';
+import { memo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { type ChoiceProps, Radio } from './Choices';
 import { type Glyph, Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -22,7 +22,6 @@ export function Chip({ glyph, tone, label }: { glyph: Glyph; tone: Tone; label: 
 
 /** One of several, in a line that scrolls. */
 export function FilterChips<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
-  const colours = useColours();
   return (
     <ScrollView
       horizontal
@@ -31,32 +30,33 @@ export function FilterChips<Value>({ label, options, value, onChange }: ChoicePr
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.line}
     >
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Pressable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={({ pressed }) => [
-              styles.filter,
-              {
-                backgroundColor: colours[chosen ? 'text' : pressed ? 'rule' : 'surface'],
-                borderColor: colours[chosen ? 'text' : 'outline'],
-              },
-            ]}
-          >
-            {chosen && <Icon glyph={Check} colour="surface" size={18} />}
-            <Text type="label" colour={chosen ? 'surface' : 'text'}>
-              {option.label}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {options.map((option) => (
+        <FilterChip key={String(option.value)} {...option} chosen={option.value === value} onChange={onChange} />
+      ))}
     </ScrollView>
   );
 }
+
+type FilterProps<Value> = { value: Value; label: string; chosen: boolean; onChange: (value: Value) => void };
+
+function Filter<Value>({ value, label, chosen, onChange }: FilterProps<Value>): ReactNode {
+  const colours = useColours();
+  return (
+    <Radio
+      chosen={chosen}
+      chosenGround="text"
+      onPress={() => onChange(value)}
+      style={[styles.filter, { borderColor: colours[chosen ? 'text' : 'outline'] }]}
+    >
+      {chosen && <Icon glyph={Check} colour="surface" size={18} />}
+      <Text type="label" colour={chosen ? 'surface' : 'text'}>
+        {label}
+      </Text>
+    </Radio>
+  );
+}
+
+const FilterChip = memo(Filter) as typeof Filter;
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,10 +1,10 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { SPACE, TARGET, useColours } from './theme';
+import { type Colour, SPACE, TARGET, useColours } from './theme';
 
 export type ChoiceProps<Value> = {
   label: string;
@@ -12,6 +12,29 @@ export type ChoiceProps<Value> = {
   value: Value | undefined;
   onChange: (value: Value) => void;
 };
+
+type RadioProps = {
+  chosen: boolean;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+  chosenGround: Colour;
+  children: ReactNode;
+};
+
+export function Radio({ chosen, chosenGround, style, ...props }: RadioProps): ReactNode {
+  const colours = useColours();
+  return (
+    <Pressable
+      {...props}
+      role="radio"
+      aria-checked={chosen}
+      style={({ pressed }) => [
+        style,
+        { backgroundColor: colours[chosen ? chosenGround : pressed ? 'rule' : 'surface'] },
+      ]}
+    />
+  );
+}
 
 /** One of several, as ruled rows from edge to edge. */
 export function Choices<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
@@ -21,22 +44,16 @@ export function Choices<Value>({ label, options, value, onChange }: ChoiceProps<
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Pressable
+          <Radio
             key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
+            chosen={chosen}
+            chosenGround="goodGround"
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [
-              styles.choice,
-              {
-                borderColor: colours.rule,
-                backgroundColor: colours[chosen ? 'goodGround' : pressed ? 'rule' : 'surface'],
-              },
-            ]}
+            style={[styles.choice, { borderColor: colours.rule }]}
           >
             <Icon glyph={chosen ? CircleCheck : Circle} colour={chosen ? 'good' : 'outline'} />
             <Text type={chosen ? 'strong' : 'body'}>{option.label}</Text>
-          </Pressable>
+          </Radio>
         );
       })}
     </View>

@@ -1,3 +1,4 @@
+import { toWesternDigits } from '@field-agent/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, type Ref, useState } from 'react';
@@ -10,7 +11,9 @@ import { TARGET, TYPE, typeStyle, useColours } from './theme';
 
 type Props = TextInputProps & FieldProps & { ref?: Ref<TextInputInstance> };
 
-export function TextField({ label, hint, error, secureTextEntry: secret, ...input }: Props): ReactNode {
+const NUMBER_PADS: TextInputProps['inputMode'][] = ['numeric', 'decimal', 'tel'];
+
+export function TextField({ label, hint, error, secureTextEntry: secret, onChangeText, ...input }: Props): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
   const box = useFieldBox(error);
@@ -21,6 +24,9 @@ export function TextField({ label, hint, error, secureTextEntry: secret, ...inpu
         <TextInput
           {...(secret && { autoCapitalize: 'none', autoCorrect: false, secureTextEntry: !revealed })}
           {...input}
+          onChangeText={(typed) =>
+            onChangeText?.(NUMBER_PADS.includes(input.inputMode) ? toWesternDigits(typed) : typed)
+          }
           aria-label={label}
           aria-invalid={Boolean(error)}
           maxFontSizeMultiplier={TYPE.body.mostScale}

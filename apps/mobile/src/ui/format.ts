@@ -1,13 +1,15 @@
-import { addDays, displayMoney, type Money } from '@field-agent/domain';
-import { getLocales } from 'expo-localization';
-import { i18n } from '../i18n';
-
-const locale = getLocales()[0].languageTag;
+import { addDays, displayMoney, type Language, type Money } from '@field-agent/domain';
+import { currentLocale, i18n, language } from '../i18n';
 
 /** Made on first use, because making one takes milliseconds. */
+function perLanguage<Format>(make: (locale: string) => Format): () => Format {
+  const made: Partial<Record<Language, Format>> = {};
+  return () => (made[language.get()] ??= make(currentLocale()));
+}
+
 function formatter(options: Intl.DateTimeFormatOptions): (iso: string) => string {
-  let format: Intl.DateTimeFormat | undefined;
-  return (iso) => (format ??= new Intl.DateTimeFormat(locale, options)).format(Date.parse(iso));
+  const format = perLanguage((locale) => new Intl.DateTimeFormat(locale, options));
+  return (iso) => format().format(Date.parse(iso));
 }
 
 export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
@@ -43,29 +45,36 @@ export function nameDay(day: string, today: string): string {
   return formatDate(day, today);
 }
 
+function withDay(iso: string, today: string): string {
+  return i18n.t('{{day}}, {{time}}', {
+    day: nameDay(dayOf(iso), today),
+    time: formatTime(iso),
+    interpolation: { escapeValue: false },
+  });
+}
+
 /** Today's times go without their day. */
 export function formatMoment(iso: string, today: string): string {
-  return dayOf(iso) === today ? formatTime(iso) : `${nameDay(dayOf(iso), today)}, ${formatTime(iso)}`;
+  return dayOf(iso) === today ? formatTime(iso) : withDay(iso, today);
 }
 
 export function formatWindow(
   { scheduledStart: from, scheduledEnd: to }: { scheduledStart: string; scheduledEnd: string },
   today: string,
 ): string {
-  const lastDay = dayOf(to) === dayOf(from) ? '' : `${nameDay(dayOf(to), today)}, `;
-  return `${nameDay(dayOf(from), today)}, ${formatTime(from)} – ${lastDay}${formatTime(to)}`;
+  return `${withDay(from, today)} – ${dayOf(to) === dayOf(from) ? formatTime(to) : withDay(to, today)}`;
 }
 
-const kilometres = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+const kilometres = perLanguage((locale) => new Intl.NumberFormat(locale, { maximumFractionDigits: 1 }));
 
 export function formatDistance(metres: number): string {
   return metres < 995
     ? i18n.t('{{distance}} m', { distance: Math.round(metres / 10) * 10 })
-    : i18n.t('{{distance}} km', { distance: kilometres.format(metres / 1000) });
+    : i18n.t('{{distance}} km', { distance: kilometres().format(metres / 1000) });
 }
 
 export function formatMoney(money: Money): string {
-  return displayMoney(money, locale);
+  return displayMoney(money, currentLocale());
 }
 
 export function formatFee({ fee, currency }: { fee: string; currency: string }): string {

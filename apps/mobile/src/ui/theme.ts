@@ -1,7 +1,9 @@
 import { Overpass_500Medium } from '@expo-google-fonts/overpass/500Medium';
 import { Overpass_800ExtraBold } from '@expo-google-fonts/overpass/800ExtraBold';
+import type { Language } from '@field-agent/domain';
 import { createContext, use } from 'react';
 import { type TextStyle, useWindowDimensions } from 'react-native';
+import { language } from '../i18n';
 import { BROWSER_TEXT_SCALE } from './browser-text-scale';
 
 const light = {
@@ -72,9 +74,15 @@ export const TYPE = {
   figure: { fontFamily: bold, fontSize: 32, mostScale: 1.35 },
 };
 
+/** Overpass lacks their scripts, and a fallback font would lose the weight, so they are set in the phone's own. */
+const IN_SYSTEM_FONT: Language[] = ['ar', 'hi'];
+
 export function typeStyle(type: keyof typeof TYPE, mostScale: number = TYPE[type].mostScale): TextStyle {
   const { fontFamily, fontSize } = TYPE[type];
-  return { fontFamily, fontSize: fontSize * Math.min(BROWSER_TEXT_SCALE, mostScale) };
+  const face: TextStyle = IN_SYSTEM_FONT.includes(language.get())
+    ? { fontWeight: fontFamily === bold ? '700' : '400' }
+    : { fontFamily };
+  return { ...face, fontSize: fontSize * Math.min(BROWSER_TEXT_SCALE, mostScale), textAlign: 'start' };
 }
 
 /** True when text is so large for this screen that ornaments should give up their room. */

@@ -39,8 +39,12 @@ function keepIfInvalid(error: unknown): Refusal {
   throw error;
 }
 
-function dutyColumns({ available, shiftEndsAt, timeZone }: OwnChange, stored: Agent, now: number): Partial<AgentRow> {
-  const columns: Partial<AgentRow> = { timeZone };
+function dutyColumns(
+  { available, shiftEndsAt, timeZone, language }: OwnChange,
+  stored: Agent,
+  now: number,
+): Partial<AgentRow> {
+  const columns: Partial<AgentRow> = { timeZone, language };
   if (available !== undefined) {
     Object.assign(columns, { available: available ? 1 : 0, missedRequests: 0, idleSince: now });
     // The end of a shift goes with that shift. One that the office entered for the coming shift stays.

@@ -13,6 +13,7 @@ export async function insertAgent(
   await tx.insertRows('agents', [
     {
       ...agent,
+      language: 'en',
       photoKey: null,
       vehicleType: 'bike',
       vehiclePlate: '',
@@ -63,6 +64,7 @@ export async function listAgents(db: Reader, ids?: string[]): Promise<Agent[]> {
     unavailableReason: row.missedRequests >= MISSES_BEFORE_UNAVAILABLE && !row.available ? 'missed_requests' : null,
     shiftEndsAt: toIso(row.shiftEndsAt),
     timeZone: row.timeZone,
+    language: row.language,
     lastLat: row.lat,
     lastLng: row.lng,
     lastPositionAt: toIso(row.at),

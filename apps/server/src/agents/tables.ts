@@ -1,4 +1,4 @@
-import type { VehicleType } from '@field-agent/domain';
+import type { Language, VehicleType } from '@field-agent/domain';
 import { type Flag, primary, required, type SchemaTools } from '../db/schema.ts';
 
 /** Shares its id with the user, who holds the name, the addresses and the state. */
@@ -15,6 +15,7 @@ export type AgentRow = {
   idleSince: number;
   shiftEndsAt: number | null;
   timeZone: string;
+  language: Language;
   templateId: string | null;
   templateAnswers: string;
   /** Rises, under this row's lock, with every change that the agent can see. */
@@ -41,6 +42,7 @@ export async function createAgentTables({ schema, key }: SchemaTools): Promise<v
     .addColumn('idleSince', 'bigint', required)
     .addColumn('shiftEndsAt', 'bigint')
     .addColumn('timeZone', 'text', required)
+    .addColumn('language', 'text', required)
     .addColumn('templateId', key)
     .addColumn('templateAnswers', 'text', required)
     .addColumn('changeCounter', 'bigint', required)

@@ -8,9 +8,10 @@ import { FAILURES_KEPT_FOR } from './attempt.ts';
 import { isSetUp } from './channels/channels.ts';
 import type { Push } from './channels/senders.ts';
 import { queueMessage } from './outbox.ts';
-import { phonesOf, PUSH } from './push.ts';
+import { PUSH_TEXTS } from './push-texts.ts';
+import { type Phone, phonesOf, PUSH } from './push.ts';
 import type { LastTry } from './tables.ts';
-import { LETTER_TEXTS, PUSH_TEXTS } from './texts.ts';
+import { LETTER_TEXTS } from './texts.ts';
 
 const CHANNELS: Channel[] = ['mail', 'sms', 'ios', 'android', 'web'];
 const UNTRIED: LastTry = { lastTriedAt: null, cause: null };
@@ -105,15 +106,15 @@ export function sendTestPush(
     if (!phones.some(({ platform }) => isSetUp(config, platform))) {
       throw new Refusal('channel_not_set_up', 'Push to this kind of phone is not set up');
     }
-    const push: Push = {
-      ...PUSH_TEXTS.test(),
+    const pushTo = ({ language }: Phone): Push => ({
+      ...PUSH_TEXTS[language].test(),
       data: { kind: 'test', agentId },
       collapseId: newId(),
       expiresAt: tx.now + TEST_LIFETIME,
-    };
+    });
     await scheduleJobs(
       tx,
-      phones.map((phone) => newJob(PUSH, newId(), { phone, push }, tx.now)),
+      phones.map((phone) => newJob(PUSH, newId(), { phone, push: pushTo(phone) }, tx.now)),
     );
     return {};
   });

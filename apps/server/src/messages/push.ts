@@ -1,3 +1,4 @@
+import type { Language } from '@field-agent/domain';
 import { liveLoginIds } from '../accounts/logins.ts';
 import type { Reader } from '../db/database.ts';
 import type { JobHandler, JobKind, JobResult, RunningJob } from '../jobs/job.ts';
@@ -8,7 +9,7 @@ import { announceDevice } from './devices.ts';
 import type { PushTokenRow } from './tables.ts';
 
 /** A job names the agent as well as the token, since the phone may have changed hands by the time it runs. */
-export type Phone = Pick<PushTokenRow, 'id' | 'agentId' | 'platform'>;
+export type Phone = Pick<PushTokenRow, 'id' | 'agentId' | 'platform'> & { language: Language };
 
 type Queued = { phone: Phone; push: Push; requestIds?: string[] };
 
@@ -17,7 +18,8 @@ export const PUSH: JobKind<Queued> = { name: 'send_push' };
 export function phonesOf(db: Reader, agentIds: string[]): Promise<Phone[]> {
   return db.query
     .selectFrom('pushTokens')
-    .select(['id', 'agentId', 'platform'])
+    .innerJoin('agents', 'agents.id', 'agentId')
+    .select(['pushTokens.id', 'agentId', 'platform', 'language'])
     .where(db.isAnyOf('agentId', agentIds))
     .execute();
 }

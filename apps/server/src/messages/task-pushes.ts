@@ -5,8 +5,8 @@ import { type JobHandler, type JobKind, newJob, replaceJobs, scheduleJobs } from
 import type { JobRow } from '../jobs/tables.ts';
 import type { Happening, Ledger } from '../tasks/ledger.ts';
 import type { Push } from './channels/senders.ts';
+import { PUSH_TEXTS } from './push-texts.ts';
 import { type Phone, phonesOf, PUSH, sendPush } from './push.ts';
-import { PUSH_TEXTS } from './texts.ts';
 
 /** How long a push about scheduled tasks waits for more of them, so that a round rings once. */
 const GATHERS_FOR = 3 * SECOND;
@@ -68,14 +68,18 @@ function lastDeadline(offers: Task[]): number {
 }
 
 function toPush(
-  { agentId }: Phone,
+  { agentId, language }: Phone,
   kind: News['kind'],
   tasks: Pick<Task, 'id' | 'serviceCode'>[],
   timing: Timing,
 ): Push {
   const count = new Set(tasks.map(({ id }) => id)).size;
   const only = count === 1 ? tasks[0] : undefined;
-  return { ...PUSH_TEXTS[kind](count, only?.serviceCode ?? ''), ...timing, data: { kind, agentId, taskId: only?.id } };
+  return {
+    ...PUSH_TEXTS[language][kind](count, only?.serviceCode ?? ''),
+    ...timing,
+    data: { kind, agentId, taskId: only?.id },
+  };
 }
 
 export const roundPushHandler: JobHandler<{ phone: Phone; timing: Timing }> = {

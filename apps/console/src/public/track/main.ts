@@ -1,7 +1,7 @@
 import type { Business, Tracking } from '@field-agent/contract';
 import { client, el, fill, sign, warning } from '../page.ts';
 import type { RideMap } from './map.ts';
-import { TEXTS } from './texts.ts';
+import { otherLanguages, TEXTS } from './texts.ts';
 import { contact, progress, statusSign, timing } from './view.ts';
 
 /** Seconds until the next look. A stage that is not here is final. */
@@ -22,6 +22,7 @@ const parts = {
   footer: el('footer', {}),
 };
 fill(document.body, parts.header, el('main', {}, parts.notice, parts.status, parts.map, parts.progress), parts.footer);
+document.body.append(otherLanguages());
 
 let business: Business | undefined;
 let map: Promise<RideMap | void> | undefined;

@@ -1,38 +1,32 @@
 import type { Tracking } from '@field-agent/contract';
+import { directionOf, type Language, LANGUAGE_NAMES, LANGUAGES, localeOf, pickLanguage } from '@field-agent/domain';
+import { el } from '../page.ts';
+import { ar } from './locales/ar.ts';
+import { en } from './locales/en.ts';
+import { es } from './locales/es.ts';
+import { fr } from './locales/fr.ts';
+import { hi } from './locales/hi.ts';
+import { pt } from './locales/pt.ts';
 
 type Stages = Record<Tracking['stage'], { title: string; detail: string }>;
 
-const DELIVERY: Stages = {
-  booked: { title: 'Booked', detail: 'This page follows your delivery as it happens.' },
-  collecting: { title: 'Being picked up', detail: 'Your order is being collected.' },
-  on_the_way: { title: 'On the way', detail: 'A map shows here when you are the next stop.' },
-  arrived: { title: 'Arrived', detail: 'We are at your address.' },
-  done: { title: 'Delivered', detail: 'Your order has arrived.' },
-  failed: { title: 'Not delivered', detail: 'We could not complete this delivery.' },
-  cancelled: { title: 'Cancelled', detail: 'This delivery will not take place.' },
-};
+const TRANSLATIONS: Record<Language, typeof en> = { en, es, fr, pt, hi, ar };
 
-const VISIT: Stages = {
-  ...DELIVERY,
-  booked: { title: 'Booked', detail: 'This page follows your visit as it happens.' },
-  collecting: { title: 'Getting ready', detail: 'We are collecting what your visit needs.' },
-  done: { title: 'Done', detail: 'The work is finished.' },
-  failed: { title: 'Not completed', detail: 'We could not complete this visit.' },
-  cancelled: { title: 'Cancelled', detail: 'This visit will not take place.' },
-};
+const language = pickLanguage([new URLSearchParams(location.search).get('lang') ?? '', ...navigator.languages]);
+const { delivery, visit, ...texts } = TRANSLATIONS[language];
+document.documentElement.lang = language;
+document.documentElement.dir = directionOf(language);
+
+export const LOCALE: string = localeOf(language, navigator.language);
 
 export const TEXTS = {
-  stages: (serviceVisit: boolean): Stages => (serviceVisit ? VISIT : DELIVERY),
-  riding: (firstName: string): string => `${firstName} is on the way to you.`,
-  window: 'Expected',
-  doneAt: 'Completed',
-  today: (time: string): string => `Today, ${time}`,
-  progress: 'Progress',
-  map: (firstName: string): string => `Map of where ${firstName} is`,
-  call: 'Call us',
-  write: 'Write to us',
-  loading: 'Loading…',
-  offline: 'No connection. This page keeps trying.',
-  expired: { title: 'This link has expired', detail: 'A tracking link works until a day after the job ends.' },
-  unknown: { title: 'This link does not work', detail: 'Check that you opened the whole link from your message.' },
+  ...texts,
+  stages: (serviceVisit: boolean): Stages => (serviceVisit ? { ...delivery, ...visit } : delivery),
 };
+
+export function otherLanguages(): HTMLElement {
+  const links = LANGUAGES.filter((other) => other !== language).map((lang) =>
+    el('a', { href: `?lang=${lang}`, lang }, LANGUAGE_NAMES[lang]),
+  );
+  return el('nav', { class: 'languages', 'aria-label': TEXTS.language }, ...links);
+}

@@ -1,6 +1,6 @@
 import type { SupportInfo, Tracking } from '@field-agent/contract';
 import { button, el, sign } from '../page.ts';
-import { TEXTS } from './texts.ts';
+import { LOCALE, TEXTS } from './texts.ts';
 
 type Stage = Tracking['stage'];
 
@@ -22,7 +22,7 @@ export function timing(
   if (isCalledOff(stage)) return null;
   const [start, end] = [new Date(doneAt ?? scheduledStart), new Date(doneAt ?? scheduledEnd)];
   const isToday = new Set([start, end, new Date()].map((at) => at.toLocaleDateString([], { timeZone }))).size === 1;
-  const time = new Intl.DateTimeFormat([], {
+  const time = new Intl.DateTimeFormat(LOCALE, {
     timeZone,
     hour: 'numeric',
     minute: '2-digit',

@@ -1,9 +1,10 @@
-import { displayMoney, SECOND } from '@field-agent/domain';
+import { SECOND } from '@field-agent/domain';
 import type { ShownTask, View } from '@field-agent/sync';
 import { useEffect } from 'react';
 import { chime } from '../../device/sound';
 import { i18n } from '../../i18n';
 import { usePhone, useView } from '../../phone/context';
+import { formatFee } from '../../ui/format';
 import { announce } from './announce';
 
 /** Long enough for two addresses to be read out between chimes. */
@@ -18,7 +19,7 @@ export function openRequests(view: View): ShownTask[] {
 }
 
 function describeRequest({ fee, currency, pickupAddress, customerAddress }: ShownTask): string {
-  const values = { fee: displayMoney({ amount: fee, currency }), pickup: pickupAddress, drop: customerAddress };
+  const values = { fee: formatFee({ fee, currency }), pickup: pickupAddress, drop: customerAddress };
   return pickupAddress
     ? i18n.t('New task for {{fee}}. From {{pickup}} to {{drop}}.', values)
     : i18n.t('New task for {{fee}}, at {{drop}}.', values);

@@ -16,6 +16,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
+import { LanguageRow } from '../language/LanguageRow';
 import { LoginEndedBanner } from '../notices/LoginEndedBanner';
 import { StoredImage } from '../proof/StoredImage';
 import { Avatar } from './Avatar';
@@ -51,6 +52,7 @@ export function ProfileScreen(): ReactNode {
       <Rows>
         <ListRow caption={t('Email')} text={agent.email ?? t('Not given')} />
         <ListRow caption={t('Phone')} text={agent.phone ?? t('Not given')} />
+        <LanguageRow />
       </Rows>
       <Rows title={t('Vehicle')}>
         <ListRow caption={t('Vehicle type')} text={vehicleLabel(t, agent.vehicleType)} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListRow, Rows, RuledRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Row';
+import { reasonLabel } from '../tasks/reasons';
 import { SIGNATURE_HEIGHT } from './SignaturePad';
 import { StoredImage } from './StoredImage';
 
@@ -12,7 +13,7 @@ export function RecordedProof({ proof }: { proof: Proof }): ReactNode {
   const { failureReason, notes, photoKeys, signatureKey } = proof;
   return (
     <Rows title={t('Proof')}>
-      {failureReason !== null && <ListRow caption={t('Reason')} text={failureReason} />}
+      {failureReason !== null && <ListRow caption={t('Reason')} text={reasonLabel(t, failureReason)} />}
       {notes !== '' && <ListRow caption={t('Notes')} text={notes} />}
       {photoKeys.length > 0 && (
         <RuledRow>

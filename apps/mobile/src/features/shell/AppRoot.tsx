@@ -2,17 +2,20 @@ import type { Phone } from '@field-agent/sync';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useReading } from '../../device/reading';
 import { ToastHost } from '../../device/ToastHost';
-import { i18n } from '../../i18n';
+import { language } from '../../i18n';
 import { PhoneContext } from '../../phone/context';
 import { openOnThisDevice } from '../../phone/open';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { FONTS, IsDark, SPACE, useColours } from '../../ui/theme';
+import { InLanguage } from '../language/InLanguage';
+import { LanguageReport } from '../language/LanguageReport';
 import { Screens } from './Screens';
 
 export function AppRoot(): ReactNode {
@@ -28,11 +31,11 @@ function Providers(): ReactNode {
   const [attempt, setAttempt] = useState(0);
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colours.ground }]}>
-      <I18nextProvider i18n={i18n}>
+      <InLanguage>
         <KeyboardProvider>
           <WithPhone key={attempt} onRetry={() => setAttempt(attempt + 1)} />
         </KeyboardProvider>
-      </I18nextProvider>
+      </InLanguage>
       <StatusBar style="auto" />
       <ToastHost />
     </GestureHandlerRootView>
@@ -41,6 +44,7 @@ function Providers(): ReactNode {
 
 function WithPhone({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
+  const currentLanguage = useReading(language);
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const [phone, setPhone] = useState<Phone | 'opening' | 'unreadable'>('opening');
   useEffect(() => {
@@ -63,7 +67,9 @@ function WithPhone({ onRetry }: { onRetry: () => void }): ReactNode {
   }
   return (
     <PhoneContext value={phone}>
-      <Screens />
+      <LanguageReport />
+      {/* Fonts and formats are read while drawing, so another language draws everything afresh. */}
+      <Screens key={currentLanguage} />
     </PhoneContext>
   );
 }

@@ -13,6 +13,7 @@ import { Row } from '../../ui/Row';
 import { Sign } from '../../ui/Sign';
 import { Text } from '../../ui/Text';
 import { SPACE, useColours, useIsCramped } from '../../ui/theme';
+import { LanguageRow } from '../language/LanguageRow';
 import { useChosenServer } from './chosen-server';
 import { useBusiness } from './useSignIn';
 
@@ -38,16 +39,17 @@ export function WelcomeScreen(): ReactNode {
           </Row>
         </Sign>
         <Road />
-        {server !== undefined && (
-          <Rows>
+        <Rows>
+          <LanguageRow />
+          {server !== undefined && (
             <ListRow
               glyph={QrCode}
               caption={t('Server')}
               text={server.replace('https://', '')}
               onPress={() => router.push('/join')}
             />
-          </Rows>
-        )}
+          )}
+        </Rows>
       </ScrollView>
       <View style={[styles.column, styles.choices]}>
         {server ? (

@@ -18,6 +18,7 @@ import { Text } from '../../ui/Text';
 import { StopsMap } from '../map/StopsMap';
 import { RecordedProof } from '../proof/RecordedProof';
 import { stopsOf } from '../tasks/facts';
+import { reasonLabel } from '../tasks/reasons';
 import { statusLabel } from '../tasks/wording';
 import { TaskStops } from './TaskStops';
 
@@ -69,7 +70,7 @@ export const TaskRecord = memo(function TaskRecord({ task }: { task: ShownTask }
           {task.events.map((event) => (
             <Row key={event.id} spread>
               <Text>{`${formatMoment(event.at, today)}   ${statusLabel(t, event.status, task.serviceVisit)}`}</Text>
-              {event.note !== undefined && <Text colour="quiet">{event.note}</Text>}
+              {event.note !== undefined && <Text colour="quiet">{reasonLabel(t, event.note)}</Text>}
             </Row>
           ))}
         </RuledRow>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Choices } from '../../ui/Choices';
 import { Field } from '../../ui/Field';
 import { TextField } from '../../ui/TextField';
+import { declineReasons, reasonLabel } from './reasons';
 
 const LONGEST_REASON = 200;
 const OTHER = Symbol('other');
@@ -20,7 +21,7 @@ export function ReasonPicker({ label, reasons, initial = '', onChange }: Props):
         <Choices<typeof choice>
           label={label}
           options={[
-            ...reasons.map((reason) => ({ value: reason, label: reason })),
+            ...reasons.map((reason) => ({ value: reason, label: reasonLabel(t, reason) })),
             { value: OTHER, label: t('Other') },
           ]}
           value={choice}
@@ -48,6 +49,6 @@ export function ReasonPicker({ label, reasons, initial = '', onChange }: Props):
 
 export function DeclineReasons({ onChange }: Pick<Props, 'onChange'>): ReactNode {
   const { t } = useTranslation();
-  const reasons = [t('Too far away'), t('Busy with another task'), t('Ending my shift'), t('Vehicle problem')];
+  const reasons = Object.keys(declineReasons(t));
   return <ReasonPicker label={t('Reason (optional)')} reasons={reasons} onChange={onChange} />;
 }

@@ -1,0 +1,35 @@
+import type { en } from './en.ts';
+
+export const ar: typeof en = {
+  delivery: {
+    booked: { title: 'تم الحجز', detail: 'تتابع هذه الصفحة توصيل طلبك أولًا بأول.' },
+    collecting: { title: 'جارٍ الاستلام', detail: 'يجري الآن استلام طلبك.' },
+    on_the_way: { title: 'في الطريق', detail: 'تظهر هنا خريطة عندما تكون المحطة التالية.' },
+    arrived: { title: 'وصلنا', detail: 'نحن عند عنوانك.' },
+    done: { title: 'تم التسليم', detail: 'وصل طلبك.' },
+    failed: { title: 'لم يتم التسليم', detail: 'لم نتمكن من إتمام هذا التوصيل.' },
+    cancelled: { title: 'تم الإلغاء', detail: 'لن يتم هذا التوصيل.' },
+  },
+  visit: {
+    booked: { title: 'تم الحجز', detail: 'تتابع هذه الصفحة زيارتك أولًا بأول.' },
+    collecting: { title: 'جارٍ التحضير', detail: 'نجهّز ما تحتاج إليه زيارتك.' },
+    done: { title: 'تم', detail: 'انتهى العمل.' },
+    failed: { title: 'لم تكتمل', detail: 'لم نتمكن من إتمام هذه الزيارة.' },
+    cancelled: { title: 'تم الإلغاء', detail: 'لن تتم هذه الزيارة.' },
+  },
+  riding: (firstName) => `\u2068${firstName}\u2069 في الطريق إليك.`,
+  window: 'الموعد المتوقع',
+  doneAt: 'وقت الإتمام',
+  today: (time) => `اليوم، ${time}`,
+  progress: 'التقدّم',
+  map: (firstName) => `خريطة لمكان ${firstName}`,
+  pin: 'رمزك السري',
+  pinAdvice: 'أعطِه للمندوب عند بابك، ولا تعطِه لأحد قبل ذلك.',
+  call: 'اتصل بنا',
+  write: 'راسلنا',
+  language: 'اللغة',
+  loading: 'جارٍ التحميل…',
+  offline: 'لا يوجد اتصال. تواصل هذه الصفحة المحاولة.',
+  expired: { title: 'انتهت صلاحية هذا الرابط', detail: 'يعمل رابط التتبع حتى يوم واحد بعد انتهاء المهمة.' },
+  unknown: { title: 'هذا الرابط لا يعمل', detail: 'تأكد من أنك فتحت الرابط كاملًا من رسالتك.' },
+};

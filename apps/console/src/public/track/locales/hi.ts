@@ -1,0 +1,35 @@
+import type { en } from './en.ts';
+
+export const hi: typeof en = {
+  delivery: {
+    booked: { title: 'बुक हो गया', detail: 'यह पेज आपकी डिलीवरी की ताज़ा स्थिति दिखाता है।' },
+    collecting: { title: 'पिकअप हो रहा है', detail: 'आपका ऑर्डर लिया जा रहा है।' },
+    on_the_way: { title: 'रास्ते में', detail: 'अगला स्टॉप आपका होने पर यहाँ मैप दिखेगा।' },
+    arrived: { title: 'पहुँच गए', detail: 'हम आपके पते पर हैं।' },
+    done: { title: 'डिलीवर हो गया', detail: 'आपका ऑर्डर पहुँच गया है।' },
+    failed: { title: 'डिलीवर नहीं हुआ', detail: 'हम यह डिलीवरी पूरी नहीं कर सके।' },
+    cancelled: { title: 'रद्द', detail: 'यह डिलीवरी नहीं होगी।' },
+  },
+  visit: {
+    booked: { title: 'बुक हो गया', detail: 'यह पेज आपकी विज़िट की ताज़ा स्थिति दिखाता है।' },
+    collecting: { title: 'तैयारी हो रही है', detail: 'हम आपकी विज़िट के लिए ज़रूरी सामान ले रहे हैं।' },
+    done: { title: 'पूरा हुआ', detail: 'काम पूरा हो गया है।' },
+    failed: { title: 'पूरा नहीं हुआ', detail: 'हम यह विज़िट पूरी नहीं कर सके।' },
+    cancelled: { title: 'रद्द', detail: 'यह विज़िट नहीं होगी।' },
+  },
+  riding: (firstName) => `${firstName} आपकी ओर रास्ते में हैं।`,
+  window: 'अनुमानित समय',
+  doneAt: 'पूरा होने का समय',
+  today: (time) => `आज, ${time}`,
+  progress: 'प्रगति',
+  map: (firstName) => `${firstName} की जगह का मैप`,
+  pin: 'आपका PIN',
+  pinAdvice: 'इसे दरवाज़े पर एजेंट को ही बताएँ, उससे पहले किसी को नहीं।',
+  call: 'हमें कॉल करें',
+  write: 'हमें लिखें',
+  language: 'भाषा',
+  loading: 'लोड हो रहा है…',
+  offline: 'कनेक्शन नहीं है। यह पेज कोशिश करता रहेगा।',
+  expired: { title: 'इस लिंक का समय खत्म हो गया', detail: 'ट्रैकिंग लिंक काम खत्म होने के एक दिन बाद तक चलता है।' },
+  unknown: { title: 'यह लिंक काम नहीं करता', detail: 'देखें कि आपने मैसेज का पूरा लिंक खोला है।' },
+};

@@ -1,0 +1,35 @@
+import type { en } from './en.ts';
+
+export const pt: typeof en = {
+  delivery: {
+    booked: { title: 'Agendado', detail: 'Esta página acompanha sua entrega em tempo real.' },
+    collecting: { title: 'Em coleta', detail: 'Estamos coletando seu pedido.' },
+    on_the_way: { title: 'A caminho', detail: 'Um mapa aparece aqui quando você for a próxima parada.' },
+    arrived: { title: 'Chegamos', detail: 'Estamos no seu endereço.' },
+    done: { title: 'Entregue', detail: 'Seu pedido chegou.' },
+    failed: { title: 'Não entregue', detail: 'Não conseguimos concluir esta entrega.' },
+    cancelled: { title: 'Cancelada', detail: 'Esta entrega não será feita.' },
+  },
+  visit: {
+    booked: { title: 'Agendado', detail: 'Esta página acompanha sua visita em tempo real.' },
+    collecting: { title: 'Em preparação', detail: 'Estamos buscando o necessário para sua visita.' },
+    done: { title: 'Concluído', detail: 'O serviço foi concluído.' },
+    failed: { title: 'Não concluída', detail: 'Não conseguimos concluir esta visita.' },
+    cancelled: { title: 'Cancelada', detail: 'Esta visita não será feita.' },
+  },
+  riding: (firstName) => `${firstName} está a caminho.`,
+  window: 'Previsão',
+  doneAt: 'Concluído',
+  today: (time) => `Hoje, ${time}`,
+  progress: 'Andamento',
+  map: (firstName) => `Mapa de onde ${firstName} está`,
+  pin: 'Seu PIN',
+  pinAdvice: 'Informe-o ao agente na sua porta, e a ninguém antes disso.',
+  call: 'Ligue para nós',
+  write: 'Escreva para nós',
+  language: 'Idioma',
+  loading: 'Carregando…',
+  offline: 'Sem conexão. Esta página continua tentando.',
+  expired: { title: 'Este link expirou', detail: 'O link de rastreamento funciona até um dia após o fim do serviço.' },
+  unknown: { title: 'Este link não funciona', detail: 'Confira se você abriu o link completo da sua mensagem.' },
+};
