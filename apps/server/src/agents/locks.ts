@@ -1,5 +1,6 @@
 import type { UserRow } from '../accounts/tables.ts';
-import type { Transaction } from '../db/database.ts';
+import type { TableWrite, Transaction } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { notFound } from '../refusal.ts';
 import type { AgentRow } from './tables.ts';
 
@@ -10,15 +11,20 @@ const LOCKED_COLUMNS = ['available', 'missedRequests', 'idleSince', 'changeCount
 /** An agent whose row this transaction holds. Change it in memory, then `saveAgents`. */
 export type LockedAgent = Pick<AgentRow, 'id' | (typeof LOCKED_COLUMNS)[number]> & Pick<UserRow, 'state'>;
 
+const selectLocked = prepared((tx: Transaction, ids: string[]) =>
+  tx.lockRows(
+    tx.query
+      .selectFrom('agents')
+      .innerJoin('users', 'users.id', 'agents.id')
+      .select(['agents.id', ...LOCKED_COLUMNS, 'state'])
+      .where(tx.isAnyOf('agents.id', ids))
+      .orderBy('agents.id'),
+  ),
+);
+
 export async function lockAgents(tx: Transaction, ids: string[]): Promise<Map<string, LockedAgent>> {
   if (ids.length === 0) return new Map();
-  const select = tx.query
-    .selectFrom('agents')
-    .innerJoin('users', 'users.id', 'agents.id')
-    .select(['agents.id', ...LOCKED_COLUMNS, 'state'])
-    .where(tx.isAnyOf('agents.id', ids))
-    .orderBy('agents.id');
-  return new Map((await tx.lockRows(select).execute()).map((agent) => [agent.id, agent]));
+  return new Map((await selectLocked(tx, ids)).map((agent) => [agent.id, agent]));
 }
 
 export async function lockAgent(tx: Transaction, id: string): Promise<LockedAgent> {
@@ -33,10 +39,12 @@ export function nextVersion(agent: LockedAgent): number {
 }
 
 export function saveAgents(tx: Transaction, agents: LockedAgent[]): Promise<void> {
-  return tx.updateRows(
-    'agents',
-    agents.map(({ timeZone: _timeZone, state: _state, ...duty }) => duty),
-  );
+  return tx.writeRows([agentsUpdate(agents)]);
+}
+
+export function agentsUpdate(agents: LockedAgent[]): TableWrite {
+  const rows = agents.map(({ timeZone: _timeZone, state: _state, ...duty }) => duty);
+  return { kind: 'update', table: 'agents', rows };
 }
 
 /** Changes an agent's own row, or marks a change to their user, and tells their phone and the office. */

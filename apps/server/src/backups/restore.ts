@@ -48,7 +48,8 @@ export async function restore(config: Config, source: Source, now: number): Prom
       Promise.all(waiting.splice(0).map(({ key, bytes }) => files.put(key, bytes)));
     for await (const entry of unpack(source())) {
       // An extension of PostgreSQL may have kept a table beside ours.
-      if (entry.kind === 'rows' && ownTables.has(entry.table)) await engine.insertRows(query, entry.table, entry.rows);
+      if (entry.kind === 'rows' && ownTables.has(entry.table))
+        await engine.writeRows(query, [{ ...entry, kind: 'insert' }]);
       if (entry.kind === 'file' && waiting.push(entry) === FILES_AT_ONCE) await storeWaiting();
       if (entry.kind === 'no-file') await query.deleteFrom('uploads').where('key', '=', entry.key).execute();
     }

@@ -3,12 +3,14 @@ import { join } from 'node:path';
 import type { Config } from '../config.ts';
 import { errorMessage, OperatorError } from '../operator-error.ts';
 import type { Needs } from '../services.ts';
-import type { Engine, Query } from './engine.ts';
+import type { Engine, Query, Write } from './engine.ts';
 import { migrate } from './migrate.ts';
 import type { Signal, SignalEvents } from './signals.ts';
 import type { Tables } from './tables.ts';
 
 export const SQLITE_FILE = 'field-agent.db';
+
+export type TableWrite = { [Table in keyof Tables]: Write<Table, Tables[Table]> }[keyof Tables];
 
 /**
  * Every writer locks tasks, then agents, each in id order.
@@ -23,6 +25,8 @@ export type Transaction = Pick<Engine, 'isAnyOf' | 'lockRows'> & {
     table: Table,
     rows: (Partial<Tables[Table]> & { id: string })[],
   ): Promise<void>;
+  /** Several of those two in one round trip. No two of them may touch the same row. */
+  writeRows(writes: TableWrite[]): Promise<void>;
   /** Goes to every node once the transaction has committed. */
   announce(signal: Signal): void;
 };
@@ -46,6 +50,11 @@ export async function openDatabase(config: Config, { clock, log }: Needs<'clock'
     throw error;
   }
 
+  async function writeRows(query: Query, writes: Write[]): Promise<void> {
+    const filled = writes.filter(({ rows }) => rows.length > 0);
+    if (filled.length > 0) await engine.writeRows(query, filled);
+  }
+
   return {
     ...engine,
     signals,
@@ -57,9 +66,9 @@ export async function openDatabase(config: Config, { clock, log }: Needs<'clock'
           now: clock(),
           isAnyOf: engine.isAnyOf,
           lockRows: engine.lockRows,
-          insertRows: async (table, rows, onConflict) =>
-            rows.length > 0 ? engine.insertRows(query, table, rows, onConflict) : undefined,
-          updateRows: async (table, rows) => (rows.length > 0 ? engine.updateRows(query, table, rows) : undefined),
+          insertRows: (table, rows, onConflict) => writeRows(query, [{ kind: 'insert', table, rows, onConflict }]),
+          updateRows: (table, rows) => writeRows(query, [{ kind: 'update', table, rows }]),
+          writeRows: (writes) => writeRows(query, writes),
           announce: (signal) => void announced.push(signal),
         }),
       );

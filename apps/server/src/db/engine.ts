@@ -5,6 +5,12 @@ import type { Tables } from './tables.ts';
 export type Query = Kysely<Tables>;
 export type Row = Record<string, string | number | null | undefined>;
 
+/** Rows with the same columns. An update goes by id. `onConflict` is that clause, in SQL that both engines read. */
+export type Write<Table = string, Columns = Row> = { table: Table } & (
+  | { kind: 'insert'; rows: Columns[]; onConflict?: string }
+  | { kind: 'update'; rows: (Partial<Columns> & { id: string })[] }
+);
+
 type Lockable<Select> = { forNoKeyUpdate(): Select; skipLocked(): Select };
 
 /** All that differs between SQLite and PostgreSQL. */
@@ -15,17 +21,17 @@ export type Engine = {
   keyType: RawBuilder<unknown>;
   isAnyOf(column: string, values: readonly string[]): Expression<SqlBool>;
   lockRows<Select extends Lockable<Select>>(select: Select, options?: { skipLocked: boolean }): Select;
-  /** Rows of one call have the same columns. `onConflict` is that clause, in SQL that both engines read. */
-  insertRows(query: Query, table: string, rows: Row[], onConflict?: string): Promise<void>;
-  updateRows(query: Query, table: string, rows: Row[]): Promise<void>;
+  /** In one round trip and in no certain order, so no two of them may touch the same row. */
+  writeRows(query: Query, writes: Write[]): Promise<void>;
   /** Skips `work` while another node holds the lock of that name. */
   onOneNode(name: string, work: () => Promise<void>): Promise<void>;
   tellOtherNodes(signals: Signal[]): void;
   close(): Promise<void>;
 };
 
-export function columnsOf(rows: Row[]): string[] {
-  return Object.keys(rows[0] ?? {});
+/** Those that it sets. */
+export function columnsOf({ kind, rows }: Write): string[] {
+  return Object.keys(rows[0] ?? {}).filter((column) => kind === 'insert' || column !== 'id');
 }
 
 /** Names come from this code, never from a request. */

@@ -1,7 +1,7 @@
 import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { columnsOf, type Engine, quoted } from './engine.ts';
+import { columnsOf, type Engine, quoted, type Write } from './engine.ts';
 import { connectNodes } from './postgres-notify.ts';
 import type { Signal } from './signals.ts';
 import type { Tables } from './tables.ts';
@@ -9,6 +9,16 @@ import type { Tables } from './tables.ts';
 // Times and money are bigints well within a double's exact range.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+function sqlFor(write: Write, bind: (value: unknown) => string): string {
+  const [table, columns] = [quoted(write.table), columnsOf(write).map(quoted)];
+  const given = `json_populate_recordset(null::${table}, ${bind(JSON.stringify(write.rows))}) as given`;
+  if (write.kind === 'insert')
+    return `insert into ${table} (${columns.join()}) select ${columns.join()} from ${given} ${write.onConflict ?? ''}`;
+  // The list of ids is redundant, but without it the planner may scan the whole table.
+  return `update ${table} as stored set ${columns.map((column) => `${column} = given.${column}`).join()} from ${given}
+    where stored.id = given.id and stored.id = any(${bind(write.rows.map((row) => row.id))})`;
+}
 
 export async function openPostgres(url: string, log: Logger, onSignal: (signal: Signal) => void): Promise<Engine> {
   const connection = { connectionString: url, connectionTimeoutMillis: 5000 };
@@ -18,7 +28,6 @@ export async function openPostgres(url: string, log: Logger, onSignal: (signal: 
   pool.on('error', (error) => log.warn({ cause: error.message }, 'Lost a database connection'));
   pool.on('connect', (client) => client.on('error', () => {}));
   const query = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  const rowsOf = (table: string): string => `json_populate_recordset(null::${quoted(table)}, $1)`;
 
   return {
     name: 'postgres',
@@ -27,18 +36,10 @@ export async function openPostgres(url: string, log: Logger, onSignal: (signal: 
     isAnyOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
     lockRows: (select, options) =>
       options?.skipLocked ? select.forNoKeyUpdate().skipLocked() : select.forNoKeyUpdate(),
-    async insertRows(transaction, table, rows, onConflict = '') {
-      const columns = columnsOf(rows).map(quoted).join();
-      const text = `insert into ${quoted(table)} (${columns}) select ${columns} from ${rowsOf(table)} ${onConflict}`;
-      await transaction.executeQuery(CompiledQuery.raw(text, [JSON.stringify(rows)]));
-    },
-    async updateRows(transaction, table, rows) {
-      const columns = columnsOf(rows).filter((column) => column !== 'id');
-      const changes = columns.map((column) => `${quoted(column)} = given.${quoted(column)}`).join();
-      // The list of ids is redundant, but without it the planner may scan the whole table.
-      const text = `update ${quoted(table)} as stored set ${changes} from ${rowsOf(table)} as given
-        where stored.id = given.id and stored.id = any($2)`;
-      await transaction.executeQuery(CompiledQuery.raw(text, [JSON.stringify(rows), rows.map((row) => row.id)]));
+    async writeRows(transaction, writes) {
+      const values: unknown[] = [];
+      const parts = writes.map((write, n) => `write${n} as (${sqlFor(write, (value) => `$${values.push(value)}`)})`);
+      await transaction.executeQuery(CompiledQuery.raw(`with ${parts.join()} select`, values));
     },
     onOneNode: (name, work) =>
       query.transaction().execute(async (holder) => {

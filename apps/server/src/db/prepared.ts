@@ -16,9 +16,9 @@ class Slot {
  * A query whose SQL is written once per engine, for the paths where building it would take longer than running it.
  * `build` gets stand-ins for its arguments, so it may only pass them on as values.
  */
-export function prepared<Args extends Argument[], Row>(
-  build: (db: Reader, ...args: Args) => Compilable<Row>,
-): (db: Reader, ...args: Args) => Promise<Row[]> {
+export function prepared<Args extends Argument[], Row, Db extends Reader = Reader>(
+  build: (db: Db, ...args: Args) => Compilable<Row>,
+): (db: Db, ...args: Args) => Promise<Row[]> {
   const byEngine = new WeakMap<Reader['isAnyOf'], CompiledQuery<Row>>();
 
   return async (db, ...args) => {

@@ -11,7 +11,7 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { columnsOf, type Engine, quoted } from './engine.ts';
+import { columnsOf, type Engine, quoted, type Write } from './engine.ts';
 import type { Tables } from './tables.ts';
 
 class ImmediateDriver extends SqliteDriver {
@@ -52,6 +52,13 @@ function takingLists(statement: Sqlite.Statement): SqliteStatement {
   };
 }
 
+function sqlFor(write: Write): string {
+  const [table, columns] = [quoted(write.table), columnsOf(write).map(quoted)];
+  return write.kind === 'insert'
+    ? `insert into ${table} (${columns.join()}) values (${columns.map(() => '?').join()}) ${write.onConflict ?? ''}`
+    : `update ${table} set ${columns.map((column) => `${column} = ?`).join()} where id = ?`;
+}
+
 export function openSqlite(path: string): Engine {
   const file = new Sqlite(path);
   file.pragma('journal_mode = WAL');
@@ -76,20 +83,13 @@ export function openSqlite(path: string): Engine {
     keyType: sql`text`,
     isAnyOf: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${values}))`,
     lockRows: (select) => select,
-    // There is one connection, so these two run inside the caller's transaction.
-    async insertRows(_, table, rows, onConflict = '') {
-      const columns = columnsOf(rows);
-      const insert = database.prepare(
-        `insert into ${quoted(table)} (${columns.map(quoted).join()}) values (${columns.map(() => '?').join()}) ${onConflict}`,
-      );
-      for (const row of rows) insert.run(columns.map((column) => row[column]));
-    },
-    async updateRows(_, table, rows) {
-      const columns = columnsOf(rows).filter((column) => column !== 'id');
-      const update = database.prepare(
-        `update ${quoted(table)} set ${columns.map((column) => `${quoted(column)} = ?`).join()} where id = ?`,
-      );
-      for (const row of rows) update.run([...columns.map((column) => row[column]), row.id]);
+    // There is one connection, so this runs inside the caller's transaction.
+    async writeRows(_, writes) {
+      for (const write of writes) {
+        const statement = database.prepare(sqlFor(write));
+        const bound = write.kind === 'insert' ? columnsOf(write) : [...columnsOf(write), 'id'];
+        for (const row of write.rows) statement.run(bound.map((column) => row[column]));
+      }
     },
     onOneNode: (_, work) => work(),
     tellOtherNodes() {},

@@ -38,7 +38,7 @@ export function createValidatorCompiler(): FastifySchemaCompiler<object> {
     };
 }
 
-function createAjv(coerceTypes: boolean): Ajv {
+export function createAjv(coerceTypes: boolean): Ajv {
   const ajv = formats.default(new Ajv({ coerceTypes, allErrors: true, strict: false, validateSchema: false }), [
     'date',
   ]);

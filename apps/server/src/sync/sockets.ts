@@ -1,12 +1,12 @@
 import fastifyWebsocket, { type WebSocket } from '@fastify/websocket';
 import { api, type SocketMessage } from '@field-agent/contract';
-import { MINUTE, SECOND } from '@field-agent/domain';
+import { MINUTE, type Point, SECOND } from '@field-agent/domain';
 import type { FastifyInstance } from 'fastify';
-import { Check } from 'typebox/value';
 import type { Caller } from '../accounts/callers.ts';
 import { liveLoginIds } from '../accounts/logins.ts';
 import type { SignalEvents } from '../db/signals.ts';
 import { createLanes } from '../http/overload.ts';
+import { createAjv } from '../http/validation.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 
@@ -16,6 +16,8 @@ const TIME_TO_AUTHENTICATE = 10 * SECOND;
 const OFFICE_GATHERS_FOR = 100;
 /** A listener this far behind is cut off. It catches up by syncing when it reconnects. */
 const MOST_UNSENT_BYTES = 1_000_000;
+
+const isPosition = createAjv(false).compile<Point>(api['PUT /me/position'].body);
 
 type Listener = { socket: WebSocket; caller: Caller };
 
@@ -37,7 +39,7 @@ export async function serveSockets(
       if (socket.readyState !== socket.OPEN) return;
       // A position costs far fewer bytes on the heartbeat than as a request of its own.
       const { data } = readMessage(message);
-      if (caller.role === 'agent' && Check(api['PUT /me/position'].body, data)) positions.report(caller.id, data);
+      if (caller.role === 'agent' && isPosition(data)) positions.report(caller.id, data);
       send([listener], { title: 'Pong', data: {} });
     });
     socket.once('close', () => {

@@ -36,21 +36,21 @@ export function createDoor(needs: Needs<'db' | 'newId' | 'settings'> & FollowUpN
   }
 
   async function commit(batch: Waiting[]): Promise<void> {
+    const changes = batch.map(({ change }) => change);
+    let reachedDatabase = false;
     try {
-      const results = await needs.db.write((tx) =>
-        within(
-          tx,
-          batch.map(({ change }) => change),
-        ),
-      );
+      const results = await needs.db.write((tx) => {
+        reachedDatabase = true;
+        return within(tx, changes);
+      });
       batch.forEach((each, index) => {
         const result = results[index];
         if (result instanceof Refusal) each.reject(result);
         else each.resolve(result as never);
       });
     } catch (error) {
-      // One change must not fail its company.
-      if (batch.length === 1) batch[0]?.reject(error);
+      // One change must not fail its company. But nor should each wait in turn for a database that is down.
+      if (batch.length === 1 || !reachedDatabase) for (const each of batch) each.reject(error);
       else for (const each of batch) await commit([each]);
     }
   }

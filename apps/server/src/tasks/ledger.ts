@@ -1,7 +1,8 @@
 import type { Settings, Task } from '@field-agent/contract';
 import type { StatusEvent } from '@field-agent/domain';
-import { announceAgent, lockAgents, type LockedAgent, nextVersion, saveAgents } from '../agents/locks.ts';
+import { agentsUpdate, announceAgent, lockAgents, type LockedAgent, nextVersion } from '../agents/locks.ts';
 import type { Transaction } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { insertPayLines } from '../pay/lines.ts';
 import type { PayLineRow } from '../pay/tables.ts';
 import type { Needs } from '../services.ts';
@@ -28,6 +29,10 @@ type Loaded = {
   uploads: UploadOwners;
 };
 
+const lockTasks = prepared((tx: Transaction, ids: string[]) =>
+  tx.lockRows(tx.query.selectFrom('tasks').selectAll().where(tx.isAnyOf('id', ids)).orderBy('id')),
+);
+
 /** The rows that one transaction holds. Changes decide in memory, each seeing the one before, and are saved together. */
 export class Ledger {
   readonly now: number;
@@ -49,9 +54,7 @@ export class Ledger {
 
   static async open(tx: Transaction, needs: Needs<'settings' | 'newId'>, reads: Reads[]): Promise<Ledger> {
     const taskIds = reads.map((read) => read.taskId);
-    const tasks = await tx
-      .lockRows(tx.query.selectFrom('tasks').selectAll().where(tx.isAnyOf('id', taskIds)).orderBy('id'))
-      .execute();
+    const tasks = await lockTasks(tx, taskIds);
     return new Ledger(tx, needs, {
       tasks: new Map(tasks.map((task) => [task.id, task])),
       agents: await lockAgents(
@@ -145,20 +148,16 @@ export class Ledger {
     );
     const agents = [...this.#countersBefore].filter(([agent, before]) => agent.changeCounter > before);
 
-    await tx.updateRows('tasks', onlyMoved.map(stateOf));
-    await tx.updateRows('tasks', [...this.#rewrittenTasks]);
-    await tx.updateRows(
-      'assignments',
-      changed.map(({ taskId: _taskId, agentId: _agentId, ...columns }) => columns),
-    );
-    await tx.insertRows('assignments', added);
-    await tx.insertRows('receipts', this.#newReceipts);
-    await tx.insertRows('lateEvidence', this.lateEvidence);
+    await tx.writeRows([
+      { kind: 'update', table: 'tasks', rows: onlyMoved.map(stateOf) },
+      { kind: 'update', table: 'tasks', rows: [...this.#rewrittenTasks] },
+      { kind: 'update', table: 'assignments', rows: changed.map(({ taskId: _task, agentId: _agent, ...row }) => row) },
+      { kind: 'insert', table: 'assignments', rows: added },
+      { kind: 'insert', table: 'receipts', rows: this.#newReceipts },
+      { kind: 'insert', table: 'lateEvidence', rows: this.lateEvidence },
+      agentsUpdate(agents.map(([agent]) => agent)),
+    ]);
     await insertPayLines(tx, this.payLines);
-    await saveAgents(
-      tx,
-      agents.map(([agent]) => agent),
-    );
 
     for (const { id } of this.#movedTasks.union(this.#rewrittenTasks))
       tx.announce({ kind: 'office', topic: 'tasks', id });

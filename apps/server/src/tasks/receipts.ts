@@ -2,8 +2,13 @@ import { hash } from 'node:crypto';
 import type { Receipt } from '@field-agent/contract';
 import stringify from 'safe-stable-stringify';
 import type { Reader } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { Refusal } from '../refusal.ts';
 import type { ReceiptRow } from './tables.ts';
+
+const selectReceipts = prepared((db, ids: string[]) =>
+  db.query.selectFrom('receipts').selectAll().where(db.isAnyOf('id', ids)),
+);
 
 export function receiptId(agentId: string, actionId: string): string {
   return `${agentId}:${actionId}`;
@@ -12,7 +17,7 @@ export function receiptId(agentId: string, actionId: string): string {
 /** Read them only under the agent's lock, or a repeat that is committing just now would be missed. */
 export async function findReceipts(db: Reader, ids: string[]): Promise<Map<string, ReceiptRow>> {
   if (ids.length === 0) return new Map();
-  const rows = await db.query.selectFrom('receipts').selectAll().where(db.isAnyOf('id', ids)).execute();
+  const rows = await selectReceipts(db, ids);
   return new Map(rows.map((row) => [row.id, row]));
 }
 
