@@ -1,5 +1,6 @@
 import type { NewTask } from '@field-agent/contract';
 import { formatAmount } from '@field-agent/domain';
+import { chooseDemands, prepareCustomer } from './doorstep.ts';
 import type { World } from './world.ts';
 
 export const SAMPLE_ORDER = {
@@ -15,12 +16,15 @@ export const SAMPLE_ORDER = {
 } as const satisfies NewTask;
 
 /** Without an agent it is an on-demand task, which the server offers by itself. */
-export async function createTask({ server, dice, taskIds }: World, agentId?: string): Promise<void> {
+export async function createTask(world: World, agentId?: string): Promise<void> {
+  const { server, dice, taskIds } = world;
   const currency = dice.next() < 0.9 ? 'EUR' : 'JPY';
   const fee = formatAmount(dice.between(100, 2000), currency);
   const kind = agentId ? 'scheduled' : 'on_demand';
-  const { id } = await server.call('POST /office/tasks', { body: { ...SAMPLE_ORDER, kind, agentId, fee, currency } });
-  taskIds.push(id);
+  const body = { ...SAMPLE_ORDER, ...chooseDemands(world, { kind, currency }), kind, agentId, fee, currency } as const;
+  const task = await server.call('POST /office/tasks', { body });
+  await prepareCustomer(world, task);
+  taskIds.push(task.id);
   dice.count('Tasks');
 }
 

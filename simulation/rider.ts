@@ -1,6 +1,7 @@
-import { canFail, isOpen, nextStatus, SECOND, type TaskStatus } from '@field-agent/domain';
+import { canFail, isOpen, nextStatus, SECOND, sharesStop, takesProof, type TaskStatus } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { type App, Device } from './device.ts';
+import { chatOnTheRoad, meetDemands } from './doorstep.ts';
 import { addFaults } from './faults.ts';
 import { keyOfPicture, pictureOf } from './pictures.ts';
 import { ADDRESS, PASSWORD } from './server.ts';
@@ -65,6 +66,7 @@ export class Rider {
     const open = hasFaults ? shown.filter(({ status }) => isOpen(status)) : [];
     const task = open.find(isRequest) ?? dice.pick(open.slice(0, 3));
     if (task) await this.#work(app, task);
+    if (hasFaults) await chatOnTheRoad(this.#world, app, login.account.slice(ADDRESS.length + 1));
     if (app.view.agent()?.available === false) await app.setDuty({ available: true });
   }
 
@@ -72,21 +74,37 @@ export class Rider {
     const { dice, taps } = this.#world;
     const { agentId, assignmentId } = task;
     const status = this.#chooseStep(task);
-    if (status === 'successful' || status === 'failed') {
+    const isProof = takesProof(status);
+    const others = app.view
+      .currentTasks()
+      .filter((other) => other.assignmentId !== assignmentId && sharesStop(task, other));
+    const tasks = [
+      task,
+      ...(others.length > 0 && dice.oneOf({ 'Taps for several parcels': 0.2 }) ? others.slice(0, 2) : []),
+    ];
+    const alongWith = tasks.slice(1).map((other) => other.assignmentId);
+    for (const each of tasks) await meetDemands(this.#world, app, each, status);
+    if (isProof) {
       for (let left = dice.between(1, 2); left > 0; left--) await this.#takePicture(app, task);
+      const { photos, signature } = app.view.draft(assignmentId);
+      for (const name of photos.concat(signature ?? []))
+        this.#world.pictures.get(keyOfPicture(agentId, name))?.push(...alongWith);
     }
 
     const note = `tap ${this.device.newId()}`;
-    const isProof = status === 'successful' || status === 'failed';
-    const pictures = (isProof && this.#shownPictures.get(assignmentId)) || [];
-    const tap: NotedTap = { agentId, assignmentId, status, pictures, confirmed: false };
-    taps.set(note, tap);
-    // If the app dies now, nobody knows whether this tap took the pictures or the next will.
-    if (isProof) this.#shownPictures.delete(assignmentId);
-    tap.confirmed =
+    const noted = [assignmentId, ...alongWith].map((id) => {
+      const pictures = (isProof && this.#shownPictures.get(id)) || [];
+      const tap: NotedTap = { agentId, assignmentId: id, status, pictures, confirmed: false };
+      taps.set(`${note} ${id}`, tap);
+      // If the app dies now, nobody knows whether this tap took the pictures or the next will.
+      if (isProof) this.#shownPictures.delete(id);
+      return tap;
+    });
+    const confirmed =
       isRequest(task) && status === 'accepted'
         ? (await app.acceptRequest(task)).kind === 'ok'
-        : (await app.step({ assignmentId, status, note })).kind === 'queued';
+        : (await app.step({ assignmentId, alongWith, status, note })).kind === 'queued';
+    for (const tap of noted) tap.confirmed = confirmed;
   }
 
   #chooseStep({ status }: ShownTask): TaskStatus {
@@ -100,7 +118,7 @@ export class Rider {
     if (photos.length > 2) return;
     const name = `${this.device.newId()}.png`;
     const isSignature = !signature && this.#world.dice.next() < 0.4;
-    this.#world.pictures.set(keyOfPicture(agentId, name), assignmentId);
+    this.#world.pictures.set(keyOfPicture(agentId, name), [assignmentId]);
     await app.keepFile(name, pictureOf(name));
     await app.changeDraft(assignmentId, (draft) =>
       isSignature ? { signature: name } : { photos: [...draft.photos, name] },

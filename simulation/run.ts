@@ -6,6 +6,7 @@ import { DAY, MINUTE, SECOND } from '@field-agent/domain';
 import { checkOrder, checkPhone, checkTaps } from './checks.ts';
 import { Dice } from './dice.ts';
 import { createTask, meddle } from './dispatcher.ts';
+import { checkCash, checkChat, checkDoors, Doorsteps, mindTheDesk, setUpDoorsteps } from './doorstep.ts';
 import { isInjected, troubleAPhone, troubleTheServer } from './faults.ts';
 import { Rider } from './rider.ts';
 import { SimulatedServer } from './server.ts';
@@ -35,12 +36,14 @@ export async function simulate(seed: number, shifts: number): Promise<Record<str
     hasFaults: false,
     taps: new Map(),
     pictures: new Map(),
+    doorsteps: new Doorsteps(),
     taskIds: [],
   };
   await server.start();
   try {
     // One more agent than phones, so that there is always somebody to hand a phone to.
     for (let number = 0; number <= PHONES; number++) world.agents.push(await server.addAgent(number));
+    await setUpDoorsteps(world);
     const riders = world.agents.slice(1).map(({ agent }, index) => new Rider(world, `phone${index}`, agent.id));
     for (let done = 0; done < shifts; done += PHONES) {
       await workADay(world, riders);
@@ -72,6 +75,7 @@ async function workADay(world: World, riders: Rider[]): Promise<void> {
     const before = dice.between(0, 60) * SECOND;
     await time.pass(before);
     if (server.services) await meddle(world);
+    if (server.services) await mindTheDesk(world);
     await time.pass(MINUTE - before);
   }
 
@@ -89,6 +93,17 @@ async function checkTheDay(world: World, riders: Rider[]): Promise<void> {
   await checkTaps(world, tasks);
   tasks.forEach(checkOrder);
   for (const rider of riders) await checkPhone(world, rider);
+  checkDoors(world, tasks);
+  for (const { agent } of world.agents) {
+    const app = riders.find(({ agentId }) => agentId === agent.id)?.app;
+    await checkCash(world, agent.id, app);
+    await checkChat(
+      world,
+      agent.id,
+      app,
+      riders.map(({ device }) => device),
+    );
+  }
 
   for (const { id } of tasks.filter(({ endedAt }) => endedAt === null)) {
     await server.call('POST /office/tasks/{id}/cancel', { params: { id }, body: {} });

@@ -1,6 +1,7 @@
 import type { AgentLogin } from '@field-agent/contract';
 import type { TaskStatus } from '@field-agent/domain';
 import type { Dice } from './dice.ts';
+import type { Doorsteps } from './doorstep.ts';
 import type { SimulatedServer } from './server.ts';
 import type { Timeline } from './timeline.ts';
 
@@ -16,10 +17,11 @@ export type World = {
   agents: AgentLogin[];
   /** False while the network heals. */
   hasFaults: boolean;
-  /** The shift's taps, by the note that each carries. */
+  /** The shift's taps, by the note that each carries and its assignment. */
   taps: Map<string, NotedTap>;
-  /** The assignment at whose door each picture was taken, by the key that it should get. */
-  pictures: Map<string, string>;
+  /** The assignments at whose door each picture was taken, by the key that it should get. */
+  pictures: Map<string, string[]>;
+  doorsteps: Doorsteps;
   /** The shift's tasks. */
   taskIds: string[];
 };

@@ -223,7 +223,9 @@ describe("other products' layouts", () => {
         customerPhone: '+12025550101',
         customerAddress: '7 Example Rd, 02100, US',
         fee: undefined,
-        dispatchNotes: 'Collect 21.00 USD\nItems: 2 × Rye; 1 × Bun',
+        cashToCollect: '21.00',
+        cashCurrency: 'USD',
+        dispatchNotes: 'Items: 2 × Rye; 1 × Bun',
       },
     ]);
     expect(skipped.map(({ message }) => message)).toEqual([
@@ -248,7 +250,8 @@ describe("other products' layouts", () => {
           customerAddress: '1 Example Street',
           scheduledStart: '2027-01-04T23:00:00.000Z',
           fee: undefined,
-          dispatchNotes: 'Collect 20.00 EUR\nRing\nItems: 2 × Rye',
+          cashToCollect: '20.00',
+          dispatchNotes: 'Ring\nItems: 2 × Rye',
         },
       ],
     ],

@@ -2,6 +2,8 @@ import type { Static, TSchema } from 'typebox';
 import { accountEndpoints } from './accounts.ts';
 import { agentEndpoints } from './agents.ts';
 import { boardEndpoints } from './board.ts';
+import { cashEndpoints } from './cash.ts';
+import { chatEndpoints } from './chat.ts';
 import { dispatchEndpoints } from './dispatch.ts';
 import { importEndpoints } from './imports.ts';
 import { messageEndpoints } from './messages.ts';
@@ -14,6 +16,7 @@ import { settingsEndpoints } from './settings.ts';
 import { staffEndpoints } from './staff.ts';
 import { syncEndpoints } from './sync.ts';
 import { taskEndpoints } from './tasks.ts';
+import { teamEndpoints } from './teams.ts';
 import { trackingEndpoints } from './tracking.ts';
 import { uploadEndpoints } from './uploads.ts';
 import { webhookEndpoints } from './webhooks.ts';
@@ -28,6 +31,9 @@ export const api = {
   ...settingsEndpoints,
   ...officeTaskEndpoints,
   ...payEndpoints,
+  ...cashEndpoints,
+  ...chatEndpoints,
+  ...teamEndpoints,
   ...messageEndpoints,
   ...webhookEndpoints,
   ...trackingEndpoints,

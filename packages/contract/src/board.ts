@@ -12,6 +12,7 @@ export const BoardTask = Type.Pick(OfficeTask, [
   'agentId',
   'assignmentId',
   'templateId',
+  'teamId',
   'merchantName',
   'customerName',
   'customerAddress',

@@ -14,7 +14,7 @@ export type Endpoint = {
   access: 'public' | readonly Role[];
   /** Open to a login that has yet to replace its invite's password. */
   beforePasswordChange?: true;
-  /** A POST that only calculates, which the audit log leaves out. */
+  /** A POST that only calculates or marks as read, which the audit log leaves out. */
   changesNothing?: true;
   params?: TSchema;
   query?: TSchema;

@@ -40,6 +40,8 @@ const SHEET_FIELDS = [
   'fee',
   'currency',
   'template',
+  'team',
+  'barcodes',
   'notes',
   'item',
   'quantity',
@@ -90,6 +92,7 @@ const ImportedTask = Type.Object({
   agentId: Type.Null(),
   ...TaskDetails.properties,
   customerEmail: Type.String(),
+  teamId: Nullable(Type.String()),
 });
 export type ImportedTask = Static<typeof ImportedTask>;
 

@@ -14,7 +14,7 @@ export type PushPlatform = Static<typeof Platform>;
 const Channel = OneOf(['mail', 'sms', ...PLATFORMS]);
 export type Channel = Static<typeof Channel>;
 
-const PUSH_KINDS = ['request', 'assigned', 'edited', 'cancelled', 'test'] as const;
+const PUSH_KINDS = ['request', 'assigned', 'edited', 'cancelled', 'chat', 'test'] as const;
 const MessagePurpose = OneOf(['invite', 'code', 'notice', 'tracking', ...PUSH_KINDS]);
 export type MessagePurpose = Static<typeof MessagePurpose>;
 

@@ -1,8 +1,23 @@
 import { STATUS_ORDER, TASK_STATUSES } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE } from './endpoint.ts';
-import { ById, Email, Id, Input, Latitude, Longitude, Maybe, Name, Nullable, OneOf, Text, Time } from './fields.ts';
-import { ActionId, EndReason, Proof, StatusEvent, Task, TaskDetails, TaskKind } from './tasks.ts';
+import {
+  Amount,
+  ById,
+  Currency,
+  Email,
+  Id,
+  Input,
+  Latitude,
+  Longitude,
+  Maybe,
+  Name,
+  Nullable,
+  OneOf,
+  Text,
+  Time,
+} from './fields.ts';
+import { ActionId, Barcodes, EndReason, Proof, StatusEvent, Task, TaskDetails, TaskKind } from './tasks.ts';
 
 export const officeTaskProblems = {
   task_closed: [409, 'This task has ended'],
@@ -28,7 +43,8 @@ const Assignment = Type.Object({
 
 export const LateEvidence = Type.Object(
   {
-    ...Type.Pick(StatusEvent, ['id', 'status', 'at', 'receivedAt', 'lat', 'lng', 'note']).properties,
+    ...Type.Pick(StatusEvent, ['id', 'status', 'at', 'receivedAt', 'lat', 'lng', 'note', 'barcodes']).properties,
+    cause: Type.Optional(Type.String({ description: 'The code of the refusal, such as `wrong_pin`.' })),
     taskId: Type.String(),
     assignmentId: Type.String(),
     agentId: Type.String(),
@@ -51,6 +67,9 @@ export const OfficeTask = Type.Object({
   assignmentId: Nullable(Type.String()),
   ...TaskDetails.properties,
   customerEmail: Type.String(),
+  teamId: Nullable(Type.String()),
+  requires: Task.properties.requires,
+  pinConfirmed: Task.properties.pinConfirmed,
   requestExpiresAt: Nullable(Time),
   nobodyFoundAt: Nullable(Type.String({ ...Time, description: 'Since when no agent has been left to ask.' })),
   dispatchReason: Type.String({ description: 'Why this agent was chosen, or what the task is waiting for.' }),
@@ -84,6 +103,10 @@ const TaskEdit = Type.Object({
   merchantPhone: Maybe(details.merchantPhone),
   pickupAddress: Maybe(details.pickupAddress),
   dispatchNotes: Maybe(details.dispatchNotes),
+  cashToCollect: Maybe(Type.String({ ...Amount, description: 'What the customer pays the agent at the door.' })),
+  cashCurrency: Maybe(Type.String({ ...Currency, description: "The task's currency when left out." })),
+  barcodes: Maybe(Barcodes),
+  teamId: Maybe(Type.String({ ...Id, description: 'Only its members are offered the task.' })),
   requestExpiresAt: Maybe(
     Type.String({
       ...Time,
@@ -127,7 +150,7 @@ export const officeTaskEndpoints = {
     body: NewTask,
     reply: OfficeTask,
     statuses: [201, 200],
-    problems: ['agent_not_approved', 'agent_unavailable', 'action_id_reused'],
+    problems: ['agent_not_approved', 'agent_unavailable', 'agent_not_in_team', 'action_id_reused'],
   },
   'GET /office/tasks': {
     summary: 'List tasks, newest first',
@@ -155,7 +178,7 @@ export const officeTaskEndpoints = {
     params: ById,
     body: Input({ ...Assigning.properties, assignmentId }),
     reply: OfficeTask,
-    problems: ['task_closed', 'stale_edit', 'agent_not_approved', 'agent_unavailable'],
+    problems: ['task_closed', 'stale_edit', 'agent_not_approved', 'agent_unavailable', 'agent_not_in_team'],
   },
   'POST /office/tasks/{id}/unassign': {
     summary: 'Take a task back from its agent, before pickup',
@@ -175,7 +198,9 @@ export const officeTaskEndpoints = {
   },
   'POST /office/tasks/{id}/close': {
     summary: 'Close a task for its agent',
-    description: 'For a dead phone. Fails the task, or records its remaining steps with your reason in place of proof.',
+    description:
+      'For a dead phone. Fails the task, or records its remaining steps with your reason in place of proof. ' +
+      'Cash counts as collected in full, unless the agent recorded another amount.',
     access: OFFICE,
     params: ById,
     body: Input({ ...Closing.properties, assignmentId }),
@@ -192,7 +217,7 @@ export const officeTaskEndpoints = {
     body: Retrying,
     reply: OfficeTask,
     statuses: [201, 200],
-    problems: ['not_retriable', 'agent_not_approved', 'agent_unavailable'],
+    problems: ['not_retriable', 'agent_not_approved', 'agent_unavailable', 'agent_not_in_team'],
   },
   'POST /office/tasks/{id}/dismiss-failure': {
     summary: 'Say that a failed task needs nothing more',

@@ -1,5 +1,6 @@
 import { PAY_LINE_KINDS, TASK_STATUSES } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
+import { CashHolder } from './cash.ts';
 import { type Endpoints, OFFICE, OWNER } from './endpoint.ts';
 import { Amount, ById, Currency, Done, Id, Input, LocalDate, Name, Nullable, OneOf, Time } from './fields.ts';
 import { LateEvidence } from './office-tasks.ts';
@@ -54,9 +55,12 @@ const UnpaidTrip = Type.Object({
 });
 export type UnpaidTrip = Static<typeof UnpaidTrip>;
 
+const cashHeld = Type.Array(CashHolder, { description: 'What agents hold now. It is not taken from their pay.' });
+
 const PaydaySummary = Type.Object({ id: Type.String(), lastDay: LocalDate, closedAt: Time });
 const Payday = Type.Object({
   ...PaydaySummary.properties,
+  cashHeld,
   statements: Type.Array(Type.Object({ ...Statement.properties, ...OfAgent })),
 });
 export type Payday = Static<typeof Payday>;
@@ -140,7 +144,7 @@ export const payEndpoints = {
     summary: 'What a payday would close, and the trips that it would leave unpaid',
     access: OWNER,
     query: Input({ lastDay: LocalDate }),
-    reply: Type.Object({ agents: Type.Array(AgentEarnings), unpaidTrips: Type.Array(UnpaidTrip) }),
+    reply: Type.Object({ agents: Type.Array(AgentEarnings), unpaidTrips: Type.Array(UnpaidTrip), cashHeld }),
   },
   'POST /office/paydays': {
     summary: "Close everybody's statement",

@@ -1,5 +1,7 @@
 import { type Static, Type } from 'typebox';
 import { accountProblems } from './accounts.ts';
+import { cashProblems } from './cash.ts';
+import { chatProblems } from './chat.ts';
 import { dispatchProblems } from './dispatch.ts';
 import { OneOf } from './fields.ts';
 import { importProblems } from './imports.ts';
@@ -10,6 +12,7 @@ import { placeProblems } from './places.ts';
 import { privacyProblems } from './privacy.ts';
 import { staffProblems } from './staff.ts';
 import { Receipt, taskProblems } from './tasks.ts';
+import { teamProblems } from './teams.ts';
 import { trackingProblems } from './tracking.ts';
 import { uploadProblems } from './uploads.ts';
 import { webhookProblems } from './webhooks.ts';
@@ -32,6 +35,9 @@ export const PROBLEMS = {
   ...officeTaskProblems,
   ...uploadProblems,
   ...payProblems,
+  ...cashProblems,
+  ...chatProblems,
+  ...teamProblems,
   ...privacyProblems,
   ...staffProblems,
   ...dispatchProblems,

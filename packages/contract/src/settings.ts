@@ -23,12 +23,27 @@ const TemplateFields = Type.Array(
 const SignupTemplate = Type.Object({ id: Nullable(Type.String()), name: Type.String(), fields: TemplateFields });
 export type SignupTemplate = Static<typeof SignupTemplate>;
 
+export const ProofRules = Input(
+  Type.Partial(
+    Type.Object({
+      photo: Type.Boolean(),
+      signature: Type.Boolean(),
+      recipientName: Type.Boolean(),
+      pin: Type.Boolean({ description: "The PIN on the customer's tracking page." }),
+      scan: Type.Boolean({ description: "Each parcel's barcode, at `picked_up` and at `delivered`." }),
+      fields: TemplateFields,
+    }),
+  ).properties,
+);
+export type ProofRules = Static<typeof ProofRules>;
+
 const TaskTemplate = Input({
   id: Id,
   name: Name,
   serviceVisit: Type.Boolean({ description: "Work at the customer's place, with steps worded to fit." }),
   baseFee: Type.Optional(Amount),
   feePerKm: Type.Optional(Amount),
+  requires: Type.Optional(ProofRules),
 });
 export type TaskTemplate = Static<typeof TaskTemplate>;
 
@@ -44,6 +59,7 @@ export const Business = Type.Object({
   support: SupportInfo,
   signupTemplate: SignupTemplate,
   failureReasons: Type.Array(Name, { maxItems: 30 }),
+  hasChat: Type.Optional(Type.Boolean({ description: 'Whether agents and dispatch can write to each other.' })),
   mapStyleUrl: Type.String(),
 });
 export type Business = Static<typeof Business>;
@@ -63,6 +79,7 @@ const Settings = Type.Object({
     Type.Integer({ minimum: 3, maximum: 3650, description: "Days after a task's end until its customer is erased." }),
   ),
   taskTemplates: Type.Array(TaskTemplate, { maxItems: 100 }),
+  teams: Type.Optional(Type.Array(Type.Object({ id: Id, name: Name }), { description: 'Changed at `/office/teams`.' })),
 });
 export type Settings = Static<typeof Settings>;
 
@@ -75,7 +92,7 @@ export const settingsEndpoints = {
     summary: 'Change settings',
     access: OWNER,
     body: Input({
-      ...Type.Partial(Type.Omit(Settings, ['signupTemplate', 'support'])).properties,
+      ...Type.Partial(Type.Omit(Settings, ['signupTemplate', 'support', 'teams'])).properties,
       support: Type.Optional(Input(Type.Partial(SupportInfo).properties)),
     }),
     reply: Settings,

@@ -1,5 +1,7 @@
 import { type Static, Type } from 'typebox';
 import { Agent } from './agents.ts';
+import { CashEntry } from './cash.ts';
+import { ChatMessage } from './chat.ts';
 import { AGENT, type Endpoints } from './endpoint.ts';
 import { Input, Text, Time } from './fields.ts';
 import { Statement, StoredPayLine } from './pay.ts';
@@ -10,6 +12,8 @@ const SyncPage = Type.Object({
   tasks: Type.Array(Task),
   payLines: Type.Array(StoredPayLine),
   statements: Type.Array(Statement),
+  cash: Type.Optional(Type.Array(CashEntry)),
+  chat: Type.Optional(Type.Array(ChatMessage)),
   agent: Type.Optional(Agent),
   business: Type.Optional(Business),
   cursor: Type.String(),

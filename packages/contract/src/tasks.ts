@@ -1,5 +1,5 @@
-import { ACTORS, PROOF_LIMITS, TASK_STATUSES } from '@field-agent/domain';
-import { type Static, Type } from 'typebox';
+import { ACTORS, BARCODE_LIMITS, PIN_LIMITS, PROOF_LIMITS, TASK_STATUSES } from '@field-agent/domain';
+import { type Static, type TString, type TUnsafe, Type } from 'typebox';
 import { AGENT, type Endpoints } from './endpoint.ts';
 import {
   Amount,
@@ -17,6 +17,7 @@ import {
   Time,
   UploadKey,
 } from './fields.ts';
+import { ProofRules } from './settings.ts';
 
 export const taskProblems = {
   invalid_step: [409, 'That step is not possible now'],
@@ -25,6 +26,10 @@ export const taskProblems = {
   earlier_step_missing: [409, 'The step before this one has not arrived'],
   proof_required: [422, 'Add a photo or a signature'],
   proof_too_early: [422, 'Send the proof with the step that ends the task: successful or failed'],
+  proof_incomplete: [422, 'The proof lacks something that this task requires'],
+  scan_required: [422, "Send each of the task's barcodes with this step"],
+  wrong_pin: [409, 'The PIN is wrong'],
+  pin_locked: [409, 'Too many wrong PINs. Only dispatch can close this task now'],
   reason_required: [422, 'Give a reason'],
   upload_missing: [422, 'This agent has uploaded no such file'],
   action_id_reused: [422, 'This actionId was used for another action'],
@@ -52,13 +57,33 @@ export const StatusEvent = Type.Object({
   lat: Type.Optional(Type.Number()),
   lng: Type.Optional(Type.Number()),
   note: Type.Optional(Type.String()),
+  barcodes: Type.Optional(Type.Array(Type.String(), { description: 'Those scanned with this step.' })),
 });
+
+export const Barcodes = Type.Array(Type.String({ ...Text(BARCODE_LIMITS.length), format: 'filled' }), {
+  maxItems: BARCODE_LIMITS.perTask,
+});
+
+const Pin = Text(PIN_LIMITS.digits, 'As the customer reads it from their tracking page.');
+
+const byFieldKey = (value: TString): TUnsafe<Record<string, string>> =>
+  Type.Unsafe({ type: 'object', propertyNames: Text(60), additionalProperties: value, maxProperties: 50 });
 
 const ProofContent = Type.Object({
   photoKeys: Type.Array(UploadKey, { maxItems: PROOF_LIMITS.photos }),
   signatureKey: Nullable(UploadKey),
   notes: Text(PROOF_LIMITS.notesLength),
   failureReason: Nullable(Text(200)),
+  recipientName: Type.Optional(Text(200)),
+  cash: Type.Optional(
+    Input({
+      amount: Amount,
+      currency: Currency,
+      reason: Type.Optional(Text(200, 'Why it is not the amount that was due.')),
+    }),
+  ),
+  answers: Type.Optional(byFieldKey(Text(1000))),
+  answerPhotos: Type.Optional(byFieldKey(UploadKey)),
 });
 
 export const Proof = Type.Object({
@@ -72,6 +97,7 @@ const ProofInput = Input({
   ...Type.Partial(ProofContent).properties,
   photoKeys: Maybe(ProofContent.properties.photoKeys),
   notes: Maybe(ProofContent.properties.notes),
+  pin: Type.Optional(Pin),
 });
 
 /** What the office says about a task, and may edit while it is open. */
@@ -93,6 +119,9 @@ export const TaskDetails = Type.Object({
   fee: Amount,
   currency: Currency,
   dispatchNotes: Text(4000),
+  cashToCollect: Type.Optional(Amount),
+  cashCurrency: Type.Optional(Currency),
+  barcodes: Type.Optional(Barcodes),
 });
 export type TaskDetails = Static<typeof TaskDetails>;
 
@@ -116,6 +145,13 @@ export const Task = Type.Object(
     ...TaskDetails.properties,
     templateName: Nullable(Type.String()),
     serviceVisit: Type.Boolean(),
+    requires: Type.Optional(
+      Type.Object(
+        { ...ProofRules.properties, region: Type.Optional(Type.String()) },
+        { description: 'What the template required when the task was offered. Fixed once it is accepted.' },
+      ),
+    ),
+    pinConfirmed: Type.Optional(Type.Boolean()),
     requestExpiresAt: Nullable(Time),
     events: Type.Array(StatusEvent),
     proof: Nullable(Proof),
@@ -163,6 +199,7 @@ const Step = Input({
   lat: Type.Optional(Nullable(Latitude)),
   lng: Type.Optional(Nullable(Longitude)),
   note: Maybe(Text(1000)),
+  barcodes: Maybe(Barcodes),
   proof: Maybe(ProofInput),
 });
 export type Step = Static<typeof Step>;
@@ -173,6 +210,10 @@ const stepProblems = [
   'earlier_step_missing',
   'proof_required',
   'proof_too_early',
+  'proof_incomplete',
+  'scan_required',
+  'wrong_pin',
+  'pin_locked',
   'reason_required',
   'upload_missing',
   'action_id_reused',
@@ -188,6 +229,15 @@ export const taskEndpoints = {
     body: Step,
     reply: Type.Object({ ...Task.properties, receipt: Type.Optional(Receipt) }),
     problems: stepProblems,
+  },
+  'POST /tasks/{id}/pin': {
+    summary: "Check the customer's PIN",
+    description: `After a right one the proof needs none. A task allows ${PIN_LIMITS.wrongTries} wrong ones, here and in proofs together.`,
+    access: AGENT,
+    params: ById,
+    body: Input({ pin: Pin }),
+    reply: Task,
+    problems: ['wrong_pin', 'pin_locked', 'invalid_step'],
   },
   'POST /tasks/{id}/hand-in': {
     summary: 'Hand in a step after the login has ended',

@@ -13,6 +13,7 @@ const Tracking = Type.Object({
   scheduledStart: Time,
   scheduledEnd: Time,
   doneAt: Nullable(Time),
+  pin: Type.Optional(Type.String({ description: 'For the agent at the door, while the task waits for it.' })),
   ride: Nullable(
     Type.Object(
       { firstName: Type.String(), position: Nullable(Point), destination: Nullable(Point) },

@@ -1,4 +1,6 @@
-import { isEmptyProof, type Proof, type ProofInput, toProof, uploadKeysOf } from './proof.ts';
+import { isFullyScanned, needsScan } from './parcels.ts';
+import { isEmptyProof, type Proof, type ProofInput, toProof } from './proof.ts';
+import { type DemandingTask, findProofGaps } from './requirements.ts';
 import { canFail, isOpen, nextStatus, takesProof, type TaskStatus } from './status.ts';
 
 export const ACTORS = ['agent', 'office', 'system'] as const;
@@ -14,12 +16,15 @@ export type StatusEvent = {
   lat?: number;
   lng?: number;
   note?: string;
+  /** Those scanned with this step. */
+  barcodes?: string[];
 };
 
 /** A wish to change a status. Once applied, it is the event with the same id. */
 export type Action = Omit<StatusEvent, 'taskId'> & { proof?: ProofInput };
 
-type Progress = {
+type Progress = DemandingTask & {
+  barcodes?: string[];
   id: string;
   status: TaskStatus;
   events: StatusEvent[];
@@ -27,13 +32,19 @@ type Progress = {
   endedAt: string | null;
 };
 
-export type StepRefusal = 'invalid_step' | 'proof_required' | 'proof_too_early' | 'reason_required';
+export type StepRefusal =
+  | 'invalid_step'
+  | 'proof_required'
+  | 'proof_too_early'
+  | 'proof_incomplete'
+  | 'scan_required'
+  | 'reason_required';
 
 export type Outcome<Task> = { kind: 'applied'; task: Task } | { kind: 'refused'; code: StepRefusal };
 
 /** Decides every status change, on the server and on the phone alike. */
 export function applyAction<Task extends Progress>(task: Task, action: Action): Outcome<Task> {
-  const code = isReachable(task.status, action) ? findMissingEvidence(action) : 'invalid_step';
+  const code = isReachable(task.status, action) ? findMissingEvidence(task, action) : 'invalid_step';
   if (code) return { kind: 'refused', code };
 
   const { proof, ...event } = action;
@@ -60,12 +71,17 @@ function isReachable(from: TaskStatus, { status, by }: Action): boolean {
   return status === nextStatus(from);
 }
 
-function findMissingEvidence({ status, by, note, proof }: Action): StepRefusal | undefined {
-  if (status === 'failed') return proof?.failureReason?.trim() ? undefined : 'reason_required';
-  if (status !== 'successful') return !proof || isEmptyProof(proof) ? undefined : 'proof_too_early';
+function findMissingEvidence(
+  task: Progress,
+  { status, by, note, barcodes, proof = {} }: Action,
+): StepRefusal | undefined {
+  if (by === 'agent' && needsScan(task, status) && !isFullyScanned(task, barcodes)) return 'scan_required';
+  if (status === 'failed') return proof.failureReason?.trim() ? undefined : 'reason_required';
+  if (status !== 'successful') return isEmptyProof(proof) ? undefined : 'proof_too_early';
   // The office closes a task for a dead phone, and has only its word to give.
   if (by === 'office') return note?.trim() ? undefined : 'reason_required';
-  return uploadKeysOf(proof).length > 0 ? undefined : 'proof_required';
+  if (!proof.photoKeys?.length && !proof.signatureKey) return 'proof_required';
+  return Object.keys(findProofGaps(task, proof)).length > 0 ? 'proof_incomplete' : undefined;
 }
 
 /** A phone's clock can be anything, so a step is kept between its predecessor and its receipt. */

@@ -1,4 +1,13 @@
-import type { Agent, Business, Statement, StoredPayLine, SyncPage, Task } from '@field-agent/contract';
+import type {
+  Agent,
+  Business,
+  CashEntry,
+  ChatMessage,
+  Statement,
+  StoredPayLine,
+  SyncPage,
+  Task,
+} from '@field-agent/contract';
 import { withholdWhenDue } from '@field-agent/domain';
 import { DurableStore, type RowChange } from './durable-store.ts';
 import type { Disk } from './platform.ts';
@@ -6,6 +15,9 @@ import type { Account } from './queue.ts';
 
 /** Tables of one row keep it under this id. */
 export const ONLY = 'only';
+
+/** A page of the sync and the cache call these the same, and keep their rows by id. */
+const LISTS = ['chat', 'cash', 'payLines', 'statements'] as const;
 
 type CacheTables = {
   progress: { account: Account; cursor?: string };
@@ -16,13 +28,15 @@ type CacheTables = {
   endedTasks: Task;
   payLines: StoredPayLine;
   statements: Statement;
+  cash: CashEntry;
+  chat: ChatMessage;
 };
 
 export type Cache = DurableStore<CacheTables>;
 type CacheChange = RowChange<CacheTables>;
 
 export type News = Partial<
-  Pick<SyncPage, 'tasks' | 'payLines' | 'statements' | 'agent' | 'business' | 'cursor' | 'restored'>
+  Pick<SyncPage, 'tasks' | 'payLines' | 'statements' | 'cash' | 'chat' | 'agent' | 'business' | 'cursor' | 'restored'>
 >;
 
 export async function loadCache(disk: Disk): Promise<Cache> {
@@ -33,7 +47,7 @@ export async function loadCache(disk: Disk): Promise<Cache> {
 }
 
 export function loadHistory(cache: Cache): Promise<void> {
-  return loadOrClear(cache, ['payLines', 'statements', 'endedTasks']);
+  return loadOrClear(cache, [...LISTS, 'endedTasks']);
 }
 
 /** The server has all of it, so a cache that cannot be read is thrown away. */
@@ -64,12 +78,10 @@ export function absorb(cache: Cache, account: Account, news: News): CacheChange[
   if (afresh || news.cursor) changes.push(['progress', ONLY, { account, cursor: news.cursor }]);
   if (news.business) changes.push(['business', ONLY, news.business]);
   if (news.agent && isNewer(news.agent, cache.get('agent', ONLY))) changes.push(['agent', ONLY, news.agent]);
-  for (const line of news.payLines ?? []) {
-    if (isNewer(line, cache.get('payLines', line.id))) changes.push(['payLines', line.id, line]);
-  }
-  for (const statement of news.statements ?? []) {
-    if (isNewer(statement, cache.get('statements', statement.id)))
-      changes.push(['statements', statement.id, statement]);
+  for (const list of LISTS) {
+    for (const row of news[list] ?? []) {
+      if (isNewer(row, cache.get(list, row.id))) changes.push([list, row.id, row] as CacheChange);
+    }
   }
   for (const task of news.tasks ?? []) {
     const id = task.assignmentId;

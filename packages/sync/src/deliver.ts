@@ -31,6 +31,17 @@ export async function deliver(
     }
     return toDelivery(result, (agent) => ({ agent }));
   }
+  if (action.kind === 'chat') {
+    const { serviceCode: _serviceCode, ...message } = action.payload;
+    const body = { ...message, actionId: action.id };
+    return toDelivery(await withToken((token) => client('POST /chat', { body, token })), (sent) => ({ chat: [sent] }));
+  }
+  if (action.kind === 'read') {
+    // Marking twice is harmless, so the server keeps no receipt.
+    const result = await withToken((token) => client('POST /chat/read', { body: action.payload, token }));
+    const receipt = { actionId: action.id, outcome: 'applied' } as const;
+    return result.kind === 'ok' ? { kind: 'receipted', receipt, refusal: null, news: result.value } : result;
+  }
   const params = { id: action.payload.taskId };
   const body: Step = { ...action.payload.step, actionId: action.id };
   if (action.kind === 'proof') body.proof = proofInput(action.payload.proof, keyOf);
@@ -54,20 +65,35 @@ function toDelivery<Reply extends { receipt?: Receipt }>(
   return receipt ? { kind: 'receipted', receipt, refusal: null, news: newsOf(reply) } : NO_REPLY;
 }
 
-export function proofInput({ photos, signature, notes, failureReason }: Draft, keyOf: KeyOf): ProofInput {
-  const photoKeys = photos.flatMap((name) => keyOf(name) ?? []);
-  return { photoKeys, signatureKey: signature && keyOf(signature), notes, failureReason };
+export function proofInput({ photos, signature, answerPhotos, ...draft }: Draft, keyOf: KeyOf): ProofInput {
+  const { notes, failureReason, recipientName, cash, pin, answers } = draft;
+  return {
+    photoKeys: photos.flatMap((name) => keyOf(name) ?? []),
+    signatureKey: signature && keyOf(signature),
+    notes,
+    failureReason,
+    ...(recipientName && { recipientName }),
+    ...(cash?.amount && { cash }),
+    ...(pin && { pin }),
+    ...(answers && { answers }),
+    ...(answerPhotos && { answerPhotos: keysByField(answerPhotos, keyOf) }),
+  };
+}
+
+function keysByField(photos: Record<string, string>, keyOf: KeyOf): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(photos).flatMap(([field, name]) => {
+      const key = keyOf(name);
+      return key ? [[field, key]] : [];
+    }),
+  );
 }
 
 function profileBody({ edit, photo, answerPhotos }: QueuedProfileEdit, keyOf: KeyOf): BodyOf<'PATCH /me'> {
   const photoKey = photo && keyOf(photo);
-  const photoAnswers = Object.entries(answerPhotos ?? {}).flatMap(([field, name]) => {
-    const key = keyOf(name);
-    return key ? [[field, key] as const] : [];
-  });
   return {
     ...edit,
     ...(photoKey && { photoKey }),
-    ...(answerPhotos && { templateAnswers: { ...edit.templateAnswers, ...Object.fromEntries(photoAnswers) } }),
+    ...(answerPhotos && { templateAnswers: { ...edit.templateAnswers, ...keysByField(answerPhotos, keyOf) } }),
   };
 }

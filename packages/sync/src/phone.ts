@@ -7,7 +7,7 @@ import { changeDraft } from './drafts.ts';
 import { beginLogin, currentLogin, eraseIfSignedOut, markCurrentLogin, type Stores } from './logins.ts';
 import type { Platform } from './platform.ts';
 import { type Draft, loadQueue, type QueuedProfileEdit } from './queue.ts';
-import { type Recorded, recordProfileEdit, recordStep, type Tap } from './record.ts';
+import { recordChatRead, type Recorded, recordMessage, recordStep, recordWork, type Tap } from './record.ts';
 import { createSender } from './sender.ts';
 import { openSession, type Session } from './session.ts';
 import { deleteExpiredWork, removeUnnamedFiles } from './tidy.ts';
@@ -26,10 +26,14 @@ export type Phone = {
   // Queued: on disk first, and the same online and offline.
   step(tap: Tap): Promise<Recorded>;
   editProfile(edit: QueuedProfileEdit): Promise<Recorded>;
+  writeToDispatch(text: string, about?: Task): Promise<Recorded>;
+  markChatRead(): Promise<void>;
   changeDraft(assignmentId: string, change: (draft: Draft) => Partial<Draft>): Promise<void>;
 
   // Not queued: these show only once the server has answered.
   acceptRequest(task: Task, position?: Point | null): Promise<Result<unknown>>;
+  /** Without a network the PIN goes with the proof instead. */
+  checkPin(task: Task, pin: string): Promise<Result<unknown>>;
   setDuty(duty: Pick<BodyOf<'PATCH /me'>, 'available' | 'shiftEndsAt'>): Promise<Result<unknown>>;
   /** False if the server could not be reached. */
   reportPosition(point: Point): Promise<boolean>;
@@ -138,9 +142,17 @@ export async function openPhone(platform: Platform, onError: (error: unknown) =>
       await eraseIfSignedOut(stores);
     },
     step: (tap) => recordStep(stores, view, tap),
-    editProfile: (edit) => recordProfileEdit(stores, edit),
+    editProfile: (edit) => recordWork(stores, { kind: 'profile', payload: edit }),
+    writeToDispatch: (text, about) => recordMessage(stores, view, text, about),
+    markChatRead: () => recordChatRead(stores, view),
     changeDraft: (assignmentId, change) => changeDraft(stores, assignmentId, change),
     acceptRequest,
+    async checkPin({ id }, pin) {
+      const own = session;
+      const result = (await own?.call('POST /tasks/{id}/pin', { params: { id }, body: { pin } })) ?? NO_REPLY;
+      if (result.kind === 'ok') await own?.absorb({ tasks: [result.value] });
+      return result;
+    },
     async setDuty(body) {
       const own = session;
       const result = (await own?.call('PATCH /me', { body })) ?? NO_REPLY;

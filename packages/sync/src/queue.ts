@@ -1,4 +1,5 @@
 import type { ProblemCode, ProfileEdit, Receipt, Step } from '@field-agent/contract';
+import type { ProofInput } from '@field-agent/domain';
 import { DurableStore, type RowChange, StorageError } from './durable-store.ts';
 import type { Disk } from './platform.ts';
 
@@ -15,7 +16,13 @@ export type Account = `${string} ${string}`;
 export type Login = { id: string; server: string; account: Account; state: 'active' | 'rejected' | 'ended' };
 
 /** A proof in progress. Photos and the signature are file names. */
-export type Draft = { photos: string[]; signature: string | null; notes: string; failureReason: string | null };
+export type Draft = { photos: string[]; signature: string | null; notes: string; failureReason: string | null } & Pick<
+  ProofInput,
+  'recipientName' | 'cash' | 'pin' | 'answers' | 'answerPhotos'
+> & {
+    /** The barcodes scanned for the next step. */
+    scanned?: string[];
+  };
 
 export type QueuedStep = {
   taskId: string;
@@ -27,7 +34,15 @@ export type QueuedProfileEdit = { edit: ProfileEdit; photo?: string; answerPhoto
 export type Work =
   | { kind: 'status'; payload: QueuedStep }
   | { kind: 'proof'; payload: QueuedStep & { proof: Draft } }
-  | { kind: 'profile'; payload: QueuedProfileEdit };
+  | { kind: 'profile'; payload: QueuedProfileEdit }
+  | { kind: 'chat'; payload: { text: string; at: string; taskId: string | null; serviceCode: string | null } }
+  | { kind: 'read'; payload: { ids: string[] } };
+
+export type StepWork = Extract<Work, { kind: 'status' | 'proof' }>;
+
+export function isStep<Each extends Work>(work: Each): work is Each & StepWork {
+  return work.kind === 'status' || work.kind === 'proof';
+}
 
 export type PendingAction = Work & SendingState;
 
@@ -81,9 +96,9 @@ export function inOrder<Action extends PendingAction>(actions: readonly Action[]
   return [...actions].sort((a, b) => a.position - b.position);
 }
 
-/** Order holds within a lane: one assignment's steps, or one agent's profile edits. */
+/** Order holds within a lane: one assignment's steps, or one agent's profile edits, messages or read marks. */
 export function laneOf(action: PendingAction): string {
-  return action.kind === 'profile' ? action.account : action.payload.step.assignmentId;
+  return isStep(action) ? action.payload.step.assignmentId : `${action.kind} ${action.account}`;
 }
 
 /** For a server that has lost what it confirmed. Whatever it still has, its receipts will tell. */
@@ -106,12 +121,18 @@ export function isStuck(action: PendingAction): boolean {
   return action.attempts >= TRIES_BEFORE_ERROR;
 }
 
-export function filesOfDraft({ photos, signature }: Draft): string[] {
-  return signature ? [signature, ...photos] : photos;
+export function filesOfDraft({ photos, signature, answerPhotos = {} }: Draft): string[] {
+  return [...(signature ? [signature] : []), ...photos, ...Object.values(answerPhotos)];
 }
 
 export function filesOf({ kind, payload }: Work): string[] {
-  if (kind === 'status') return [];
   if (kind === 'proof') return filesOfDraft(payload.proof);
+  if (kind !== 'profile') return [];
   return [...(payload.photo ? [payload.photo] : []), ...Object.values(payload.answerPhotos ?? {})];
+}
+
+/** One file can be in the proofs of several tasks. */
+export function namedFiles(queue: Queue): string[] {
+  const actions = [...queue.rows('actions'), ...queue.rows('sent')];
+  return [...actions.flatMap(filesOf), ...queue.rows('drafts').flatMap(filesOfDraft)];
 }

@@ -1,74 +1,123 @@
-import { applyAction, type Point, PROOF_LIMITS, type StepRefusal, type TaskStatus, toIso } from '@field-agent/domain';
-import { EMPTY_DRAFT } from './drafts.ts';
+import type { Task } from '@field-agent/contract';
+import {
+  applyAction,
+  BARCODE_LIMITS,
+  CHAT_LIMITS,
+  findProofGaps,
+  needsScan,
+  PIN_LIMITS,
+  type Point,
+  PROOF_LIMITS,
+  type ProofGaps,
+  type StepRefusal,
+  takesProof,
+  type TaskStatus,
+  toIso,
+} from '@field-agent/domain';
+import { isUnread } from './chat.ts';
+import { proofInput } from './deliver.ts';
+import { EMPTY_DRAFT, withSharedProof } from './drafts.ts';
 import type { RowChange } from './durable-store.ts';
 import { currentLogin, type Stores } from './logins.ts';
-import {
-  type Draft,
-  inOrder,
-  laneOf,
-  type QueuedProfileEdit,
-  type QueueTables,
-  type SendingState,
-  type Work,
-} from './queue.ts';
+import { type Draft, inOrder, laneOf, type QueueTables, type SendingState, type StepWork, type Work } from './queue.ts';
 import { toAction, type View } from './view.ts';
 
-const LONGEST = { note: 1000, failureReason: 200 };
+const LONGEST = { note: 1000, answer: 1000, line: 200 };
 
-export type Tap = { assignmentId: string; status: TaskStatus; position?: Point | null; note?: string };
+export type Tap = {
+  assignmentId: string;
+  /** Other assignments that take the same step, with this one's proof. */
+  alongWith?: string[];
+  status: TaskStatus;
+  position?: Point | null;
+  note?: string;
+  /** For the draft of a task that has ended without it. The server keeps it as late evidence. */
+  isLate?: boolean;
+};
 
 export type Recorded = { kind: 'queued'; actionId: string } | { kind: 'refused'; code: StepRefusal | 'signed_out' };
 
-/** Resolves once the step is on disk. A step that ends the task takes the assignment's draft as its proof. */
-export async function recordStep(
-  stores: Stores,
-  view: View,
-  { assignmentId, status, position, note }: Tap,
-): Promise<Recorded> {
-  const place = position && { lat: position.lat, lng: position.lng };
-  const tapped = {
-    assignmentId,
-    status,
-    at: toIso(view.serverNow()),
-    ...place,
-    ...(note && { note: storable(note, LONGEST.note) }),
-  };
+/** Resolves once the step is on disk, for all of its tasks or for none. A step that ends a task takes its draft as proof. */
+export async function recordStep(stores: Stores, view: View, tap: Tap): Promise<Recorded> {
+  const at = toIso(view.serverNow());
   let recorded: Recorded = { kind: 'refused', code: 'signed_out' };
 
   await stores.queue.commit(() => {
-    const task = view.task(assignmentId);
-    if (!task) return [];
-    const earlier = [...view.sent(), ...view.unsent()].filter((each) => laneOf(each) === assignmentId);
-    const step = {
-      ...tapped,
-      follows: inOrder(earlier).at(-1)?.id ?? null,
-      ...(status === 'accepted' && { shownFee: { amount: task.fee, currency: task.currency } }),
-    };
-    const payload = { taskId: task.id, serviceCode: task.serviceCode, step };
-    const proof = toProof(stores.queue.get('drafts', assignmentId) ?? EMPTY_DRAFT, status);
-    const takesProof = status === 'successful' || status === 'failed';
-    const action = newAction(
-      stores,
-      takesProof ? { kind: 'proof', payload: { ...payload, proof } } : { kind: 'status', payload },
-    );
-    if (!action) return [];
+    const changes: RowChange<QueueTables>[] = [];
+    for (const assignmentId of new Set([...(tap.alongWith ?? []), tap.assignmentId])) {
+      recorded = { kind: 'refused', code: 'signed_out' };
+      const task = view.task(assignmentId);
+      const action = task && newAction(stores, toWork(view, task, tap, at));
+      if (!action) return [];
 
-    const outcome = applyAction(task, toAction(action));
-    recorded = outcome.kind === 'refused' ? outcome : { kind: 'queued', actionId: action.id };
-    if (outcome.kind === 'refused') return [];
-    const changes: RowChange<QueueTables>[] = [['actions', action.id, action]];
-    return takesProof ? [...changes, ['drafts', assignmentId, null]] : changes;
+      const outcome = applyAction(task, toAction(action));
+      const isEvidence = tap.isLate && task.endedAt !== null && view.draft(assignmentId) !== EMPTY_DRAFT;
+      recorded = outcome.kind === 'refused' && !isEvidence ? outcome : { kind: 'queued', actionId: action.id };
+      if (recorded.kind === 'refused') return [];
+      changes.push(['actions', action.id, action]);
+      const { scanned, ...draft } = view.draft(assignmentId);
+      if (action.kind === 'proof') changes.push(['drafts', assignmentId, null]);
+      else if (scanned) changes.push(['drafts', assignmentId, { ...draft, assignmentId }]);
+    }
+    return changes;
   });
   return recorded;
 }
 
-function toProof({ photos, signature, notes, failureReason }: Draft, status: TaskStatus): Draft {
-  return {
+function toWork(view: View, task: Task, tap: Tap, at: string): StepWork {
+  const { status, position, note } = tap;
+  const { assignmentId } = task;
+  const draft = view.draft(assignmentId);
+  const earlier = [...view.sent(), ...view.unsent()].filter((each) => laneOf(each) === assignmentId);
+  const step = {
+    assignmentId,
+    status,
+    at,
+    ...(position && { lat: position.lat, lng: position.lng }),
+    ...(note && { note: storable(note, LONGEST.note) }),
+    follows: inOrder(earlier).at(-1)?.id ?? null,
+    ...(status === 'accepted' && { shownFee: { amount: task.fee, currency: task.currency } }),
+    ...(needsScan(task, status) && { barcodes: toBarcodes(draft) }),
+  };
+  const payload = { taskId: task.id, serviceCode: task.serviceCode, step };
+  if (!takesProof(status)) return { kind: 'status', payload };
+  const proof = toProof(task, withSharedProof(draft, view.draft(tap.assignmentId)), status);
+  return { kind: 'proof', payload: { ...payload, proof } };
+}
+
+function toBarcodes({ scanned = [] }: Draft): string[] {
+  const codes = scanned.map((code) => storable(code, BARCODE_LIMITS.length).trim());
+  return codes.filter(Boolean).slice(0, BARCODE_LIMITS.perTask);
+}
+
+function toProof(task: Task, draft: Draft, status: TaskStatus): Draft {
+  const { photos, signature, notes, failureReason, recipientName, cash, pin, answers, answerPhotos } = draft;
+  const basics = {
     photos: photos.slice(0, PROOF_LIMITS.photos),
     signature,
     notes: storable(notes, PROOF_LIMITS.notesLength),
-    failureReason: status === 'failed' && failureReason ? storable(failureReason, LONGEST.failureReason) : null,
   };
+  if (status === 'failed')
+    return { ...basics, failureReason: failureReason ? storable(failureReason, LONGEST.line) : null };
+  return {
+    ...basics,
+    failureReason: null,
+    recipientName: recipientName && storable(recipientName, LONGEST.line).trim(),
+    cash: cash?.amount ? { ...cash, reason: cash.reason && storable(cash.reason, LONGEST.line) } : undefined,
+    pin: pin && !task.pinConfirmed ? storable(pin, PIN_LIMITS.digits) : undefined,
+    answers:
+      answers &&
+      Object.fromEntries(Object.entries(answers).map(([key, text]) => [key, storable(text, LONGEST.answer).trim()])),
+    answerPhotos,
+  };
+}
+
+/** What a task's proof would still lack, were it completed now with the `shared` draft. */
+export function gapsInDraft(task: Task, own: Draft, shared: Draft): ProofGaps {
+  return findProofGaps(
+    task,
+    proofInput(withSharedProof(own, shared), (name) => name),
+  );
 }
 
 /** A queued body never changes, so half an emoji left by a field's length limit would have it turned away for good. */
@@ -77,10 +126,29 @@ function storable(text: string, longest: number): string {
   return Array.from(text).filter(isStorable).slice(0, longest).join('');
 }
 
-export async function recordProfileEdit(stores: Stores, payload: QueuedProfileEdit): Promise<Recorded> {
+export function recordMessage(stores: Stores, view: View, typed: string, about?: Task): Promise<Recorded> {
+  const text = storable(typed, CHAT_LIMITS.textLength).trim();
+  if (!text) return Promise.resolve({ kind: 'refused', code: 'reason_required' });
+  const pointer = { taskId: about?.id ?? null, serviceCode: about?.serviceCode ?? null };
+  return recordWork(stores, { kind: 'chat', payload: { text, at: toIso(view.serverNow()), ...pointer } });
+}
+
+export async function recordChatRead(stores: Stores, view: View): Promise<void> {
+  await stores.queue.commit(() => {
+    const ids = view
+      .chat()
+      .filter(isUnread)
+      .slice(-CHAT_LIMITS.readAtOnce)
+      .map(({ id }) => id);
+    const action = ids.length > 0 && newAction(stores, { kind: 'read', payload: { ids } });
+    return action ? [['actions', action.id, action]] : [];
+  });
+}
+
+export async function recordWork(stores: Stores, work: Work): Promise<Recorded> {
   let recorded: Recorded = { kind: 'refused', code: 'signed_out' };
   await stores.queue.commit(() => {
-    const action = newAction(stores, { kind: 'profile', payload });
+    const action = newAction(stores, work);
     if (!action) return [];
     recorded = { kind: 'queued', actionId: action.id };
     return [['actions', action.id, action]];

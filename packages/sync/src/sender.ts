@@ -2,8 +2,9 @@ import { type Failure, NO_REPLY } from '@field-agent/contract/client';
 import { MINUTE, SECOND } from '@field-agent/domain';
 import pLimit from 'p-limit';
 import { type Channel, deliver, type Delivery } from './deliver.ts';
+import { reopenDraft } from './drafts.ts';
 import { forgetLogin, readHandInToken, reportSignOut, type Stores } from './logins.ts';
-import { filesOf, inOrder, isStuck, laneOf, type Login, type PendingAction, sendAgain } from './queue.ts';
+import { filesOf, inOrder, isStep, isStuck, laneOf, type Login, type PendingAction, sendAgain } from './queue.ts';
 import type { Session } from './session.ts';
 import { uploadFile } from './upload.ts';
 
@@ -49,12 +50,13 @@ export function createSender(
     return errands;
   }
 
-  function channelFor({ account, kind, attempts }: PendingAction): Channel | undefined {
+  function channelFor(action: PendingAction): Channel | undefined {
+    const { account, attempts } = action;
     const session = currentSession();
     if (session?.login.account === account)
       return { server: session.login.server, withToken: session.withToken, isHandIn: false };
-    // A profile edit is nobody's pay, and waits for its agent's next login.
-    if (kind === 'profile') return undefined;
+    // A profile edit or a message is nobody's pay, and waits for its agent's next login.
+    if (!isStep(action)) return undefined;
     // The server may no longer know every one of them, so each try takes the next.
     const logins = queue.rows('logins').filter((each) => each.account === account);
     const login = logins[attempts % logins.length];
@@ -70,7 +72,7 @@ export function createSender(
   }
 
   function hasStepsToHandIn({ account }: Login): boolean {
-    return queue.rows('actions').some((action) => action.account === account && action.kind !== 'profile');
+    return queue.rows('actions').some((action) => action.account === account && isStep(action));
   }
 
   async function finishSignOut(login: Login): Promise<number> {
@@ -88,10 +90,8 @@ export function createSender(
     }
     const action = { ...queued, uploadKeys: { ...queued.uploadKeys } };
     for (const name of filesOf(action).filter((file) => !(file in action.uploadKeys))) {
-      const upload = await uploadInTurn(() => uploadFile(platform, channel, name, action.lastFailure));
-      if (upload.kind !== 'ok') return noteFailure(action, upload);
-      action.uploadKeys[name] = upload.value.key;
-      await update(action);
+      const failure = await uploadInTurn(() => upload(action, name, channel));
+      if (failure) return noteFailure(action, failure);
     }
     const delivery = await sendInTurn(() => deliver(platform, channel, action));
     if (delivery.kind !== 'receipted') return noteFailure(action, delivery);
@@ -99,14 +99,27 @@ export function createSender(
     return 0;
   }
 
+  /** A proof that closes several tasks goes up once. */
+  async function upload(action: PendingAction, name: string, channel: Channel): Promise<Failure | undefined> {
+    const others = action.lastFailure === 'upload_missing' ? [] : [...queue.rows('actions'), ...queue.rows('sent')];
+    const key = others.find(
+      (other) => other.kind === 'proof' && other.account === action.account && other.uploadKeys[name],
+    )?.uploadKeys[name];
+    const uploaded = key
+      ? ({ kind: 'ok', value: { key } } as const)
+      : await uploadFile(platform, channel, name, action.lastFailure);
+    if (uploaded.kind !== 'ok') return uploaded;
+    action.uploadKeys[name] = uploaded.value.key;
+    await update(action);
+    return undefined;
+  }
+
   async function confirm(action: PendingAction, { receipt, refusal, news }: Exclude<Delivery, Failure>): Promise<void> {
     const session = currentSession();
     // The cache first, so that the screen goes straight from the queued step to what the server made of it.
     if (session?.login.account === action.account) await (refusal ? session.sync() : session.absorb(news));
-    await queue.commit(() => [
-      ['actions', action.id, null],
-      ['sent', action.id, { ...action, confirmedAt: platform.now(), outcome: receipt.outcome, refusal }],
-    ]);
+    const sent = { ...action, confirmedAt: platform.now(), outcome: receipt.outcome, refusal };
+    await queue.commit(() => [['actions', action.id, null], ['sent', action.id, sent], ...reopenDraft(queue, sent)]);
   }
 
   async function noteFailure(action: PendingAction, failure: Failure): Promise<number> {

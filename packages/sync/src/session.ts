@@ -9,7 +9,7 @@ import {
 import { MINUTE, type Point, SECOND } from '@field-agent/domain';
 import { absorb, cursorOf, type News, ONLY } from './cache.ts';
 import { currentLogin, markCurrentLogin, readTokens, renewTokens, type Stores } from './logins.ts';
-import type { Login } from './queue.ts';
+import { isStep, type Login } from './queue.ts';
 import { noticeRestore } from './restores.ts';
 
 const SYNC_EVERY = { withSocket: 5 * MINUTE, withoutSocket: 15 * SECOND };
@@ -148,9 +148,7 @@ export function openSession(stores: Stores, login: Login, events: SessionEvents)
     const syncIfNews = (): void => {
       if (!cache.rows('openTasks').some((task) => task.id === taskId && task.version >= version)) void sync();
     };
-    const isSending = queue
-      .rows('actions')
-      .some(({ kind, payload }) => kind !== 'profile' && payload.taskId === taskId);
+    const isSending = queue.rows('actions').some((action) => isStep(action) && action.payload.taskId === taskId);
     if (isSending) platform.setTimer(syncIfNews, WAIT_FOR_OWN_REPLY);
     else syncIfNews();
   }

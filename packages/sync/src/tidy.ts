@@ -2,7 +2,7 @@ import { createClient } from '@field-agent/contract/client';
 import { DAY, HOUR } from '@field-agent/domain';
 import type { RowChange } from './durable-store.ts';
 import type { Stores } from './logins.ts';
-import { filesOf, filesOfDraft, laneOf, type Queue, type QueueTables } from './queue.ts';
+import { laneOf, namedFiles, type Queue, type QueueTables } from './queue.ts';
 import { reviveAfterRestore } from './restores.ts';
 import type { View } from './view.ts';
 
@@ -33,11 +33,6 @@ export async function deleteExpiredWork(stores: Stores, view: View, sync: () => 
 export async function removeUnnamedFiles({ platform, queue }: Stores, names: string[]): Promise<void> {
   const named = new Set(namedFiles(queue));
   for (const name of names) if (!named.has(name)) await platform.files.remove(name);
-}
-
-function namedFiles(queue: Queue): string[] {
-  const actions = [...queue.rows('actions'), ...queue.rows('sent')];
-  return [...actions.flatMap(filesOf), ...queue.rows('drafts').flatMap(filesOfDraft)];
 }
 
 /** A lane goes as a whole, because each step can only be sent again after the one that it follows. */

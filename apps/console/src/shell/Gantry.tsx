@@ -3,13 +3,14 @@ import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
 import { useMe, useSettings } from '../api/office.ts';
+import { UnreadBadge } from '../features/chat/UnreadBadge.tsx';
 import { AccountMenu } from './AccountMenu.tsx';
 import { MAIN_PAGES, openTo, SETTINGS_LINK } from './pages.ts';
 import classes from './shell.module.css';
 
 export function Gantry(): ReactNode {
-  const links = [...openTo(useMe(), MAIN_PAGES), SETTINGS_LINK];
-  const { name } = useSettings();
+  const { name, hasChat } = useSettings();
+  const links = [...openTo(useMe(), MAIN_PAGES), SETTINGS_LINK].filter(({ path }) => hasChat || path !== 'chat');
   const [isMenuOpen, menu] = useDisclosure();
   return (
     <header className={classes.gantry}>
@@ -28,6 +29,7 @@ export function Gantry(): ReactNode {
           <NavLink key={path} to={`/${path}`} className={classes.lane}>
             <Icon size={17} />
             <span>{label}</span>
+            {path === 'chat' && <UnreadBadge />}
           </NavLink>
         ))}
       </Group>
@@ -41,6 +43,7 @@ export function Gantry(): ReactNode {
               to={`/${path}`}
               label={label}
               leftSection={<Icon size={20} />}
+              rightSection={path === 'chat' && <UnreadBadge />}
               py="sm"
               fw={700}
               onClick={menu.close}

@@ -11,6 +11,7 @@ import {
   type LucideIcon,
   Mail,
   MapPin,
+  MessagesSquare,
   Route,
   ScrollText,
   Settings,
@@ -20,6 +21,7 @@ import {
   Split,
   UserCog,
   Users,
+  UsersRound,
   Wallet,
   Webhook,
 } from 'lucide-react';
@@ -53,6 +55,12 @@ export const MAIN_PAGES: ConsolePage[] = [
     label: 'Agents',
     icon: Users,
     load: async () => (await import('../features/agents/AgentsPage.tsx')).AgentsPage,
+  },
+  {
+    path: 'chat',
+    label: 'Chat',
+    icon: MessagesSquare,
+    load: async () => (await import('../features/chat/ChatPage.tsx')).ChatPage,
   },
   { path: 'pay', label: 'Pay', icon: Wallet, load: async () => (await import('../features/pay/PayPage.tsx')).PayPage },
 ];
@@ -104,6 +112,12 @@ export const SETTINGS_GROUPS: Record<string, ConsolePage[]> = {
       icon: Shapes,
       ownerOnly: true,
       load: async () => (await import('../features/settings/TaskTemplatesPage.tsx')).TaskTemplatesPage,
+    },
+    {
+      path: 'teams',
+      label: 'Teams',
+      icon: UsersRound,
+      load: async () => (await import('../features/teams/TeamsPage.tsx')).TeamsPage,
     },
     {
       path: 'reasons',

@@ -1,7 +1,7 @@
+import { readTypedAmount } from '@field-agent/domain';
 import { Text, TextInput, type TextInputProps } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useSettings } from '../api/office.ts';
-import { readTypedAmount } from './typed-amount.ts';
 
 type Props = Omit<TextInputProps, 'value' | 'onChange'> & {
   /** A decimal string as the API takes it, or empty. */

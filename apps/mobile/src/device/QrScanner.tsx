@@ -1,4 +1,4 @@
-import { Camera, CameraView } from 'expo-camera';
+import { type BarcodeType, Camera, CameraView } from 'expo-camera';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,8 +14,26 @@ async function startCamera(): Promise<CameraState> {
   return granted ? 'ready' : 'denied';
 }
 
+const PARCEL_CODES: BarcodeType[] = [
+  'code128',
+  'code39',
+  'code93',
+  'codabar',
+  'itf14',
+  'ean13',
+  'ean8',
+  'upc_a',
+  'upc_e',
+  'qr',
+  'datamatrix',
+  'pdf417',
+  'aztec',
+];
+
+type Props = { forParcels?: boolean; onScan: (text: string) => void };
+
 /** A viewfinder. It reports a code once, however long that stays in view. */
-export function QrScanner({ onScan }: { onScan: (text: string) => void }): ReactNode {
+export function QrScanner({ forParcels = false, onScan }: Props): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
   const [state, setState] = useState<CameraState>('starting');
@@ -28,22 +46,32 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
     onScan(data);
   }
 
-  if (state === 'unavailable')
-    return <Banner tone="warning" text={t('The camera did not start. Type the address instead.')} />;
+  const words = forParcels
+    ? {
+        unavailable: t('The camera did not start. Type the barcode instead.'),
+        denied: t('The camera is not allowed. You can still type the barcode.'),
+        finder: t('Camera view. Point it at the barcode.'),
+      }
+    : {
+        unavailable: t('The camera did not start. Type the address instead.'),
+        denied: t('The camera is not allowed. You can still type the address.'),
+        finder: t('Camera view. Point it at the QR code.'),
+      };
+  if (state === 'unavailable') return <Banner tone="warning" text={words.unavailable} />;
   if (state === 'denied') {
     return (
-      <Banner tone="warning" text={t('The camera is not allowed. You can still type the address.')}>
+      <Banner tone="warning" text={words.denied}>
         <SettingsButton />
       </Banner>
     );
   }
   return (
-    <View accessible role="img" aria-label={t('Camera view. Point it at the QR code.')} style={styles.finder}>
+    <View accessible role="img" aria-label={words.finder} style={[styles.finder, forParcels && styles.wide]}>
       {state === 'ready' && (
         <CameraView
           style={StyleSheet.absoluteFill}
           facing="back"
-          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+          barcodeScannerSettings={{ barcodeTypes: forParcels ? PARCEL_CODES : ['qr'] }}
           onBarcodeScanned={take}
           onMountError={() => setState('unavailable')}
         />
@@ -62,5 +90,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sign,
     backgroundColor: 'black',
   },
-  target: { width: '65%', aspectRatio: 1, borderWidth: 3, borderRadius: RADIUS.sign },
+  wide: { aspectRatio: 2 },
+  target: { width: '65%', height: '65%', borderWidth: 3, borderRadius: RADIUS.sign },
 });

@@ -34,6 +34,8 @@ export function explainFailure(failure: Failure): string {
       return i18n.t('No code can be sent there. Ask the office to change it for you.');
     case 'task_under_way':
       return i18n.t('Finish the task that you have started first.');
+    case 'cash_held':
+      return i18n.t('Hand in the cash that you hold first.');
     case 'rate_limited':
       return i18n.t('Too many tries. Wait a moment.');
     case 'invalid_fields':

@@ -15,6 +15,7 @@ const LIMITS = {
   codesToAddress: { most: 20, within: DAY },
   addressChanges: { most: 5, within: DAY },
   passwordChanges: { most: 20, within: HOUR },
+  chatByAgent: { most: 600, within: HOUR },
   writesByUnapproved: { most: 500, within: DAY },
   smsToUnapproved: { most: 50, within: DAY },
   mailToUnapproved: { most: 500, within: DAY },

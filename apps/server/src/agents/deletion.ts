@@ -1,6 +1,7 @@
 import type { Agent } from '@field-agent/contract';
 import { type Action, uploadKeysOf } from '@field-agent/domain';
 import { changeUser } from '../accounts/users.ts';
+import { deleteThread } from '../chat/threads.ts';
 import type { Transaction } from '../db/database.ts';
 import { forgetDevices } from '../messages/devices.ts';
 import { Refusal } from '../refusal.ts';
@@ -11,7 +12,7 @@ import { changeAgent } from './locks.ts';
 import { getAgent } from './queries.ts';
 import { afterReleasingTasks, shutOut } from './standing.ts';
 
-/** Erases the person. Their tasks, proofs and pay lines stay, under an account with no name. */
+/** Erases the person. Their tasks, proofs, pay lines and cash entries stay, under an account with no name. */
 export async function deleteAccount(
   needs: Needs<'db' | 'door' | 'files' | 'positions'>,
   agentId: string,
@@ -19,12 +20,20 @@ export async function deleteAccount(
   const { db, files, positions } = needs;
   await positions.flush();
   const personalKeys = await afterReleasingTasks(needs, agentId, SYSTEM, async (tx, startedTaskIds) => {
-    // The office could no longer reach whoever has the goods.
+    // The office could no longer reach whoever has the goods or the money.
     if (startedTaskIds.length > 0) throw new Refusal('task_under_way');
+    const balances = await tx.query
+      .selectFrom('cashBalances')
+      .select('amount')
+      .where('agentId', '=', agentId)
+      .execute();
+    if (balances.some(({ amount }) => amount > 0)) throw new Refusal('cash_held');
     await shutOut(tx, agentId, 'deleted');
     await changeUser(tx, agentId, { name: 'Deleted agent', email: null, phone: null, passwordHash: null });
     await changeAgent(tx, agentId, { photoKey: null, vehiclePlate: '', vehicleColour: '', templateAnswers: '{}' });
     await forgetDevices(tx, agentId);
+    await deleteThread(tx, agentId);
+    await tx.query.deleteFrom('teamMembers').where('agentId', '=', agentId).execute();
     await tx.query.deleteFrom('positions').where('agentId', '=', agentId).execute();
     return dropUploadsButProof(tx, agentId);
   });

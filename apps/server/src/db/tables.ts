@@ -1,6 +1,8 @@
 import { type AccountTables, createAccountTables } from '../accounts/tables.ts';
 import { type AgentTables, createAgentTables } from '../agents/tables.ts';
 import { type BackupTables, createBackupTables } from '../backups/tables.ts';
+import { type CashTables, createCashTables } from '../cash/tables.ts';
+import { type ChatTables, createChatTables } from '../chat/tables.ts';
 import { createImportTables, type ImportTables } from '../imports/tables.ts';
 import { createJobTables, type JobTables } from '../jobs/tables.ts';
 import { createMessageTables, type MessageTables } from '../messages/tables.ts';
@@ -9,6 +11,7 @@ import { createPlaceTables, type PlaceTables } from '../places/tables.ts';
 import { createPrivacyTables, type PrivacyTables } from '../privacy/tables.ts';
 import { createSettingsTables, type SettingsTables } from '../settings/tables.ts';
 import { createTaskTables, type TaskTables } from '../tasks/tables.ts';
+import { createTeamTables, type TeamTables } from '../teams/tables.ts';
 import { createTrackingTables, type TrackingTables } from '../tracking/tables.ts';
 import { createUploadTables, type UploadTables } from '../uploads/tables.ts';
 import { createWebhookTables, type WebhookTables } from '../webhooks/tables.ts';
@@ -20,6 +23,9 @@ export type Tables = SettingsTables &
   TaskTables &
   UploadTables &
   PayTables &
+  CashTables &
+  ChatTables &
+  TeamTables &
   JobTables &
   BackupTables &
   PrivacyTables &
@@ -37,6 +43,9 @@ export async function createTables(tools: SchemaTools): Promise<void> {
   await createTaskTables(tools);
   await createUploadTables(tools);
   await createPayTables(tools);
+  await createCashTables(tools);
+  await createChatTables(tools);
+  await createTeamTables(tools);
   await createJobTables(tools);
   await createBackupTables(tools);
   await createPrivacyTables(tools);

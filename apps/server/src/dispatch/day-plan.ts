@@ -3,13 +3,14 @@ import { Worker } from 'node:worker_threads';
 import { type BodyOf, PLAN_LIMITS, type PlannedRound } from '@field-agent/contract';
 import type { DayAgent } from '@field-agent/dispatch';
 import { HOUR, toIso, toPoint } from '@field-agent/domain';
-import { Temporal } from 'temporal-polyfill';
+import { dayBounds } from '../days.ts';
 import type { Reader } from '../db/database.ts';
 import { invalidField, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import type { Change } from '../tasks/door.ts';
 import type { Actor } from '../tasks/moves.ts';
 import { assignTask } from '../tasks/office/assign.ts';
+import { type Membership, readMembership } from '../teams/membership.ts';
 import type { DayToPlan } from './plan-worker.ts';
 
 const MOST_PLANS_AT_ONCE = 2;
@@ -46,7 +47,14 @@ export async function assignPlan(
   const taskIds = rounds.flatMap((round) => round.taskIds);
   checkSize(taskIds.length);
   if (new Set(taskIds).size < taskIds.length) throw invalidField('rounds', 'name a task more than once');
-  const changes = rounds.flatMap((round) => round.taskIds.map((id) => assignIfFree(id, round.agentId, actor)));
+  const isInTeam = await readMembership(
+    db,
+    'agentId',
+    rounds.map(({ agentId }) => agentId),
+  );
+  const changes = rounds.flatMap((round) =>
+    round.taskIds.map((id) => assignIfFree(id, round.agentId, actor, isInTeam)),
+  );
   await db.write(async (tx) => {
     const refusal = (await door.within(tx, changes)).find((result) => result instanceof Refusal);
     if (refusal) throw refusal;
@@ -55,8 +63,8 @@ export async function assignPlan(
 }
 
 /** A task that the agent has already is left alone, which makes a repeat harmless. */
-function assignIfFree(taskId: string, agentId: string, actor: Actor): Change<undefined> {
-  const change = assignTask(taskId, { agentId, assignmentId: null }, actor);
+function assignIfFree(taskId: string, agentId: string, actor: Actor, isInTeam: Membership): Change<undefined> {
+  const change = assignTask(taskId, { agentId, assignmentId: null }, actor, isInTeam);
   return {
     ...change,
     decide: (ledger) => (ledger.task(taskId)?.agentId === agentId ? undefined : change.decide(ledger)),
@@ -67,13 +75,13 @@ function checkSize(tasks: number): void {
   if (tasks > PLAN_LIMITS.tasks) throw new Refusal('plan_too_large', `A plan holds up to ${PLAN_LIMITS.tasks} tasks`);
 }
 
-/** Earliest first. A task belongs to the day on which its window begins, as on the board. */
+/** Earliest first. A task belongs to the day on which its window begins, as on the board. Other teams' tasks are left out. */
 async function tasksToPlan(
   { db, settings }: Needs<'db' | 'settings'>,
   day: string,
   agentIds: string[],
 ): Promise<DayToPlan['tasks']> {
-  const midnight = Temporal.PlainDate.from(day).toZonedDateTime(settings.current.timeZone);
+  const { from, until } = dayBounds(day, settings.current.timeZone);
   const rows = await db.query
     .selectFrom('tasks')
     .selectAll()
@@ -81,15 +89,24 @@ async function tasksToPlan(
     .where('kind', '=', 'scheduled')
     .where((eb) => eb.or([eb('agentId', 'is', null), db.isAnyOf('agentId', agentIds)]))
     .where('status', '!=', 'delivered')
-    .where('scheduledStart', '>=', midnight.epochMilliseconds)
-    .where('scheduledStart', '<', midnight.add({ days: 1 }).startOfDay().epochMilliseconds)
+    .where('scheduledStart', '>=', from)
+    .where('scheduledStart', '<', until)
+    .where((eb) => {
+      const theirTeams = db.query
+        .selectFrom('teamMembers')
+        .select('teamMembers.teamId')
+        .where(db.isAnyOf('teamMembers.agentId', agentIds));
+      return eb.or([eb('teamId', 'is', null), eb('agentId', 'is not', null), eb('teamId', 'in', theirTeams)]);
+    })
     .orderBy('scheduledStart')
     .orderBy('id')
     .limit(PLAN_LIMITS.tasks + 1)
     .execute();
   checkSize(rows.length);
+  const isInTeam = await readMembership(db, 'agentId', agentIds);
   return rows.map((row) => ({
     ...row,
+    among: row.teamId && !row.agentId ? agentIds.filter((agentId) => isInTeam(row, agentId)) : undefined,
     status: row.status === 'unassigned' ? 'assigned' : row.status,
     scheduledStart: toIso(row.scheduledStart),
     scheduledEnd: toIso(row.scheduledEnd),

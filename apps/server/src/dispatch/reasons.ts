@@ -18,12 +18,12 @@ export function whyOffered({ why, minutesAway }: Offer, name: string): string {
   }
 }
 
-export function whyWaiting(wait: Wait, nameOf: (agentId: string) => string, now: number): string {
+export function whyWaiting(wait: Wait, nameOf: (agentId: string) => string, now: number, hasTeam: boolean): string {
   switch (wait.why) {
     case 'nobody_available':
       return 'No agent is available.';
     case 'all_asked':
-      return 'No available agent is left to ask.';
+      return hasTeam ? 'No available agent of its team is left to ask.' : 'No available agent is left to ask.';
     case 'shifts_end':
       return 'No available agent can pick it up before their shift ends.';
     case 'too_early':

@@ -82,7 +82,7 @@ async function dispatchOnce(needs: DispatchNeeds, fleet: Fleet): Promise<void> {
   });
   const news = waits.flatMap((wait) => {
     const task = byId.get(wait.taskId);
-    const reason = whyWaiting(wait, (id) => agents.get(id)?.name ?? '', now);
+    const reason = whyWaiting(wait, (id) => agents.get(id)?.name ?? '', now, Boolean(task?.row.teamId));
     return task && task.row.dispatchReason !== reason ? explain(task, reason, NEEDS_A_PERSON.has(wait.why)) : [];
   });
   await inBatches(news, door.submit);
@@ -103,7 +103,7 @@ function offerTo(seen: FleetAgent, waiting: Waiting, chosen: Offer, earlier: num
     decide(ledger) {
       const task = ifUnchanged(ledger, waiting);
       if (!task) return false;
-      const agent = agentForOffer(ledger, task, seen.id);
+      const agent = agentForOffer(ledger, task, seen.id, waiting.isInTeam);
       if (agent instanceof Refusal || agent.changeCounter > seen.changeCounter + earlier) return false;
       ledger.changeTask(task, { missesForgivenAt: waiting.missesForgivenAt });
       offer(ledger, task, agent, SYSTEM, whyOffered(chosen, seen.name));

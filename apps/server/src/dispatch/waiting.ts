@@ -3,11 +3,17 @@ import { dropOf, MINUTE, pickupOf, type Point, toPoint } from '@field-agent/doma
 import type { Reader } from '../db/database.ts';
 import type { Needs } from '../services.ts';
 import type { AssignmentRow, TaskRow } from '../tasks/tables.ts';
+import { type Membership, readMembership } from '../teams/membership.ts';
 import { inSlices } from './slices.ts';
 
 const ASK_AGAIN_AFTER = 2 * MINUTE;
 
-export type Waiting = WaitingTask & { row: TaskRow; timesOffered: number; missesForgivenAt: number };
+export type Waiting = WaitingTask & {
+  row: TaskRow;
+  timesOffered: number;
+  missesForgivenAt: number;
+  isInTeam: Membership;
+};
 
 type Asked = Pick<AssignmentRow, 'agentId' | 'endedAt' | 'endReason'>;
 
@@ -30,6 +36,7 @@ export async function waitingTasks({ db, settings }: Needs<'db' | 'settings'>, n
       .where(db.isAnyOf('taskId', ids))
       .execute();
     const askedFor = Map.groupBy(asked, (each) => each.taskId);
+    const isInTeam = await readMembership(db, 'teamId', [...new Set(rows.flatMap(({ teamId }) => teamId ?? []))]);
     for (const row of rows.filter(({ status }) => status === 'unassigned')) {
       const { id, readyAt, scheduledStart, scheduledEnd } = row;
       waiting.push({
@@ -42,7 +49,8 @@ export async function waitingTasks({ db, settings }: Needs<'db' | 'settings'>, n
         scheduledEnd,
         row,
         timesOffered: askedFor.get(id)?.length ?? 0,
-        ...whoIsOut(row, askedFor.get(id) ?? [], now),
+        isInTeam,
+        ...whoIsOut(row, askedFor.get(id) ?? [], isInTeam, now),
       });
     }
   });
@@ -50,12 +58,19 @@ export async function waitingTasks({ db, settings }: Needs<'db' | 'settings'>, n
 }
 
 /** Who declined is never asked again. Who only missed the request is, once it has gone two minutes without an offer. */
-function whoIsOut(task: TaskRow, asked: Asked[], now: number): Pick<Waiting, 'excludedAgentIds' | 'missesForgivenAt'> {
+function whoIsOut(
+  task: TaskRow,
+  asked: Asked[],
+  isInTeam: Membership,
+  now: number,
+): Pick<Waiting, 'excludedAgentIds' | 'missesForgivenAt'> {
   const lastAsked = Math.max(0, ...asked.map(({ endedAt }) => endedAt ?? now));
   const forgives = (task.nobodyFoundAt ?? lastAsked) + ASK_AGAIN_AFTER <= now;
   const missesForgivenAt = forgives ? lastAsked : task.missesForgivenAt;
   const out = asked.filter(({ endReason, endedAt }) => endReason !== 'expired' || (endedAt ?? 0) > missesForgivenAt);
-  return { missesForgivenAt, excludedAgentIds: new Set(out.map(({ agentId }) => agentId)) };
+  const outIds = new Set(out.map(({ agentId }) => agentId));
+  const withOutsiders = { has: (agentId: string) => outIds.has(agentId) || !isInTeam(task, agentId) };
+  return { missesForgivenAt, excludedAgentIds: task.teamId === null ? outIds : withOutsiders };
 }
 
 export async function recentPickups(db: Reader): Promise<Point[]> {

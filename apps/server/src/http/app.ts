@@ -4,6 +4,8 @@ import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { accountRoutes } from '../accounts/routes.ts';
 import { agentRoutes } from '../agents/routes.ts';
 import { boardRoutes } from '../board/routes.ts';
+import { cashRoutes } from '../cash/routes.ts';
+import { chatRoutes } from '../chat/routes.ts';
 import { dispatchRoutes } from '../dispatch/routes.ts';
 import { importRoutes } from '../imports/routes.ts';
 import { messageRoutes } from '../messages/routes.ts';
@@ -19,6 +21,7 @@ import { syncRoutes } from '../sync/routes.ts';
 import { serveSockets } from '../sync/sockets.ts';
 import { officeTaskRoutes } from '../tasks/office/routes.ts';
 import { taskRoutes } from '../tasks/routes.ts';
+import { teamRoutes } from '../teams/routes.ts';
 import { trackingRoutes } from '../tracking/routes.ts';
 import { uploadRoutes } from '../uploads/routes.ts';
 import { webhookRoutes } from '../webhooks/routes.ts';
@@ -31,6 +34,8 @@ const SUBJECTS = [
   accountRoutes,
   agentRoutes,
   boardRoutes,
+  cashRoutes,
+  chatRoutes,
   dispatchRoutes,
   importRoutes,
   messageRoutes,
@@ -43,6 +48,7 @@ const SUBJECTS = [
   staffRoutes,
   syncRoutes,
   taskRoutes,
+  teamRoutes,
   trackingRoutes,
   uploadRoutes,
   webhookRoutes,

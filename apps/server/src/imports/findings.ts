@@ -6,6 +6,8 @@ import type { SheetSummary } from './sheet/read-sheet.ts';
 const SOURCES: Record<string, SheetField> = {
   externalId: 'orderId',
   templateId: 'template',
+  teamId: 'team',
+  cashToCollect: 'collect',
   customerAddress: 'address',
   scheduledStart: 'start',
   scheduledEnd: 'end',
@@ -32,7 +34,8 @@ export class Findings {
 
   /** For a row that breaks a rule of every task. */
   refuse(row: number, { problem }: Refusal): void {
-    const { field = '', message = '' } = problem.fields?.[0] ?? {};
+    const { field: path = '', message = '' } = problem.fields?.[0] ?? {};
+    const [field = ''] = path.split('.');
     this.reject(row, isSheetField(field) ? field : SOURCES[field], message ? `The value ${message}` : problem.detail);
   }
 

@@ -74,5 +74,6 @@ export function toImportedTask({ order, draft: { row }, taskId }: Drafted, servi
     agentId: null,
     ...detailsOf(row),
     customerEmail: row.customerEmail,
+    teamId: row.teamId,
   };
 }

@@ -6,6 +6,7 @@ import { dayBounds } from '../days.ts';
 import type { Reader } from '../db/database.ts';
 import { invalidField } from '../refusal.ts';
 import type { Needs } from '../services.ts';
+import { detailsOf } from '../tasks/details.ts';
 import { agentNames } from '../tasks/office/view.ts';
 import type { TaskRow } from '../tasks/tables.ts';
 import { type CsvRow, toCsv } from './csv-export.ts';
@@ -57,7 +58,7 @@ export function exportTasks(
   { from, to }: QueryOf<'GET /office/exports/tasks'>,
 ): Readable {
   if (to < from) throw invalidField('to', 'must not be before the first day');
-  const { timeZone, taskTemplates } = settings.current;
+  const { timeZone, taskTemplates, teams } = settings.current;
   // Sweden writes 2027-03-02 09:00:00, which every spreadsheet reads as a time.
   const clock = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
   const time = (at: number | null): string => (at === null ? '' : clock.format(at));
@@ -86,6 +87,9 @@ export function exportTasks(
     'Agent fee': (task) => formatAmount(task.fee, task.currency),
     Currency: (task) => task.currency,
     Notes: (task) => task.dispatchNotes,
+    'Cash to collect': (task) => task.cashCurrency && `${detailsOf(task).cashToCollect} ${task.cashCurrency}`,
+    Barcodes: (task) => task.barcodes && detailsOf(task).barcodes?.join('; '),
+    Team: (task) => teams?.find(({ id }) => id === task.teamId)?.name,
   };
 
   async function* lines(): AsyncGenerator<string> {

@@ -11,7 +11,7 @@ import { type Phone, phonesOf, PUSH, sendPush } from './push.ts';
 /** How long a push about scheduled tasks waits for more of them, so that a round rings once. */
 const GATHERS_FOR = 3 * SECOND;
 
-type News = { kind: Exclude<Push['data']['kind'], 'test'>; assignment: Task };
+type News = { kind: Exclude<Push['data']['kind'], 'chat' | 'test'>; assignment: Task };
 type Timing = Pick<Push, 'collapseId' | 'expiresAt'>;
 
 const ROUND_PUSH: JobKind<{ phone: Phone; timing: Timing }> = { name: 'send_round_push' };

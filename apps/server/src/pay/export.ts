@@ -5,11 +5,21 @@ import type { Reader } from '../db/database.ts';
 import { toCsv } from '../imports/csv-export.ts';
 import { toStoredPayLine } from './lines.ts';
 
-export function totalsCsv({ lastDay, statements }: Payday): string {
+export function totalsCsv({ lastDay, statements, cashHeld }: Payday): string {
+  const cashOf = new Map(
+    cashHeld.map(({ agentId, totals }) => [
+      agentId,
+      totals.map(({ amount, currency }) => `${currency} ${amount}`).join(', '),
+    ]),
+  );
+  const ifCash = (cell: string): string[] => (cashOf.size > 0 ? [cell] : []);
   return toCsv([
-    ['Agent', 'Agent ID', 'Up to', 'Amount', 'Currency', 'Paid'],
+    ['Agent', 'Agent ID', 'Up to', 'Amount', 'Currency', 'Paid', ...ifCash('Cash still held')],
     ...statements.flatMap(({ agentName, agentId, totals, paidAt }) =>
-      totals.map(({ amount, currency }) => [agentName, agentId, lastDay, amount, currency, paidAt ? 'yes' : 'no']),
+      totals.map(({ amount, currency }, index) => {
+        const cash = ifCash(index === 0 ? (cashOf.get(agentId) ?? '') : '');
+        return [agentName, agentId, lastDay, amount, currency, paidAt ? 'yes' : 'no', ...cash];
+      }),
     ),
   ]);
 }

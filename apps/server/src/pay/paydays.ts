@@ -1,6 +1,7 @@
 import type { AgentEarnings, BodyOf, Payday, ReplyOf } from '@field-agent/contract';
 import { localDate, toIso } from '@field-agent/domain';
 import { lockAgents, nextVersion, saveAgents } from '../agents/locks.ts';
+import { listCashHolders } from '../cash/queries.ts';
 import type { Reader, Transaction } from '../db/database.ts';
 import { invalidField, notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
@@ -102,5 +103,10 @@ export async function getPayday(db: Reader, id: string): Promise<Payday> {
     agentId: row.agentId,
     agentName: nameOf(row.agentId),
   }));
-  return { ...payday, closedAt: toIso(payday.closedAt), statements: statements.sort(byAgentName) };
+  return {
+    ...payday,
+    closedAt: toIso(payday.closedAt),
+    statements: statements.sort(byAgentName),
+    cashHeld: await listCashHolders(db),
+  };
 }

@@ -1,3 +1,4 @@
+import { listCashHolders } from '../cash/queries.ts';
 import type { Router } from '../http/router.ts';
 import { offerAsCsv } from '../imports/csv-export.ts';
 import type { Services } from '../services.ts';
@@ -28,6 +29,7 @@ export function payRoutes(route: Router, services: Services): void {
 
   route('GET /office/paydays/next', async ({ query }) => ({
     agents: await unclaimedEarnings(db, query.lastDay),
+    cashHeld: await listCashHolders(db),
     unpaidTrips: await listUnpaidTrips(db, query.lastDay),
   }));
   route('POST /office/paydays', ({ body }) => closePayday(services, body.lastDay));

@@ -1,5 +1,6 @@
 import { type CustomerTask, MOST_TASKS_PER_ERASURE } from '@field-agent/contract';
 import { parseIdentifier, toIso, withholdCustomerData } from '@field-agent/domain';
+import { eraseFromChat } from '../chat/threads.ts';
 import { forgetPins } from '../places/pins.ts';
 import { nameKey } from '../plain-text.ts';
 import { notFound, Refusal } from '../refusal.ts';
@@ -18,6 +19,8 @@ const NO_CUSTOMER = {
   dropLat: null,
   dropLng: null,
   dispatchNotes: '',
+  pin: null,
+  wrongPins: null,
 };
 
 export async function findCustomerTasks(
@@ -61,6 +64,7 @@ export function eraseCustomers({ db, door, newId }: Needs<'db' | 'door' | 'newId
     await forgetPins(tx, addresses);
     await eraseFromDeliveries(tx, taskIds);
     await eraseTrackingLinks(tx, taskIds);
+    await eraseFromChat(tx, taskIds);
     return taskIds.length;
   });
 }

@@ -2,6 +2,16 @@ import type { Business } from '@field-agent/contract';
 import type { Needs } from '../services.ts';
 
 export function describeBusiness({ settings, config }: Needs<'settings' | 'config'>): Business {
-  const { name, timeZone, region, currency, support, signupTemplate, failureReasons } = settings.current;
-  return { name, timeZone, region, currency, support, signupTemplate, failureReasons, mapStyleUrl: config.mapStyleUrl };
+  const { name, timeZone, region, currency, support, signupTemplate, failureReasons, hasChat } = settings.current;
+  return {
+    name,
+    timeZone,
+    region,
+    currency,
+    support,
+    signupTemplate,
+    failureReasons,
+    hasChat,
+    mapStyleUrl: config.mapStyleUrl,
+  };
 }

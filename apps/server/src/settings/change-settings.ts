@@ -1,4 +1,5 @@
 import type { BodyOf, Settings, SignupTemplate, SupportInfo } from '@field-agent/contract';
+import type { TemplateField } from '@field-agent/domain';
 import { isWebAddress } from '../config.ts';
 import { readAmount, readEmail, readPhone } from '../http/typed-values.ts';
 import { invalidField } from '../refusal.ts';
@@ -12,7 +13,8 @@ export function changeSettings(
   return save(needs, (current) => {
     const next = { ...current, ...change };
     refuseRepeats('taskTemplates', 'id', next.taskTemplates);
-    next.taskTemplates.forEach(({ baseFee = '0', feePerKm = '0' }, index) => {
+    next.taskTemplates.forEach(({ baseFee = '0', feePerKm = '0', requires }, index) => {
+      checkFields(`taskTemplates.${index}.requires.fields`, requires?.fields ?? []);
       readAmount(`taskTemplates.${index}.baseFee`, baseFee, next.currency);
       readAmount(`taskTemplates.${index}.feePerKm`, feePerKm, next.currency);
     });
@@ -24,10 +26,7 @@ export async function setSignupTemplate(
   needs: Needs<'db' | 'settings' | 'newId'>,
   { name, fields }: BodyOf<'PUT /office/signup-template'>,
 ): Promise<SignupTemplate> {
-  refuseRepeats('fields', 'key', fields);
-  const emptyDropdown = fields.findIndex((field) => field.type === 'dropdown' && !field.options?.length);
-  if (emptyDropdown >= 0) throw invalidField(`fields.${emptyDropdown}.options`, 'needs at least one option');
-
+  checkFields('fields', fields);
   const withOptions = fields.map((field) => ({ options: [], ...field }));
   const saved = await save(needs, ({ signupTemplate }) => ({
     signupTemplate: { id: signupTemplate.id ?? needs.newId(), name, fields: withOptions },
@@ -42,6 +41,12 @@ async function save(
   await db.write((tx) => writeSettings(tx, change));
   await settings.reload();
   return settings.current;
+}
+
+function checkFields(path: string, fields: TemplateField[]): void {
+  refuseRepeats(path, 'key', fields);
+  const emptyDropdown = fields.findIndex((field) => field.type === 'dropdown' && !field.options?.length);
+  if (emptyDropdown >= 0) throw invalidField(`${path}.${emptyDropdown}.options`, 'needs at least one option');
 }
 
 function readSupport(support: SupportInfo, region: string): SupportInfo {

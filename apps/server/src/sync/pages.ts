@@ -1,6 +1,8 @@
 import type { SyncPage } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
 import { getAgent } from '../agents/queries.ts';
+import { cashBetween } from '../cash/queries.ts';
+import { chatBetween } from '../chat/queries.ts';
 import type { Reader } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import { toStoredPayLine } from '../pay/lines.ts';
@@ -16,16 +18,22 @@ const VERSIONS_PER_PAGE = 1000;
 /** The phone has every row whose version is above `oldest` and up to `newest`. */
 type Cursor = { epoch: string; newest: number; oldest: number; settingsVersion: number };
 
-type Rows = Pick<SyncPage, 'payLines' | 'statements'> & { tasks: StoredAssignment[] };
+type Rows = Pick<SyncPage, 'payLines' | 'statements' | 'cash' | 'chat'> & { tasks: StoredAssignment[] };
 
-/** Most pages hold no pay, and the newest versions spare them those queries. */
-type Counters = { agentId: string; newestPayLine: number; newestStatement: number };
+/** Most pages hold no pay, cash or chat, and the newest versions spare them those queries. */
+type Counters = {
+  agentId: string;
+  newestPayLine: number;
+  newestStatement: number;
+  newestCash: number;
+  newestChat: number;
+};
 
 /** Each of its tasks is JSON already. */
 type Page = Omit<SyncPage, 'tasks'> & { tasks: string[] };
 
 const countersOf = prepared(({ query }, agentId: string) => {
-  const newestIn = (table: 'payLines' | 'statements') =>
+  const newestIn = (table: 'payLines' | 'statements' | 'cashEntries' | 'chatMessages') =>
     query
       .selectFrom(table)
       .select(({ fn, lit }) => fn.coalesce(fn.max('version'), lit(0)).as('newest'))
@@ -35,6 +43,7 @@ const countersOf = prepared(({ query }, agentId: string) => {
     .selectFrom('agents')
     .select(['id as agentId', 'changeCounter', 'version'])
     .select([newestIn('payLines').as('newestPayLine'), newestIn('statements').as('newestStatement')])
+    .select([newestIn('cashEntries').as('newestCash'), newestIn('chatMessages').as('newestChat')])
     .where('id', '=', agentId);
 });
 const openAssignments = prepared(({ query }, agentId: string) =>
@@ -117,10 +126,12 @@ function parseCursor(text: string): Cursor {
 
 async function rowsBetween(db: Reader, counters: Counters, above: number, upTo: number): Promise<Rows> {
   if (upTo <= above) return { tasks: [], payLines: [], statements: [] };
-  const { agentId, newestPayLine, newestStatement } = counters;
+  const { agentId, newestPayLine, newestStatement, newestCash, newestChat } = counters;
   return {
     payLines: newestPayLine > above ? (await payLinesBetween(db, agentId, above, upTo)).map(toStoredPayLine) : [],
     statements: newestStatement > above ? await statementsBetween(db, agentId, above, upTo) : [],
+    cash: newestCash > above ? await cashBetween(db, agentId, above, upTo) : undefined,
+    chat: newestChat > above ? await chatBetween(db, agentId, above, upTo) : undefined,
     // Last, so that the bulk of a page is not held in memory while other queries wait.
     tasks: await assignmentsBetween(db, agentId, above, upTo),
   };

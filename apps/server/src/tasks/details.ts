@@ -1,5 +1,6 @@
 import type { Settings, Task, TaskDetails, TaskEdit, TaskTemplate } from '@field-agent/contract';
 import {
+  barcodeKey,
   distanceMetres,
   dropOf,
   type FirstPickup,
@@ -35,6 +36,12 @@ export function detailsOf(task: DetailColumns): TaskDetails {
     fee: formatAmount(task.fee, task.currency),
     currency: task.currency,
     dispatchNotes: task.dispatchNotes,
+    ...(task.cashToCollect !== null &&
+      task.cashCurrency !== null && {
+        cashToCollect: formatAmount(task.cashToCollect, task.cashCurrency),
+        cashCurrency: task.cashCurrency,
+      }),
+    ...(task.barcodes !== null && { barcodes: JSON.parse(task.barcodes) as string[] }),
   };
 }
 
@@ -49,6 +56,14 @@ export function detailsForAgent(
 ): TaskDetails & Pick<Task, 'templateName' | 'serviceVisit'> {
   const template = findTemplate(settings, task.templateId);
   return { ...detailsOf(task), templateName: template?.name ?? null, serviceVisit: template?.serviceVisit ?? false };
+}
+
+/** Only what is switched on, so that a plain task carries nothing. */
+export function requirementsOf(task: DetailColumns, settings: Settings): Task['requires'] {
+  const { fields = [], ...switches } = findTemplate(settings, task.templateId)?.requires ?? {};
+  const on = Object.entries(switches).filter(([, isOn]) => isOn);
+  if (on.length + fields.length === 0) return undefined;
+  return { ...Object.fromEntries(on), ...(fields.length > 0 && { fields, region: settings.region }) };
 }
 
 export function findTemplate(settings: Settings, id: string | null | undefined): TaskTemplate | undefined {
@@ -70,6 +85,8 @@ export function readDetails(
   if (given.templateId && !template && given.templateId !== stored?.templateId) {
     throw invalidField('templateId', 'names no task template');
   }
+  if (sent.teamId && !settings.teams?.some(({ id }) => id === sent.teamId))
+    throw invalidField('teamId', 'names no team');
   const places = readPlaces(given, settings.region);
   const currency = given.currency ?? settings.currency;
   const feeTemplate = currency === settings.currency ? template : undefined;
@@ -84,6 +101,9 @@ export function readDetails(
     fee: given.fee === undefined ? defaultFee(feeTemplate, places, currency) : readAmount('fee', given.fee, currency),
     currency,
     dispatchNotes: given.dispatchNotes?.trim() ?? '',
+    ...readCash(given, currency),
+    barcodes: readBarcodes(given),
+    teamId: given.teamId ?? null,
     customerEmail: readEmail('customerEmail', given.customerEmail) ?? '',
   };
 }
@@ -95,9 +115,21 @@ export function whatStillHolds(stored: DetailColumns, sent: TaskEdit): TaskEdit 
   return {
     ...detailsOf(stored),
     customerEmail: stored.customerEmail,
+    teamId: stored.teamId,
     ...(changes('customerAddress') && { dropLat: null, dropLng: null }),
     ...(changes('pickupAddress') && { pickupLat: null, pickupLng: null }),
   };
+}
+
+function readCash(given: TaskEdit, taskCurrency: string): Pick<DetailColumns, 'cashToCollect' | 'cashCurrency'> {
+  const cashCurrency = given.cashCurrency ?? taskCurrency;
+  const cashToCollect = readAmount('cashToCollect', given.cashToCollect ?? '0', cashCurrency);
+  return cashToCollect > 0 ? { cashToCollect, cashCurrency } : { cashToCollect: null, cashCurrency: null };
+}
+
+function readBarcodes({ barcodes }: TaskEdit): string | null {
+  const distinct = new Map(barcodes?.map((code) => [barcodeKey(code), code.trim()]));
+  return distinct.size > 0 ? JSON.stringify([...distinct.values()]) : null;
 }
 
 function readPlaces(given: TaskEdit, region: string): TaskPlaces {

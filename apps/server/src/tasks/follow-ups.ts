@@ -1,3 +1,4 @@
+import { recordCollections } from '../cash/collections.ts';
 import type { Transaction } from '../db/database.ts';
 import { queuePushes } from '../messages/task-pushes.ts';
 import { eraseLatecomers } from '../privacy/evidence.ts';
@@ -6,6 +7,7 @@ import type { Needs } from '../services.ts';
 import { sendTrackingLinks } from '../tracking/links.ts';
 import { queueTaskEvents } from '../webhooks/events.ts';
 import { scheduleExpiries } from './expiry.ts';
+import { settleMendedProofs } from './late-evidence.ts';
 import type { Ledger } from './ledger.ts';
 
 export type FollowUpNeeds = Needs<'config' | 'newId' | 'publicUrl' | 'webhooks'>;
@@ -17,6 +19,8 @@ export type FollowUpNeeds = Needs<'config' | 'newId' | 'publicUrl' | 'webhooks'>
 export async function followUp(tx: Transaction, ledger: Ledger, needs: FollowUpNeeds): Promise<void> {
   await scheduleExpiries(tx, ledger);
   await recordProofFiles(tx, ledger);
+  await recordCollections(tx, ledger);
+  await settleMendedProofs(tx, ledger);
   await eraseLatecomers(tx, ledger);
   await queuePushes(tx, ledger);
   await sendTrackingLinks(tx, ledger, needs);

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Step, Task } from '@field-agent/contract';
 import { type Action, eventTime, toProof, uploadKeysOf } from '@field-agent/domain';
+import type { Transaction } from '../db/database.ts';
 import type { Refusal } from '../refusal.ts';
 import type { Ledger } from './ledger.ts';
 import type { LateEvidenceRow } from './tables.ts';
@@ -33,9 +34,27 @@ export function keepAsEvidence(
   ledger: Ledger,
   whose: Pick<LateEvidenceRow, 'taskId' | 'assignmentId' | 'agentId'>,
   assignment: Task | undefined,
-  action: Action,
+  action: Action & { cause: string },
 ): void {
   const previous = assignment?.events.findLast(({ by, status }) => by === 'agent' || status === 'assigned');
-  const kept = { ...action, at: eventTime(action, previous) };
+  const kept = {
+    ...action,
+    at: eventTime(action, previous),
+    proof: action.proof && { ...action.proof, pin: undefined },
+  };
   ledger.lateEvidence.push({ id: ledger.newId(), ...whose, action: JSON.stringify(kept), resolution: null });
+}
+
+/** A completion that was turned away needs no decision once a later one has been paid. */
+export async function settleMendedProofs(tx: Transaction, { happenings }: Ledger): Promise<void> {
+  for (const happening of happenings) {
+    if (happening.kind !== 'stepped' || happening.event.status !== 'successful') continue;
+    const { id: taskId, assignmentId, requires, cashToCollect } = happening.assignment;
+    if (!requires && !cashToCollect) continue;
+    await tx.query
+      .updateTable('lateEvidence')
+      .set({ resolution: 'paid' })
+      .where((where) => where.and({ taskId, assignmentId }))
+      .execute();
+  }
 }

@@ -14,7 +14,9 @@ import {
 import { type LockedAgent, MISSES_BEFORE_UNAVAILABLE, nextVersion } from '../agents/locks.ts';
 import { toPayLineRow } from '../pay/lines.ts';
 import { invalidField, Refusal } from '../refusal.ts';
-import { detailsForAgent, firstPickupOf } from './details.ts';
+import type { Membership } from '../teams/membership.ts';
+import { drawPinIfNeeded } from '../tracking/pin.ts';
+import { detailsForAgent, firstPickupOf, requirementsOf } from './details.ts';
 import type { Ledger } from './ledger.ts';
 import type { TaskRow } from './tables.ts';
 
@@ -28,11 +30,17 @@ export function actionNow(ledger: Ledger, status: Action['status'], actor: Actor
 }
 
 /** The agent, if the task may be offered to them. */
-export function agentForOffer(ledger: Ledger, task: TaskRow, agentId: string): LockedAgent | Refusal {
+export function agentForOffer(
+  ledger: Ledger,
+  task: TaskRow,
+  agentId: string,
+  isInTeam: Membership,
+): LockedAgent | Refusal {
   const agent = ledger.agent(agentId);
   if (!agent) return invalidField('agentId', 'names no agent');
   if (agent.state !== 'approved') return new Refusal('agent_not_approved');
   if (task.kind === 'on_demand' && !agent.available) return new Refusal('agent_unavailable');
+  if (!isInTeam(task, agentId)) return new Refusal('agent_not_in_team');
   return agent;
 }
 
@@ -46,6 +54,7 @@ export function offer(ledger: Ledger, task: TaskRow, agent: LockedAgent, actor: 
     kind: task.kind,
     status: 'assigned',
     ...detailsForAgent(task, ledger.settings),
+    requires: requirementsOf(task, ledger.settings),
     requestExpiresAt: toIso(requestDeadline(ledger, task)),
     events: [{ ...actionNow(ledger, 'assigned', actor), taskId: task.id }],
     proof: null,
@@ -60,6 +69,7 @@ export function offer(ledger: Ledger, task: TaskRow, agent: LockedAgent, actor: 
   });
   const { assignmentId, agentId } = assignment;
   ledger.changeTask(task, { status: 'assigned', agentId, assignmentId, nobodyFoundAt: null, dispatchReason });
+  drawPinIfNeeded(ledger, task, assignment);
   ledger.happenings.push({ kind: 'offered', task, assignment });
   return assignment;
 }

@@ -3,7 +3,15 @@ import type { TaskStatus } from '@field-agent/domain';
 import { sql } from 'kysely';
 import { type Flag, primary, required, type SchemaTools } from '../db/schema.ts';
 
-export type DetailColumns = Omit<TaskDetails, 'scheduledStart' | 'scheduledEnd' | 'readyAt' | 'fee'> & {
+export type DetailColumns = Omit<
+  TaskDetails,
+  'scheduledStart' | 'scheduledEnd' | 'readyAt' | 'fee' | 'cashToCollect' | 'cashCurrency' | 'barcodes'
+> & {
+  cashToCollect: number | null;
+  cashCurrency: string | null;
+  /** JSON. */
+  barcodes: string | null;
+  teamId: string | null;
   scheduledStart: number;
   scheduledEnd: number;
   readyAt: number | null;
@@ -33,6 +41,9 @@ export type TaskRow = TaskState &
     kind: Task['kind'];
     /** JSON. Set by the first handover. */
     firstPickup: string | null;
+    pin: string | null;
+    /** JSON. */
+    wrongPins: string | null;
     nobodyFoundAt: number | null;
     /** Agents who only missed a request up to this time may be asked again. */
     missesForgivenAt: number;
@@ -125,6 +136,12 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('dispatchNotes', 'text', required)
     .addColumn('requestExpiresAt', 'bigint')
     .addColumn('firstPickup', 'text')
+    .addColumn('cashToCollect', 'bigint')
+    .addColumn('cashCurrency', 'text')
+    .addColumn('barcodes', 'text')
+    .addColumn('teamId', key)
+    .addColumn('pin', 'text')
+    .addColumn('wrongPins', 'text')
     .addColumn('nobodyFoundAt', 'bigint')
     .addColumn('missesForgivenAt', 'bigint', required)
     .addColumn('dispatchReason', 'text', required)

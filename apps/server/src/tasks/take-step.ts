@@ -1,9 +1,20 @@
 import type { Receipt, Step, Task } from '@field-agent/contract';
-import { type Action, nextStatus, toIso, uploadKeysOf, withholdWhenDue } from '@field-agent/domain';
+import {
+  type Action,
+  applyAction,
+  findProofGaps,
+  nextStatus,
+  toIso,
+  uploadKeysOf,
+  withholdWhenDue,
+} from '@field-agent/domain';
 import type { Caller } from '../accounts/callers.ts';
 import { endOfLogin } from '../accounts/logins.ts';
-import { notFound, Refusal } from '../refusal.ts';
+import { excuseEarlierAmount } from '../cash/collections.ts';
+import { readAmount } from '../http/typed-values.ts';
+import { invalidFields, notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
+import { awaitsPin, refuseWrongPin } from '../tracking/pin.ts';
 import { missingUpload } from '../uploads/queries.ts';
 import { newestOf } from './assignments.ts';
 import { expireIfDue } from './expiry.ts';
@@ -24,6 +35,7 @@ export async function handInStep(needs: StepNeeds, caller: Caller, request: Agen
 
 export function takeStep({ door, settings }: StepNeeds, request: AgentStep, offeredBy?: string): Promise<Stepped> {
   const { taskId, agentId, actionId, follows, proof } = request;
+  if (proof?.cash) readAmount('proof.cash.amount', proof.cash.amount, proof.cash.currency);
   return door.submit({
     taskId,
     agentId,
@@ -57,10 +69,18 @@ function answerOnce(ledger: Ledger, request: AgentStep, wasRestored: boolean): R
   const missing = assignmentId && missingUpload(ledger.uploads, agentId, uploadKeysOf(proof));
   if (missing) return missing;
 
-  const action = toAction(ledger, { ...request, note: noteOf(request, assignment) });
+  const action = toAction(ledger, {
+    ...request,
+    note: noteOf(request, assignment),
+    proof: proofOf(request, assignment),
+  });
   const refusal = tryStep(ledger, assignment, action);
   const kept = refusal !== undefined && assignmentId !== undefined && isWorthKeeping(request, assignment, refusal);
-  if (kept) keepAsEvidence(ledger, { taskId: request.taskId, assignmentId, agentId }, assignment, action);
+  if (kept)
+    keepAsEvidence(ledger, { taskId: request.taskId, assignmentId, agentId }, assignment, {
+      ...action,
+      cause: refusal.problem.code,
+    });
   if (!actionId) return refusal;
 
   const receipt = newReceipt({ agentId, actionId, body: request, refusal, kept, now: ledger.now });
@@ -74,15 +94,34 @@ function tryStep(ledger: Ledger, assignment: Task | undefined, action: Action): 
   if (ledger.agentOf(assignment).state !== 'approved') return new Refusal('agent_deactivated');
   if (assignment.endReason === 'expired') return new Refusal('request_expired');
 
-  const outcome = step(ledger, task, assignment, action);
+  const bringsPin =
+    action.status === 'successful' && awaitsPin(assignment) && applyAction(assignment, action).kind === 'applied';
+  const wrongPin = bringsPin && refuseWrongPin(ledger, task, action.proof?.pin ?? '');
+  if (wrongPin) return wrongPin;
+
+  const outcome = step(ledger, task, bringsPin ? { ...assignment, pinConfirmed: true } : assignment, action);
   if (outcome.kind === 'applied') return undefined;
   if (outcome.code === 'proof_required')
     return new Refusal(outcome.code, 'A successful task needs a photo or a signature in its proof');
   if (outcome.code === 'reason_required') return new Refusal(outcome.code, 'A failed task needs proof.failureReason');
+  if (outcome.code === 'proof_incomplete') return incompleteProof(assignment, action);
   if (outcome.code !== 'invalid_step') return new Refusal(outcome.code);
   const next = nextStatus(assignment.status);
   const hint = next ? `; its next step is ${next}` : '';
   return new Refusal(outcome.code, `The task is ${assignment.status}, so it cannot become ${action.status}${hint}`);
+}
+
+function incompleteProof(assignment: Task, { proof = {} }: Action): Refusal {
+  const fields = Object.entries(findProofGaps(assignment, proof)).map(([path, fault = '']) => ({
+    field: `proof.${path}`,
+    message: `is ${fault.replaceAll('_', ' ')}`,
+  }));
+  return new Refusal('proof_incomplete', invalidFields(fields).message, { fields });
+}
+
+function proofOf({ status, proof, follows }: Step, assignment: Task | undefined): Step['proof'] {
+  const isQueuedSuccess = status === 'successful' && follows !== undefined;
+  return proof && assignment && isQueuedSuccess ? excuseEarlierAmount(proof, assignment) : proof;
 }
 
 function ownAssignment(ledger: Ledger, { taskId, agentId, assignmentId }: AgentStep): Task | undefined {
@@ -104,7 +143,7 @@ function noteOf({ note, shownFee }: Step, assignment: Task | undefined): Step['n
   return `Accepted at ${amount} ${currency}, before the new fee reached the phone. ${note ?? ''}`.trim();
 }
 
-function toAction(ledger: Ledger, { actionId, status, at, lat, lng, note, proof }: Step): Action {
+function toAction(ledger: Ledger, { actionId, status, at, lat, lng, note, barcodes, proof }: Step): Action {
   return {
     id: actionId ?? ledger.newId(),
     status,
@@ -113,6 +152,7 @@ function toAction(ledger: Ledger, { actionId, status, at, lat, lng, note, proof 
     by: 'agent',
     ...(typeof lat === 'number' && typeof lng === 'number' && { lat, lng }),
     ...(note && { note }),
+    ...(barcodes?.length && { barcodes }),
     ...(proof && { proof }),
   };
 }

@@ -14,6 +14,7 @@ import type { Needs } from '../services.ts';
 import { assignmentsOf } from '../tasks/assignments.ts';
 import type { TaskRow } from '../tasks/tables.ts';
 import { refuseIfExpired } from './links.ts';
+import { awaitsPin } from './pin.ts';
 
 const POSITION_FRESH_FOR = 5 * MINUTE;
 
@@ -41,6 +42,7 @@ export async function track(needs: Needs<'db' | 'clock' | 'settings'>, token: st
     scheduledStart: toIso(task.scheduledStart),
     scheduledEnd: toIso(task.scheduledEnd),
     doneAt: (stage === 'done' && assignment?.events.find(({ status }) => status === 'delivered')?.at) || null,
+    pin: (assignment && awaitsPin(assignment) && task.pin) || undefined,
     ride: stage === 'on_the_way' && assignment ? await rideTo(needs, assignment) : null,
   };
 }

@@ -18,14 +18,14 @@ function toEvent(happening: Happening): WebhookEvent | [] {
   const named = nameOf(happening);
   if (!named) return [];
   const { task } = happening;
-  const { id, serviceCode, externalId, kind, customerEmail } = task;
+  const { id, serviceCode, externalId, kind, teamId, customerEmail } = task;
   const assignment = 'assignment' in happening ? happening.assignment : undefined;
   const { agentId = null, assignmentId = null } = (happening.kind === 'cancelled' ? task : assignment) ?? {};
   return {
     type: named.type,
     taskId: id,
     serviceCode,
-    facts: { id, serviceCode, externalId, kind, status: named.status, agentId, assignmentId },
+    facts: { id, serviceCode, externalId, kind, status: named.status, teamId, agentId, assignmentId },
     personal: {
       ...detailsOf(task),
       customerEmail,

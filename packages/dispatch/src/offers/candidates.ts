@@ -22,7 +22,7 @@ export function byLongestWait({ agent: a }: Schedule, { agent: b }: Schedule): n
 export function createFinder(
   fleet: Outlook[],
   market: Market,
-): (order: Order, excluded: ReadonlySet<string>) => Schedule[] {
+): (order: Order, excluded: Pick<ReadonlySet<string>, 'has'>) => Schedule[] {
   const soonestArrival = createArrivalBound(fleet);
   const schedules = new Map<Outlook, Schedule>();
   const claimed = new Set<Schedule>();

@@ -11,7 +11,7 @@ export type DispatchTask = {
   scheduledEnd: number;
 };
 
-export type WaitingTask = DispatchTask & { excludedAgentIds: ReadonlySet<string> };
+export type WaitingTask = DispatchTask & { excludedAgentIds: Pick<ReadonlySet<string>, 'has'> };
 export type HeldTask = DispatchTask & { status: TaskStatus; statusAt: number };
 
 export type AvailableAgent = {

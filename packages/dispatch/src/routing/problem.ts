@@ -10,7 +10,13 @@ export const FINISH_WEIGHT = 0.25;
 export const START_BEGINS: number = -STOP_MINUTES;
 
 /** One task's stops, by number: `first` comes before `second`, on the same route. With a `rider`, on theirs. */
-export type Job = { first: number; second: number | null; rider: Rider | undefined };
+export type Job = {
+  first: number;
+  second: number | null;
+  rider: Rider | undefined;
+  /** The only routes that may take it, and how many stops each of them may then have. */
+  team?: { routes: number[]; mostStopsEach: number };
+};
 
 export type Rider = { start: number; metresPerMinute: number; shiftEnd: number };
 

@@ -71,7 +71,7 @@ function createRecreate(
     let chosen = 0;
     for (const index of among) {
       const route = routes[index]!;
-      if (job.rider ? job.rider !== route.rider : route.stops.length >= problem.mostStopsEach) continue;
+      if (job.rider ? job.rider !== route.rider : route.stops.length >= (job.team ?? problem).mostStopsEach) continue;
       const insertion = cheapestInsertion(problem, route, job, best?.cost ?? limit);
       if (!insertion) continue;
       best = insertion;
@@ -88,7 +88,12 @@ function createRecreate(
     // Jobs with no choice of rider go first, so that the others see how much room is left.
     for (const job of jobs) if (job.rider) insert(routes, job, everyRoute, Infinity);
     for (const job of jobs) {
-      if (job.rider || (!wide && insert(routes, job, routesNear(job), LATE_WEIGHT))) continue;
+      if (!job.team || insert(routes, job, job.team.routes, Infinity)) continue;
+      // Its members are full of other work, and nobody else may take it.
+      insert(routes, { ...job, team: { ...job.team, mostStopsEach: Infinity } }, job.team.routes, Infinity);
+    }
+    for (const job of jobs) {
+      if (job.rider || job.team || (!wide && insert(routes, job, routesNear(job), LATE_WEIGHT))) continue;
       insert(routes, job, everyRoute, Infinity);
     }
     return routes;

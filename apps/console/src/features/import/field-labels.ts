@@ -34,11 +34,13 @@ const LABELS: Record<Exclude<SheetField, 'ignore'>, [group: string, label: strin
   orderId: ['Order', 'Order id'],
   notes: ['Order', 'Notes'],
   template: ['Order', 'Task template'],
+  team: ['Order', 'Team'],
   stopType: ['Order', 'Pickup or delivery'],
   status: ['Order', 'Order status'],
   cancelledAt: ['Order', 'Cancelled at'],
   item: ['Goods', 'Item'],
   quantity: ['Goods', 'Quantity'],
+  barcodes: ['Goods', 'Barcodes'],
   itemStatus: ['Goods', 'Item status'],
   itemShips: ['Goods', 'Item needs shipping'],
 };

@@ -16,6 +16,7 @@ const PURPOSES: Record<MessagePurpose, string> = {
   assigned: 'Scheduled tasks',
   edited: 'Edit',
   cancelled: 'Cancellation',
+  chat: 'Chat',
   test: 'Test',
 };
 

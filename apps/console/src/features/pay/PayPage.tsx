@@ -10,6 +10,7 @@ import { Empty } from '../../ui/Empty.tsx';
 import { useFormat } from '../../ui/format.ts';
 import { Loaded } from '../../ui/Loaded.tsx';
 import { Page, Section } from '../../ui/Page.tsx';
+import { CashHeld } from '../cash/CashHeld.tsx';
 import { AdjustmentDialog } from './AdjustmentDialog.tsx';
 import { EarningsTable } from './EarningsTable.tsx';
 import { PaydayDialog } from './PaydayDialog.tsx';
@@ -31,6 +32,7 @@ export function PayPage(): ReactNode {
   return (
     <Page title="Pay" description="The same figures that agents see on their phones." actions={actions}>
       <Earnings />
+      <CashHeld />
       {isOwner && <Statements />}
       {dialog === 'adjustment' && <AdjustmentDialog onClose={closeDialog} />}
       {dialog === 'payday' && <PaydayDialog onClose={closeDialog} />}

@@ -6,6 +6,7 @@ import { counted, useFormat } from '../../ui/format.ts';
 import { Loaded } from '../../ui/Loaded.tsx';
 import { Section } from '../../ui/Page.tsx';
 import { ServiceCode } from '../../ui/ServiceCode.tsx';
+import { CashTable } from '../cash/CashHeld.tsx';
 import { EarningsTable } from './EarningsTable.tsx';
 import { exportPayday } from './exports.ts';
 import { Totals } from './Totals.tsx';
@@ -13,7 +14,7 @@ import { Totals } from './Totals.tsx';
 export function PaydayDialog({ onClose }: { onClose: () => void }): ReactNode {
   const today = useFormat().today();
   const [lastDay, setLastDay] = useState(today);
-  const preview = useApi('GET /office/paydays/next', { query: { lastDay } }, ['pay']);
+  const preview = useApi('GET /office/paydays/next', { query: { lastDay } }, ['pay', 'cash']);
   const close = useWrite('POST /office/paydays', {
     onSuccess(payday) {
       exportPayday(payday, 'totals');
@@ -33,7 +34,7 @@ export function PaydayDialog({ onClose }: { onClose: () => void }): ReactNode {
           onChange={({ currentTarget }) => currentTarget.value && setLastDay(currentTarget.value)}
         />
         <Loaded query={preview}>
-          {({ agents, unpaidTrips }) => (
+          {({ agents, unpaidTrips, cashHeld }) => (
             <>
               {unpaidTrips.length > 0 && (
                 <Section
@@ -47,6 +48,11 @@ export function PaydayDialog({ onClose }: { onClose: () => void }): ReactNode {
                       ))}
                     </Table.Tbody>
                   </Table>
+                </Section>
+              )}
+              {cashHeld.length > 0 && (
+                <Section title="Cash still held" description="It is not taken from their pay.">
+                  <CashTable holders={cashHeld} />
                 </Section>
               )}
               <Section

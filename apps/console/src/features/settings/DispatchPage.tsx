@@ -18,9 +18,9 @@ function forEachVehicle<From, To>(
 }
 
 export function DispatchPage(): ReactNode {
-  const { dispatchMode, offerSeconds, sendTrackingLinks, vehicleSpeeds } = useSettings();
+  const { dispatchMode, offerSeconds, sendTrackingLinks, vehicleSpeeds, hasChat = false } = useSettings();
   const editing = useSettingsForm(
-    { dispatchMode, offerSeconds, sendTrackingLinks, vehicleSpeeds: forEachVehicle(vehicleSpeeds, String) },
+    { dispatchMode, offerSeconds, sendTrackingLinks, hasChat, vehicleSpeeds: forEachVehicle(vehicleSpeeds, String) },
     (values) => ({
       ...values,
       vehicleSpeeds: forEachVehicle(values.vehicleSpeeds, (typed) => Number(typed.replace(',', '.'))),
@@ -71,6 +71,13 @@ export function DispatchPage(): ReactNode {
               />
             ))}
           </SimpleGrid>
+        </Section>
+        <Section title="Agents">
+          <Switch
+            label="Chat with agents"
+            description="Adds a thread with dispatch to the app, and a Chat page here."
+            {...inputOf('hasChat', { type: 'checkbox' })}
+          />
         </Section>
         <Section title="Customers">
           <Switch

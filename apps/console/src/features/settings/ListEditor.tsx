@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 type Props<Values> = {
   form: UseFormReturnType<Values>;
-  path: keyof Values & string;
+  path: string;
   /** What one item is called. */
   noun: string;
   most: number;
@@ -16,7 +16,7 @@ type Props<Values> = {
 
 /** A list in a form, whose items can be added, moved and removed. */
 export function ListEditor<Values>({ form, path, noun, most, whenEmpty, newItem, children }: Props<Values>): ReactNode {
-  const { length } = form.getValues()[path] as unknown[];
+  const { length } = form.getInputProps(path).value as unknown[];
   const button = { variant: 'subtle', color: 'gray', size: 'input-sm' };
   return (
     <Stack gap="sm" align="start">

@@ -7,6 +7,13 @@ import { Section } from '../../ui/Page.tsx';
 import { Proof } from './Proof.tsx';
 import { Timeline } from './Timeline.tsx';
 
+const PROOF_FAULTS: Partial<Record<string, string>> = {
+  wrong_pin: 'The PIN was wrong',
+  pin_locked: 'Too many wrong PINs were tried',
+  proof_incomplete: 'The proof lacks something that the task requires',
+  scan_required: 'Not every parcel was scanned',
+};
+
 export function LateEvidence({ task }: { task: OfficeTask }): ReactNode {
   return Array.from(
     Map.groupBy(task.lateEvidence, ({ agentId }) => agentId),
@@ -20,14 +27,21 @@ function AgentsEvidence({ task, agentId, steps }: { task: OfficeTask; agentId: s
   const request = { params: { id: task.id }, body: { agentId } };
   const isWaiting = steps.some(({ resolution }) => resolution === null);
   const wasPaid = steps.some(({ resolution }) => resolution === 'paid');
+  const isStillTheirs = task.agentId === agentId && !task.endedAt;
+  const fault = steps.map(({ cause = '' }) => PROOF_FAULTS[cause]).findLast(Boolean);
   return (
     <Section
       title={`Late evidence from ${steps[0]?.agentName}`}
       actions={!isWaiting && <Badge color={wasPaid ? 'sign' : 'gray'}>{wasPaid ? 'Paid' : 'Not paid'}</Badge>}
     >
-      {isWaiting && (
+      {isWaiting && fault && isStillTheirs && (
+        <Alert color="yellow" icon={<TriangleAlert />} title={fault}>
+          The task is still open. If this evidence satisfies you, close it for the agent, which pays the fee.
+        </Alert>
+      )}
+      {isWaiting && !(fault && isStillTheirs) && (
         <Alert color="yellow" icon={<TriangleAlert />} title="Decide whether to pay">
-          This work reached the office after the task was no longer theirs to do.
+          {fault ?? 'This work reached the office after the task was no longer theirs to do'}.
           <Group gap="xs" mt="xs">
             <Button loading={pay.isPending} onClick={() => pay.mutate(request)}>
               Pay anyway
@@ -47,7 +61,7 @@ export function RecordedWork({ task, steps }: { task?: OfficeTask; steps: Eviden
   return (
     <>
       <Timeline task={task} entries={steps} />
-      {steps.map(({ id, proof }) => proof && <Proof key={id} proof={proof} />)}
+      {steps.map(({ id, proof }) => proof && <Proof key={id} task={task} proof={proof} />)}
     </>
   );
 }

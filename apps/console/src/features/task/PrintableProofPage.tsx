@@ -58,7 +58,7 @@ function Sheet({ task }: { task: OfficeTask }): ReactNode {
           {closing?.by === 'office' && (
             <Text>Closed by {closing.byName} in the office, with no photo or signature.</Text>
           )}
-          {task.proof && <Proof proof={task.proof} />}
+          {task.proof && <Proof task={task} proof={task.proof} />}
         </Section>
         <Section title="Steps">
           <Timeline

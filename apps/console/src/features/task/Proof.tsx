@@ -1,20 +1,38 @@
+import type { OfficeTask } from '@field-agent/contract';
 import type { Proof as ProofContent } from '@field-agent/domain';
 import { Group, Modal, UnstyledButton } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
+import { useSettings } from '../../api/office.ts';
 import { Facts } from '../../ui/Facts.tsx';
+import { useFormat } from '../../ui/format.ts';
 import { UploadedImage } from '../../ui/UploadedImage.tsx';
 
 type Picture = { uploadKey: string; alt: string };
 
-export function Proof({ proof }: { proof: ProofContent }): ReactNode {
+export function Proof({ proof, task }: { proof: ProofContent; task?: OfficeTask }): ReactNode {
+  const format = useFormat();
+  const fields = [task, ...useSettings().taskTemplates].flatMap((each) => each?.requires?.fields ?? []);
+  const labelOf = (key: string): string => fields.find((field) => field.key === key)?.label ?? key;
+  const { cash, answers = {}, answerPhotos = {} } = proof;
   const [enlarged, enlarge] = useState<Picture>();
   const pictures: Picture[] = [
     ...proof.photoKeys.map((uploadKey, index) => ({ uploadKey, alt: `Photo ${index + 1}` })),
+    ...Object.entries(answerPhotos).map(([key, uploadKey]) => ({ uploadKey, alt: labelOf(key) })),
     ...(proof.signatureKey ? [{ uploadKey: proof.signatureKey, alt: 'Signature' }] : []),
   ];
   return (
     <>
-      <Facts facts={{ 'Why it failed': proof.failureReason, "Agent's notes": proof.notes }} />
+      <Facts
+        facts={{
+          'Why it failed': proof.failureReason,
+          'Cash paid': cash && format.money(cash),
+          'Why it differs': cash?.reason,
+          'Received by': proof.recipientName,
+          "Customer's PIN": task?.pinConfirmed && task.proof?.id === proof.id && 'Confirmed',
+          ...Object.fromEntries(Object.entries(answers).map(([key, answer]) => [labelOf(key), answer])),
+          "Agent's notes": proof.notes,
+        }}
+      />
       <Group gap="xs">
         {pictures.map((picture) => (
           <UnstyledButton key={picture.alt} maw="100%" onClick={() => enlarge(picture)}>

@@ -1,4 +1,5 @@
 import type { OfficeTask } from '@field-agent/contract';
+import { cashDue } from '@field-agent/domain';
 import { Anchor, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -11,7 +12,9 @@ import { useTask } from './useTask.ts';
 
 export function TaskFacts({ task, tracking }: { task: OfficeTask; tracking?: ReactNode }): ReactNode {
   const format = useFormat();
-  const template = useSettings().taskTemplates.find(({ id }) => id === task.templateId);
+  const { taskTemplates, teams, hasChat } = useSettings();
+  const due = cashDue(task);
+  const template = taskTemplates.find(({ id }) => id === task.templateId);
   const phone = useBoardAgents().get(task.agentId ?? '')?.phone;
   return (
     <Facts
@@ -22,13 +25,22 @@ export function TaskFacts({ task, tracking }: { task: OfficeTask; tracking?: Rea
               {task.agentName}
             </Anchor>
             {phone && <Anchor href={`tel:${phone}`}>{phone}</Anchor>}
+            {hasChat && !task.endedAt && (
+              <Anchor component={Link} to={`/chat?agent=${task.agentId}&task=${task.id}`}>
+                Write to them
+              </Anchor>
+            )}
           </Group>
         ),
+        Team: teams?.find(({ id }) => id === task.teamId)?.name,
         Dispatch: task.dispatchReason,
         'Answer due': task.status === 'assigned' && task.requestExpiresAt && format.when(task.requestExpiresAt),
         [task.kind === 'on_demand' ? 'On demand' : 'Scheduled']: format.window(task.scheduledStart, task.scheduledEnd),
         'Goods ready': task.readyAt && format.when(task.readyAt),
         Fee: format.money({ amount: task.fee, currency: task.currency }),
+        'Cash to collect': due && format.money(due),
+        Barcodes: task.barcodes?.join(', '),
+        'Goods came from': task.firstPickup?.pickupAddress,
         Notes: task.dispatchNotes,
         'Goods go to': task.goodsDestination,
         Template: template?.name,

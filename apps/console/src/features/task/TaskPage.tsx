@@ -56,7 +56,7 @@ function TaskView({ task }: { task: OfficeTask }): ReactNode {
           <LateEvidence task={task} />
           {task.proof && (
             <Section title="Proof">
-              <Proof proof={task.proof} />
+              <Proof task={task} proof={task.proof} />
             </Section>
           )}
           <Section title="Timeline">

@@ -6,7 +6,7 @@ import { useFormat } from '../../ui/format.ts';
 import { useStatusLabel } from './StatusBadge.tsx';
 import classes from './task.module.css';
 
-export type Entry = Pick<StatusEvent, 'id' | 'at' | 'receivedAt' | 'lat' | 'lng' | 'note'> & {
+export type Entry = Pick<StatusEvent, 'id' | 'at' | 'receivedAt' | 'lat' | 'lng' | 'note' | 'barcodes'> & {
   status?: TaskStatus;
   /** In place of the status's name. */
   title?: string;
@@ -44,7 +44,11 @@ export function Timeline({ task, entries, withDates }: Props): ReactNode {
       {entries.map((entry) => {
         const { id, at, receivedAt = at, status, title, who, note } = entry;
         const cameLate = Date.parse(receivedAt) - Date.parse(at) > 2 * MINUTE;
-        const remarks = [placeOf(task, entry), cameLate && `Reached the office ${when(receivedAt)}`];
+        const remarks = [
+          entry.barcodes && `Scanned ${entry.barcodes.join(', ')}`,
+          placeOf(task, entry),
+          cameLate && `Reached the office ${when(receivedAt)}`,
+        ];
         return (
           <li key={id}>
             <span className={classes.dot} data-status={status} />

@@ -5,6 +5,7 @@ import { Link } from 'react-router';
 import { useBoardAgents, useOpenTaskCounts } from '../../api/board.ts';
 import { counted } from '../../ui/format.ts';
 import { initialsOf } from '../task/wording.ts';
+import { useIsInTeam } from '../teams/useTeams.ts';
 import type { SetFilters } from './useFilters.ts';
 import classes from './today.module.css';
 
@@ -13,15 +14,18 @@ const MOST_LISTED = 30;
 /** Those who are available or hold a task, the least busy first. */
 export const OnDuty = memo(function OnDuty({
   selectedId,
+  teamId,
   setFilters,
 }: {
   selectedId?: string;
+  teamId?: string;
   setFilters: SetFilters;
 }): ReactNode {
+  const isInTeam = useIsInTeam(teamId);
   const openTasks = useOpenTaskCounts();
   const loadOf = ({ id }: BoardAgent): number => openTasks.get(id) ?? 0;
   const onDuty = [...useBoardAgents().values()]
-    .filter((agent) => agent.state === 'approved' && (agent.available || loadOf(agent) > 0))
+    .filter((agent) => agent.state === 'approved' && isInTeam(agent.id) && (agent.available || loadOf(agent) > 0))
     .sort((a, b) => Number(b.available) - Number(a.available) || loadOf(a) - loadOf(b));
   const free = onDuty.filter((agent) => loadOf(agent) === 0);
 

@@ -20,7 +20,7 @@ import classes from './today.module.css';
 type Props = { board: Board; filters: Filters; setFilters: SetFilters };
 
 /** The map, and under it the selected task or else who is on duty. */
-export function Side({ board, filters: { task: id, agent, day, q }, setFilters }: Props): ReactNode {
+export function Side({ board, filters: { task: id, agent, team, day, q }, setFilters }: Props): ReactNode {
   // The last route stays until the next has come, so that the map does not zoom out in between.
   const route = useQuery({ ...taskQuery(id ?? ''), enabled: id !== undefined, placeholderData: keepPreviousData });
   return (
@@ -38,7 +38,7 @@ export function Side({ board, filters: { task: id, agent, day, q }, setFilters }
       </Box>
       {id && <SelectedTask key={id} id={id} setFilters={setFilters} />}
       <Activity mode={id ? 'hidden' : 'visible'}>
-        <OnDuty selectedId={agent} setFilters={setFilters} />
+        <OnDuty selectedId={agent} teamId={team} setFilters={setFilters} />
       </Activity>
     </div>
   );

@@ -75,10 +75,11 @@ export function TodayPage(): ReactNode {
 }
 
 function NothingToShow({ filters, setFilters }: { filters: Filters; setFilters: SetFilters }): ReactNode {
-  const { day, q, show, agent, template } = filters;
+  const { day, q, show, agent, template, team } = filters;
   const isFirstRun = useApi('GET /office/first-run', {}, ['tasks']).data?.hasTasks === false;
-  if (q || show || agent || template) {
-    const clear = (): void => setFilters({ q: undefined, show: undefined, agent: undefined, template: undefined });
+  if (q || show || agent || template || team) {
+    const clear = (): void =>
+      setFilters({ q: undefined, show: undefined, agent: undefined, template: undefined, team: undefined });
     return (
       <Empty
         icon={SearchX}

@@ -8,6 +8,7 @@ import { useSettings } from '../../api/office.ts';
 import { useFormat } from '../../ui/format.ts';
 import { usePageTitle } from '../../ui/Page.tsx';
 import { NewTaskDialog } from '../task/form/NewTaskDialog.tsx';
+import { TeamSelect } from '../teams/TeamSelect.tsx';
 import type { Filters, SetFilters } from './useFilters.ts';
 import { useShortcuts } from './useShortcuts.ts';
 
@@ -17,7 +18,16 @@ type Props = Omit<Filters, 'show' | 'task'> & {
   setFilters: SetFilters;
 };
 
-export const Toolbar = memo(function Toolbar({ today, day, q, agent, template, agents, setFilters }: Props): ReactNode {
+export const Toolbar = memo(function Toolbar({
+  today,
+  day,
+  q,
+  agent,
+  template,
+  team,
+  agents,
+  setFilters,
+}: Props): ReactNode {
   const format = useFormat();
   const { taskTemplates } = useSettings();
   const [isCreating, creation] = useDisclosure();
@@ -63,6 +73,12 @@ export const Toolbar = memo(function Toolbar({ today, day, q, agent, template, a
           data={agentChoices}
           value={agent ?? null}
           onChange={(id) => setFilters({ agent: id ?? undefined })}
+        />
+        <TeamSelect
+          aria-label="Only one team"
+          flex="1 1 8rem"
+          value={team ?? null}
+          onChange={(id) => setFilters({ team: id ?? undefined })}
         />
         {taskTemplates.length > 0 && (
           <Select

@@ -6,6 +6,7 @@ import { type Positions, positionsQuery, useBoardAgents } from '../../api/board.
 import { useSettings } from '../../api/office.ts';
 import { useApi } from '../../api/queries.ts';
 import { useNow } from '../../ui/format.ts';
+import { useIsInTeam } from '../teams/useTeams.ts';
 import { arrange, countGroups, type Group, type Notice, type Row, type TaskEntry, toEntry } from './arrange.ts';
 import { concernOf, findSilentAgents, SILENT_AFTER } from './concerns.ts';
 import type { Filters } from './useFilters.ts';
@@ -20,20 +21,22 @@ export type Board = {
   shown: TaskEntry[];
 };
 
-export function useBoard(tasks: BoardTask[], { day, q, show, agent, template }: Filters): Board {
+export function useBoard(tasks: BoardTask[], { day, q, show, agent, template, team }: Filters): Board {
+  const isInTeam = useIsInTeam(team);
   const agents = useBoardAgents();
   const isDispatchManual = useSettings().dispatchMode === 'manual';
   const heard = useQuery({ ...positionsQuery, select: summarise }).data;
   const now = useNow() + (heard?.serverAhead ?? 0);
-  const notices = useNotices(agents, !day && !q && !agent && !template);
+  const notices = useNotices(agents, !day && !q && !agent && !template && !team);
 
   const entries = useMemo(() => {
     const silentAgentIds = heard ? findSilentAgents(tasks, heard.locatedIds, now) : new Set<string>();
     const situation = { now, agents, silentAgentIds, isDispatchManual };
     return tasks
       .filter((task) => (!agent || task.agentId === agent) && (!template || task.templateId === template))
+      .filter(({ teamId, agentId }) => !team || (teamId ? teamId === team : isInTeam(agentId ?? '')))
       .map((task) => toEntry(task, concernOf(task, situation)));
-  }, [tasks, heard, now, agents, isDispatchManual, agent, template]);
+  }, [tasks, heard, now, agents, isDispatchManual, agent, template, team, isInTeam]);
 
   return useMemo(() => {
     const rows = arrange(entries, notices, show);

@@ -3,7 +3,15 @@ import { useNavigate, useSearchParams } from 'react-router';
 import { type Group, GROUP_ORDER } from './arrange.ts';
 
 /** What the board shows. It lives in the URL, so a view can be reloaded, bookmarked and sent to a colleague. */
-export type Filters = { day?: string; q?: string; show?: Group; agent?: string; template?: string; task?: string };
+export type Filters = {
+  day?: string;
+  q?: string;
+  show?: Group;
+  agent?: string;
+  template?: string;
+  team?: string;
+  task?: string;
+};
 export type SetFilters = (change: Filters) => void;
 
 export function useFilters(): [Filters, SetFilters] {
@@ -22,8 +30,11 @@ export function useFilters(): [Filters, SetFilters] {
     [navigate],
   );
   const show = GROUP_ORDER.find((group) => group === params.get('show'));
-  const [day, q, agent, template, task] = ['day', 'q', 'agent', 'template', 'task'].map(
+  const [day, q, agent, template, team, task] = ['day', 'q', 'agent', 'template', 'team', 'task'].map(
     (name) => params.get(name) || undefined,
   );
-  return [{ day: day && !Number.isNaN(Date.parse(day)) ? day : undefined, q, show, agent, template, task }, setFilters];
+  return [
+    { day: day && !Number.isNaN(Date.parse(day)) ? day : undefined, q, show, agent, template, team, task },
+    setFilters,
+  ];
 }

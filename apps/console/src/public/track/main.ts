@@ -2,7 +2,7 @@ import type { Business, Tracking } from '@field-agent/contract';
 import { client, el, fill, sign, warning } from '../page.ts';
 import type { RideMap } from './map.ts';
 import { otherLanguages, TEXTS } from './texts.ts';
-import { contact, progress, statusSign, timing } from './view.ts';
+import { contact, doorPin, progress, statusSign, timing } from './view.ts';
 
 /** Seconds until the next look. A stage that is not here is final. */
 const PAUSES: Partial<Record<Tracking['stage'] | 'offline', number>> = {
@@ -51,7 +51,7 @@ function show(tracking: Tracking, { name, timeZone, support, mapStyleUrl }: Busi
   document.title = [TEXTS.stages(tracking.serviceVisit)[tracking.stage].title, name].filter(Boolean).join(' – ');
   update(parts.header, el('strong', {}, name), el('strong', { class: 'shield' }, tracking.serviceCode));
   update(parts.notice);
-  update(parts.status, statusSign(tracking), timing(tracking, timeZone));
+  update(parts.status, statusSign(tracking), doorPin(tracking), timing(tracking, timeZone));
   update(parts.progress, progress(tracking));
   update(parts.footer, contact(support));
   void showRide(tracking.ride, mapStyleUrl);

@@ -37,6 +37,17 @@ export function timing(
   );
 }
 
+export function doorPin({ pin }: Tracking): HTMLElement | null {
+  if (!pin) return null;
+  return el(
+    'div',
+    { class: 'ruled' },
+    el('p', { class: 'quiet' }, TEXTS.pin),
+    el('p', { class: 'large' }, pin),
+    el('p', {}, TEXTS.pinAdvice),
+  );
+}
+
 export function progress({ stage, serviceVisit }: Tracking): HTMLElement | null {
   if (isCalledOff(stage)) return null;
   const stops = serviceVisit ? VISIT_STOPS : DELIVERY_STOPS;

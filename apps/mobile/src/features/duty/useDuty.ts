@@ -1,3 +1,4 @@
+import { useChatAlerts } from '../chat/useChat';
 import { usePositionSharing } from './share-position';
 import { useAlerts } from './useAlerts';
 import { useInterruptedPhoto } from './useInterruptedPhoto';
@@ -10,5 +11,6 @@ export function useDuty(): void {
   usePositionSharing();
   usePush();
   useAlerts();
+  useChatAlerts();
   useInterruptedPhoto();
 }

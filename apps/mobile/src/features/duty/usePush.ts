@@ -47,6 +47,7 @@ function createRegistrar(phone: Phone): (renewed?: Token) => void {
 async function openTapped({ view, sync }: Phone, { kind, agentId, taskId }: PushData): Promise<void> {
   if (agentId !== view.agent()?.id) return;
   const syncing = sync();
+  if (kind === 'chat') router.navigate('/chat');
   if (!taskId) return;
   if (kind === 'request') await syncing;
   // A request's sheet opens by itself. The task's screen says so if the request has expired.

@@ -10,9 +10,10 @@ import { StoredImage } from '../proof/StoredImage';
 /** Its value is an upload's key, the name of a photo just taken, or empty. */
 export function PhotoField({
   value,
+  isDraft,
   onChange,
   ...field
-}: FieldProps & { value: string; onChange: (value: string) => void }): ReactNode {
+}: FieldProps & { value: string; isDraft?: boolean; onChange: (value: string) => void }): ReactNode {
   const { t } = useTranslation();
   const [taken, setTaken] = useState<string>();
 
@@ -25,7 +26,7 @@ export function PhotoField({
     <Field {...field}>
       {value !== '' && (
         <Row>
-          <StoredImage name={value} draft={value === taken} label={field.label} />
+          <StoredImage name={value} draft={isDraft ?? value === taken} label={field.label} />
           <IconButton
             label={t('{{subject}}: Remove', { subject: field.label })}
             glyph={Trash}

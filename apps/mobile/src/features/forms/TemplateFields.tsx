@@ -1,6 +1,7 @@
 import type { Business } from '@field-agent/contract';
-import { checkAnswer, type TemplateField } from '@field-agent/domain';
-import type { ReactNode } from 'react';
+import { type AnswerFault, checkAnswer, type TemplateField } from '@field-agent/domain';
+import type { TFunction } from 'i18next';
+import type { ComponentProps, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Dropdown } from '../../ui/Dropdown';
@@ -15,14 +16,17 @@ export function TemplateFields({ business: { signupTemplate, region } }: { busin
   return signupTemplate.fields.map((field) => <Answer key={field.key} field={field} region={region} />);
 }
 
-function Answer({ field, region }: { field: TemplateField; region: string }): ReactNode {
-  const { t } = useTranslation();
-  const messages = {
+export function describeFault(t: TFunction, fault: AnswerFault): string {
+  return {
     required: t('Required'),
     not_a_number: t('Enter a number'),
     not_a_phone: t('Enter a valid phone number'),
     not_an_option: t('Choose one of the options'),
-  };
+  }[fault];
+}
+
+function Answer({ field, region }: { field: TemplateField; region: string }): ReactNode {
+  const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -32,18 +36,35 @@ function Answer({ field, region }: { field: TemplateField; region: string }): Re
     rules: {
       validate(typed) {
         const answer = checkAnswer(field, typed, region);
-        return answer.kind === 'valid' || messages[answer.fault];
+        return answer.kind === 'valid' || describeFault(t, answer.fault);
       },
     },
   });
-  const shared = {
-    label: field.label,
-    hint: field.required ? undefined : t('Optional'),
-    error: fieldState.error?.message,
-    value,
-  };
+  return (
+    <AnswerInput
+      field={field}
+      error={fieldState.error?.message}
+      ref={ref}
+      value={value}
+      onChange={onChange}
+      onBlur={onBlur}
+    />
+  );
+}
 
-  if (field.type === 'photo') return <PhotoField {...shared} onChange={onChange} />;
+type InputProps = Pick<ComponentProps<typeof TextField>, 'error' | 'ref' | 'onBlur'> & {
+  field: TemplateField;
+  value: string;
+  /** Set where a photo's value is always a file on the phone. */
+  isDraft?: boolean;
+  onChange: (value: string) => void;
+};
+
+export function AnswerInput({ field, error, value, isDraft, ref, onChange, onBlur }: InputProps): ReactNode {
+  const { t } = useTranslation();
+  const shared = { label: field.label, hint: field.required ? undefined : t('Optional'), error, value };
+
+  if (field.type === 'photo') return <PhotoField {...shared} isDraft={isDraft} onChange={onChange} />;
   if (field.type === 'dropdown') {
     const options = (field.options ?? []).map((option) => ({ value: option, label: option }));
     return (

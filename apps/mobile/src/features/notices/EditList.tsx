@@ -58,5 +58,8 @@ function fieldLabels(t: TFunction): Record<Field, string> {
     fee: t('Fee'),
     currency: t('Currency'),
     dispatchNotes: t('Notes from dispatch'),
+    cashToCollect: t('Cash to collect'),
+    cashCurrency: t('Currency of the cash'),
+    barcodes: t('Barcodes'),
   };
 }

@@ -1,5 +1,5 @@
 import type { Task } from '@field-agent/contract';
-import { pickupOf } from '@field-agent/domain';
+import { toPoint, whereGoodsAre } from '@field-agent/domain';
 import type { TFunction } from 'i18next';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
@@ -8,12 +8,14 @@ import { openDirections } from '../../device/links';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
+import { LateProofButton } from './LateProofButton';
 
 /** How a task ended, and where its goods go. */
 export function EndBanner({ task, title, children }: { task: Task; title?: string; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const address = task.withheld ? null : task.goodsDestination;
-  const point = address === task.pickupAddress ? (pickupOf(task)?.point ?? null) : null;
+  const { pickupLat, pickupLng } = whereGoodsAre(task);
+  const point = toPoint(pickupLat, pickupLng);
   return (
     <Banner tone={task.status === 'successful' ? 'good' : 'danger'} title={title} text={describeEnd(t, task)}>
       {address !== null && (
@@ -22,6 +24,7 @@ export function EndBanner({ task, title, children }: { task: Task; title?: strin
           <Button label={t('Show the way')} glyph={Navigation} onPress={() => openDirections({ address, point })} />
         </>
       )}
+      <LateProofButton task={task} />
       {children}
     </Banner>
   );

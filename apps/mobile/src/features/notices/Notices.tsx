@@ -1,4 +1,5 @@
 import type { Task } from '@field-agent/contract';
+import { isStep } from '@field-agent/sync';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,7 @@ export function AllNotices(): ReactNode {
 export function TaskNotices({ task }: { task: Task }): ReactNode {
   const isNew = useIsNew();
   const sent = useView((view) => view.sent()).filter(
-    (action) => action.kind !== 'profile' && action.payload.step.assignmentId === task.assignmentId,
+    (action) => isStep(action) && action.payload.step.assignmentId === task.assignmentId,
   );
   return draw([...mishapNotices(sent, isNew), ...editNotices(task, isNew)]);
 }
@@ -77,6 +78,14 @@ function describeMishap(t: TFunction, mishap: Mishap, code: string): string {
         '{{code}}: your work arrived after the task had ended. The office has it as late evidence and can still pay you.',
         { code },
       );
+    case 'wrong_pin':
+      return t('{{code}}: the PIN was wrong. The office has your proof. Enter the right PIN, or ask dispatch.', {
+        code,
+      });
+    case 'pin_locked':
+      return t('{{code}}: too many wrong PINs. The office has your proof. Ask dispatch to close the task.', { code });
+    case 'proof_incomplete':
+      return t('{{code}} needs more proof than was sent. Open the task to add it.', { code });
     case 'not_accepted':
       return t('{{code}} was not accepted: the offer had changed or ended before your answer arrived.', { code });
     case 'proof_unreadable':

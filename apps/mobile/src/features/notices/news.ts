@@ -1,5 +1,5 @@
 import type { Task } from '@field-agent/contract';
-import type { SentAction } from '@field-agent/sync';
+import { isStep, type SentAction } from '@field-agent/sync';
 import { codeOf } from '../unsent/wording';
 
 /** Something that happened to the agent's work. It shows until they have acknowledged its `ids`. */
@@ -10,7 +10,15 @@ export type Notice = { ids: string[] } & (
   | { kind: 'mishap'; mishap: Mishap; code: string }
 );
 
-export type Mishap = 'late_evidence' | 'not_accepted' | 'proof_unreadable' | 'file_left_out' | 'profile_refused';
+export type Mishap =
+  | 'late_evidence'
+  | 'not_accepted'
+  | 'proof_unreadable'
+  | 'file_left_out'
+  | 'profile_refused'
+  | 'wrong_pin'
+  | 'pin_locked'
+  | 'proof_incomplete';
 
 type IsNew = (id: string) => boolean;
 
@@ -59,8 +67,11 @@ export function mishapNotices(sent: readonly SentAction[], isNew: IsNew): Notice
 function mishapOf(action: SentAction): Mishap | undefined {
   const lostFile = Object.values(action.uploadKeys).includes(null);
   if (action.kind === 'profile') return lostFile || action.outcome !== 'applied' ? 'profile_refused' : undefined;
+  if (!isStep(action)) return undefined;
   if (action.outcome === 'applied') return lostFile ? 'file_left_out' : undefined;
   if (action.refusal === 'proof_required') return 'proof_unreadable';
+  if (action.refusal === 'wrong_pin' || action.refusal === 'pin_locked') return action.refusal;
+  if (action.refusal === 'proof_incomplete' || action.refusal === 'scan_required') return 'proof_incomplete';
   if (action.outcome === 'late_evidence') return 'late_evidence';
   return action.payload.step.status === 'accepted' ? 'not_accepted' : undefined;
 }

@@ -15,6 +15,8 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { EndBanner } from '../notices/EndBanner';
 import { LoginEndedBanner } from '../notices/LoginEndedBanner';
+import { countedLabel, TogetherList } from '../parcels/TogetherList';
+import type { Together } from '../parcels/useTogether';
 import { useStep } from '../tasks/useStep';
 import { PhotoList } from './PhotoList';
 import type { DraftEditor } from './useDraft';
@@ -24,13 +26,17 @@ type Props = {
   editor: DraftEditor;
   title: string;
   ending: { status: 'successful' | 'failed'; label: string; lacks: boolean; lackMessage: string };
+  together?: Together;
+  onRefused?: () => void;
   drawing?: boolean;
   beforePhotos?: ReactNode;
   afterPhotos?: ReactNode;
 };
 
 /** What the proof and the failure form share: a draft with photos and notes, and the step that ends the task. */
-export function ClosingScreen({ task, editor, title, ending, drawing, beforePhotos, afterPhotos }: Props): ReactNode {
+export function ClosingScreen(props: Props): ReactNode {
+  const { task, editor, title, ending, together, onRefused, drawing, beforePhotos, afterPhotos } = props;
+  const alongWith = together?.chosen ?? [];
   const { t } = useTranslation();
   const step = useStep();
   const readOnly = useIsReadOnly();
@@ -41,9 +47,10 @@ export function ClosingScreen({ task, editor, title, ending, drawing, beforePhot
 
   async function end(): Promise<void> {
     await editor.saved();
-    const recorded = await step(task, ending.status);
-    if (recorded.kind === 'queued') router.dismissTo('/');
-    else setRefused(true);
+    const recorded = await step({ assignmentId: task.assignmentId, alongWith }, ending.status);
+    if (recorded.kind === 'queued') return router.dismissTo('/');
+    setRefused(true);
+    onRefused?.();
   }
 
   if (readOnly || !isOpen(task.status)) {
@@ -60,7 +67,11 @@ export function ClosingScreen({ task, editor, title, ending, drawing, beforePhot
     ) : (
       <>
         {refused && ending.lacks && <Banner tone="danger" text={ending.lackMessage} />}
-        <StepButton label={ending.label} busy={addingPhotos} onPress={() => void end().catch(reportError)} />
+        <StepButton
+          label={countedLabel(t, ending.label, alongWith)}
+          busy={addingPhotos}
+          onPress={() => void end().catch(reportError)}
+        />
       </>
     );
   return (
@@ -69,6 +80,7 @@ export function ClosingScreen({ task, editor, title, ending, drawing, beforePhot
         <Shield code={task.serviceCode} colour="quiet" />
         <Text colour="quiet">{task.customerName}</Text>
       </Row>
+      {together && <TogetherList together={together} />}
       {beforePhotos}
       <PhotoList editor={editor} onBusy={setAddingPhotos} />
       {afterPhotos}

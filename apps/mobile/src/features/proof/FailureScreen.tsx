@@ -1,9 +1,10 @@
 import type { Task } from '@field-agent/contract';
-import { hasReached } from '@field-agent/domain';
+import { carriesGoods, nextStop, originOf } from '@field-agent/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useView } from '../../phone/context';
 import { Banner } from '../../ui/Banner';
+import { useTogether } from '../parcels/useTogether';
 import { ReasonPicker } from '../tasks/ReasonPicker';
 import { WithTask } from '../tasks/WithTask';
 import { ClosingScreen } from './ClosingScreen';
@@ -18,11 +19,14 @@ function Failure({ task }: { task: Task }): ReactNode {
   const editor = useDraft(task.assignmentId);
   const reasons = useView((view) => view.business()?.failureReasons) ?? [];
   const { failureReason } = editor.draft;
-  const carriesGoods = hasReached(task.status, 'picked_up') && !task.serviceVisit && task.pickupAddress !== '';
+  const together = useTogether(task);
+  const address = carriesGoods(task) ? originOf(task).pickupAddress : '';
   return (
     <ClosingScreen
       task={task}
       editor={editor}
+      // At a pickup it is one order that is missing. At a door, nobody is there for any of them.
+      together={nextStop(task).kind === 'drop' ? together : undefined}
       title={t('What went wrong?')}
       ending={{ status: 'failed', label: t('Mark failed'), lacks: !failureReason, lackMessage: t('Give a reason.') }}
       beforePhotos={
@@ -34,9 +38,7 @@ function Failure({ task }: { task: Task }): ReactNode {
         />
       }
       afterPhotos={
-        carriesGoods && (
-          <Banner tone="info" text={t('The goods then go back to {{address}}.', { address: task.pickupAddress })} />
-        )
+        address !== '' && <Banner tone="info" text={t('The goods then go back to {{address}}.', { address })} />
       }
     />
   );

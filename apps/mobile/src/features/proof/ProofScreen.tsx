@@ -1,15 +1,20 @@
 import type { Task } from '@field-agent/contract';
+import { gapsInDraft } from '@field-agent/sync';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useView } from '../../phone/context';
 import { IconButton } from '../../ui/Button';
 import { Heading } from '../../ui/ListRow';
 import { Row } from '../../ui/Row';
+import { TextField } from '../../ui/TextField';
+import { useTogether } from '../parcels/useTogether';
 import { WithTask } from '../tasks/WithTask';
 import { ClosingScreen } from './ClosingScreen';
 import { SignatureImage } from './RecordedProof';
 import { SignaturePad } from './SignaturePad';
+import { TaskQuestions } from './TaskQuestions';
 import { useDraft } from './useDraft';
 
 export function ProofScreen(): ReactNode {
@@ -22,6 +27,21 @@ function Proof({ task }: { task: Task }): ReactNode {
   const { photos, signature } = editor.draft;
   const [pad, setPad] = useState({ key: 0, earlierSignature: signature });
   const [drawing, setDrawing] = useState(false);
+  const [showsGaps, setShowsGaps] = useState(false);
+  const [earlierName] = useState(editor.draft.recipientName);
+  const together = useTogether(task);
+  const tasks = [task, ...together.chosen];
+  const gaps = useView((view) =>
+    tasks.flatMap((each) => Object.keys(gapsInDraft(each, view.draft(each.assignmentId), editor.draft))).join(),
+  );
+  const lacks = (part: string): boolean => gaps.split(',').includes(part);
+  const hasPicture = photos.length > 0 || signature !== null;
+
+  function nameLack(): string {
+    if (lacks('photoKeys')) return t('This task needs a photo.');
+    if (lacks('signatureKey')) return t('This task needs a signature.');
+    return hasPicture ? t('Fill in what is marked above.') : t('Add a photo or a signature.');
+  }
 
   function clearSignature(): void {
     setPad({ key: pad.key + 1, earlierSignature: null });
@@ -36,9 +56,35 @@ function Proof({ task }: { task: Task }): ReactNode {
       ending={{
         status: 'successful',
         label: t('Complete'),
-        lacks: photos.length === 0 && !signature,
-        lackMessage: t('Add a photo or a signature.'),
+        lacks: !hasPicture || gaps !== '',
+        lackMessage: nameLack(),
       }}
+      together={together}
+      onRefused={() => setShowsGaps(true)}
+      beforePhotos={
+        <>
+          {tasks.map((each) => (
+            <TaskQuestions
+              key={each.assignmentId}
+              task={each}
+              editor={editor}
+              isNamed={tasks.length > 1}
+              showsGaps={showsGaps}
+            />
+          ))}
+          {tasks.some(({ requires }) => requires?.recipientName) && (
+            <TextField
+              label={t("Recipient's name")}
+              error={showsGaps && lacks('recipientName') ? t('Required') : undefined}
+              autoCapitalize="words"
+              autoCorrect={false}
+              maxLength={200}
+              defaultValue={earlierName}
+              onChangeText={(name) => editor.set('recipientName', name)}
+            />
+          )}
+        </>
+      }
       drawing={drawing}
       afterPhotos={
         <View>

@@ -10,8 +10,8 @@ export const SIGNATURE_HEIGHT = 180;
 
 type Props = {
   onDrawing: (drawing: boolean) => void;
-  /** After each stroke, with the whole signature as a base64 PNG. */
-  onStroke: (png: Promise<string>) => void;
+  /** After each stroke, with the way to get the whole signature as a base64 PNG. */
+  onStroke: (exportPng: () => Promise<string>) => void;
 };
 
 export function SignaturePad({ onDrawing, onStroke }: Props): ReactNode {
@@ -30,16 +30,17 @@ export function SignaturePad({ onDrawing, onStroke }: Props): ReactNode {
     // A stray touch leaves no line, and a blank page is no signature.
     if (!path.includes('L')) return;
     onStroke(
-      new Promise((resolve, reject) => {
-        // iOS may answer with nothing, or never.
-        const fail = (): void => reject(new Error('The signature could not be exported'));
-        const timeout = setTimeout(fail, 5 * SECOND);
-        svg.current?.toDataURL((png) => {
-          clearTimeout(timeout);
-          if (png) resolve(png);
-          else fail();
-        });
-      }),
+      () =>
+        new Promise((resolve, reject) => {
+          // iOS may answer with nothing, or never.
+          const fail = (): void => reject(new Error('The signature could not be exported'));
+          const timeout = setTimeout(fail, 5 * SECOND);
+          svg.current?.toDataURL((png) => {
+            clearTimeout(timeout);
+            if (png) resolve(png);
+            else fail();
+          });
+        }),
     );
   }
 

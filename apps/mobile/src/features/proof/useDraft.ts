@@ -8,10 +8,11 @@ import { reportError } from '../../phone/errors';
 export type DraftEditor = {
   assignmentId: string;
   draft: Draft;
-  set<Part extends 'notes' | 'failureReason' | 'signature'>(part: Part, value: Draft[Part]): void;
+  /** With an `owner`, in the draft of a task that is closed together with this one. */
+  set<Part extends keyof Draft>(part: Part, value: Draft[Part], owner?: string): void;
   addPhotos(names: string[]): Promise<void>;
   removePhoto(name: string): void;
-  sign(png: Promise<string>): void;
+  sign(exportPng: () => Promise<string>): void;
   /** Resolves once all that the screen shows is on disk, so that a task never ends with a part left out. */
   saved(): Promise<void>;
 };
@@ -22,9 +23,9 @@ export function useDraft(assignmentId: string): DraftEditor {
   const phone = usePhone();
   const draft = useView((view) => view.draft(assignmentId));
   const saving = useRef(Promise.resolve());
-  const failed = useRef(new Map<keyof Draft, Write>());
+  const failed = useRef(new Map<string, Write>());
 
-  function inTurn(part: keyof Draft, write: Write): void {
+  function inTurn(part: string, write: Write): void {
     saving.current = saving.current.then(write).then(
       () => void failed.current.delete(part),
       (error: unknown) => {
@@ -37,16 +38,17 @@ export function useDraft(assignmentId: string): DraftEditor {
   return {
     assignmentId,
     draft,
-    set: (part, value) => inTurn(part, () => phone.changeDraft(assignmentId, () => ({ [part]: value }))),
+    set: (part, value, owner = assignmentId) =>
+      inTurn(`${owner} ${part}`, () => phone.changeDraft(owner, () => ({ [part]: value }))),
     addPhotos: (names) => phone.changeDraft(assignmentId, ({ photos }) => ({ photos: [...photos, ...names] })),
     removePhoto: (name) =>
       void phone
         .changeDraft(assignmentId, ({ photos }) => ({ photos: photos.filter((other) => other !== name) }))
         .catch(reportError),
-    sign: (png) =>
-      inTurn('signature', async () => {
+    sign: (exportPng) =>
+      inTurn(`${assignmentId} signature`, async () => {
         const signature = `${newId()}.png`;
-        await files.keepBase64(signature, await png);
+        await files.keepBase64(signature, await exportPng());
         await phone.changeDraft(assignmentId, () => ({ signature }));
       }),
     async saved() {

@@ -3,7 +3,7 @@ import { canFail } from '@field-agent/domain';
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { recentPosition } from '../../device/position';
 import { usePhone } from '../../phone/context';
 import { reportError, showDone, showError } from '../../phone/errors';
@@ -31,6 +31,16 @@ export function RequestSheet({ request, waiting }: { request: Task; waiting: num
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(t('New task'));
   }, [t]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    // Back would otherwise act on the screen beneath the request.
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setDeclining(undefined);
+      return true;
+    });
+    return () => listener.remove();
+  }, []);
 
   async function accept(): Promise<void> {
     const hasOtherWork = phone.view.currentTasks().some((task) => canFail(task.status));

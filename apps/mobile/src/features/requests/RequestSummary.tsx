@@ -10,6 +10,7 @@ import { Row } from '../../ui/Row';
 import { Shield } from '../../ui/Shield';
 import { Sign } from '../../ui/Sign';
 import { Text } from '../../ui/Text';
+import { CashPlate } from '../cash/CashPlate';
 import { distanceBetween, stopsOf } from '../tasks/facts';
 import { STOP_GLYPHS } from '../tasks/glyphs';
 import { addressOf, stopLabel } from '../tasks/wording';
@@ -50,6 +51,7 @@ export function RequestSummary({ request }: { request: Task }): ReactNode {
             );
           })}
         </View>
+        <CashPlate task={request} />
       </Sign>
       <Row spread>
         <Shield code={request.serviceCode} />

@@ -19,7 +19,8 @@ export function Requests({ children }: { children: ReactNode }): ReactNode {
   const [request, ...waiting] = offered.slice(expired);
   return (
     <Interrupted value={request !== undefined}>
-      <View aria-hidden={request !== undefined} style={styles.screens}>
+      {/* Were it flattened, Android would build every screen anew when aria-hidden changes. */}
+      <View collapsable={false} aria-hidden={request !== undefined} style={styles.screens}>
         {children}
       </View>
       {request && <RequestSheet key={request.assignmentId} request={request} waiting={waiting.length} />}

@@ -4,6 +4,8 @@ import { usePosition } from '../../device/position';
 import { Here, useView } from '../../phone/context';
 import { HeaderStatus } from '../../ui/Screen';
 import { useColours } from '../../ui/theme';
+import { ChatButton } from '../chat/ChatButton';
+import { useHasChat } from '../chat/useChat';
 import { useDuty } from '../duty/useDuty';
 import { Requests } from '../requests/Requests';
 import { useChosenServer } from '../sign-in/chosen-server';
@@ -15,9 +17,11 @@ const AT_WORK = [
   '(menu)',
   'stops',
   'unsent',
+  'chat',
   'task/[assignmentId]/index',
   'task/[assignmentId]/contact',
   'task/[assignmentId]/fail',
+  'task/[assignmentId]/scan',
   'account/edit',
   'account/password',
   'account/address',
@@ -25,6 +29,12 @@ const AT_WORK = [
 ];
 const SIGNING_IN = ['sign-up', 'log-in', 'code', 'forgotten-password'];
 const UNSENT_COUNT = <UnsentCount />;
+const WITH_CHAT = (
+  <>
+    <ChatButton />
+    <UnsentCount />
+  </>
+);
 
 /** Which screens the login allows. */
 export function Screens(): ReactNode {
@@ -32,10 +42,11 @@ export function Screens(): ReactNode {
   const login = useView((view) => view.login()?.state);
   const needsPassword = useView((view) => view.agent()?.mustChangePassword === true) && login === 'active';
   const hasServer = useChosenServer() !== undefined;
+  const status = useHasChat() ? WITH_CHAT : UNSENT_COUNT;
   const atWork = login !== undefined && !needsPassword;
   const start = needsPassword ? '/first-password' : atWork ? '/' : '/welcome';
   return (
-    <HeaderStatus value={atWork && UNSENT_COUNT}>
+    <HeaderStatus value={atWork && status}>
       <OnEveryScreen>
         <Stack
           screenLayout={pauseWhenCovered}

@@ -1,4 +1,5 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from 'expo-router/drawer';
+import Banknote from 'lucide-react-native/icons/banknote';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Headphones from 'lucide-react-native/icons/headphones';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -20,6 +21,7 @@ import { Avatar } from '../profile/Avatar';
 export function SideMenu({ navigation, state }: DrawerContentComponentProps): ReactNode {
   const { t } = useTranslation();
   const agent = useView((view) => view.agent());
+  const hasCash = useView((view) => view.cash().entries.length > 0);
   const [signingOut, setSigningOut] = useState(false);
   // A closed drawer only lies off the screen, where a keyboard or a screen reader would still find it.
   const closed = useDrawerStatus() === 'closed';
@@ -28,6 +30,7 @@ export function SideMenu({ navigation, state }: DrawerContentComponentProps): Re
     { name: 'profile', label: t('Profile'), glyph: UserRound },
     { name: 'services', label: t('Services'), glyph: ClipboardList },
     { name: 'earnings', label: t('Earnings'), glyph: Wallet },
+    ...(hasCash ? [{ name: 'cash', label: t('Cash'), glyph: Banknote }] : []),
     { name: 'headset', label: t('Headset'), glyph: Headphones },
     { name: 'contact-us', label: t('Contact us'), glyph: LifeBuoy },
   ];

@@ -1,25 +1,28 @@
-import { canFail, isOpen, nextStatus, nextStop } from '@field-agent/domain';
+import { canFail, isOpen, needsScan, nextStatus, nextStop } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { router } from 'expo-router';
-import Headset from 'lucide-react-native/icons/headset';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dial, openDirections, sendSms } from '../../device/links';
-import { useIsReadOnly, useView } from '../../phone/context';
+import { useIsReadOnly } from '../../phone/context';
 import { reportError } from '../../phone/errors';
 import { Banner } from '../../ui/Banner';
-import { IconButton, Tile } from '../../ui/Button';
+import { Tile } from '../../ui/Button';
 import { formatFee } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { StepButton } from '../../ui/StepButton';
 import { Text } from '../../ui/Text';
+import { CallDispatchButton } from '../chat/CallDispatchButton';
+import { useHasChat } from '../chat/useChat';
 import { EndBanner } from '../notices/EndBanner';
 import { LoginEndedBanner } from '../notices/LoginEndedBanner';
 import { TaskNotices } from '../notices/Notices';
+import { countedLabel, TogetherList } from '../parcels/TogetherList';
+import { useTogether } from '../parcels/useTogether';
 import { useServerClock } from '../requests/useServerClock';
 import { hasExpired, isRequest } from '../tasks/facts';
 import { StatusChips } from '../tasks/StatusChips';
@@ -38,7 +41,8 @@ export function TaskScreen(): ReactNode {
 function Task({ task }: { task: ShownTask }): ReactNode {
   const { t } = useTranslation();
   const readOnly = useIsReadOnly();
-  const dispatchPhone = useView((view) => view.business()?.support.phone ?? '');
+  const hasChat = useHasChat();
+  const together = useTogether(task);
   const expired = useServerClock((now) => hasExpired(task, now), task.status === 'assigned');
   // The sign and the button answer a tap first. The long part below them follows.
   const settled = useDeferredValue<ShownTask | null>(task, null);
@@ -48,12 +52,8 @@ function Task({ task }: { task: ShownTask }): ReactNode {
   return (
     <Screen
       title={task.serviceCode}
-      action={
-        dispatchPhone !== '' && (
-          <IconButton label={t('Call dispatch')} glyph={Headset} onPress={() => dial(dispatchPhone)} />
-        )
-      }
-      footer={open && !readOnly && !isRequest(task) && <NextStep task={task} />}
+      action={!hasChat && <CallDispatchButton />}
+      footer={open && !readOnly && !isRequest(task) && <NextStep task={task} alongWith={together.chosen} />}
     >
       <LoginEndedBanner />
       {expired ? <Banner tone="warning" text={t('This request has expired.')} /> : !open && <EndBanner task={task} />}
@@ -71,6 +71,7 @@ function Task({ task }: { task: ShownTask }): ReactNode {
               </>
             )}
           </Row>
+          {workable && <TogetherList together={together} />}
         </>
       )}
       <Row spread>
@@ -94,20 +95,22 @@ function Task({ task }: { task: ShownTask }): ReactNode {
   );
 }
 
-function NextStep({ task }: { task: ShownTask }): ReactNode {
+function NextStep({ task, alongWith }: { task: ShownTask; alongWith: ShownTask[] }): ReactNode {
   const { t } = useTranslation();
   const step = useStep();
   const next = nextStatus(task.status);
   if (!next) return null;
+  const { assignmentId } = task;
+  const page = next === 'successful' ? 'proof' : needsScan(task, next) && 'scan';
   return (
     <>
       {next === 'accepted' && <DeclineButton task={task} />}
       <StepButton
-        label={stepLabel(t, next, task)}
+        label={countedLabel(t, page === 'scan' ? t('Scan parcels') : stepLabel(t, next, task), alongWith)}
         onPress={() =>
-          next === 'successful'
-            ? router.push(`/task/${task.assignmentId}/proof`)
-            : void step(task, next).catch(reportError)
+          page
+            ? router.push(`/task/${assignmentId}/${page}`)
+            : void step({ assignmentId, alongWith }, next).catch(reportError)
         }
       />
     </>

@@ -12,6 +12,7 @@ import { Shield } from '../../ui/Shield';
 import { Sign } from '../../ui/Sign';
 import { Text } from '../../ui/Text';
 import { useIsCramped } from '../../ui/theme';
+import { CashPlate } from '../cash/CashPlate';
 import { distanceToNextStop } from './facts';
 import { addressOf, stopLabel } from './wording';
 
@@ -43,6 +44,7 @@ export function StopSign({ task, named = false }: { task: Task; named?: boolean 
         </View>
         {!cramped && <Icon glyph={ArrowUpRight} colour="onSign" size={52} />}
       </Row>
+      {stop.kind === 'drop' && <CashPlate task={task} />}
       {named && (
         <Row spread>
           <Shield code={task.serviceCode} colour="onSign" />

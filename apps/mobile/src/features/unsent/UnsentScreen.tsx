@@ -1,4 +1,4 @@
-import { isStuck, laneOf, type PendingAction } from '@field-agent/sync';
+import { isStep, isStuck, laneOf, type PendingAction } from '@field-agent/sync';
 import { LegendList } from '@legendapp/list/react-native';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
@@ -56,7 +56,7 @@ function UnsentRow({ action }: { action: PendingAction }): ReactNode {
   );
   return (
     <RuledRow role="listitem">
-      {action.kind !== 'profile' && (
+      {isStep(action) && (
         <Row spread>
           <Shield code={action.payload.serviceCode} colour="quiet" />
           <Text type="small" colour="quiet">

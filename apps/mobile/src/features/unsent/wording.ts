@@ -1,14 +1,14 @@
-import { filesOf, type PendingAction, type Phone } from '@field-agent/sync';
+import { filesOf, isStep, type PendingAction, type Phone } from '@field-agent/sync';
 import type { TFunction } from 'i18next';
 import { statusLabel } from '../tasks/wording';
 
-/** Empty for a profile change. */
+/** Empty for what is no step. */
 export function codeOf(action: PendingAction): string {
-  return action.kind === 'profile' ? '' : action.payload.serviceCode;
+  return isStep(action) ? action.payload.serviceCode : '';
 }
 
 export function nameOfWork(t: TFunction, action: PendingAction, view: Phone['view']): string {
-  if (action.kind === 'profile') return t('Profile change');
+  if (!isStep(action)) return action.kind === 'profile' ? t('Profile change') : t('Message to dispatch');
   const { status, assignmentId } = action.payload.step;
   const step = statusLabel(t, status, view.task(assignmentId)?.serviceVisit);
   return filesOf(action).length > 0 ? t('{{step}}, with proof', { step }) : step;
@@ -21,7 +21,7 @@ export function causeOfWait(
   action: PendingAction,
   { reachable, readOnly, behindAnother }: Circumstances,
 ): string {
-  if (readOnly && action.kind === 'profile') return t('Waiting for you to log in again.');
+  if (readOnly && !isStep(action)) return t('Waiting for you to log in again.');
   switch (action.lastFailure) {
     case null:
       if (!reachable) return t('Waiting for a connection.');

@@ -49,10 +49,18 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
     });
   }
 
-  function cashNote(row: Row): string {
+  function cashToCollect(row: Row): Money | undefined {
     const paysAtTheDoor = /^cod$|cash on delivery/i.test(row.text('paymentMethod'));
     const due = money(row, 'collect') ?? (paysAtTheDoor ? money(row, 'orderTotal') : undefined);
-    return due && Number(due.amount) > 0 ? `Collect ${due.amount} ${due.currency}` : '';
+    return due && Number(due.amount) > 0 ? due : undefined;
+  }
+
+  /** Another product's export names its teams, which mean nothing to a business that has none here. */
+  function teamId(name: string): string | undefined {
+    if (!settings.teams?.length) return undefined;
+    const team = settings.teams.find((each) => keyword(each.name) === keyword(name));
+    if (!team) throw new ValueFault('is not the name of a team');
+    return team.id;
   }
 
   function templateId(name: string): string {
@@ -79,6 +87,8 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
     const pickup = isCollection ? undefined : completePickup(ownPickup);
     const { day, ...schedule } = context.readSchedule(row, pickupRow);
     const fee = money(row, 'fee');
+    const cash = cashToCollect(row);
+    const barcodes = lines.flatMap((line) => line.read('barcodes', readBarcodes) ?? []);
     const notes = [...(pickupRow ? [pickupRow] : []), ...lines].flatMap((line) => line.texts('notes'));
     const task: NewTask = {
       kind: 'scheduled',
@@ -98,10 +108,11 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
       ...schedule,
       fee: fee?.amount ?? options.fee,
       currency: fee?.currency,
-      dispatchNotes: joined(
-        [isCollection ? 'Pick up at this address.' : '', cashNote(row), ...notes, describeGoods(lines)],
-        '\n',
-      ),
+      cashToCollect: cash?.amount,
+      cashCurrency: cash?.currency,
+      barcodes: barcodes.length > 0 ? barcodes : undefined,
+      teamId: row.read('team', teamId),
+      dispatchNotes: joined([isCollection ? 'Pick up at this address.' : '', ...notes, describeGoods(lines)], '\n'),
     };
 
     const place = addressKey(drop.address) || drop.point;
@@ -114,7 +125,15 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
       return { ...order, key, day: context.isShopExport ? undefined : day };
     }
     // Leaves out what is given for all rows, and what people mend between two tries: phone, pin and fee.
-    const content = digest([place, keyword(drop.name), addressKey(ownPickup.address), schedule, task.dispatchNotes]);
+    const content = digest([
+      place,
+      keyword(drop.name),
+      addressKey(ownPickup.address),
+      schedule,
+      task.dispatchNotes,
+      cash,
+      barcodes,
+    ]);
     // Two equal rows are two parcels.
     const nth = (twins.get(content) ?? 0) + 1;
     twins.set(content, nth);
@@ -154,4 +173,12 @@ function readEmail(text: string): string {
   const email = normaliseEmail(text.split(/[;,] ?(?=\S+@)/)[0] ?? '');
   if (!email) throw new ValueFault('is not an email address');
   return email;
+}
+
+function readBarcodes(text: string): string[] {
+  if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) throw new ValueFault('has lost its digits. Format the column as text');
+  return text
+    .split(/[,;|\n]/)
+    .map((code) => code.trim().replace(/^(\d+)\.0$/, '$1'))
+    .filter(Boolean);
 }

@@ -1,6 +1,7 @@
 import type { BodyOf } from '@field-agent/contract';
 import { carriesGoods, originOf, toIso } from '@field-agent/domain';
 import { invalidField, orRefusal, Refusal } from '../../refusal.ts';
+import type { Membership } from '../../teams/membership.ts';
 import { firstPickupOf, readDetails } from '../details.ts';
 import type { Change } from '../door.ts';
 import { actionNow, type Actor, agentForOffer, offer, step } from '../moves.ts';
@@ -10,11 +11,12 @@ export function assignTask(
   taskId: string,
   { agentId, handover, assignmentId }: BodyOf<'POST /office/tasks/{id}/assign'>,
   actor: Actor,
+  isInTeam: Membership,
 ): Change<undefined> {
   return onOpenTask({ taskId, agentId, assignmentId }, (ledger, task) => {
     const held = ledger.openAssignment(taskId);
     if (held?.agentId === agentId) return undefined;
-    const agent = agentForOffer(ledger, task, agentId);
+    const agent = agentForOffer(ledger, task, agentId, isInTeam);
     if (agent instanceof Refusal) return agent;
 
     if (held && carriesGoods(held)) {

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { BodyOf, ReplyOf } from '@field-agent/contract';
 import { editWithRememberedPins } from '../../places/pins.ts';
 import { invalidField, Refusal } from '../../refusal.ts';
+import { type Membership, readMembership } from '../../teams/membership.ts';
 import type { Actor } from '../moves.ts';
 import { assignTask, cancelTask, unassignTask } from './assign.ts';
 import { closeTask } from './close.ts';
@@ -14,10 +15,11 @@ type Target = Bulk['tasks'][number];
 
 export async function actOnMany(needs: RetryNeeds, { tasks, ...action }: Bulk, actor: Actor): Promise<Reply> {
   if (Object.keys(action).length !== 1) throw invalidField('body', 'must hold exactly one action');
+  const isInTeam = await readMembership(needs.db, 'agentId', action.assign ? [action.assign.agentId] : []);
 
   async function attempt(task: Target): Promise<Reply['refused']> {
     try {
-      await actOnOne(needs, task, action, actor);
+      await actOnOne(needs, task, action, actor, isInTeam);
       return [];
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -40,11 +42,12 @@ async function actOnOne(
   { id, revision, assignmentId }: Target,
   { edit, assign, unassign, cancel, close, retry }: Omit<Bulk, 'tasks'>,
   actor: Actor,
+  isInTeam: Membership,
 ): Promise<unknown> {
   const { db, door } = needs;
   if (retry) return retryTask(needs, id, retry, actor);
   if (edit) return door.submit(editTask(id, { ...(await editWithRememberedPins(db, id, edit)), revision }));
-  if (assign) return door.submit(assignTask(id, { ...assign, assignmentId }, actor));
+  if (assign) return door.submit(assignTask(id, { ...assign, assignmentId }, actor, isInTeam));
   if (unassign) return door.submit(unassignTask(id, { assignmentId }, actor));
   if (cancel) return door.submit(cancelTask(id, { ...cancel, assignmentId }, actor));
   if (close) return door.submit(closeTask(id, { ...close, assignmentId }, actor));

@@ -5,6 +5,7 @@ import type { Transaction } from '../../db/database.ts';
 import { fillRememberedPins } from '../../places/pins.ts';
 import { Refusal } from '../../refusal.ts';
 import type { Needs } from '../../services.ts';
+import { type Membership, readMembership } from '../../teams/membership.ts';
 import { readDetails } from '../details.ts';
 import type { Change } from '../door.ts';
 import { type Actor, agentForOffer, offer } from '../moves.ts';
@@ -33,6 +34,8 @@ export function draftTask(
       assignmentId: null,
       ...readDetails(given, settings.current, now),
       firstPickup: null,
+      pin: null,
+      wrongPins: null,
       nobodyFoundAt: null,
       missesForgivenAt: 0,
       dispatchReason: '',
@@ -81,9 +84,14 @@ export async function createTasks(
     fresh.map(({ row }) => ({ ...row, serviceCode: `SRV-${serviceNumber++}` })),
   );
   await tx.query.updateTable('counters').set({ value: serviceNumber }).where('name', '=', 'serviceCode').execute();
+  const isInTeam = await readMembership(
+    tx,
+    'agentId',
+    fresh.flatMap(({ row, agentId }) => (row.teamId && agentId) || []),
+  );
   const results = await door.within(
     tx,
-    fresh.map((draft) => introduce(draft, actor)),
+    fresh.map((draft) => introduce(draft, actor, isInTeam)),
   );
   const refusal = results.find((result) => result instanceof Refusal);
   if (refusal) throw refusal;
@@ -135,11 +143,11 @@ async function lockServiceNumber(tx: Transaction): Promise<number> {
   return value;
 }
 
-function introduce({ row, agentId }: TaskDraft, actor: Actor): Change<undefined> {
+function introduce({ row, agentId }: TaskDraft, actor: Actor, isInTeam: Membership): Change<undefined> {
   return onOpenTask({ taskId: row.id, agentId }, (ledger, task) => {
     ledger.moveTask(task, task);
     ledger.happenings.push({ kind: 'created', task });
-    const agent = agentId === undefined ? undefined : agentForOffer(ledger, task, agentId);
+    const agent = agentId === undefined ? undefined : agentForOffer(ledger, task, agentId, isInTeam);
     if (agent instanceof Refusal) return agent;
     if (agent) offer(ledger, task, agent, actor, `Chosen by ${actor.byName}.`);
     return undefined;

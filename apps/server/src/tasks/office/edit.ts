@@ -1,7 +1,8 @@
 import type { BodyOf, Task, TaskDetails } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
-import { orRefusal, Refusal } from '../../refusal.ts';
-import { detailsForAgent, detailsOf, readDetails } from '../details.ts';
+import { invalidField, orRefusal, Refusal } from '../../refusal.ts';
+import { drawPinIfNeeded } from '../../tracking/pin.ts';
+import { detailsForAgent, detailsOf, readDetails, requirementsOf } from '../details.ts';
 import type { Change } from '../door.ts';
 import type { Ledger } from '../ledger.ts';
 import { requestDeadline } from '../moves.ts';
@@ -21,6 +22,9 @@ export function editTask(taskId: string, { revision, ...edit }: BodyOf<'PATCH /o
     if (changesFee && held && held.status !== 'assigned') {
       return new Refusal('fee_fixed', 'The fee is fixed once the task is accepted. Add an adjustment instead');
     }
+    if (details.barcodes !== task.barcodes && held?.requires?.scan && held.status !== 'assigned') {
+      return invalidField('barcodes', 'cannot change once a task that needs them scanned is accepted');
+    }
 
     const edits = differences(task, details, toIso(ledger.now));
     const movesDeadline = details.requestExpiresAt !== task.requestExpiresAt && held?.status === 'assigned';
@@ -33,17 +37,26 @@ export function editTask(taskId: string, { revision, ...edit }: BodyOf<'PATCH /o
 
 function differences(before: DetailColumns, after: DetailColumns, at: string): Task['edits'] {
   const [from, to] = [detailsOf(before), detailsOf(after)];
-  return (Object.keys(to) as (keyof TaskDetails)[])
-    .filter((field) => from[field] !== to[field])
-    .map((field) => ({ at, field, from: from[field], to: to[field] }));
+  const shown = (value: TaskDetails[keyof TaskDetails]): string | number | null =>
+    Array.isArray(value) ? value.join(', ') : (value ?? null);
+  return (Object.keys({ ...from, ...to }) as (keyof TaskDetails)[])
+    .map((field) => ({ at, field, from: shown(from[field]), to: shown(to[field]) }))
+    .filter((edit) => edit.from !== edit.to);
 }
 
 function showEdits(ledger: Ledger, task: TaskRow, held: Task, edits: Task['edits']): Task {
   const followsWindow = held.kind === 'scheduled' && held.status === 'assigned';
-  return ledger.putAssignment({
-    ...held,
+  const { cashToCollect: _amount, cashCurrency: _currency, barcodes: _barcodes, ...kept } = held;
+  const assignment = ledger.putAssignment({
+    ...kept,
+    requires:
+      held.status === 'assigned' && held.templateId !== task.templateId
+        ? requirementsOf(task, ledger.settings)
+        : held.requires,
     ...detailsForAgent(task, ledger.settings),
     requestExpiresAt: followsWindow ? toIso(requestDeadline(ledger, task)) : held.requestExpiresAt,
     edits: [...held.edits, ...edits].slice(-MOST_EDITS_KEPT),
   });
+  drawPinIfNeeded(ledger, task, assignment);
+  return assignment;
 }

@@ -30,6 +30,7 @@ export function retryTask(
       ...whatStillHolds({ ...first, ...(await nextPickup(tx, first)) }, changes),
       kind: first.kind,
       templateId: findTemplate(needs.settings.current, first.templateId)?.id,
+      teamId: needs.settings.current.teams?.find(({ id }) => id === first.teamId)?.id,
       scheduledStart: undefined,
       scheduledEnd: undefined,
       readyAt: null,

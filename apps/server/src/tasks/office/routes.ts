@@ -3,6 +3,7 @@ import type { FastifyReply } from 'fastify';
 import type { Router } from '../../http/router.ts';
 import { editWithRememberedPins } from '../../places/pins.ts';
 import type { Services } from '../../services.ts';
+import { readMembership } from '../../teams/membership.ts';
 import type { Change } from '../door.ts';
 import { assignTask, cancelTask, unassignTask } from './assign.ts';
 import { actOnMany } from './bulk.ts';
@@ -34,8 +35,8 @@ export function officeTaskRoutes(route: Router, services: Services): void {
   route('PATCH /office/tasks/{id}', async ({ params, body }) =>
     submit(editTask(params.id, await editWithRememberedPins(db, params.id, body))),
   );
-  route('POST /office/tasks/{id}/assign', ({ caller, params, body }) =>
-    submit(assignTask(params.id, body, officeActor(caller))),
+  route('POST /office/tasks/{id}/assign', async ({ caller, params, body }) =>
+    submit(assignTask(params.id, body, officeActor(caller), await readMembership(db, 'agentId', [body.agentId]))),
   );
   route('POST /office/tasks/{id}/cancel', ({ caller, params, body }) =>
     submit(cancelTask(params.id, body, officeActor(caller))),

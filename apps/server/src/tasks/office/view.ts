@@ -51,9 +51,12 @@ export async function agentNames(db: Reader, rows: { agentId: string }[]): Promi
 
 function toOfficeTask(row: TaskRow, assignments: Task[], evidence: LateEvidenceRow[], nameOf: NameOf): OfficeTask {
   const current = assignments.find(({ assignmentId }) => assignmentId === row.assignmentId);
+  const { pin: _pin, wrongPins: _tries, cashToCollect: _cash, cashCurrency: _unit, barcodes: _codes, ...columns } = row;
   return {
-    ...row,
+    ...columns,
     ...detailsOf(row),
+    requires: current?.requires,
+    pinConfirmed: current?.pinConfirmed,
     agentName: row.agentId && nameOf(row.agentId),
     requestExpiresAt: current?.requestExpiresAt ?? toIso(row.requestExpiresAt),
     firstPickup: firstPickupOf(row),

@@ -32,6 +32,7 @@ export function AssignDialog(props: ActionProps): ReactNode {
         required
         placeholder="Type a name"
         onDemand={tasks.some(({ kind }) => kind === 'on_demand')}
+        teamId={tasks.find(({ teamId }) => teamId)?.teamId}
         near={toPoint(place.lat, place.lng) ?? (first && nextStop({ ...first, status: 'assigned' }).point)}
         value={agentId}
         onChange={setAgentId}

@@ -55,7 +55,7 @@ export function CloseDialog(props: ActionProps): ReactNode {
           <Radio
             value="successful"
             label="Successful"
-            description="The remaining steps are recorded, and the fee is paid."
+            description="The remaining steps are recorded, and the fee is paid. Any cash counts as collected."
           />
           <Radio value="failed" label="Failed" description="No fee is paid. You can retry it afterwards." />
         </Stack>

@@ -3,11 +3,13 @@ import { Group, Select, type SelectProps, Text } from '@mantine/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useBoardAgents, useOpenTaskCounts, usePositions } from '../../../api/board.ts';
 import { counted } from '../../../ui/format.ts';
+import { useIsInTeam } from '../../teams/useTeams.ts';
 
-type Props = SelectProps & { onDemand: boolean; near?: Point | null };
+type Props = SelectProps & { onDemand: boolean; near?: Point | null; teamId?: string | null };
 
 /** The approved agents: the available ones first, and of those the nearest. */
-export function AgentSelect({ onDemand, near, ...props }: Props): ReactNode {
+export function AgentSelect({ onDemand, near, teamId, ...props }: Props): ReactNode {
+  const isInTeam = useIsInTeam(teamId);
   const agents = useBoardAgents();
   const openTasks = useOpenTaskCounts();
   const livePositions = usePositions();
@@ -18,7 +20,7 @@ export function AgentSelect({ onDemand, near, ...props }: Props): ReactNode {
   const choices = useMemo(
     () =>
       [...agents.values()]
-        .filter(({ state }) => state === 'approved')
+        .filter(({ id, state }) => state === 'approved' && isInTeam(id))
         .map(({ id, name, available }) => {
           const position = positions.get(id);
           const metres = near && position ? distanceMetres(position, near) : Infinity;
@@ -27,7 +29,7 @@ export function AgentSelect({ onDemand, near, ...props }: Props): ReactNode {
         .sort(
           (a, b) => Number(b.available) - Number(a.available) || a.metres - b.metres || a.label.localeCompare(b.label),
         ),
-    [agents, positions, near, onDemand],
+    [agents, positions, near, onDemand, isInTeam],
   );
 
   function describe(id: string): string {

@@ -50,6 +50,7 @@ export function EditTaskDialog({ task, onClose }: { task: OfficeTask; onClose: (
         form={form}
         isNew={false}
         currency={seen.currency}
+        cashCurrency={seen.cashCurrency}
         isFeeFixed={task.status !== 'unassigned' && task.status !== 'assigned'}
       />
       {theirChanges && (

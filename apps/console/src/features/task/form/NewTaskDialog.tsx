@@ -38,7 +38,7 @@ export function NewTaskDialog({ retryOf, onCreated, onClose }: Props): ReactNode
       onClose={onClose}
     >
       <StopFields form={form} />
-      <WorkFields form={form} isNew currency={retryOf?.currency} />
+      <WorkFields form={form} isNew currency={retryOf?.currency} cashCurrency={retryOf?.cashCurrency} />
     </FormDialog>
   );
 }

@@ -7,6 +7,7 @@ import { AmountInput } from '../../../ui/AmountInput.tsx';
 import { Section } from '../../../ui/Page.tsx';
 import { MerchantField } from '../../places/MerchantField.tsx';
 import { PlaceField } from '../../places/PlaceField.tsx';
+import { TeamSelect } from '../../teams/TeamSelect.tsx';
 import { AgentSelect } from './AgentSelect.tsx';
 import { LABELS, type TaskValues } from './values.ts';
 
@@ -78,11 +79,11 @@ const KINDS = [
   { value: 'scheduled', label: 'Scheduled' },
 ];
 
-type WorkProps = { form: TaskForm; isNew: boolean; currency?: string; isFeeFixed?: boolean };
+type WorkProps = { form: TaskForm; isNew: boolean; currency?: string; cashCurrency?: string; isFeeFixed?: boolean };
 
-export function WorkFields({ form, isNew, currency, isFeeFixed }: WorkProps): ReactNode {
+export function WorkFields({ form, isNew, currency, cashCurrency = currency, isFeeFixed }: WorkProps): ReactNode {
   const { taskTemplates, dispatchMode } = useSettings();
-  const { kind, templateId, pickupAddress: pickup, customerAddress: drop } = form.getValues();
+  const { kind, templateId, teamId, pickupAddress: pickup, customerAddress: drop } = form.getValues();
   const template = taskTemplates.find(({ id }) => id === templateId);
   const hasDefaultFee = isNew && Boolean(template?.baseFee ?? template?.feePerKm);
   const onDemand = kind === 'on_demand';
@@ -124,16 +125,22 @@ export function WorkFields({ form, isNew, currency, isFeeFixed }: WorkProps): Re
           inputWrapperOrder={['label', 'input', 'description', 'error']}
           {...fieldOf(form, 'fee')}
         />
+        <AmountInput currency={cashCurrency} placeholder="None" {...fieldOf(form, 'cashToCollect')} />
+        <TeamSelect {...fieldOf(form, 'teamId')} />
         {isNew && (
           <AgentSelect
             clearable
             onDemand={onDemand}
+            teamId={teamId}
             near={toPoint(pickup.lat, pickup.lng) ?? toPoint(drop.lat, drop.lng)}
             placeholder={onDemand && dispatchMode === 'automatic' ? 'Chosen automatically' : 'Choose later'}
             {...fieldOf(form, 'agentId')}
           />
         )}
       </SimpleGrid>
+      {(template?.requires?.scan || form.getInitialValues().barcodes) && (
+        <Textarea autosize maxRows={6} {...fieldOf(form, 'barcodes')} />
+      )}
       <Textarea autosize minRows={2} maxRows={8} {...fieldOf(form, 'dispatchNotes')} />
     </Section>
   );

@@ -20,6 +20,9 @@ export const EMPTY_TASK = {
   scheduledEnd: '',
   readyAt: '',
   fee: '',
+  cashToCollect: '',
+  barcodes: '',
+  teamId: null as string | null,
   dispatchNotes: '',
 };
 
@@ -42,6 +45,9 @@ export const LABELS: Record<Field, string> = {
   scheduledEnd: 'Until',
   readyAt: 'Goods ready at',
   fee: "Agent's fee",
+  cashToCollect: 'Cash to collect',
+  barcodes: 'Barcodes, one on each line',
+  teamId: 'Team',
   dispatchNotes: 'Notes for the agent',
 };
 
@@ -62,6 +68,9 @@ export function valuesOf(task: OfficeTask, timeZone: string): TaskValues {
     scheduledEnd: wallClock(task.scheduledEnd, timeZone),
     readyAt: wallClock(task.readyAt, timeZone),
     fee: task.fee,
+    cashToCollect: task.cashToCollect ?? '',
+    barcodes: task.barcodes?.join('\n') ?? '',
+    teamId: task.teamId,
     dispatchNotes: task.dispatchNotes,
   };
 }
@@ -84,7 +93,16 @@ export function changedValues(before: TaskValues, after: TaskValues): Partial<Ta
 
 /** An empty window or fee is left out, for the server to fill in. */
 export function toTaskEdit(values: Partial<TaskValues>, timeZone: string): TaskEdit {
-  const { kind, agentId, pickupAddress: pickup, customerAddress: drop, readyAt, ...rest } = values;
+  const {
+    kind,
+    agentId,
+    pickupAddress: pickup,
+    customerAddress: drop,
+    readyAt,
+    cashToCollect,
+    barcodes,
+    ...rest
+  } = values;
   const instant = (typed: string | undefined): string | undefined =>
     typed ? fromWallClock(typed, timeZone) : undefined;
   return {
@@ -95,6 +113,8 @@ export function toTaskEdit(values: Partial<TaskValues>, timeZone: string): TaskE
     scheduledEnd: instant(values.scheduledEnd),
     readyAt: readyAt === '' ? null : instant(readyAt),
     fee: values.fee || undefined,
+    cashToCollect: cashToCollect === '' ? null : cashToCollect,
+    barcodes: barcodes?.split('\n').filter((code) => code.trim()),
   };
 }
 

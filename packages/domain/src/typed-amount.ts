@@ -1,4 +1,4 @@
-import { currencyDigits, formatAmount, parseAmount } from '@field-agent/domain';
+import { currencyDigits, formatAmount, parseAmount } from './money.ts';
 
 export type TypedAmount = { amount: string; fault?: undefined } | { amount?: undefined; fault: string };
 

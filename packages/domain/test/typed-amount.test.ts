@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readTypedAmount } from '../src/ui/typed-amount.ts';
+import { readTypedAmount } from '../src/typed-amount.ts';
 
 test.each([
   ['7,50', 'EUR', '7.50'],

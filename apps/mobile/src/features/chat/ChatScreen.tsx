@@ -1,0 +1,65 @@
+import { isUnread } from '@field-agent/sync';
+import { LegendList } from '@legendapp/list/react-native';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { type ReactNode, use, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useInForeground } from '../../device/foreground';
+import { useIsReadOnly, usePhone, useView } from '../../phone/context';
+import { reportError } from '../../phone/errors';
+import { HeaderStatus, Screen } from '../../ui/Screen';
+import { Interrupted } from '../../ui/Sheet';
+import { NothingInHistory } from '../tasks/NothingInHistory';
+import { UnsentCount } from '../unsent/UnsentCount';
+import { CallDispatchButton } from './CallDispatchButton';
+import { Composer } from './Composer';
+import { MessageRow } from './MessageRow';
+import { useHasChat } from './useChat';
+
+const UNSENT_COUNT = <UnsentCount />;
+
+export function ChatScreen(): ReactNode {
+  const { t } = useTranslation();
+  const phone = usePhone();
+  const { about = '' } = useLocalSearchParams<{ about?: string }>();
+  const task = useView((view) => view.task(about));
+  const messages = useView((view) => view.chat());
+  const [hasChat, readOnly] = [useHasChat(), useIsReadOnly()];
+  const [unreadAtFirst] = useState(() => new Set(messages.filter(isUnread).map(({ id }) => id)));
+
+  const isWatched = [useInForeground(), useIsFocused(), !use(Interrupted)].every(Boolean);
+  const unread = messages.filter(isUnread).length;
+  useEffect(() => {
+    if (isWatched && unread > 0) phone.markChatRead().catch(reportError);
+  }, [isWatched, unread, phone]);
+
+  return (
+    <HeaderStatus value={UNSENT_COUNT}>
+      <Screen
+        title={t('Dispatch')}
+        action={<CallDispatchButton />}
+        scroll="own"
+        footer={hasChat && !readOnly && <Composer about={task} />}
+      >
+        {messages.length === 0 ? (
+          <NothingInHistory glyph={MessagesSquare} text={t('No messages yet.')} />
+        ) : (
+          <LegendList
+            data={messages}
+            keyExtractor={(message) => message.id}
+            renderItem={({ item }) => <MessageRow message={item} isNew={unreadAtFirst.has(item.id)} />}
+            recycleItems
+            estimatedItemSize={90}
+            alignItemsAtEnd
+            initialScrollAtEnd
+            maintainScrollAtEnd
+            style={styles.list}
+          />
+        )}
+      </Screen>
+    </HeaderStatus>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

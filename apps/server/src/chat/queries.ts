@@ -1,0 +1,56 @@
+import type { ChatMessage, ReplyOf, Thread } from '@field-agent/contract';
+import { toIso } from '@field-agent/domain';
+import { getAgent } from '../agents/queries.ts';
+import type { Reader } from '../db/database.ts';
+import type { ChatRow } from './tables.ts';
+
+const PAGE = 100;
+const LATEST_THREADS = 200;
+
+export function toChatMessage({ agentId: _agentId, ...row }: ChatRow): ChatMessage {
+  return { ...row, isAnnouncement: row.isAnnouncement === 1, at: toIso(row.at), readAt: toIso(row.readAt) };
+}
+
+export async function listThreads({ query }: Reader): Promise<Thread[]> {
+  const latest = query.selectFrom('chatThreads').select('agentId').orderBy('lastAt', 'desc').limit(LATEST_THREADS);
+  const rows = await query
+    .selectFrom('chatThreads')
+    .innerJoin('chatMessages', 'chatMessages.id', 'lastId')
+    .innerJoin('users', 'users.id', 'chatThreads.agentId')
+    .selectAll('chatMessages')
+    .select(['name', 'unread'])
+    .where((eb) => eb.or([eb('unread', '>', 0), eb('chatThreads.agentId', 'in', latest)]))
+    .orderBy((eb) => eb('unread', '=', 0))
+    .orderBy('lastAt', 'desc')
+    .execute();
+  return rows.map(({ name, unread, ...row }) => ({
+    agentId: row.agentId,
+    agentName: name,
+    unread,
+    last: toChatMessage(row),
+  }));
+}
+
+export async function listChat(
+  db: Reader,
+  agentId: string,
+  after = Number.MAX_SAFE_INTEGER,
+): Promise<ReplyOf<'GET /office/agents/{id}/chat'>> {
+  await getAgent(db, agentId);
+  const rows = await db.query
+    .selectFrom('chatMessages')
+    .selectAll()
+    .where('agentId', '=', agentId)
+    .where('position', '<', after)
+    .orderBy('position', 'desc')
+    .limit(PAGE + 1)
+    .execute();
+  const messages = rows.slice(0, PAGE).map(toChatMessage);
+  return { messages, next: rows.length > PAGE ? (messages.at(-1)?.position ?? null) : null };
+}
+
+/** For a page of `GET /sync`. */
+export async function chatBetween(db: Reader, agentId: string, above: number, upTo: number): Promise<ChatMessage[]> {
+  const own = db.query.selectFrom('chatMessages').selectAll().where('agentId', '=', agentId);
+  return (await own.where('version', '>', above).where('version', '<=', upTo).execute()).map(toChatMessage);
+}

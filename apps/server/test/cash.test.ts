@@ -1,0 +1,90 @@
+import { localDate } from '@field-agent/domain';
+import { expect, test } from 'vitest';
+import { fileForm, succeeded } from './support/fleet.ts';
+import { givenServer } from './support/server.ts';
+
+async function givenRound() {
+  const server = await givenServer();
+  const agent = await server.givenAgent();
+  const photoKeys = [await agent.upload()];
+  return {
+    ...server,
+    agent,
+    atDoor: (cashToCollect) => server.givenTask({ agent, status: 'delivered', cashToCollect }),
+    complete: (task, cash, rest) =>
+      agent.step(task, 'successful', { proof: { photoKeys, cash: cash && { currency: 'EUR', ...cash } }, ...rest }),
+    held: async () => (await server.office.get('/office/cash')).body.agents[0]?.totals[0].amount,
+  };
+}
+
+test('cash is recorded with a reason if it differs, kept apart from pay, and shown at payday until it is handed in', async () => {
+  const { office, agent, atDoor, complete, held, now } = await givenRound();
+  const [first, second] = [await atDoor('24.90'), await atDoor('10')];
+
+  expect((await complete(first)).body.fields).toMatchObject([{ field: 'proof.cash' }]);
+  expect((await complete(first, { amount: '20' })).body.fields).toMatchObject([{ field: 'proof.cash.reason' }]);
+  expect((await complete(first, { amount: '-1', reason: 'Odd' })).status).toBe(422);
+  await succeeded(complete(first, { amount: '20', reason: 'No change' }));
+  await succeeded(complete(second, { amount: '10.0' }));
+  const handIn = (amount, actionId) =>
+    office.post(`/office/agents/${agent.id}/cash`, { amount, currency: 'EUR', actionId });
+  await Promise.all([handIn('25', 'once'), handIn('25', 'once')]);
+
+  expect(await held()).toBe('5.00');
+  expect((await agent.get('/sync')).body.cash.map(({ balance }) => balance)).toEqual(['20.00', '30.00', '5.00']);
+  const payday = await succeeded(office.post('/office/paydays', { lastDay: localDate(now(), 'UTC') }));
+  expect(payday).toMatchObject({
+    statements: [{ totals: [{ amount: '15.00' }] }],
+    cashHeld: [{ totals: [{ amount: '5.00' }] }],
+  });
+  expect(String((await office.get(`/office/paydays/${payday.id}/export`)).body)).toContain('15.00,EUR,no,EUR 5.00');
+  expect((await agent.delete('/me')).body.code).toBe('cash_held');
+  await handIn('5');
+  await succeeded(agent.delete('/me'));
+});
+
+test('cash counts once when the task was cancelled, closed or edited while the phone was offline', async () => {
+  const { office, atDoor, complete, held } = await givenRound();
+  const [cancelled, closed, edited, added] = [
+    await atDoor('100'),
+    await atDoor('20'),
+    await atDoor('3'),
+    await atDoor(),
+  ];
+  await office.post(`/office/tasks/${cancelled.id}/cancel`);
+  await office.post(`/office/tasks/${closed.id}/close`, { outcome: 'successful', reason: 'Dead phone' });
+  for (const { id } of [edited, added]) await succeeded(office.patch(`/office/tasks/${id}`, { cashToCollect: '9' }));
+  expect(await held()).toBe('20.00');
+
+  const queued = { follows: null };
+  await complete(cancelled, { amount: '100' }, queued);
+  await complete(cancelled, { amount: '100' }, queued);
+  await complete(closed, { amount: '10', reason: 'Half refused' }, queued);
+  expect((await complete(edited, { amount: '3' }, queued)).body.proof.cash.reason).toMatch(/had not reached/);
+  expect((await complete(added, undefined, queued)).body.proof.cash.amount).toBe('0');
+
+  expect(await held()).toBe('113.00');
+});
+
+test('a sheet brings cash, barcodes and team, and the export gives them back', async () => {
+  const { office, now } = await givenServer();
+  const team = await succeeded(office.post('/office/teams', { name: 'North' }));
+  const send = async (sheet, query = '') =>
+    succeeded(office.post(`/office/imports${query}`, fileForm(sheet, 'orders.csv')));
+  const sheet =
+    'Address,COD,Barcode,Team\n1 Example Street,"12,50 EUR",A1; A2,north\n2 Example Street,,,South\n3 Example Street,,4.00638E+12,';
+
+  const { tasks, rejected } = await send(sheet);
+
+  expect(tasks).toMatchObject([
+    { cashToCollect: '12.50', cashCurrency: 'EUR', barcodes: ['A1', 'A2'], teamId: team.id },
+  ]);
+  expect(rejected).toMatchObject([
+    { row: 3, column: 'Team' },
+    { row: 4, column: 'Barcode' },
+  ]);
+  const day = localDate(now(), 'UTC');
+  expect(String((await office.get(`/office/exports/tasks?from=${day}&to=${day}`)).body)).toContain(
+    '12.50 EUR,"A1; A2",North',
+  );
+});
