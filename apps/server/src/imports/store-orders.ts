@@ -1,5 +1,5 @@
 import { api, type ImportedTask, type NewTask } from '@field-agent/contract';
-import { createValidatorCompiler, refusalFor } from '../http/validation.ts';
+import { createAjv, refusalFor } from '../http/validation.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { detailsOf } from '../tasks/details.ts';
@@ -13,7 +13,7 @@ type Drafted = { order: Order; draft: TaskDraft; taskId: string };
 
 /** Holds values that came by no request to the rules of an endpoint. */
 export function checkerFor(schema: object, httpPart: 'body' | 'querystring'): (value: unknown) => void {
-  const validate = createValidatorCompiler()({ schema, httpPart, method: 'POST', url: '' });
+  const validate = createAjv(httpPart === 'querystring').compile(schema);
   return (value) => {
     if (!validate(value)) throw refusalFor(validate.errors ?? []);
   };

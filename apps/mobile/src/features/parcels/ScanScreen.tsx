@@ -1,5 +1,14 @@
 import type { Task } from '@field-agent/contract';
-import { BARCODE_LIMITS, hasBarcode, isFullyScanned, isOpen, needsScan, nextStatus, parcelsOf, toWesternDigits } from '@field-agent/domain';
+import {
+  BARCODE_LIMITS,
+  hasBarcode,
+  isFullyScanned,
+  isOpen,
+  needsScan,
+  nextStatus,
+  parcelsOf,
+  toWesternDigits,
+} from '@field-agent/domain';
 import { useIsFocused } from 'expo-router';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
