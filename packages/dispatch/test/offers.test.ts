@@ -115,3 +115,13 @@ test("a busy made-up day has under half of nearest-agent's avoidable delay, with
   expect(ours.avoidableDelay).toBeLessThan(usual.avoidableDelay / 2);
   expect(ours.metresPerOrder).toBeLessThan(usual.metresPerOrder);
 });
+
+test('among agents without positions, the busy do not crowd out the idle', () => {
+  const times = (length, make) => Array.from({ length }, (_, index) => make(index));
+  const fullTrip = (id) => times(4, (index) => task(`${id} ${index}`, { status: 'accepted', statusAt: now }));
+  const busy = times(20, (index) => agent(`busy ${index}`, null, { idleSince: timeOf(-30), held: fullTrip(index) }));
+  const idle = times(5, (index) => agent(`idle ${index}`, null));
+  const ready = times(5, (index) => task(`ready ${index}`));
+
+  expect(chosen(ready, [...busy, ...idle])).toEqual(times(5, () => expect.stringContaining('idle')));
+});

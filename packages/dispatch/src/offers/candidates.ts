@@ -28,7 +28,8 @@ export function createFinder(
   const claimed = new Set<Schedule>();
 
   return (order, excluded) => {
-    const [best, spare, idle, unlocated] = [shortlist(8), shortlist(4), shortlist(1), shortlist(2)];
+    const [best, spare, idle] = [shortlist(8), shortlist(4), shortlist(1)];
+    const [unlocated, idleUnlocated] = [shortlist(2), shortlist(1)];
 
     function enter(list: Shortlist, schedule: Schedule, score: number): void {
       const { entries, size } = list;
@@ -51,6 +52,7 @@ export function createFinder(
       if (located && score <= spare.worst) enter(spare, schedule, score);
       if (located && free === 0 && score <= idle.worst) enter(idle, schedule, score);
       if (!located && score <= unlocated.worst) enter(unlocated, schedule, score);
+      if (!located && free === 0 && score <= idleUnlocated.worst) enter(idleUnlocated, schedule, score);
     }
 
     const arrivals = soonestArrival(order);
@@ -60,8 +62,8 @@ export function createFinder(
       consider(outlook);
       toBeat = Math.max(best.worst, spare.worst, idle.worst);
     }
-    for (const { entries } of [spare, idle, unlocated]) if (entries[0]) claimed.add(entries[0].schedule);
-    const listed = [best, spare, idle, unlocated].flatMap(({ entries }) => entries);
+    for (const { entries } of [spare, idle, unlocated, idleUnlocated]) if (entries[0]) claimed.add(entries[0].schedule);
+    const listed = [best, spare, idle, unlocated, idleUnlocated].flatMap(({ entries }) => entries);
     return Array.from(new Set(listed.map(({ schedule }) => schedule)));
   };
 }
