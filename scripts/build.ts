@@ -21,7 +21,7 @@ const BUILDS: Build[] = [
     folder: 'apps/mobile',
     sources: ['{index,settings,app.config}.ts', '{app,assets,dev,src}/**/*.*', 'public/*.*'],
     async build() {
-      copyMapLibre();
+      copyUnbundled();
       await run('expo', ['export', '--platform', 'web'], {
         cwd: MOBILE,
         quiet: true,
@@ -53,7 +53,7 @@ const UNBUNDLED = {
   zxing: ['zxing-wasm/dist/reader/zxing_reader.wasm'],
 };
 
-export function copyMapLibre(): void {
+export function copyUnbundled(): void {
   for (const [folder, files] of Object.entries(UNBUNDLED)) {
     const target = join(MOBILE, 'public', folder);
     mkdirSync(target, { recursive: true });

@@ -1,12 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync, globSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, globSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { atExit, findOrFetch, findProgram, freePort, installFromDebian, IS_ROOT_ON_DEBIAN } from './programs.ts';
 
 const NOBODY = 65_534;
 
-export type Postgres = { url: string; crashAndRestart(): void; stop(): void };
+export type Postgres = { url: string; crash(): void; start(): void; stop(): void };
 
 /** A throw-away PostgreSQL on loopback, which is stopped and removed when this process exits at the latest. */
 export async function startPostgres({ durable }: { durable: boolean }): Promise<Postgres> {
@@ -28,10 +28,11 @@ export async function startPostgres({ durable }: { durable: boolean }): Promise<
     call('pg_ctl', '--log', join(folder, 'log'), '--options', settings, '--wait', ...args);
   call('initdb', '--username', 'postgres', '--auth', 'trust', '--encoding', 'UTF8', '--no-locale', '--no-sync');
   control('start');
+  const crash = (): void => control('--mode', 'immediate', 'stop');
   const stop = atExit(() => {
-    control('--mode', 'immediate', 'stop');
+    if (existsSync(join(folder, 'data/postmaster.pid'))) crash();
     rmSync(folder, { recursive: true });
   });
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
-  return { url, crashAndRestart: () => control('--mode', 'immediate', 'restart'), stop };
+  return { url, crash, start: () => control('start'), stop };
 }

@@ -1,11 +1,11 @@
 import { concurrently } from 'concurrently';
-import { copyMapLibre } from '../build.ts';
+import { copyUnbundled } from '../build.ts';
 import { MOBILE, QUIET_EXPO, ROOT } from '../programs.ts';
 
 const port = Number(process.env.PORT || 4000);
 const [serverPort, metroPort] = [port + 1, port + 2];
 
-copyMapLibre();
+copyUnbundled();
 const { result } = concurrently(
   [
     {

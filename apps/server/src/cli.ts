@@ -1,6 +1,11 @@
 import { existsSync } from 'node:fs';
+import { enableCompileCache } from 'node:module';
+import { join } from 'node:path';
 import { restartWithLeanHeap } from './heap.ts';
 import { OperatorError } from './operator-error.ts';
+
+// Beside the program, since in the shared temporary folder another user could plant code.
+enableCompileCache(join(import.meta.dirname, '../.cache/compiled'));
 
 type Command = { summary: string; load(): Promise<{ run(args: string[]): Promise<void> }> };
 

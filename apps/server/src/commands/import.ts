@@ -1,19 +1,18 @@
-import { existsSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
-import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 import { IMPORT_LIMITS, type ImportedTask, ImportOptions, type ImportReport } from '@field-agent/contract';
 import { readConfig } from '../config.ts';
-import { SQLITE_FILE } from '../db/database.ts';
 import { announceThroughServer } from '../imports/announce.ts';
 import { importSheet } from '../imports/import-sheet.ts';
 import { howToAnswer } from '../imports/questions.ts';
 import { ReplyWriter } from '../imports/reply-writer.ts';
 import { checkerFor } from '../imports/store-orders.ts';
+import { databaseExists } from '../operations/stored-data.ts';
 import { errorCode, errorMessage, OperatorError } from '../operator-error.ts';
 import { Refusal } from '../refusal.ts';
 import { openServices } from '../services.ts';
+import { typedPath } from './typed-path.ts';
 
 type Arguments = { file: string; options: ImportOptions; dryRun: boolean; json: boolean };
 
@@ -69,9 +68,9 @@ async function readSheetFile(file: string): Promise<Buffer> {
 }
 
 async function importFile({ file, options, dryRun, json }: Arguments): Promise<void> {
-  const bytes = await readSheetFile(file);
+  const bytes = await readSheetFile(typedPath(file));
   const config = readConfig(process.env);
-  if (!config.databaseUrl && !existsSync(join(config.dataDir, SQLITE_FILE))) {
+  if (!databaseExists(config)) {
     console.error(`Starting a new database in ${config.dataDir}. If your server has one, set DATA_DIR to its folder.`);
   }
   const services = await openServices(config, {

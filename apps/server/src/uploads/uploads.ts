@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { Caller } from '../accounts/callers.ts';
 import { notFound } from '../refusal.ts';
 import type { Needs } from '../services.ts';
-import { type Image, normaliseImage } from './images.ts';
+import type { Image } from './images.ts';
 import { findUploads } from './queries.ts';
 import { requireRoom } from './quotas.ts';
 
@@ -22,6 +22,8 @@ export async function storeUpload(
     const key = createHash('sha256').update(agentId).update(original).digest('hex');
     if ((await findUploads(db, [key])).has(key)) return { key };
     await requireRoom(needs, agentId);
+    // The image library is large, so it loads with the first photo.
+    const { normaliseImage } = await import('./images.ts');
     return { key, image: await normaliseImage(original) };
   });
   if (!image) return { key };

@@ -13,15 +13,19 @@ import { fleetAt, OFFICE_API_KEY } from './fleet.ts';
 
 /** Settings for an empty installation that lasts for one test. `npm run test:cluster` puts it on PostgreSQL and S3. */
 export async function emptyInstallation() {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'field-agent-test-'));
-  onTestFinished(() => rmSync(DATA_DIR, { recursive: true, force: true }));
   return {
-    DATA_DIR,
+    DATA_DIR: emptyFolder(),
     PORT: '0',
     OFFICE_API_KEY,
     DATABASE_URL: process.env.TEST_DATABASE_URL ? await emptyDatabase() : '',
     ...(process.env.TEST_BUCKET && emptyFolderIn(JSON.parse(process.env.TEST_BUCKET))),
   };
+}
+
+export function emptyFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'field-agent-test-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
 }
 
 function emptyFolderIn(bucket) {
@@ -41,12 +45,12 @@ async function emptyDatabase() {
 }
 
 /** The real server on a loopback port, with a clock that the test can move ahead. */
-export async function givenServer(settings = {}) {
+export async function givenServer(settings = {}, clock = Date.now) {
   const env = { ...(await emptyInstallation()), ...settings };
   const logs = [];
   let ahead = 0;
   const surroundings = {
-    clock: () => Date.now() + ahead,
+    clock: () => clock() + ahead,
     log: pino({ level: 'debug' }, { write: (line) => logs.push(line) }),
   };
   let server = await startServer(readConfig(env), surroundings);
