@@ -26,7 +26,7 @@ const commands: Record<string, Command> = {
 };
 
 const [name = 'serve', ...args] = process.argv.slice(2);
-if (name === 'serve') restartWithLeanHeap();
+if (['serve', 'backup', 'restore'].includes(name)) restartWithLeanHeap();
 
 try {
   if (existsSync('.env')) process.loadEnvFile();

@@ -1,4 +1,5 @@
 import { join, resolve } from 'node:path';
+import ipaddr from 'ipaddr.js';
 import { OperatorError } from './operator-error.ts';
 
 export type Env = Record<string, string | undefined>;
@@ -47,7 +48,13 @@ export function readConfig(env: Env): Config {
     setting(env, name, '32 characters or more, with no spaces', (value) => /^[!-~]{32,}$/.test(value));
   return {
     port: Number(setting(env, 'PORT', 'a whole number up to 65535', isPort) ?? 4000),
-    trustedProxies: env.TRUSTED_PROXIES?.trim() || 'loopback',
+    trustedProxies:
+      setting(
+        env,
+        'TRUSTED_PROXIES',
+        'IP addresses or ranges with commas between, loopback or uniquelocal',
+        isProxyList,
+      ) ?? 'loopback',
     geocoderUrl: setting(env, 'GEOCODER_URL', 'an http(s) address', isWebAddress),
     geocoderKey: env.GEOCODER_KEY?.trim() || undefined,
     host: env.HOST?.trim() || '127.0.0.1',
@@ -89,6 +96,14 @@ function readBackups(env: Env, dataDir: string): Config['backups'] {
   if (!place) return { to: join(dataDir, 'backups'), nightsKept };
   const prefix = env.BACKUP_S3_ACCESS_KEY_ID || env.BACKUP_S3_SECRET_ACCESS_KEY ? 'BACKUP_S3' : 'S3';
   return { to: isBucketAddress(place) ? readBucket(env, place, prefix) : resolve(place), nightsKept };
+}
+
+function isProxyList(value: string): boolean {
+  const isProxy = (each: string): boolean =>
+    /^(loopback|linklocal|uniquelocal)$/.test(each) ||
+    ipaddr.isValid(each) ||
+    (ipaddr.isValidCIDR(each) && !each.endsWith('/0'));
+  return value.split(/\s*,\s*/).every(isProxy);
 }
 
 function isBucketAddress(value: string): boolean {

@@ -22,6 +22,12 @@ import { startWebhookReceiver } from './support/webhook-receiver.ts';
 
 const statusOf = ({ office }) => succeeded(office.get('/office/backups'));
 
+async function statusAfter(server, time) {
+  await server.passTime(time);
+  await backUpIfDue(server.services(), NEVER_STOPPED);
+  return statusOf(server);
+}
+
 async function rowsByTable(env, but) {
   await using engine = await openAsItIs(readConfig(env));
   const rows = {};
@@ -160,22 +166,27 @@ test('a backup is made once a night, and only its own old ones are pruned', asyn
   expect(stdout).toContain('(tasks: 1, files: 0) is whole');
 });
 
+test('the last archive that holds a file which the storage has lost since is not pruned', async () => {
+  const server = await givenServer({ BACKUP_NIGHTS: '1' });
+  const key = await (await server.givenAgent()).upload();
+
+  await statusAfter(server, 2 * DAY);
+  await server.services().files.remove(key);
+
+  expect((await statusAfter(server, 2 * DAY)).backups).toMatchObject([{ lostFiles: 1 }, { lostFiles: 0 }]);
+});
+
 test('a failed nightly backup is shown with its cause, and tried again an hour later', async () => {
   const server = await givenServer({ S3_URL: '' });
   const obstacle = join(server.env.DATA_DIR, 'backups');
   writeFileSync(obstacle, '');
   expect(await statusOf(server)).toMatchObject({ isOverdue: false, nightsKept: 2, sharesDiskWithData: true });
-  async function statusAfter(time) {
-    await server.passTime(time);
-    await backUpIfDue(server.services(), NEVER_STOPPED);
-    return statusOf(server);
-  }
 
   const failed = { isOverdue: true, backups: [{ failure: expect.stringContaining(obstacle) }] };
-  expect(await statusAfter(2 * DAY)).toMatchObject(failed);
+  expect(await statusAfter(server, 2 * DAY)).toMatchObject(failed);
   rmSync(obstacle);
-  expect(await statusAfter(HOUR / 2)).toMatchObject(failed);
-  expect(await statusAfter(HOUR / 2)).toMatchObject({ isOverdue: false, backups: [{ failure: null }] });
+  expect(await statusAfter(server, HOUR / 2)).toMatchObject(failed);
+  expect(await statusAfter(server, HOUR / 2)).toMatchObject({ isOverdue: false, backups: [{ failure: null }] });
 });
 
 test('a backup gives up before it fills the disk, and leaves nothing', async () => {

@@ -53,10 +53,12 @@ test('metrics need their own key, which opens nothing else, and name routes and 
   expect((await (await givenServer()).stranger.get('/metrics')).status).toBe(404);
 });
 
-test('a bucket or a place for backups that is set wrongly is named', () => {
+test('a proxy, a bucket or a place for backups that is set wrongly is named', () => {
   const S3_URL = 'https://files.example.com/fleet/';
   const keys = { S3_ACCESS_KEY_ID: 'id', S3_SECRET_ACCESS_KEY: 'secret' };
 
+  expect(() => readConfig({ TRUSTED_PROXIES: 'caddy' })).toThrow('TRUSTED_PROXIES must be IP addresses');
+  expect(() => readConfig({ TRUSTED_PROXIES: 'uniquelocal, 192.0.2.0/24,::1' })).not.toThrow();
   expect(() => readConfig({ S3_URL })).toThrow('S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY must be set');
   expect(() => readConfig({ ...keys, S3_URL: 's3://fleet' })).toThrow("S3_URL must be a bucket's http(s) address");
   expect(() => readConfig({ BACKUP_TO: 's3://fleet' })).toThrow("BACKUP_TO must be a folder or a bucket's");

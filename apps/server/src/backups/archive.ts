@@ -1,7 +1,8 @@
 // An archive is gzipped JSON Lines, the same from either database: a heading, rows, files, and a checksum of them all.
 import { createHash, hash } from 'node:crypto';
 import { pipeline, Readable } from 'node:stream';
-import { constants, createGunzip, createGzip } from 'node:zlib';
+import { promisify } from 'node:util';
+import { constants, createGunzip, gzip } from 'node:zlib';
 import type { Row } from '../db/engine.ts';
 import { errorCode, OperatorError } from '../operator-error.ts';
 
@@ -24,20 +25,18 @@ type Line =
   | { kind: 'file'; key: string; sha256: string; base64: string }
   | { kind: 'end'; sha256: string };
 
-export function pack(entries: AsyncIterable<Entry>): AsyncIterable<Buffer> {
-  const gzip = createGzip({ level: constants.Z_BEST_SPEED, chunkSize: CHUNK_BYTES });
-  // A failure destroys the last stream, and so reaches whoever reads it.
-  return pipeline(Readable.from(toLines(entries)), gzip, () => {});
-}
-
-async function* toLines(entries: AsyncIterable<Entry>): AsyncIterable<string> {
+/** Each line is a gzip member of its own, which any gunzip reads as one stream. */
+export async function* pack(entries: AsyncIterable<Entry>): AsyncIterable<Buffer> {
   const whole = createHash('sha256');
-  for await (const entry of entries) {
-    const text = JSON.stringify(entry.kind === 'file' ? fileLine(entry.key, entry.bytes) : entry);
+  function compress(line: Line): Promise<Buffer> {
+    const text = JSON.stringify(line);
     whole.update(text);
-    yield `${text}\n`;
+    // A photo has no repeats, and looking for them would be most of a backup's work.
+    const strategy = line.kind === 'file' ? constants.Z_HUFFMAN_ONLY : constants.Z_DEFAULT_STRATEGY;
+    return promisify(gzip)(`${text}\n`, { level: constants.Z_BEST_SPEED, strategy, chunkSize: CHUNK_BYTES });
   }
-  yield `${JSON.stringify({ kind: 'end', sha256: whole.digest('hex') } satisfies Line)}\n`;
+  for await (const entry of entries) yield compress(entry.kind === 'file' ? fileLine(entry.key, entry.bytes) : entry);
+  yield compress({ kind: 'end', sha256: whole.copy().digest('hex') });
 }
 
 function fileLine(key: string, bytes: Buffer): Line {

@@ -25,7 +25,7 @@ export async function backUp({ config, to, ...order }: BackupOrder, signal: Abor
   if (!schema) throw new OperatorError(NO_DATA);
   const backup: BackupRow = { ...order, id: randomUUID(), place: addressOf(to), bytes: 0, lostFiles: 0, failure: null };
 
-  async function* entries(heading: Entry): AsyncGenerator<Entry> {
+  async function* entries(heading: Entry): AsyncIterable<Entry> {
     yield heading;
     for await (const entry of readEverything(config, engine)) {
       signal.throwIfAborted();
@@ -36,8 +36,7 @@ export async function backUp({ config, to, ...order }: BackupOrder, signal: Abor
   }
 
   async function* archive(heading: Entry): AsyncIterable<Buffer> {
-    await using source = entries(heading);
-    for await (const chunk of pack(source)) {
+    for await (const chunk of pack(entries(heading))) {
       backup.bytes += chunk.length;
       yield chunk;
     }

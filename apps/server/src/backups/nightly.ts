@@ -73,7 +73,11 @@ async function inWorker(workerData: BackupOrder, signal: AbortSignal): Promise<v
 async function prune({ db, config }: BackupNeeds): Promise<void> {
   const { to, nightsKept } = config.backups;
   const nightly = (await readHistory(db.query)).backups.filter(({ kind }) => kind === 'nightly');
-  const surplus = nightly.filter(({ failure, place }) => !failure && place === addressOf(to)).slice(nightsKept);
+  const good = nightly.filter(({ failure, place }) => !failure && place === addressOf(to));
+  // The last archive from before the storage lost some files is their only copy.
+  const surplus = good.filter(
+    ({ lostFiles }, age) => age >= nightsKept && lostFiles >= (good[age - 1]?.lostFiles ?? 0),
+  );
   const earlierFailures = nightly.slice(1).filter(({ failure }) => failure);
   for (const { id, name, failure } of [...earlierFailures, ...surplus]) {
     if (!failure) await (await openPlace(to)).remove(name);

@@ -14,6 +14,7 @@ export async function run(args: string[]): Promise<void> {
   console.log(
     [
       '\nField Agent Delivery is running.\n',
+      ...(server.services.settings.isPaused ? ['It was restored. Resume offers and messages in the console.\n'] : []),
       ...(setupToken ? [`  Set up   ${url}/console/setup#${setupToken}`] : []),
       `  Console  ${url}/console`,
       `  App      ${url}/app`,

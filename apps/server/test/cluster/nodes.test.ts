@@ -47,8 +47,11 @@ test('no job runs twice, and no task is offered twice', async () => {
   const first = await givenServer(receiver.env);
   await succeeded(first.office.post('/office/webhooks', { url: receiver.url }));
   const nodes = await givenNodes(first.env);
-  for (const login of await givenLogins(first.env, 60))
-    await agentAt(first.url, login).patch('/me', { available: true });
+  for (const phone of (await givenLogins(first.env, 60)).map((login) => agentAt(first.url, login))) {
+    await succeeded(phone.put('/me/position', ON_DUTY.position));
+    await succeeded(phone.patch('/me', { available: true }));
+  }
+  await first.services().positions.flush();
 
   const tasks = await Promise.all(
     Array.from({ length: 60 }, (_, index) => nodes[index % 3].givenTask({ kind: 'on_demand' })),
