@@ -193,7 +193,7 @@ test("a team's request passes an outsider by, and rings for its member once they
   await desk.getByRole('option', { name: 'North' }).click();
   await expect(desk.getByText(anybodys.serviceCode)).toBeHidden();
   await expect(desk.getByText(task.serviceCode)).toBeVisible();
-  await expect(desk.getByRole('region', { name: 'On duty' })).toContainText('1 agent');
+  await expect(desk.getByRole('region', { name: 'On duty', exact: true })).toContainText('1 agent');
 
   await phone.context().setOffline(false);
   await takeStep(phone, 'Accept');

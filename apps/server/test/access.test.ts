@@ -93,7 +93,7 @@ test("every route and the socket admit only their roles, and show no agent anoth
       const { status, body } = await caller.send(
         method,
         path,
-        route.startsWith('POST /tasks/') ? { status: 'started' } : undefined,
+        route.endsWith('/pin') ? { pin: '0000' } : route.startsWith('POST /tasks/') ? { status: 'started' } : undefined,
       );
 
       const label = `${route}, as ${who}`;

@@ -14,6 +14,7 @@ async function startCamera(): Promise<CameraState> {
   return granted ? 'ready' : 'denied';
 }
 
+const OUT_OF_VIEW_AFTER = 3000;
 const PARCEL_CODES: BarcodeType[] = [
   'code128',
   'code39',
@@ -37,13 +38,13 @@ export function QrScanner({ forParcels = false, onScan }: Props): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
   const [state, setState] = useState<CameraState>('starting');
-  const lastText = useRef('');
+  const lastSeen = useRef(new Map<string, number>());
   useEffect(() => void startCamera().then(setState, () => setState('unavailable')), []);
 
   function take({ data }: { data: string }): void {
-    if (data === lastText.current) return;
-    lastText.current = data;
-    onScan(data);
+    const wasInView = performance.now() - (lastSeen.current.get(data) ?? -Infinity) < OUT_OF_VIEW_AFTER;
+    lastSeen.current.set(data, performance.now());
+    if (!wasInView) onScan(data);
   }
 
   const words = forParcels

@@ -34,7 +34,9 @@ export async function track(needs: Needs<'db' | 'clock' | 'settings'>, token: st
     ?.find(({ assignmentId }) => assignmentId === task.assignmentId);
   const template = settings.current.taskTemplates.find(({ id }) => id === task.templateId);
   const serviceVisit = (assignment ?? template)?.serviceVisit ?? false;
-  const stage = stageOf(task, serviceVisit);
+  const pin = (assignment && awaitsPin(assignment) && task.pin) || undefined;
+  // To its customer, nothing is delivered while the PIN is still being asked for.
+  const stage = pin && task.status === 'delivered' ? 'arrived' : stageOf(task, serviceVisit);
   return {
     serviceCode: task.serviceCode,
     serviceVisit,
@@ -42,7 +44,7 @@ export async function track(needs: Needs<'db' | 'clock' | 'settings'>, token: st
     scheduledStart: toIso(task.scheduledStart),
     scheduledEnd: toIso(task.scheduledEnd),
     doneAt: (stage === 'done' && assignment?.events.find(({ status }) => status === 'delivered')?.at) || null,
-    pin: (assignment && awaitsPin(assignment) && task.pin) || undefined,
+    pin,
     ride: stage === 'on_the_way' && assignment ? await rideTo(needs, assignment) : null,
   };
 }

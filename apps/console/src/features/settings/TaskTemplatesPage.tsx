@@ -73,7 +73,7 @@ export function TaskTemplatesPage(): ReactNode {
               </Group>
               <Fieldset legend="Proof that it requires">
                 <Stack gap="sm">
-                  <Group gap="xs 1.5rem">
+                  <Group gap="0.5rem 1.25rem">
                     {Object.entries(RULES).map(([rule, label]) => (
                       <Checkbox
                         key={rule}

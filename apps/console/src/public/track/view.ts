@@ -51,7 +51,10 @@ export function doorPin({ pin }: Tracking): HTMLElement | null {
 export function progress({ stage, serviceVisit }: Tracking): HTMLElement | null {
   if (isCalledOff(stage)) return null;
   const stops = serviceVisit ? VISIT_STOPS : DELIVERY_STOPS;
-  const present = stage === 'done' ? stops.length : Math.max(stops.indexOf(stage), 0);
+  const present =
+    stage === 'done'
+      ? stops.length
+      : Math.max(stops.indexOf(stage === 'arrived' && !serviceVisit ? 'on_the_way' : stage), 0);
   const items = stops.map((stop, index) =>
     el(
       'li',

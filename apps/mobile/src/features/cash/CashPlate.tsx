@@ -19,7 +19,7 @@ export function CashPlate({ task }: { task: Task }): ReactNode {
   return (
     <Row style={[styles.plate, { backgroundColor: colours.onSign }]}>
       <Icon glyph={Banknote} colour="onAction" size={28} />
-      <Text type="title" colour="onAction">
+      <Text type="address" colour="onAction">
         {t('Collect {{amount}}', { amount: formatMoney(due) })}
       </Text>
     </Row>

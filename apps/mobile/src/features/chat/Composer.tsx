@@ -1,8 +1,8 @@
 import type { Task } from '@field-agent/contract';
 import { CHAT_LIMITS } from '@field-agent/domain';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { createReading, useReading } from '../../device/reading';
 import { usePhone, useView } from '../../phone/context';
 import { reportError } from '../../phone/errors';
@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { StepButton } from '../../ui/StepButton';
 import { TextField } from '../../ui/TextField';
-import { TARGET } from '../../ui/theme';
+import { SPACE, TARGET, useIsCramped } from '../../ui/theme';
 
 /** Outlives the screen, so that a look at a task loses nothing that was typed. */
 const unfinished = createReading({ loginId: '', text: '' });
@@ -23,6 +23,11 @@ export function Composer({ about }: { about: Task | undefined }): ReactNode {
   const text = typed.loginId === loginId ? typed.text : '';
   // The keyboard needs the replies' room.
   const [isTyping, setIsTyping] = useState(false);
+  useEffect(() => {
+    // Android's Back closes the keyboard, but leaves the field its focus.
+    const listener = Keyboard.addListener('keyboardDidHide', () => setIsTyping(false));
+    return () => listener.remove();
+  }, []);
 
   function sendTyped(): void {
     unfinished.set({ loginId, text: '' });
@@ -35,7 +40,7 @@ export function Composer({ about }: { about: Task | undefined }): ReactNode {
   return (
     <>
       {!isTyping && (
-        <Row wrap>
+        <Replies>
           {[t('OK'), t('On my way'), t('No'), t('Running late'), t('Call me')].map((reply) => (
             <StepButton
               key={reply}
@@ -45,7 +50,7 @@ export function Composer({ about }: { about: Task | undefined }): ReactNode {
               onPress={() => void phone.writeToDispatch(reply, about).catch(reportError)}
             />
           ))}
-        </Row>
+        </Replies>
       )}
       <Row style={styles.line}>
         <View style={styles.field}>
@@ -66,7 +71,19 @@ export function Composer({ about }: { about: Task | undefined }): ReactNode {
   );
 }
 
+/** In large text, rows of them would leave no room for the thread. */
+function Replies({ children }: { children: ReactNode }): ReactNode {
+  return useIsCramped() ? (
+    <ScrollView horizontal contentContainerStyle={styles.replies}>
+      {children}
+    </ScrollView>
+  ) : (
+    <Row wrap>{children}</Row>
+  );
+}
+
 const styles = StyleSheet.create({
+  replies: { gap: SPACE.s },
   reply: { flexGrow: 1 },
   line: { alignItems: 'flex-end' },
   field: { flex: 1 },

@@ -1,4 +1,4 @@
-import { cashDue, hasReached, isOpen } from '@field-agent/domain';
+import { cashDue, hasReached, isOpen, nextStop } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -29,7 +29,8 @@ import { TaskStops } from './TaskStops';
 export const TaskDetails = memo(function TaskDetails({ task }: { task: ShownTask }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const due = cashDue(task);
+  // On the way to the drop it is on the sign.
+  const due = (!isOpen(task.status) || nextStop(task).kind === 'pickup') && cashDue(task);
   return (
     <>
       {task.dispatchNotes !== '' && <Banner tone="info" title={t('Notes from dispatch')} text={task.dispatchNotes} />}
