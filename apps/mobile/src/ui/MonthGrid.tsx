@@ -21,33 +21,11 @@ type Props = {
 };
 
 export function MonthGrid({ value, today, onChange, hasDot, dotLabel }: Props): ReactNode {
-  const { t } = useTranslation();
   const [month, setMonth] = useState(monthOf(value));
   const weeks = useMemo(() => weeksOf(month), [month]);
   return (
     <View>
-      <Row>
-        <IconButton
-          label={t('Month before')}
-          glyph={ChevronLeft}
-          onPress={() => setMonth(monthOf(addDays(month, -1)))}
-        />
-        <Text type="title" mostScale={1.3} aria-live="polite" style={styles.centred}>
-          {formatMonth(month)}
-        </Text>
-        <IconButton
-          label={t('Month after')}
-          glyph={ChevronRight}
-          onPress={() => setMonth(monthOf(addDays(month, 31)))}
-        />
-      </Row>
-      <View aria-hidden style={styles.week}>
-        {weekOf(today).map((day) => (
-          <Text key={day} type="label" colour="quiet" mostScale={1.5} style={styles.centred}>
-            {formatWeekday(day)}
-          </Text>
-        ))}
-      </View>
+      <MonthHeader month={month} onChange={setMonth} />
       {weeks.map((week) => (
         <View key={week[0]} style={styles.week}>
           {week.map((day) =>
@@ -69,6 +47,42 @@ export function MonthGrid({ value, today, onChange, hasDot, dotLabel }: Props): 
     </View>
   );
 }
+
+const MonthHeader = memo(function MonthHeader({
+  month,
+  onChange,
+}: {
+  month: string;
+  onChange: (month: string) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Row>
+        <IconButton
+          label={t('Month before')}
+          glyph={ChevronLeft}
+          onPress={() => onChange(monthOf(addDays(month, -1)))}
+        />
+        <Text type="title" mostScale={1.3} aria-live="polite" style={styles.centred}>
+          {formatMonth(month)}
+        </Text>
+        <IconButton
+          label={t('Month after')}
+          glyph={ChevronRight}
+          onPress={() => onChange(monthOf(addDays(month, 31)))}
+        />
+      </Row>
+      <View aria-hidden style={styles.week}>
+        {weekOf(month).map((day) => (
+          <Text key={day} type="label" colour="quiet" mostScale={1.5} style={styles.centred}>
+            {formatWeekday(day)}
+          </Text>
+        ))}
+      </View>
+    </>
+  );
+});
 
 type DayProps = { day: string; chosen: boolean; isToday: boolean; dot: string | null; onChange: Props['onChange'] };
 

@@ -1,11 +1,11 @@
 import { router, useNavigation } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, memo, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -43,18 +43,13 @@ export function Screen({
   scroll = 'auto',
   children,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const colours = useColours();
-  const navigation = useNavigation<{ openDrawer(): void }>();
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colours.ground }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <View style={styles.column}>
         <Row style={styles.header}>
           <Row style={styles.titleRow}>
-            {leading === 'menu' && (
-              <IconButton label={t('Menu')} glyph={Menu} onPress={() => navigation.openDrawer()} />
-            )}
-            {leading === 'back' && <IconButton label={t('Back')} glyph={ArrowLeft} onPress={goBack} />}
+            {leading !== 'none' && <LeadingButton kind={leading} />}
             <Text
               role="heading"
               type="title"
@@ -68,23 +63,41 @@ export function Screen({
           </Row>
           {trailing && <View style={styles.trailing}>{trailing}</View>}
         </Row>
-        {scroll === 'own' ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView
-            tabIndex={0}
-            scrollEnabled={scroll === 'auto'}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer && <View style={[styles.footer, { borderColor: colours.rule }]}>{footer}</View>}
-      </KeyboardAvoidingView>
+        <AboveKeyboard
+          scrolling={
+            scroll === 'own'
+              ? undefined
+              : {
+                  tabIndex: 0,
+                  scrollEnabled: scroll === 'auto',
+                  keyboardShouldPersistTaps: 'handled',
+                  contentContainerStyle: styles.content,
+                }
+          }
+          footer={
+            footer && (
+              <View style={[styles.footer, { borderColor: colours.rule, backgroundColor: colours.ground }]}>
+                {footer}
+              </View>
+            )
+          }
+        >
+          {children}
+        </AboveKeyboard>
+      </View>
     </SafeAreaView>
   );
 }
+
+const LeadingButton = memo(function LeadingButton({ kind }: { kind: 'back' | 'menu' }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<{ openDrawer(): void }>();
+  return kind === 'menu' ? (
+    <IconButton label={t('Menu')} glyph={Menu} onPress={() => navigation.openDrawer()} />
+  ) : (
+    <IconButton label={t('Back')} glyph={ArrowLeft} onPress={goBack} />
+  );
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

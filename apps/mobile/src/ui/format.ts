@@ -1,5 +1,5 @@
 import { addDays, displayMoney, type Language, type Money } from '@field-agent/domain';
-import { currentLocale, i18n, language } from '../i18n';
+import { currentLocale, i18n, isRightToLeft, language } from '../i18n';
 
 /** Made on first use, because making one takes milliseconds. */
 function perLanguage<Format>(make: (locale: string) => Format): () => Format {
@@ -46,11 +46,7 @@ export function nameDay(day: string, today: string): string {
 }
 
 function withDay(iso: string, today: string): string {
-  return i18n.t('{{day}}, {{time}}', {
-    day: nameDay(dayOf(iso), today),
-    time: formatTime(iso),
-    interpolation: { escapeValue: false },
-  });
+  return `${nameDay(dayOf(iso), today)}${isRightToLeft() ? '،' : ','} ${formatTime(iso)}`;
 }
 
 /** Today's times go without their day. */

@@ -55,6 +55,7 @@ function StopRow({ stop, number, last }: { stop: OrderedStop<ShownTask>; number:
   const colours = useColours();
   const today = useToday();
   const { task } = stop;
+  const label = stopLabel(t, stop, task);
   return (
     <Pressable
       role="button"
@@ -70,7 +71,7 @@ function StopRow({ stop, number, last }: { stop: OrderedStop<ShownTask>; number:
         }
       >
         <Row spread>
-          <Text colour="quiet">{[stopLabel(t, stop, task), stop.name].filter(Boolean).join(': ')}</Text>
+          <Text colour="quiet">{stop.name ? t('{{label}}: {{value}}', { label, value: stop.name }) : label}</Text>
           {stop.metres !== null && <Text type="strong">{formatDistance(stop.metres)}</Text>}
         </Row>
         <Text type="title">{addressOf(stop)}</Text>

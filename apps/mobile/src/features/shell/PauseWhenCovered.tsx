@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { InSight } from '../../phone/context';
 
 /** A navigator's `screenLayout`. */
@@ -8,5 +8,9 @@ export function pauseWhenCovered({ children }: { children: ReactNode }): ReactEl
 }
 
 function PauseWhenCovered({ children }: { children: ReactNode }): ReactNode {
-  return <InSight value={useIsFocused()}>{children}</InSight>;
+  const focused = useIsFocused();
+  // Pausing draws the covered screen once more, which can wait until the new one shows.
+  const [wasFocused, setWasFocused] = useState(focused);
+  useEffect(() => startTransition(() => setWasFocused(focused)), [focused]);
+  return <InSight value={focused || wasFocused}>{children}</InSight>;
 }

@@ -1,6 +1,6 @@
 import type { ShownTask } from '@field-agent/sync';
 import { LegendList } from '@legendapp/list/react-native';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColours } from '../../ui/theme';
 import { TaskRow } from './TaskRow';
@@ -16,11 +16,13 @@ const drawRow = ({ item }: { item: ShownTask }): ReactNode => <TaskRow task={ite
 export function TaskList({ tasks, header, empty }: Props): ReactNode {
   const colours = useColours();
   const [length, setLength] = useState(PART);
-  const reached = useMemo(() => tasks.slice(0, length), [tasks, length]);
+  // A screen that has just opened shows its header first, and its rows in the next frame.
+  const drawn = useDeferredValue(length, 0);
+  const reached = useMemo(() => tasks.slice(0, drawn), [tasks, drawn]);
   return (
     <LegendList
       data={reached}
-      onEndReached={() => tasks.length > length && setLength(length + PART)}
+      onEndReached={() => tasks.length > drawn && setLength(drawn + PART)}
       onEndReachedThreshold={3}
       keyExtractor={keyOf}
       renderItem={drawRow}
@@ -31,7 +33,7 @@ export function TaskList({ tasks, header, empty }: Props): ReactNode {
       ListHeaderComponent={
         <View style={[tasks.length > 0 && styles.ruled, { borderColor: colours.rule }]}>{header}</View>
       }
-      ListEmptyComponent={empty}
+      ListEmptyComponent={tasks.length === 0 ? empty : null}
       style={styles.list}
     />
   );
