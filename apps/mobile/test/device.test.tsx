@@ -2,10 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Alert, Linking, NativeModules, Platform } from 'react-native';
+import { Alert, I18nManager, Linking, NativeModules, Platform } from 'react-native';
 import sharp from 'sharp';
 import { dependencies } from '../package.json';
 import { compress } from '../src/device/compress';
+import { layOutFor } from '../src/device/direction';
 import { dial, openDirections, openWebsite, sendMail, sendSms } from '../src/device/links';
 import { isDue } from '../src/features/duty/position-reports';
 import { StopsMap } from '../src/features/map/StopsMap';
@@ -141,4 +142,16 @@ test.each([undefined, 'pk.sample'])('pins and line show, and Mapbox starts only 
   expect(drop.props.style[1]).toEqual({ left: expect.closeTo(274, 0), top: expect.closeTo(152) });
   expect(screen.queryAllByTestId('streets').length > 0).toBe(Boolean(token));
   expect(mapbox.setTelemetryEnabled.mock.calls).toEqual(token ? [[false]] : []);
+});
+
+test('a change of writing direction reloads the app once, even where the reload does not change it', async () => {
+  const reload = (globalThis.expo.reloadAppAsync = jest.fn());
+  const forceRTL = jest.spyOn(I18nManager, 'forceRTL');
+
+  await layOutFor('hi');
+  expect(reload).not.toHaveBeenCalled();
+  await layOutFor('ar');
+  await layOutFor('ar');
+  expect(forceRTL.mock.calls).toEqual([[false], [true], [true]]);
+  expect(reload).toHaveBeenCalledTimes(1);
 });

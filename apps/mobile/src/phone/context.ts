@@ -29,8 +29,10 @@ export function useHere(): Point | null {
   return use(Here);
 }
 
+/** It never pauses, so a list's rows need not draw again when their screen is covered or shown. */
 export function useToday(): string {
-  return useView((view) => dayOf(view.serverNow()));
+  const { subscribe, view } = usePhone();
+  return useSyncExternalStore(subscribe, () => dayOf(view.serverNow()));
 }
 
 /** After the server has ended a login, what the phone holds can still be read. */
