@@ -2,13 +2,11 @@ import { openDB } from 'idb';
 import type * as Native from './files';
 
 // Bytes instead of a Blob, which Safari cannot store in a private window.
-const opening = openDB<{ files: { key: string; value: { type: string; bytes: ArrayBuffer } } }>(
-  'field-agent-files',
-  1,
-  {
-    upgrade: (fresh) => void fresh.createObjectStore('files'),
-  },
-);
+type Stored = { files: { key: string; value: { type: string; bytes: ArrayBuffer } } };
+
+// A browser that blocks storage throws at once, which would stop the app before it could say so.
+const opening = (async () =>
+  openDB<Stored>('field-agent-files', 1, { upgrade: (fresh) => void fresh.createObjectStore('files') }))();
 
 async function keep(name: string, uri: string): Promise<void> {
   const blob = await (await fetch(uri)).blob();

@@ -31,6 +31,7 @@ export function CalendarTab(): ReactNode {
   return (
     <TaskList
       tasks={tasksOn(day)}
+      selection={day}
       header={header}
       empty={<NothingInHistory glyph={CalendarDays} text={t('No tasks on this day')} />}
     />

@@ -1,10 +1,12 @@
 import type { Task } from '@field-agent/contract';
-import { toPoint, whereGoodsAre } from '@field-agent/domain';
+import { hasReached, toPoint, whereGoodsAre } from '@field-agent/domain';
+import { isStep } from '@field-agent/sync';
 import type { TFunction } from 'i18next';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openDirections } from '../../device/links';
+import { useView } from '../../phone/context';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
@@ -13,7 +15,17 @@ import { LateProofButton } from './LateProofButton';
 /** How a task ended, and where its goods go. */
 export function EndBanner({ task, title, children }: { task: Task; title?: string; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const address = task.withheld ? null : task.goodsDestination;
+  // Dispatch may have cancelled without knowing of a delivery made offline.
+  const handedOver = useView(
+    (view) =>
+      task.status === 'cancelled' &&
+      [...view.sent(), ...view.unsent()]
+        .filter(isStep)
+        .some(
+          ({ payload: { step } }) => step.assignmentId === task.assignmentId && hasReached(step.status, 'delivered'),
+        ),
+  );
+  const address = task.withheld || handedOver ? null : task.goodsDestination;
   const { pickupLat, pickupLng } = whereGoodsAre(task);
   const point = toPoint(pickupLat, pickupLng);
   return (

@@ -45,7 +45,7 @@ export function RequestSheet({ request, waiting }: { request: Task; waiting: num
   async function accept(): Promise<void> {
     const hasOtherWork = phone.view.currentTasks().some((task) => canFail(task.status));
     const result = await phone.acceptRequest(request, recentPosition());
-    if (result.kind === 'refused' && result.problem.status < 500) showError(t('This request has expired.'));
+    if (result.kind === 'refused' && result.problem.status < 429) showError(t('This request has expired.'));
     else if (result.kind !== 'ok') setUnreachable(true);
     else if (hasOtherWork) showDone(t('Added to your tasks.'));
     else if (!openedByPush) router.navigate(`/task/${request.assignmentId}`);

@@ -62,6 +62,7 @@ export function ServicesScreen(): ReactNode {
     <Screen title={t('Services')} leading="menu" scroll="own">
       <TaskList
         tasks={tasks}
+        selection={`${order} ${status} ${template}`}
         header={all.length > 0 && header}
         empty={
           <NothingInHistory

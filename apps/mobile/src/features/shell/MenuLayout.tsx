@@ -21,7 +21,7 @@ export function MenuLayout(): ReactNode {
         drawerStyle: { backgroundColor: colours.ground, width: 290 },
       }}
     >
-      {['index', 'profile', 'services', 'earnings', 'headset', 'contact-us'].map((name) => (
+      {['index', 'profile', 'services', 'earnings', 'cash', 'headset', 'contact-us'].map((name) => (
         <Drawer.Screen key={name} name={name} />
       ))}
     </Drawer>

@@ -1,10 +1,10 @@
-import { canFail, isOpen, needsScan, nextStatus, nextStop } from '@field-agent/domain';
+import { canFail, isOpen, needsScan, nextStatus, nextStop, toPoint } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { router } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
-import { type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dial, openDirections, sendSms } from '../../device/links';
 import { useIsReadOnly } from '../../phone/context';
@@ -62,21 +62,23 @@ function Task({ task }: { task: ShownTask }): ReactNode {
       {open && (
         <>
           <StopSign task={task} />
-          <Row wrap>
-            <Tile label={t('Directions')} glyph={Navigation} onPress={() => openDirections(stop)} />
-            {stop.phone !== '' && (
-              <>
-                <Tile label={t('Call')} glyph={Phone} onPress={() => dial(stop.phone)} />
-                <Tile label={t('Message')} glyph={MessageSquare} onPress={() => sendSms(stop.phone)} />
-              </>
-            )}
-          </Row>
+          <StopTiles
+            address={stop.address}
+            phone={stop.phone}
+            lat={stop.point?.lat ?? null}
+            lng={stop.point?.lng ?? null}
+          />
           {workable && <TogetherList together={together} />}
         </>
       )}
       <Row spread>
         <StatusChips task={task} />
-        <Text type="figure">{formatFee(task)}</Text>
+        {/* At a cash door, a large fee would read as the amount to collect. */}
+        {task.cashToCollect ? (
+          <Text type="strong">{t('{{label}}: {{value}}', { label: t('Fee'), value: formatFee(task) })}</Text>
+        ) : (
+          <Text type="figure">{formatFee(task)}</Text>
+        )}
       </Row>
       {settled && (
         <>
@@ -94,6 +96,27 @@ function Task({ task }: { task: ShownTask }): ReactNode {
     </Screen>
   );
 }
+
+type TileProps = { address: string; phone: string; lat: number | null; lng: number | null };
+
+const StopTiles = memo(function StopTiles({ address, phone, lat, lng }: TileProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row wrap>
+      <Tile
+        label={t('Directions')}
+        glyph={Navigation}
+        onPress={() => openDirections({ address, point: toPoint(lat, lng) })}
+      />
+      {phone !== '' && (
+        <>
+          <Tile label={t('Call')} glyph={Phone} onPress={() => dial(phone)} />
+          <Tile label={t('Message')} glyph={MessageSquare} onPress={() => sendSms(phone)} />
+        </>
+      )}
+    </Row>
+  );
+});
 
 function NextStep({ task, alongWith }: { task: ShownTask; alongWith: ShownTask[] }): ReactNode {
   const { t } = useTranslation();

@@ -39,7 +39,9 @@ export const TaskRow = memo(function TaskRow({ task }: { task: ShownTask }): Rea
             {task.customerName || addressOf(dropOf(task)) || t('Customer')}
           </Text>
           {isOpen(task.status) && (
-            <Text colour="quiet" numberOfLines={2}>{`${stopLabel(t, stop, task)}: ${addressOf(stop)}`}</Text>
+            <Text colour="quiet" numberOfLines={2}>
+              {t('{{label}}: {{value}}', { label: stopLabel(t, stop, task), value: addressOf(stop) })}
+            </Text>
           )}
         </View>
         <Row spread>
