@@ -1,5 +1,5 @@
 // The whole app against the real server. One file, because each pays for loading the app.
-import { rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Vibration } from 'react-native';
@@ -66,7 +66,7 @@ test('Availability: the position is shared after consent, also with no screens, 
   await waitFor(() => expect(system.tracking).toBeUndefined());
   const task = await server.givenTask({ kind: 'on_demand' });
   await officeSees(`tasks/${task.id}`, { nobodyFoundAt: expect.any(String), assignments: [] });
-  expect(screen.queryByText('Dispatch can see your position')).toBeNull();
+  expect(screen.queryByText('Dispatch can see your position')).not.toBeOnTheScreen();
 });
 
 test('Accept: a tap on the push starts the app at the request', async () => {
@@ -98,7 +98,7 @@ test('Expiry: socket and push ring once between them, and a late tap says that t
 
   await screen.findByText('Accept');
   await waitFor(async () => expect((await agent.get(`/tasks/${task.id}`)).body.status).toBe('declined'));
-  await waitFor(() => expect(screen.queryByText('Accept')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Accept')).not.toBeOnTheScreen());
   expect(system.heard).toEqual(['request chime']);
   expect(vibrate).toHaveBeenCalledTimes(1);
 
@@ -114,7 +114,7 @@ test('Status order: each step adds its event, with no coordinates when location 
   const task = await server.givenTask({ agent, status: 'accepted' });
   await logIn(agent);
   await press('Share my location');
-  await screen.findByText(/Location is not allowed/);
+  await screen.findByText(/location is not allowed/);
   await press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
   await press('Turn on notifications');
@@ -186,6 +186,7 @@ test('Offline sync: a proof survives the app being killed under the camera, and 
   const { width, height, exif } = await sharp(await files.uriOf(name)).metadata();
   expect({ width, height, exif }).toEqual({ width: 1200, height: 1600, exif: undefined });
   expect(compressor.Image.compress).toHaveBeenCalled();
+  expect(readdirSync(join(device.folder, 'cache'))).toEqual([]);
 });
 
 test('Earnings and Filter: both work from the cache after a restart with no network', async () => {
@@ -245,7 +246,7 @@ test("a push of the phone's previous account opens nothing", async () => {
   await findButton(row(task));
 
   await act(async () => tapPush({ kind: 'cancelled', agentId: previous.id, taskId: task.id }));
-  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
   await act(async () => tapPush({ kind: 'edited', agentId: agent.id, taskId: task.id }));
   await findButton('Back');
 });

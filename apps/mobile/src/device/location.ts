@@ -1,5 +1,4 @@
 import { type Point, SECOND } from '@field-agent/domain';
-import type { PermissionResponse } from 'expo';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { i18n } from '../i18n';
@@ -10,7 +9,10 @@ export type Fix = { point: Point; at: number };
 const TRACKING_TASK = 'duty-position';
 const FIX_EVERY = 20 * SECOND;
 
-async function withServices(response: PermissionResponse): Promise<PermissionState> {
+async function withServices(response: Location.LocationPermissionResponse): Promise<PermissionState> {
+  // A position that is kilometres off would mislead dispatch and the customer.
+  if (response.granted && (response.android?.accuracy === 'coarse' || response.ios?.accuracy === 'reduced'))
+    return 'denied';
   return response.granted && !(await Location.hasServicesEnabledAsync()) ? 'unavailable' : stateOf(response);
 }
 
@@ -25,7 +27,7 @@ function toFix({ coords, timestamp }: Location.LocationObject): Fix {
 
 /** Rough and cheap, for distances on screen. Returns the way to stop. */
 export function watchRoughly(onFix: (fix: Fix) => void): () => void {
-  const options = { accuracy: Location.Accuracy.Balanced, distanceInterval: 50 };
+  const options = { accuracy: Location.Accuracy.Balanced, distanceInterval: 50, mayShowUserSettingsDialog: false };
   const watching = Location.watchPositionAsync(options, (location) => onFix(toFix(location))).catch(console.warn);
   return () => void watching.then((watch) => watch?.remove());
 }
@@ -47,6 +49,7 @@ export function startTracking(): Promise<void> {
     timeInterval: FIX_EVERY,
     // iOS ignores `timeInterval`. A little shorter, or Android would hold back every fix that comes early.
     deferredUpdatesInterval: FIX_EVERY * 0.75,
+    mayShowUserSettingsDialog: false,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: {

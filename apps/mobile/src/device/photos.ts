@@ -4,6 +4,7 @@ import { files } from './files';
 import { newId } from './ids';
 import { type PhotoSource, pickImages, takeOrphanedImages } from './picker';
 import { preferences } from './preferences';
+import { discardTemporary } from './temporary';
 
 export type Picked = { kind: 'picked'; names: string[] } | { kind: 'camera_denied' };
 
@@ -37,14 +38,22 @@ export async function recoverPhotos(most: number): Promise<string[]> {
 /** One by one, because a decoded photo takes some 50 MB. */
 async function keepPhotos(images: string[], most: number): Promise<string[]> {
   const names = [];
-  for (const image of images.slice(0, most)) names.push(await keepPhoto(image));
+  try {
+    for (const image of images.slice(0, most)) names.push(await keepPhoto(image));
+  } finally {
+    // They hold the customer's door and its position, and would outlive the proof.
+    images.forEach(discardTemporary);
+  }
   return names;
 }
 
 async function keepPhoto(picked: string): Promise<string> {
   for (const quality of JPEG_QUALITIES) {
     const { uri, bytes } = await compress(picked, quality);
-    if (bytes > PROOF_LIMITS.photoBytes) continue;
+    if (bytes > PROOF_LIMITS.photoBytes) {
+      discardTemporary(uri);
+      continue;
+    }
     const name = `${newId()}.jpg`;
     await files.keep(name, uri);
     return name;

@@ -8,14 +8,34 @@ import { newId } from '../device/ids';
 import { secrets } from '../device/secrets';
 import { reportError } from './errors';
 
-/** Gives the `sync` package this device's storage, network and clock. */
+let shared: Promise<Phone> | undefined;
+let holders = 0;
+
+/** The screens and the background task share one phone, and with it one database connection. The last closes it. */
 export async function openOnThisDevice(): Promise<Phone> {
-  const [queueDisk, cacheDisk, network] = await Promise.all([
+  holders++;
+  function letGo(phone?: Phone): void {
+    if (--holders > 0) return;
+    shared = undefined;
+    phone?.close();
+  }
+  try {
+    const phone = await (shared ??= connectToDevice());
+    return { ...phone, close: () => letGo(phone) };
+  } catch (error) {
+    letGo();
+    throw error;
+  }
+}
+
+/** Gives the `sync` package this device's storage, network and clock. */
+async function connectToDevice(): Promise<Phone> {
+  const [queueDisk, cacheDisk, networkAtStart] = await Promise.all([
     openDisk('queue'),
     openDisk('cache'),
     getNetworkStateAsync(),
   ]);
-  let online = network.isConnected !== false;
+  let network = networkAtStart;
   const phone = await openPhone(
     {
       now: () => Date.now(),
@@ -23,7 +43,7 @@ export async function openOnThisDevice(): Promise<Phone> {
       newId,
       random: Math.random,
       setTimer: setRealTimer,
-      isOnline: () => online,
+      isOnline: () => network.isConnected !== false,
       fetch: (url, init) => fetch(url, init),
       openSocket: openWebSocket,
       queueDisk,
@@ -35,9 +55,13 @@ export async function openOnThisDevice(): Promise<Phone> {
   );
 
   const subscriptions = [
-    addNetworkStateListener(({ isConnected }) => {
-      online = isConnected !== false;
-      phone.resume();
+    addNetworkStateListener((latest) => {
+      // Android also reports each change of signal strength.
+      const changed = (['type', 'isConnected', 'isInternetReachable'] as const).some(
+        (key) => latest[key] !== network[key],
+      );
+      network = latest;
+      if (changed) phone.resume();
     }),
     AppState.addEventListener('change', (state) => state === 'active' && phone.resume()),
   ];

@@ -88,7 +88,7 @@ export const keyValueStore = {
 };
 
 export const secureStore = {
-  AFTER_FIRST_UNLOCK: 'after-first-unlock',
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
   getItemAsync: async (key) => device.keychain.get(key)?.value ?? null,
   async setItemAsync(key, value, options) {
     if (!/^[\w.-]+$/.test(key) || value.length > 2048) throw new Error('SecureStore does not take this key or value');
@@ -107,6 +107,9 @@ class Entry {
 export const fileSystem = {
   UploadType: { MULTIPART: 1 },
   Paths: {
+    get cache() {
+      return { uri: join(device.folder, 'cache') };
+    },
     get document() {
       return join(device.folder, 'documents');
     },

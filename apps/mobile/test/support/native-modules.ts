@@ -39,3 +39,7 @@ require('@react-native/jest-preset/jest/MockNativeMethods').default.measure.mock
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(resetDevice);
 beforeEach(resetServices);
+// A real server's replies come when they come, so React need not warn that they were outside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -44,7 +44,10 @@ function LocationBanner(): ReactNode {
       );
     case 'denied':
       return (
-        <Banner tone="warning" text={t('Location is not allowed, so dispatch cannot see which tasks are near you.')}>
+        <Banner
+          tone="warning"
+          text={t('Precise location is not allowed, so dispatch cannot see which tasks are near you.')}
+        >
           <SettingsButton />
         </Banner>
       );

@@ -1,5 +1,7 @@
+import { SECOND } from '@field-agent/domain';
 import type { Phone } from '@field-agent/sync';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useInForeground } from '../../device/foreground';
 import { type Fix, locationPermission, startTracking, stopTracking } from '../../device/location';
 import { noteFix } from '../../device/position';
@@ -7,6 +9,9 @@ import { createReading, type Reading, useReading } from '../../device/reading';
 import { usePhone, useView } from '../../phone/context';
 import { openOnThisDevice } from '../../phone/open';
 import { isDue, isOnDuty, type Report } from './position-reports';
+
+/** Longer than the time between two fixes, so that their tasks overlap. */
+const LONGEST_WAIT_FOR_QUEUE = 25 * SECOND;
 
 export const sharingPosition: Reading<boolean> = createReading(false);
 
@@ -35,11 +40,32 @@ export async function sharePosition(fix: Fix): Promise<void> {
   noteFix(fix);
   const phone = screensPhone ?? (await (backgroundPhone ??= openOnThisDevice()).catch(closeBackgroundPhone));
   if (!phone) return;
-  if (!isOnDuty(phone.view)) {
-    closeBackgroundPhone();
-    return setTracking(false);
-  }
+  if (isOnDuty(phone.view)) await reportIfDue(phone, fix);
+  if (AppState.currentState === 'background' && phone.view.isReachable()) await untilSent(phone);
+  if (isOnDuty(phone.view)) return;
+  closeBackgroundPhone();
+  await setTracking(false);
+}
 
+/** In the background Android stops the app's timers when this task ends, and a slow photo would start over. */
+function untilSent(phone: Phone): Promise<void> {
+  return new Promise((resolve) => {
+    const timeout = setTimeout(finish, LONGEST_WAIT_FOR_QUEUE);
+    const unsubscribe = phone.subscribe(finishIfSent);
+    finishIfSent();
+
+    function finishIfSent(): void {
+      if (phone.view.unsent().length === 0) finish();
+    }
+    function finish(): void {
+      clearTimeout(timeout);
+      unsubscribe();
+      resolve();
+    }
+  });
+}
+
+async function reportIfDue(phone: Phone, fix: Fix): Promise<void> {
   const report: Report = { point: { lat: rounded(fix.point.lat), lng: rounded(fix.point.lng) }, at: Date.now() };
   if (!isDue(lastReport, report)) return;
   lastReport = report;

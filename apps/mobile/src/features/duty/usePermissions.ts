@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { AppState, Platform } from 'react-native';
 import { useInForeground } from '../../device/foreground';
 import { locationPermission } from '../../device/location';
 import type { PermissionState } from '../../device/permission';
@@ -21,7 +22,11 @@ export function usePermissions(): void {
 
   // The agent may be coming back from the settings.
   useEffect(() => {
-    if (inForeground) void Promise.all([locationPermission.check(), notificationPermission.check()]);
+    const check = (): void => void Promise.all([locationPermission.check(), notificationPermission.check()]);
+    if (inForeground) check();
+    // Android's quick settings cover the app without sending it to the background.
+    const focus = Platform.OS === 'android' ? AppState.addEventListener('focus', check) : undefined;
+    return () => focus?.remove();
   }, [inForeground]);
 
   useEffect(() => {
