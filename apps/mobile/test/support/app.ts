@@ -28,9 +28,11 @@ let secondsSkipped = 0;
 export async function takeStep(name) {
   const target = await findButton(name);
   const tapTime = performance.now() + ++secondsSkipped * 1000;
-  const later = jest.spyOn(performance, 'now').mockReturnValue(tapTime);
+  // Not a spy: this is the preset's own mock, which restoring would leave with no time, and React spinning.
+  const { now } = performance;
+  performance.now = () => tapTime;
   await fireEvent.press(target);
-  later.mockRestore();
+  performance.now = now;
 }
 
 /** What is on the phone's disk stays, and so do the system's services. */
