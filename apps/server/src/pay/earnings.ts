@@ -40,9 +40,10 @@ export function byAgentName(a: { agentName: string }, b: { agentName: string }):
   return names.compare(a.agentName, b.agentName);
 }
 
-export function earningsOfFleet(db: Reader, days: Days): Promise<AgentEarnings[]> {
+export async function earningsOfFleet(db: Reader, days: Days): Promise<AgentEarnings[]> {
   // Naming the agents lets the index by agent and date skip all other days.
-  return sumByAgent(db, linesOn(db, days).where('agentId', 'in', db.query.selectFrom('agents').select('id')));
+  const agentIds = (await db.query.selectFrom('agents').select('id').execute()).map(({ id }) => id);
+  return sumByAgent(db, linesOn(db, days).where(db.isAnyOf('agentId', agentIds)));
 }
 
 export async function earningsOfAgent(db: Reader, agentId: string, days: Days): Promise<Money[]> {

@@ -96,6 +96,7 @@ export async function listUnpaidTrips(db: Reader, lastDay: string): Promise<Unpa
     .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst();
+  const newsSince = previous ? Math.min(previous.closedAt, Date.parse(previous.lastDay)) : 0;
   const rows = await db.query
     .selectFrom('assignments')
     .innerJoin('agents', 'agents.id', 'assignments.agentId')
@@ -112,6 +113,14 @@ export async function listUnpaidTrips(db: Reader, lastDay: string): Promise<Unpa
     )
     .where(ENDED_WITHOUT_FEE)
     .where('endedAt', '>', previous ? Date.parse(previous.lastDay) - LONGEST_SPELL_OFFLINE : 0)
+    // Spares reading the two months of trips that were surely listed.
+    .where((eb) => {
+      const updatedAt = eb.selectFrom('tasks').select('updatedAt').whereRef('tasks.id', '=', 'assignments.taskId');
+      const evidence = eb.selectFrom('lateEvidence').select('lateEvidence.id');
+      return eb(updatedAt, '>', newsSince).or(
+        eb.exists(evidence.whereRef('lateEvidence.taskId', '=', 'assignments.taskId')),
+      );
+    })
     .orderBy('endedAt')
     .execute();
 
