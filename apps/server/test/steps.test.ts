@@ -184,3 +184,12 @@ test("a customer's details are withheld 48 hours after the end", async () => {
     fee: '7.50',
   });
 });
+
+test("the same step from an agent's second phone is kept, and asks nobody for a decision", async () => {
+  const { server, agent, task } = await givenWork('started');
+
+  await agent.step(task, 'started', { actionId: randomUUID(), follows: null, note: 'On the old phone' });
+
+  expect((await server.officeTask(task)).lateEvidence).toMatchObject([{ note: 'On the old phone' }]);
+  expect((await server.office.get('/office/late-evidence')).body.lateEvidence).toEqual([]);
+});

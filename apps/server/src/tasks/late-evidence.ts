@@ -6,7 +6,7 @@ import type { Refusal } from '../refusal.ts';
 import type { Ledger } from './ledger.ts';
 import type { LateEvidenceRow } from './tables.ts';
 
-/** Recorded work is kept. A slip on a task that can still be worked, or a step that is there already, is not. */
+/** Work from a phone's queue is kept. A direct caller's slip on an open task, or their repeat of a step, is not. */
 export function isWorthKeeping(
   { status, proof, follows }: Step,
   assignment: Task | undefined,
@@ -19,9 +19,12 @@ export function isWorthKeeping(
   if (proof && assignment.status === status && isRecorded(proof, assignment)) return false;
   // Whoever waits for the answer can mend the step and send it again.
   if (problem.status === 422 && follows === undefined) return false;
-  if (uploadKeysOf(proof).length > 0 || problem.code === 'agent_deactivated') return true;
-  if (assignment.events.some((event) => event.status === status && event.by === 'agent')) return false;
-  return assignment.endedAt !== null || follows !== undefined;
+  if (follows !== undefined || uploadKeysOf(proof).length > 0 || problem.code === 'agent_deactivated') return true;
+  return assignment.endedAt !== null && !hasTaken(assignment, status);
+}
+
+function hasTaken({ events }: Task, status: Step['status']): boolean {
+  return events.some((event) => event.status === status && event.by === 'agent');
 }
 
 function isRecorded(sent: NonNullable<Step['proof']>, { proof }: Task): boolean {
@@ -42,7 +45,9 @@ export function keepAsEvidence(
     at: eventTime(action, previous),
     proof: action.proof && { ...action.proof, pin: undefined },
   };
-  ledger.lateEvidence.push({ id: ledger.newId(), ...whose, action: JSON.stringify(kept), resolution: null });
+  // The same step from the agent's other phone is kept too, but asks nobody for a decision.
+  const resolution = assignment && !action.proof && hasTaken(assignment, action.status) ? 'dismissed' : null;
+  ledger.lateEvidence.push({ id: ledger.newId(), ...whose, action: JSON.stringify(kept), resolution });
 }
 
 /** A completion that was turned away needs no decision once a later one has been paid. */
