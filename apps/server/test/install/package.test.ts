@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { globSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { MINUTE } from '@field-agent/domain';
@@ -15,8 +15,13 @@ import { startWebhookReceiver } from '../support/webhook-receiver.ts';
 
 const BUILD_TOOLS = /^@?(expo|react|metro|vite|esbuild|typescript|babel|jest|playwright|oxlint|workbox)/;
 
+/** As in the shell that npm was started from: with its Node, however old, and without the checkout's tools. */
+const PATH = [dirname(process.env.npm_node_execpath), ...process.env.PATH.split(delimiter)]
+  .filter((folder) => !folder.startsWith(ROOT))
+  .join(delimiter);
+
 const run = async (cwd, program, ...args) =>
-  (await promisify(execFile)(program, args, { cwd, maxBuffer: 1e8 })).stdout.trim();
+  (await promisify(execFile)(program, args, { cwd, env: { ...process.env, PATH }, maxBuffer: 1e8 })).stdout.trim();
 
 async function install(source) {
   const folder = emptyFolder();
@@ -33,13 +38,14 @@ async function expectWorkingProduct(folder) {
   const [mail, receiver, fcm] = [await startMailServer(), await startWebhookReceiver(), await givenFcm()];
   onTestFinished(() => Promise.all([mail.stop(), receiver.stop()]));
   const keys = { OFFICE_API_KEY, METRICS_KEY: OFFICE_API_KEY };
-  const env = { PATH: process.env.PATH, PORT: '0', ...keys, ...mail.env, ...receiver.env, ...fcm.env };
+  const { HOME, XDG_CACHE_HOME } = process.env;
+  const env = { PATH, HOME, XDG_CACHE_HOME, PORT: '0', ...keys, ...mail.env, ...receiver.env, ...fcm.env };
   const fieldAgent = (args, settings) =>
     watchCommand(
       spawn(join(folder, 'node_modules/.bin/field-agent'), args, { cwd: folder, env: { ...env, ...settings } }),
     );
   const server = fieldAgent([]);
-  onTestFinished(() => server.stop('SIGKILL'));
+  onTestFinished(() => server.stop());
   const { stranger, office, givenAgent, givenTask } = fleetAt((await server.serving()).url);
 
   await expectPages(stranger);
