@@ -1,3 +1,4 @@
+import { SECOND } from '@field-agent/domain';
 import type { FastifyInstance } from 'fastify';
 import { startNightlyBackups } from './backups/nightly.ts';
 import type { Config } from './config.ts';
@@ -7,6 +8,9 @@ import { startJobs } from './jobs/runner.ts';
 import { errorCode, errorMessage, OperatorError } from './operator-error.ts';
 import { startRetention } from './privacy/retention.ts';
 import { openServices, type Services, type Surroundings } from './services.ts';
+
+/** At a stop, a slower request is cut off. Its phone sends it again. */
+const TIME_TO_FINISH = 5 * SECOND;
 
 export type Server = { url: string; services: Services; stop(): Promise<void> };
 
@@ -29,7 +33,7 @@ export async function startServer(config: Config, surroundings: Partial<Surround
   ];
 
   async function stop(): Promise<void> {
-    await app.close();
+    await finishRequests(app);
     await Promise.all(loops.map((loop) => loop.stop()));
     await services.close();
     services.log.info('Server stopped');
@@ -37,6 +41,15 @@ export async function startServer(config: Config, surroundings: Partial<Surround
 
   let stopping: Promise<void> | undefined;
   return { url, services, stop: () => (stopping ??= stop()) };
+}
+
+async function finishRequests(app: FastifyInstance): Promise<void> {
+  // Node closes only the connections that are idle at first. A proxy would keep the others for over a minute.
+  const sweeping = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), TIME_TO_FINISH);
+  await app.close();
+  clearInterval(sweeping);
+  clearTimeout(deadline);
 }
 
 async function listen(app: FastifyInstance, { host, port }: Config): Promise<string> {

@@ -1,7 +1,11 @@
+import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { api } from '@field-agent/contract';
 import { expect, test } from 'vitest';
+import { readConfig } from '../src/config.ts';
+import { startServer } from '../src/server.ts';
 import { runCommand } from './support/process.ts';
 import { emptyInstallation, givenServer } from './support/server.ts';
 
@@ -20,6 +24,22 @@ test('the server prints its addresses, logs JSON without the set-up token, and s
       .split('\n')
       .map((line) => JSON.parse(line).msg),
   ).toContain('Server stopped');
+});
+
+test('a request under way at a stop is answered, and its kept-alive connection does not hold the stop up', async () => {
+  const server = await startServer(readConfig({ ...(await emptyInstallation()), LOG_LEVEL: 'silent' }));
+  const proxy = connect(Number(new URL(server.url).port), '127.0.0.1');
+  const headers = 'host: fleet\r\ncontent-type: application/json\r\ncontent-length: 2\r\nexpect: 100-continue';
+  proxy.write(`POST /auth/refresh HTTP/1.1\r\n${headers}\r\n\r\n`);
+  await once(proxy, 'data');
+
+  const stopping = server.stop();
+  await expect.poll(() => fetch(server.url + '/health').catch(() => 'refused')).toBe('refused');
+  proxy.write('{}');
+
+  expect(String(await once(proxy, 'data'))).toContain('invalid_fields');
+  await expect.poll(() => proxy.closed).toBe(true);
+  await stopping;
 });
 
 test('a taken port, an unwritable folder and a bad setting each get one line', async () => {

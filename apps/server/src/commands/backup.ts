@@ -27,6 +27,7 @@ export async function run([typed, ...rest]: string[]): Promise<void> {
 }
 
 function destination(typed: string): Partial<BackupOrder> {
+  if (typed.includes('://')) throw new OperatorError('To back up to a bucket, set BACKUP_TO and name no file.');
   const path = typedPath(typed);
   const isFolder = /[/\\]$/.test(typed) || statSync(path, { throwIfNoEntry: false })?.isDirectory();
   return isFolder ? { to: path } : { to: dirname(path), name: basename(path) };
