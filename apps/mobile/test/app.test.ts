@@ -269,3 +269,31 @@ test('with the switch on, a new address, a cancellation and a request are read a
   await heardLast('request chime', 'New task for €7.50. From 1 Sample Square, Berlin to 22 Example Street, Berlin.');
   expect(system.heard).toHaveLength(6);
 });
+
+test('the camera scans a parcel, its cash is recorded, and a tap on a chat push opens the thread', async () => {
+  const template = { id: 'parcel', name: 'Parcel', serviceVisit: false, requires: { scan: true } };
+  await server.office.patch('/office/settings', { hasChat: true, taskTemplates: [template] });
+  const agent = await server.givenAgent();
+  const task = await server.givenTask({ agent, status: 'arrived_merchant', templateId: 'parcel', cashToCollect: '9' });
+  await agent.step(task, 'picked_up', { barcodes: ['RX-1'] });
+  await logIn(agent);
+  await press(row(task));
+
+  await takeStep('Scan parcels');
+  const finder = await screen.findByLabelText(/Camera view/);
+  await waitFor(() => expect(finder.children).toHaveLength(2));
+  await fireEvent(finder.children[0], 'barcodeScanned', { data: 'RX-1' });
+  await screen.findByText('Scanned');
+  await takeStep('Delivered to customer');
+  await takeStep('Add proof');
+  await fireEvent.press(await screen.findByText('Paid in full'));
+  await sign();
+  await takeStep('Complete');
+  await officeSees(`tasks/${task.id}`, { proof: { cash: { amount: '9.00' } } });
+
+  await server.office.post(`/office/agents/${agent.id}/chat`, { text: 'Come back' });
+  await act(async () => tapPush({ kind: 'chat', agentId: agent.id }));
+  await takeStep('On my way');
+  await officeSees(`agents/${agent.id}/chat`, { messages: [{ text: 'On my way' }, { readAt: expect.any(String) }] });
+  await server.office.patch('/office/settings', { hasChat: false, taskTemplates: [] });
+});

@@ -322,3 +322,14 @@ test("a push is in the agent's language", async () => {
   await server.passTime(1);
   expect(JSON.stringify(await vendor.next())).toContain('Prueba de la central');
 });
+
+test('a message from dispatch is pushed without its text', async () => {
+  const { vendor, server, agent } = await givenPhone(givenApns);
+  await server.office.patch('/office/settings', { hasChat: true });
+  await server.office.post(`/office/agents/${agent.id}/chat`, { text: 'Door code 42' });
+
+  expect((await vendor.next()).payload).toMatchObject({
+    aps: { alert: { title: 'Message from dispatch', body: 'Tap to read it.' } },
+    body: { kind: 'chat', agentId: agent.id },
+  });
+});

@@ -178,3 +178,13 @@ test('the log comes in pages, newest first', async () => {
   expect(new Set(ids).size).toBe(51);
   expect(ids).toEqual(ids.toSorted((a, b) => b.localeCompare(a)));
 });
+
+test('a receiver learns of the cash that was due and paid', async () => {
+  const { server, events } = await givenWebhook();
+  const agent = await server.givenAgent();
+  const task = await server.givenTask({ agent, status: 'delivered', cashToCollect: '9' });
+  const cash = { amount: '8.00', currency: 'EUR', reason: 'No change' };
+  await succeeded(agent.step(task, 'successful', { proof: { photoKeys: [await agent.upload()], cash } }));
+
+  expect((await events()).at(-1).data).toMatchObject({ cashToCollect: '9.00', teamId: null, proof: { cash } });
+});
