@@ -1,10 +1,9 @@
 import { isUnread } from '@field-agent/sync';
-import { LegendList } from '@legendapp/list/react-native';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { type ReactNode, use, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useInForeground } from '../../device/foreground';
 import { useIsReadOnly, usePhone, useView } from '../../phone/context';
 import { reportError } from '../../phone/errors';
@@ -25,6 +24,7 @@ export function ChatScreen(): ReactNode {
   const { about = '' } = useLocalSearchParams<{ about?: string }>();
   const task = useView((view) => view.task(about));
   const messages = useView((view) => view.chat());
+  const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
   const [hasChat, readOnly] = [useHasChat(), useIsReadOnly()];
   const [unreadAtFirst] = useState(() => new Set(messages.filter(isUnread).map(({ id }) => id)));
 
@@ -45,15 +45,13 @@ export function ChatScreen(): ReactNode {
         {messages.length === 0 ? (
           <NothingInHistory glyph={MessagesSquare} text={t('No messages yet.')} />
         ) : (
-          <LegendList
-            data={messages}
+          // Inverted, it opens at the newest message and stays there when the keyboard opens.
+          <FlatList
+            inverted
+            tabIndex={0}
+            data={newestFirst}
             keyExtractor={(message) => message.id}
             renderItem={({ item }) => <MessageRow message={item} isNew={unreadAtFirst.has(item.id)} />}
-            recycleItems
-            estimatedItemSize={90}
-            alignItemsAtEnd
-            initialScrollAtEnd
-            maintainScrollAtEnd
             style={styles.list}
           />
         )}
