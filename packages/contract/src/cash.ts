@@ -1,6 +1,6 @@
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE } from './endpoint.ts';
-import { Amount, ById, Currency, Input, Maybe, Nullable, OneOf, Text, Time } from './fields.ts';
+import { AfterNumber, Amount, ById, Currency, Input, Maybe, Nullable, OneOf, Text, Time } from './fields.ts';
 import { ActionId } from './tasks.ts';
 
 export const cashProblems = { cash_held: [409, 'This agent still holds cash. Record its hand-in first'] } as const;
@@ -41,9 +41,7 @@ export const cashEndpoints = {
     summary: 'What an agent collected and handed in, newest first',
     access: OFFICE,
     params: ById,
-    query: Input({
-      after: Type.Optional(Type.Integer({ minimum: 0, maximum: 1e15, description: 'The `next` of the page before.' })),
-    }),
+    query: AfterNumber,
     reply: Type.Object({ entries: Type.Array(CashEntry), next: Nullable(Type.Integer()) }),
   },
   'POST /office/agents/{id}/cash': {

@@ -1,7 +1,7 @@
 import { CHAT_LIMITS } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { AGENT, type Endpoints, OFFICE } from './endpoint.ts';
-import { ById, Done, Id, Input, Maybe, Nullable, OneOf, Text, Time } from './fields.ts';
+import { AfterNumber, ById, Done, Id, Input, Maybe, Nullable, OneOf, Text, Time } from './fields.ts';
 import { ActionId, Receipt } from './tasks.ts';
 
 export const chatProblems = { chat_off: [409, 'Chat is turned off in the settings'] } as const;
@@ -60,9 +60,7 @@ export const chatEndpoints = {
     summary: "An agent's thread, newest first",
     access: OFFICE,
     params: ById,
-    query: Input({
-      after: Type.Optional(Type.Integer({ minimum: 0, maximum: 1e15, description: 'The `next` of the page before.' })),
-    }),
+    query: AfterNumber,
     reply: Type.Object({ messages: Type.Array(ChatMessage), next: Nullable(Type.Integer()) }),
   },
   'POST /office/agents/{id}/chat': {

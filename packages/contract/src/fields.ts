@@ -56,4 +56,7 @@ export const Password = Text(200, 'At least 8 characters, with a letter and a di
 export const UploadKey = Type.String({ ...Id, description: 'From `POST /uploads`.' });
 
 export const ById = Input({ id: Id });
+export const AfterNumber = Input({
+  after: Type.Optional(Type.Integer({ minimum: 0, maximum: 1e15, description: 'The `next` of the page before.' })),
+});
 export const Done = Type.Object({});

@@ -12,7 +12,6 @@ const EventType = OneOf([
   ...(['created', 'edited', 'taken_back', ...TASK_STATUSES] as const).map((name) => `task.${name}` as const),
   'webhook.test',
 ]);
-export type WebhookEventType = Static<typeof EventType>;
 
 const Webhook = Type.Object({
   id: Type.String(),

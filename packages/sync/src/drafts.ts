@@ -1,6 +1,14 @@
 import type { RowChange } from './durable-store.ts';
 import type { Stores } from './logins.ts';
-import { type Draft, filesOfDraft, namedFiles, type Queue, type QueueTables, type SentAction } from './queue.ts';
+import {
+  type Draft,
+  filesOfDraft,
+  laneOf,
+  namedFiles,
+  type Queue,
+  type QueueTables,
+  type SentAction,
+} from './queue.ts';
 
 export const EMPTY_DRAFT: Draft = { photos: [], signature: null, notes: '', failureReason: null };
 
@@ -39,5 +47,7 @@ export function reopenDraft(queue: Queue, sent: SentAction): RowChange<QueueTabl
   if (sent.kind !== 'proof' || (sent.refusal !== 'wrong_pin' && sent.refusal !== 'proof_incomplete')) return [];
   const { step, proof } = sent.payload;
   const draft = { ...proof, assignmentId: step.assignmentId, ...(sent.refusal === 'wrong_pin' && { pin: undefined }) };
-  return queue.get('drafts', step.assignmentId) ? [] : [['drafts', step.assignmentId, draft]];
+  // After a restore it is turned away again, with the mended proof already waiting behind it.
+  const isMended = queue.rows('actions').some((other) => other.id !== sent.id && laneOf(other) === laneOf(sent));
+  return isMended || queue.get('drafts', step.assignmentId) ? [] : [['drafts', step.assignmentId, draft]];
 }
