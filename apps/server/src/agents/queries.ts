@@ -30,9 +30,9 @@ export async function insertAgent(
 }
 
 export async function getAgent(db: Reader, id: string): Promise<Agent> {
-  const [agent] = await listAgents(db, [id]);
-  if (!agent) throw notFound('agent');
-  return agent;
+  const [row] = await selectById(db, id);
+  if (!row) throw notFound('agent');
+  return toAgent(row);
 }
 
 const selectAgents = ({ query }: Reader) =>
@@ -43,11 +43,15 @@ const selectAgents = ({ query }: Reader) =>
     .selectAll('agents')
     .select(['state', 'name', 'email', 'phone', 'inviteExpiresAt', 'createdAt', 'lat', 'lng', 'at'])
     .orderBy('agents.id');
-const selectByIds = prepared((db, ids: string[]) => selectAgents(db).where(db.isAnyOf('agents.id', ids)));
+const selectById = prepared((db, id: string) => selectAgents(db).where('agents.id', '=', id));
 
 export async function listAgents(db: Reader, ids?: string[]): Promise<Agent[]> {
-  const rows = await (ids ? selectByIds(db, ids) : selectAgents(db).execute());
-  return rows.map((row) => ({
+  const everyone = selectAgents(db);
+  return (await (ids ? everyone.where(db.isAnyOf('agents.id', ids)) : everyone).execute()).map(toAgent);
+}
+
+function toAgent(row: Awaited<ReturnType<typeof selectById>>[number]): Agent {
+  return {
     id: row.id,
     authUserId: row.id,
     state: row.state,
@@ -72,5 +76,5 @@ export async function listAgents(db: Reader, ids?: string[]): Promise<Agent[]> {
     templateAnswers: JSON.parse(row.templateAnswers) as Agent['templateAnswers'],
     createdAt: toIso(row.createdAt),
     version: row.version,
-  }));
+  };
 }

@@ -1,8 +1,9 @@
-import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { columnsOf, type Engine, quoted, type Write } from './engine.ts';
 import { connectNodes } from './postgres-notify.ts';
+import { statementName } from './prepared.ts';
 import type { Signal } from './signals.ts';
 import type { Tables } from './tables.ts';
 
@@ -20,6 +21,12 @@ function sqlFor(write: Write, bind: (value: unknown) => string): string {
     where stored.id = given.id and stored.id = any(${bind(write.rows.map((row) => row.id))})`;
 }
 
+/** PostgreSQL takes longer to plan a short query than to run it, and Kysely names no statements. */
+function namingStatements(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]): unknown => client.query({ name: statementName(text), text, values });
+  return { query: query as PostgresPoolClient['query'], release: (isBroken) => client.release(isBroken) };
+}
+
 export async function openPostgres(url: string, log: Logger, onSignal: (signal: Signal) => void): Promise<Engine> {
   const connection = { connectionString: url, connectionTimeoutMillis: 5000 };
   const nodes = await connectNodes(connection, log, onSignal);
@@ -27,7 +34,16 @@ export async function openPostgres(url: string, log: Logger, onSignal: (signal: 
   // Without listeners, a connection that PostgreSQL drops would end the process.
   pool.on('error', (error) => log.warn({ cause: error.message }, 'Lost a database connection'));
   pool.on('connect', (client) => client.on('error', () => {}));
-  const query = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const clients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    const naming = clients.get(client) ?? namingStatements(client);
+    clients.set(client, naming);
+    return naming;
+  }
+  const query = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: { connect, end: () => pool.end(), options: pool.options } }),
+  });
 
   return {
     name: 'postgres',
