@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { createServer, request } from 'node:http';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { LANE_SIZES } from '../src/http/overload.ts';
+import { createLanes, LANE_SIZES } from '../src/http/overload.ts';
 import { PASSWORD } from './support/fleet.ts';
 import { givenServer } from './support/server.ts';
 
@@ -79,4 +79,14 @@ test('steps and photos that stall halfway through their body take nobody’s pla
   }
 
   expect((await agent.workUntil(task, 'successful')).status).toBe('successful');
+});
+
+test('a step does not wait behind the hundreds of requests that came just before it', async () => {
+  const inLane = createLanes(createServer());
+  let served = 0;
+  const others = Array.from({ length: 400 }, () => inLane('agents', async () => served++));
+
+  expect(await inLane('steps', async () => served)).toBeLessThan(20);
+  await Promise.all(others);
+  expect(served).toBe(400);
 });

@@ -16,8 +16,11 @@ export type Positions = {
 /** Positions are written in batches. A crash may lose a second of them, which the next report makes good. */
 export function startPositions({ db, clock, log }: Needs<'db' | 'clock' | 'log'>): Positions {
   const waiting = new Map<string, PositionRow>();
+  let writing = Promise.resolve();
+  // In turn, so that a flush also waits for the rows that the one before it took.
+  const flush = (): Promise<void> => (writing = writing.then(write, write));
 
-  async function flush(): Promise<void> {
+  async function write(): Promise<void> {
     if (waiting.size === 0) return;
     const rows = [...waiting.values()].sort((a, b) => (a.agentId < b.agentId ? -1 : 1));
     waiting.clear();

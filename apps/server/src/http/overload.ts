@@ -1,3 +1,4 @@
+import type { Server } from 'node:http';
 import { api, type Route } from '@field-agent/contract';
 import { Refusal } from '../refusal.ts';
 
@@ -6,10 +7,13 @@ export const RETRY_AFTER_SECONDS = 3;
 /** How many requests of a kind a node works on at once: what it gets through well before a phone gives up on one. */
 export const LANE_SIZES = { steps: 2000, agents: 500, office: 500, passwords: 100, public: 200, sockets: 500 };
 
-export type Lane = keyof typeof LANE_SIZES;
+const BEGUN_PER_TURN = 16;
+const LONGEST_PAUSE = 20;
+
+type Lane = keyof typeof LANE_SIZES;
 
 /** Does `work`, or refuses at once if the lane is full. So no kind of request crowds out another. */
-export type Lanes = <Result>(lane: Lane, work: () => Promise<Result>) => Promise<Result>;
+type Lanes = <Result>(lane: Lane, work: () => Promise<Result>) => Promise<Result>;
 
 const SPECIAL_LANES: Partial<Record<Route, Lane | null>> = {
   'POST /tasks/{id}/status': 'steps',
@@ -33,18 +37,49 @@ export function laneOf(route: Route): Lane | null {
   return route.includes(' /office/') ? 'office' : 'agents';
 }
 
-export function createLanes(): Lanes {
+export function createLanes(server: Server): Lanes {
   const room = { ...LANE_SIZES };
   const busy = new Refusal('unavailable');
+  const turnIn = createTurns(server);
 
   return async (lane, work) => {
     if (room[lane] === 0) throw busy;
     room[lane]--;
     try {
+      await turnIn(lane);
       return await work();
     } finally {
-      // SQLite answers without yielding, so its backlog shows only in how many requests one turn of the loop brings.
-      setImmediate(() => room[lane]++);
+      room[lane]++;
     }
   };
+}
+
+/** SQLite answers without yielding, so work begins a little at a time, and the loop comes round to new steps soon. */
+function createTurns(server: Server): (lane: Lane) => Promise<void> {
+  const waiting = new Map<Lane, (() => void)[]>();
+  let hasAccepted = false;
+  let pausesUntil = 0;
+  server.on('connection', () => (hasAccepted = true));
+
+  function beginSome(): void {
+    // Node accepts one connection in each turn of its loop. Were the turns long, a burst would wait unseen, with steps in it.
+    const pauses = hasAccepted && performance.now() < (pausesUntil ||= performance.now() + LONGEST_PAUSE);
+    hasAccepted = false;
+    if (!pauses) {
+      pausesUntil = 0;
+      for (const [lane, queue] of waiting) {
+        for (const begin of queue.splice(0, lane === 'steps' ? Infinity : BEGUN_PER_TURN)) begin();
+        if (queue.length === 0) waiting.delete(lane);
+      }
+    }
+    if (waiting.size > 0) setImmediate(beginSome);
+  }
+
+  return (lane) =>
+    new Promise((begin) => {
+      if (waiting.size === 0) setImmediate(beginSome);
+      const queue = waiting.get(lane) ?? [];
+      queue.push(begin);
+      waiting.set(lane, queue);
+    });
 }

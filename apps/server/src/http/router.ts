@@ -33,7 +33,7 @@ export type Router = <R extends Route>(route: R, handle: (call: Call<R>) => Answ
 export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db' | 'clock' | 'newId' | 'log'>): Router {
   app.decorateRequest('caller', undefined);
   const audit = createAuditor(needs);
-  const inLane = createLanes();
+  const inLane = createLanes(app.server);
 
   return <R extends Route>(route: R, handle: (call: Call<R>) => unknown) => {
     const endpoint: Endpoint = api[route];

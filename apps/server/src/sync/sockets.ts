@@ -27,7 +27,7 @@ export async function serveSockets(
 ): Promise<void> {
   const listenersByUser = new Map<string, Set<Listener>>();
   const office = new Set<Listener>();
-  const inLane = createLanes();
+  const inLane = createLanes(app.server);
   let revocations = 0;
 
   function admit(listener: Listener): void {
