@@ -10,7 +10,7 @@ import {
 } from 'typebox';
 
 /** PostgreSQL can store neither a NUL nor half a surrogate pair. */
-export const STORABLE_TEXT = '^[^\\u0000\\p{Cs}]*$';
+const STORABLE_TEXT = '^[^\\u0000\\p{Cs}]*$';
 
 export function Text(maxLength: number, description?: string): TString {
   return Type.String({ maxLength, pattern: STORABLE_TEXT, ...(description && { description }) });

@@ -24,7 +24,7 @@ export type Draft = { photos: string[]; signature: string | null; notes: string;
     scanned?: string[];
   };
 
-export type QueuedStep = {
+type QueuedStep = {
   taskId: string;
   serviceCode: string;
   step: Step & Required<Pick<Step, 'assignmentId' | 'at'>>;

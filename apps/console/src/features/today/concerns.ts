@@ -48,6 +48,6 @@ export function findSilentAgents(tasks: BoardTask[], locatedIds: string[], now: 
   return riding.difference(heard);
 }
 
-export function isBeingWorked({ status }: BoardTask): boolean {
+function isBeingWorked({ status }: BoardTask): boolean {
   return status !== 'unassigned' && isUnderWay(status);
 }

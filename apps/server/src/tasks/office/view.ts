@@ -28,7 +28,7 @@ export async function listOfficeTasks(
   return { tasks, next: rows.length > limit ? (tasks.at(-1)?.id ?? null) : null };
 }
 
-export async function toOfficeTasks(db: Reader, rows: TaskRow[]): Promise<OfficeTask[]> {
+async function toOfficeTasks(db: Reader, rows: TaskRow[]): Promise<OfficeTask[]> {
   const ids = rows.map((row) => row.id);
   const assignments = await assignmentsOf(db, ids);
   const evidence = await db.query
