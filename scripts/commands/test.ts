@@ -8,6 +8,7 @@ const STAGES: Record<string, (args: string[]) => Promise<void>> = {
   async lint() {
     await run('oxfmt', ['--check']);
     await run('oxlint', ['--type-aware', '--deny-warnings']);
+    await run('knip', []);
   },
   async types() {
     for (const project of ['.', 'apps/console', 'apps/mobile']) await run('tsc', ['--project', project]);
