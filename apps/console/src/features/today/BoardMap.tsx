@@ -5,6 +5,7 @@ import { duration } from '../../ui/format.ts';
 import { MAP_COLORS, type MapPin, StreetMap } from '../../ui/StreetMap.tsx';
 import { agentPin, stopPins } from '../task/route.ts';
 import { customerOf } from '../task/wording.ts';
+import { useIsInTeam } from '../teams/useTeams.ts';
 import type { Group, TaskEntry } from './arrange.ts';
 import { SILENT_AFTER } from './concerns.ts';
 import { CONCERN_LOOKS } from './rows.tsx';
@@ -21,6 +22,7 @@ type Props = {
   shown: TaskEntry[];
   selected: OfficeTask | undefined;
   onlyAgentId: string | undefined;
+  teamId: string | undefined;
   /** Where agents are now says nothing about another day. */
   withAgents: boolean;
   now: number;
@@ -31,26 +33,28 @@ export const BoardMap = memo(function BoardMap({
   shown,
   selected,
   onlyAgentId,
+  teamId,
   withAgents,
   now,
   setFilters,
 }: Props): ReactNode {
   const agents = useBoardAgents();
   const positions = usePositions();
+  const isInTeam = useIsInTeam(teamId);
   const pins = useMemo(() => shown.flatMap(taskPin).reverse(), [shown]);
   const stops = useMemo(() => (selected ? stopPins(selected) : []), [selected]);
   const lines = useMemo(() => [{ points: stops }], [stops]);
   const riders = useMemo(
     () =>
       [...positions.values()]
-        .filter(({ agentId }) => withAgents && (!onlyAgentId || agentId === onlyAgentId))
+        .filter(({ agentId }) => withAgents && isInTeam(agentId) && (!onlyAgentId || agentId === onlyAgentId))
         .map((position) => {
           const name = agents.get(position.agentId)?.name ?? '';
           const age = now - Date.parse(position.at);
           const pin = agentPin(position.agentId, name, position);
           return age < SILENT_AFTER ? pin : { ...pin, color: MAP_COLORS.gray, title: `${name}, ${duration(age)} ago` };
         }),
-    [positions, agents, withAgents, onlyAgentId, now],
+    [positions, agents, withAgents, onlyAgentId, isInTeam, now],
   );
   const movingPins = useMemo(() => [...riders, ...stops], [riders, stops]);
 

@@ -30,6 +30,7 @@ export function Side({ board, filters: { task: id, agent, team, day, q }, setFil
           shown={useDeferredValue(board.shown)}
           selected={id ? route.data : undefined}
           onlyAgentId={agent}
+          teamId={team}
           withAgents={!day && !q}
           now={board.now}
           setFilters={setFilters}
