@@ -14,6 +14,9 @@ services:
       TRUSTED_PROXIES: uniquelocal
     volumes:
       - data:/data
+      # Both must belong to the image's user, 1000.
+      - ${BACKUP_FOLDER:-./backups}:/backups
+      - ./keys:/keys:ro
 
   caddy:
     image: caddy:2

@@ -111,7 +111,18 @@ export async function mindTheDesk({ server, dice, agents, doorsteps }: World): P
 
 export function checkDoors({ doorsteps, agents }: World, tasks: OfficeTask[]): void {
   const team = agents.slice(0, TEAM_SIZE).map(({ agent }) => agent.id);
-  for (const { id, serviceCode, status, teamId, barcodes, events, assignments, lateEvidence, pinConfirmed } of tasks) {
+  for (const {
+    id,
+    serviceCode,
+    status,
+    teamId,
+    barcodes,
+    events,
+    assignments,
+    lateEvidence,
+    pinConfirmed,
+    proof,
+  } of tasks) {
     assert.ok(!teamId || assignments.every(({ agentId }) => team.includes(agentId)), `${serviceCode} left its team`);
     if (status === 'successful' && doorsteps.pins.has(id)) {
       assert.ok(pinConfirmed, `${serviceCode} succeeded without its PIN`);
@@ -122,7 +133,11 @@ export function checkDoors({ doorsteps, agents }: World, tasks: OfficeTask[]): v
     }
     const paid = doorsteps.payments.get(id);
     const completions = [...assignments, ...lateEvidence].filter((each) => each.status === 'successful');
-    for (const agentId of new Set(completions.map((each) => each.agentId)))
+    const keptCash = [
+      ...assignments.filter((each) => each.status === 'failed' && proof?.cash),
+      ...lateEvidence.filter((each) => each.proof?.cash),
+    ];
+    for (const agentId of new Set([...completions, ...keptCash].map((each) => each.agentId)))
       if (paid) doorsteps.cash.push({ ...paid, agentId });
   }
 }
@@ -160,9 +175,10 @@ export async function checkChat(
     assert.ok(!isOwn || !message.confirmed || length === 1 || queued.includes(text), `"${text}" is lost`);
   }
   if (!app) return;
+  const withheld = new Set(app.view.chat().flatMap(({ id, taskId, text }) => (taskId && !text ? id : [])));
   assert.deepEqual(
     app.view.chat().map(({ text, isRead }) => [text, isRead]),
-    thread.map(({ text, readAt }) => [text, readAt !== null]),
+    thread.map(({ id, text, readAt }) => [withheld.has(id) ? '' : text, readAt !== null]),
     'The phone and the office differ on the thread',
   );
 }

@@ -12,6 +12,7 @@ import { openPlace } from '../src/backups/places.ts';
 import { restore } from '../src/backups/restore.ts';
 import { readConfig } from '../src/config.ts';
 import { listTables, readSnapshot } from '../src/db/snapshot.ts';
+import { CHECKS } from '../src/operations/checks.ts';
 import { openAsItIs } from '../src/operations/stored-data.ts';
 import { PART_BYTES } from '../src/uploads/bucket.ts';
 import { givenArchive, NEVER_STOPPED, restoredInstallation } from './support/backups.ts';
@@ -116,6 +117,8 @@ test('a file that the storage has lost is counted, and its phone can send it aga
   const restored = await givenServer(await restoredInstallation(await givenArchive(server.env)));
 
   expect((await statusOf(server)).backups).toMatchObject([{ lostFiles: 1 }]);
+  const check = CHECKS.find(({ name }) => name === 'Backups');
+  expect(await check.run(readConfig(server.env))).toEqual(['FIX', expect.stringContaining('lacks 1')]);
   await agentAt(restored.url, agent.login).upload();
   expect((await restored.office.get(`/uploads/${key}`)).status).toBe(200);
 });
@@ -218,4 +221,15 @@ test('a large archive arrives whole, and one that breaks off not at all', async 
 
   expect(bytes.equals(await buffer(place.getStream('large')))).toBe(true);
   await expect(buffer(place.getStream('broken'))).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
+test('a restore refuses the photo store of another installation', async () => {
+  const server = await givenServer();
+  const archive = await givenArchive(server.env);
+  const env = { ...(await emptyInstallation()), S3_URL: server.env.S3_URL };
+  if (!env.S3_URL) fs.symlinkSync(join(server.env.DATA_DIR, 'uploads'), join(env.DATA_DIR, 'uploads'));
+
+  await expect(restore(readConfig(env), () => fs.createReadStream(archive), 0)).rejects.toThrow(
+    "another installation's photos",
+  );
 });

@@ -88,3 +88,40 @@ test('a sheet brings cash, barcodes and team, and the export gives them back', a
     '12.50 EUR,"A1; A2",North',
   );
 });
+
+test('a next attempt and a next agent collect only what is unpaid', async () => {
+  const { office, agent, givenAgent, givenTask, complete } = await givenRound();
+  const taskTemplates = [{ id: 'pin', name: 'PIN', serviceVisit: false, requires: { pin: true } }];
+  await succeeded(office.patch('/office/settings', { taskTemplates }));
+  const task = await givenTask({ agent, status: 'delivered', cashToCollect: '10', templateId: 'pin' });
+  await complete(task, { amount: '4', reason: 'No change' }, { follows: null });
+  const [next, path] = [await givenAgent(), `/office/tasks/${task.id}`];
+  const asked = async () => (await next.get('/sync')).body.tasks[0].cashToCollect;
+
+  await succeeded(office.post(`${path}/assign`, { agentId: next.id, handover: { address: '1 Example Street' } }));
+  expect(await asked()).toBe('6.00');
+  await succeeded(office.patch(path, { dispatchNotes: 'Ring twice' }));
+  expect(await asked()).toBe('6.00');
+  await succeeded(office.post(`${path}/cancel`));
+  expect((await succeeded(office.post(`${path}/retry`, {}))).cashToCollect).toBe('6.00');
+});
+
+test("an order's cash comes from any of its rows, and is never a guess", async () => {
+  const { office } = await givenServer();
+  const sheet = `Order id,Address,COD,Payment method,Order total,Financial status
+1,1 Example Street,,,,
+1,1 Example Street,15,,,
+2,2 Example Street,10,,,
+2,2 Example Street,15,,,
+3,3 Example Street,,cod,30,paid
+4,4 Example Street,,cod,40,partially_paid
+5,5 Example Street,,cod,50,pending`;
+
+  const { tasks, rejected } = await succeeded(office.post('/office/imports', fileForm(sheet, 'orders.csv')));
+
+  expect(tasks.map((task) => task.cashToCollect)).toEqual(['15.00', undefined, '50.00']);
+  expect(rejected).toMatchObject([
+    { row: 5, column: 'COD' },
+    { row: 7, column: 'Financial status' },
+  ]);
+});

@@ -65,3 +65,16 @@ test('erasing a customer empties the messages about their task, and deleting an 
   await succeeded(agent.delete('/me'));
   expect((await office.get(thread)).body.messages).toEqual([]);
 });
+
+test("a task's messages and barcodes are withheld with its customer, and its barcodes erased", async () => {
+  const { office, agent, thread, givenTask } = await givenChat();
+  const task = await givenTask({ agent, barcodes: ['RX-SECRET'] });
+  const { id } = await succeeded(office.post(thread, { text: 'Door code SECRET', taskId: task.id }));
+  await succeeded(agent.step(task, 'declined', { barcodes: ['RX-SECRET'] }));
+
+  const replies = [await succeeded(agent.get('/sync')), await succeeded(agent.post('/chat/read', { ids: [id] }))];
+  expect(JSON.stringify(replies)).not.toContain('SECRET');
+  await succeeded(office.post(`/office/tasks/${task.id}/cancel`));
+  await succeeded(office.post('/office/erasures', { taskIds: [task.id] }));
+  expect(JSON.stringify(await succeeded(office.get(`/office/tasks/${task.id}`)))).not.toContain('SECRET');
+});

@@ -10,7 +10,7 @@ export const ChatMessage = Type.Object({
   id: Type.String(),
   by: OneOf(['agent', 'office']),
   byName: Nullable(Type.String({ description: 'Who in the office wrote it.' })),
-  text: Type.String({ description: "Empty once its task's customer is erased." }),
+  text: Type.String({ description: "Empty once its task's customer is erased or, for the agent, withheld." }),
   taskId: Nullable(Type.String()),
   serviceCode: Nullable(Type.String()),
   isAnnouncement: Type.Boolean(),

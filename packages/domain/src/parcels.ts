@@ -30,6 +30,18 @@ export function parcelsOf({ barcodes, events }: ParcelTask): string[] {
   return barcodes ?? events.find(({ status }) => status === 'picked_up')?.barcodes ?? [];
 }
 
+/** The tasks that list or hold this barcode. A new one goes only to the task that the agent `named`, if that lists none. */
+export function ownersOfScan<Task extends ParcelTask>(
+  code: string,
+  tasks: Task[],
+  scansOf: (task: Task) => string[],
+  named: Task | undefined,
+): Task[] {
+  const owners = tasks.filter((task) => hasBarcode([...parcelsOf(task), ...scansOf(task)], code));
+  if (owners.length > 0) return owners;
+  return named && parcelsOf(named).length === 0 && code.length <= BARCODE_LIMITS.length ? [named] : [];
+}
+
 export function isFullyScanned(task: ParcelTask, scanned: readonly string[] = []): boolean {
   return scanned.length > 0 && parcelsOf(task).every((code) => hasBarcode(scanned, code));
 }

@@ -8,7 +8,7 @@ import type {
   SyncPage,
   Task,
 } from '@field-agent/contract';
-import { withholdWhenDue } from '@field-agent/domain';
+import { isMessageWithheld, withholdWhenDue } from '@field-agent/domain';
 import { DurableStore, type RowChange } from './durable-store.ts';
 import type { Disk } from './platform.ts';
 import type { Account } from './queue.ts';
@@ -94,10 +94,16 @@ export function absorb(cache: Cache, account: Account, news: News): CacheChange[
 
 /** The server's deadline for customers' details holds on a phone that never syncs again, too. */
 export function forgetCustomers(cache: Cache, now: number): Promise<void> {
-  return cache.commit(() =>
-    cache.rows('endedTasks').flatMap((task): CacheChange[] => {
+  return cache.commit(() => [
+    ...cache.rows('endedTasks').flatMap((task): CacheChange[] => {
       const withheld = withholdWhenDue(task, now);
       return withheld === task ? [] : [['endedTasks', task.assignmentId, withheld]];
     }),
-  );
+    ...cache.rows('chat').flatMap((message): CacheChange[] => {
+      if (!message.taskId || !message.text) return [];
+      const isAbout = ({ id }: Task): boolean => id === message.taskId;
+      const assignments = [...cache.rows('openTasks').filter(isAbout), ...cache.rows('endedTasks').filter(isAbout)];
+      return isMessageWithheld(message, assignments, now) ? [['chat', message.id, { ...message, text: '' }]] : [];
+    }),
+  ]);
 }

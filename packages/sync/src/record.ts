@@ -53,6 +53,8 @@ export async function recordStep(stores: Stores, view: View, tap: Tap): Promise<
       const outcome = applyAction(task, toAction(action));
       const isEvidence = tap.isLate && task.endedAt !== null && view.draft(assignmentId) !== EMPTY_DRAFT;
       recorded = outcome.kind === 'refused' && !isEvidence ? outcome : { kind: 'queued', actionId: action.id };
+      if (tap.status === 'failed' && !isEvidence && view.draft(assignmentId).cash?.amount === '')
+        recorded = { kind: 'refused', code: 'proof_incomplete' };
       if (recorded.kind === 'refused') return [];
       changes.push(['actions', action.id, action]);
       const { scanned, ...draft } = view.draft(assignmentId);
@@ -81,7 +83,7 @@ function toWork(view: View, task: Task, tap: Tap, at: string): StepWork {
   };
   const payload = { taskId: task.id, serviceCode: task.serviceCode, step };
   if (!takesProof(status)) return { kind: 'status', payload };
-  const proof = toProof(task, withSharedProof(draft, view.draft(tap.assignmentId)), status);
+  const proof = toProof(withSharedProof(draft, view.draft(tap.assignmentId)), status);
   return { kind: 'proof', payload: { ...payload, proof } };
 }
 
@@ -90,12 +92,13 @@ function toBarcodes({ scanned = [] }: Draft): string[] {
   return codes.filter(Boolean).slice(0, BARCODE_LIMITS.perTask);
 }
 
-function toProof(task: Task, draft: Draft, status: TaskStatus): Draft {
+function toProof(draft: Draft, status: TaskStatus): Draft {
   const { photos, signature, notes, failureReason, recipientName, cash, pin, answers, answerPhotos } = draft;
   const basics = {
     photos: photos.slice(0, PROOF_LIMITS.photos),
     signature,
     notes: storable(notes, PROOF_LIMITS.notesLength),
+    cash: cash?.amount ? { ...cash, reason: cash.reason && storable(cash.reason, LONGEST.line) } : undefined,
   };
   if (status === 'failed')
     return { ...basics, failureReason: failureReason ? storable(failureReason, LONGEST.line) : null };
@@ -103,8 +106,8 @@ function toProof(task: Task, draft: Draft, status: TaskStatus): Draft {
     ...basics,
     failureReason: null,
     recipientName: recipientName && storable(recipientName, LONGEST.line).trim(),
-    cash: cash?.amount ? { ...cash, reason: cash.reason && storable(cash.reason, LONGEST.line) } : undefined,
-    pin: pin && !task.pinConfirmed ? storable(pin, PIN_LIMITS.digits) : undefined,
+    // Also once it is confirmed, since a restored server may have forgotten that.
+    pin: pin ? storable(pin, PIN_LIMITS.digits) : undefined,
     answers:
       answers &&
       Object.fromEntries(Object.entries(answers).map(([key, text]) => [key, storable(text, LONGEST.answer).trim()])),

@@ -1,3 +1,4 @@
+import { HOUR } from '@field-agent/domain';
 import { expect, test } from 'vitest';
 import { DELIVERED } from '../../../simulation/link.ts';
 import { givenRoad } from './support/road.ts';
@@ -43,4 +44,45 @@ test('a proof that a cancellation interrupted can still be sent, as late evidenc
   await road.settle();
 
   expect((await road.officeTask(task)).lateEvidence).toMatchObject([{ proof: { photoKeys: [expect.any(String)] } }]);
+});
+
+test.each(['5.00', '0.00'])('a task that fails after a wrong PIN counts the %s that was kept', async (amount) => {
+  const road = await givenRoad();
+  const taskTemplates = [{ id: 'pin', name: 'PIN', serviceVisit: false, requires: { pin: true } }];
+  await road.server.call('PATCH /office/settings', { body: { taskTemplates } });
+  const task = await road.givenTask('delivered', { cashToCollect: '9', templateId: 'pin' });
+  const { pin } = await road.server.services.db.query.selectFrom('tasks').select('pin').executeTakeFirst();
+  const write = (parts) => road.app.changeDraft(task.assignmentId, () => parts);
+  const fail = () => road.app.step({ assignmentId: task.assignmentId, status: 'failed' });
+  await write({ cash: { amount: '9.00', currency: 'EUR' }, pin: pin === '0000' ? '1111' : '0000' });
+  await road.workUntil(task, 'successful');
+  await road.settle();
+
+  await write({ cash: { amount: '', currency: 'EUR' }, failureReason: 'No PIN' });
+  expect(await fail()).toMatchObject({ code: 'proof_incomplete' });
+  await write({ cash: { amount, currency: 'EUR' } });
+  await fail();
+  await road.settle();
+
+  expect(road.app.view.cash().entries).toMatchObject([
+    { balance: amount, version: expect.any(Number) },
+    { balance: '9.00' },
+  ]);
+});
+
+test("a phone that stays offline forgets a task's messages with its customer", async () => {
+  const road = await givenRoad();
+  await road.server.call('PATCH /office/settings', { body: { hasChat: true } });
+  const task = await road.givenTask('successful');
+  await road.app.writeToDispatch('Left at flat 3', road.shown(task));
+  await road.app.writeToDispatch('Going home');
+  await road.settle();
+
+  road.link.isOnline = false;
+  road.device.kill();
+  await road.time.pass(49 * HOUR);
+  await road.restartApp();
+  await road.settle();
+
+  expect(road.app.view.chat().map(({ text }) => text)).toEqual(['', 'Going home']);
 });

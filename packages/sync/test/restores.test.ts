@@ -33,7 +33,7 @@ async function expectLateEvidence({ server }, task, agent) {
 }
 
 test("after a restore, today's work arrives again, and as late evidence where the task is gone", async () => {
-  const road = await givenRoad(undefined, { DATABASE_URL: '' });
+  const road = await givenRoad(undefined, { DATABASE_URL: '', S3_URL: '' });
   const known = await road.givenTask();
   const goBack = await backUp(road);
   await road.workUntil(known, 'successful');
@@ -49,7 +49,7 @@ test("after a restore, today's work arrives again, and as late evidence where th
 });
 
 test('work done under a login that the backup lacks waits past two days for the next login', async () => {
-  const road = await givenRoad(undefined, { DATABASE_URL: '' });
+  const road = await givenRoad(undefined, { DATABASE_URL: '', S3_URL: '' });
   const task = await road.givenTask();
   const goBack = await backUp(road);
   await road.signIn(road.agent);
@@ -71,7 +71,7 @@ test('work done under a login that the backup lacks waits past two days for the 
 });
 
 test('work of an agent whose approval the backup lacks arrives once they are approved again', async () => {
-  const road = await givenRoad(undefined, { DATABASE_URL: '' });
+  const road = await givenRoad(undefined, { DATABASE_URL: '', S3_URL: '' });
   const body = { name: 'Sample Rider 2', email: 'rider-2@example.com', password: PASSWORD };
   const { agent } = await road.server.call('POST /auth/signup', { body });
   const approve = () => road.server.call('POST /office/agents/{id}/approve', { params: { id: agent.id } });
@@ -90,7 +90,7 @@ test('work of an agent whose approval the backup lacks arrives once they are app
 });
 
 test("work of an account that the backup lacks goes to that agent's new one, and to nobody else's", async () => {
-  const road = await givenRoad(undefined, { DATABASE_URL: '' });
+  const road = await givenRoad(undefined, { DATABASE_URL: '', S3_URL: '' });
   const goBack = await backUp(road);
   const { agent } = await road.server.addAgent(2);
   await road.signIn(agent);
@@ -108,4 +108,24 @@ test("work of an account that the backup lacks goes to that agent's new one, and
   await road.time.pass(3 * MINUTE);
 
   await expectLateEvidence(road, task, rejoined);
+});
+
+test('a PIN that was confirmed after the backup still completes its task', async () => {
+  const road = await givenRoad(undefined, { DATABASE_URL: '', S3_URL: '' });
+  const taskTemplates = [{ id: 'pin', name: 'PIN', serviceVisit: false, requires: { pin: true } }];
+  await road.server.call('PATCH /office/settings', { body: { taskTemplates } });
+  const task = await road.givenTask('delivered', { templateId: 'pin' });
+  await road.settle();
+  const goBack = await backUp(road);
+  const { pin } = await road.server.services.db.query.selectFrom('tasks').select('pin').executeTakeFirst();
+  await road.app.changeDraft(task.assignmentId, () => ({ pin }));
+  await Promise.all([road.app.checkPin(task, pin), road.settle()]);
+  expect(road.shown(task).pinConfirmed).toBe(true);
+  await road.workUntil(task, 'successful');
+  await road.settle();
+
+  await goBack();
+  await road.time.pass(2 * MINUTE);
+
+  expect((await road.officeTask(task)).status).toBe('successful');
 });

@@ -13,6 +13,7 @@ import { openFiles } from '../uploads/open-files.ts';
 import { findUploads } from '../uploads/queries.ts';
 import { type Entry, FORMAT, pack } from './archive.ts';
 import { addressOf, openPlace } from './places.ts';
+import { markInUse } from './store-mark.ts';
 import type { BackupRow } from './tables.ts';
 
 export type BackupOrder = Pick<BackupRow, 'at' | 'kind' | 'name'> & { config: Config; to: Config['backups']['to'] };
@@ -43,6 +44,7 @@ export async function backUp({ config, to, ...order }: BackupOrder, signal: Abor
   }
 
   await (await openPlace(to)).putStream(order.name, archive({ kind: FORMAT, schema, at: order.at }));
+  await markInUse(await openFiles(config));
   await engine.query.insertInto('backups').values(backup).execute();
   return backup;
 }

@@ -9,6 +9,7 @@ import { openAsItIs } from '../operations/stored-data.ts';
 import { OperatorError } from '../operator-error.ts';
 import { openFiles } from '../uploads/open-files.ts';
 import { FORMAT, type Heading, unpack } from './archive.ts';
+import { markInUse, requireUnused } from './store-mark.ts';
 
 const FILES_AT_ONCE = 8;
 
@@ -37,10 +38,11 @@ export async function restore(config: Config, source: Source, now: number): Prom
   await prepareDataDir(config.dataDir);
   await using engine = await openAsItIs(config);
   await requireEmpty(engine);
+  const files = await openFiles(config);
+  await requireUnused(files, config.bucket ? 'S3_URL' : 'DATA_DIR');
   // The rows fit the tables of their own time. The server's next start runs the later migrations.
   await migrate(engine, Object.fromEntries(Object.entries(MIGRATIONS).filter(([name]) => name <= contents.schema)));
   const ownTables = new Set<string>(await listTables(engine));
-  const files = await openFiles(config);
 
   await engine.query.transaction().execute(async (query) => {
     const waiting: { key: string; bytes: Buffer }[] = [];
@@ -59,6 +61,7 @@ export async function restore(config: Config, source: Source, now: number): Prom
       .set({ epoch: randomUUID(), restoredAt: now, restoredFrom: contents.at })
       .execute();
     await skipServiceCodes(query, contents.at);
+    await markInUse(files);
   });
   return contents;
 }

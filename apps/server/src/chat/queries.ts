@@ -1,5 +1,5 @@
 import type { ChatMessage, ReplyOf, Thread } from '@field-agent/contract';
-import { toIso } from '@field-agent/domain';
+import { isMessageWithheld, toIso } from '@field-agent/domain';
 import { getAgent } from '../agents/queries.ts';
 import type { Reader } from '../db/database.ts';
 import type { ChatRow } from './tables.ts';
@@ -47,6 +47,27 @@ export async function listChat(
     .execute();
   const messages = rows.slice(0, PAGE).map(toChatMessage);
   return { messages, next: rows.length > PAGE ? (messages.at(-1)?.position ?? null) : null };
+}
+
+/** A message about a task may name its customer, so the agent loses it with their details. */
+export async function chatForAgent(
+  db: Reader,
+  agentId: string,
+  messages: ChatMessage[],
+  now: number,
+): Promise<ChatMessage[]> {
+  const taskIds = messages.flatMap(({ taskId }) => taskId ?? []);
+  if (taskIds.length === 0) return messages;
+  const rows = await db.query
+    .selectFrom('assignments')
+    .select(['taskId', 'agentId', 'status', 'endedAt'])
+    .where(db.isAnyOf('taskId', taskIds))
+    .execute();
+  const own = rows.filter((row) => row.agentId === agentId).map((row) => ({ ...row, endedAt: toIso(row.endedAt) }));
+  const byTask = Map.groupBy(own, ({ taskId }) => taskId);
+  return messages.map((message) =>
+    isMessageWithheld(message, byTask.get(message.taskId ?? '') ?? [], now) ? { ...message, text: '' } : message,
+  );
 }
 
 /** For a page of `GET /sync`. */

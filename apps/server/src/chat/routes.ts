@@ -1,14 +1,14 @@
 import type { Router } from '../http/router.ts';
 import type { Services } from '../services.ts';
-import { listChat, listThreads } from './queries.ts';
+import { chatForAgent, listChat, listThreads } from './queries.ts';
 import { markRead } from './threads.ts';
 import { announce, writeToAgent, writeToDispatch } from './writing.ts';
 
 export function chatRoutes(route: Router, services: Services): void {
-  const { db } = services;
+  const { db, clock } = services;
   route('POST /chat', ({ caller, body }) => writeToDispatch(services, caller.id, body));
   route('POST /chat/read', async ({ caller, body }) => ({
-    chat: await markRead(services, caller.id, 'office', body.ids),
+    chat: await chatForAgent(db, caller.id, await markRead(services, caller.id, 'office', body.ids), clock()),
   }));
   route('GET /office/chat', async () => ({ threads: await listThreads(db) }));
   route('GET /office/agents/{id}/chat', ({ params, query }) => listChat(db, params.id, query.after));

@@ -110,10 +110,15 @@ async function checkBackups(config: Config): Promise<Finding> {
   await place.remove(probe);
 
   const status = await askIfPossible(config, ({ query }) => backupStatus(query, config, Date.now()));
-  const failure = status?.backups[0]?.failure;
+  const { failure, lostFiles } = status?.backups[0] ?? {};
   if (status?.restoredFrom)
     return ['FIX', 'Offers and messages are paused after a restore. Resume them under Settings, Backups.'];
   if (failure) return ['FIX', `The last backup failed: ${failure}. Mend that, and run field-agent backup.`];
+  if (lostFiles)
+    return [
+      'FIX',
+      `The last backup lacks ${lostFiles} of the files that the database names. Check DATA_DIR and S3_URL.`,
+    ];
   if (status?.isOverdue) return ['FIX', 'There is no recent backup. Run field-agent backup.'];
   if (nightsKept === 0) return ['note', 'Nightly backups are off, since BACKUP_NIGHTS is 0.'];
   return status?.sharesDiskWithData

@@ -19,6 +19,7 @@ const NO_CUSTOMER = {
   dropLat: null,
   dropLng: null,
   dispatchNotes: '',
+  barcodes: null,
   pin: null,
   wrongPins: null,
 };

@@ -2,7 +2,7 @@ import type { SyncPage } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
 import { getAgent } from '../agents/queries.ts';
 import { cashBetween } from '../cash/queries.ts';
-import { chatBetween } from '../chat/queries.ts';
+import { chatBetween, chatForAgent } from '../chat/queries.ts';
 import type { Reader } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import { toStoredPayLine } from '../pay/lines.ts';
@@ -107,6 +107,7 @@ export async function readSyncPage(
   return {
     ...rows,
     tasks: rows.tasks.map((task) => jsonForAgent(task, clock())),
+    chat: rows.chat && (await chatForAgent(db, agentId, rows.chat, clock())),
     agent,
     business,
     cursor: [next.epoch, next.newest, next.oldest, next.settingsVersion].join('.'),

@@ -1,6 +1,8 @@
 import type { Settings, Task } from '@field-agent/contract';
 import type { StatusEvent } from '@field-agent/domain';
 import { agentsUpdate, announceAgent, lockAgents, type LockedAgent, nextVersion } from '../agents/locks.ts';
+import type { CashEntryRow } from '../cash/tables.ts';
+import { collectedFor, lessCollected } from '../cash/unpaid.ts';
 import type { Transaction } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import { insertPayLines } from '../pay/lines.ts';
@@ -27,6 +29,7 @@ type Loaded = {
   agents: Map<string, LockedAgent>;
   receipts: Map<string, ReceiptRow>;
   uploads: UploadOwners;
+  cash: CashEntryRow[];
 };
 
 const lockTasks = prepared((tx: Transaction, ids: string[]) =>
@@ -55,7 +58,7 @@ export class Ledger {
   static async open(tx: Transaction, needs: Needs<'settings' | 'newId'>, reads: Reads[]): Promise<Ledger> {
     const taskIds = reads.map((read) => read.taskId);
     const tasks = await lockTasks(tx, taskIds);
-    return new Ledger(tx, needs, {
+    const loaded = {
       tasks: new Map(tasks.map((task) => [task.id, task])),
       agents: await lockAgents(
         tx,
@@ -70,7 +73,18 @@ export class Ledger {
         tx,
         reads.flatMap((read) => read.uploadKeys ?? []),
       ),
-    });
+    };
+    // Only for a task that changes hands or has done so, which spares the usual step a query.
+    const handedOn = reads.filter(
+      ({ taskId, agentId }) =>
+        loaded.tasks.get(taskId)?.cashToCollect &&
+        loaded.assignments.get(taskId)?.some((each) => each.endedAt !== null || (agentId && each.agentId !== agentId)),
+    );
+    const cash = await collectedFor(
+      tx,
+      handedOn.map((read) => read.taskId),
+    );
+    return new Ledger(tx, needs, { ...loaded, cash });
   }
 
   private constructor(tx: Transaction, { settings, newId }: Needs<'settings' | 'newId'>, loaded: Loaded) {
@@ -85,6 +99,14 @@ export class Ledger {
 
   task(id: string): TaskRow | undefined {
     return this.#loaded.tasks.get(id);
+  }
+
+  /** The task without the cash that its customer has paid to other agents. */
+  leftFor(agentId: string, task: TaskRow): TaskRow {
+    return lessCollected(
+      task,
+      this.#loaded.cash.filter((entry) => entry.agentId !== agentId),
+    );
   }
 
   agent(id: string): LockedAgent | undefined {

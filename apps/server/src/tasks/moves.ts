@@ -53,7 +53,7 @@ export function offer(ledger: Ledger, task: TaskRow, agent: LockedAgent, actor: 
     serviceCode: task.serviceCode,
     kind: task.kind,
     status: 'assigned',
-    ...detailsForAgent(task, ledger.settings),
+    ...detailsForAgent(ledger.leftFor(agent.id, task), ledger.settings),
     requires: requirementsOf(task, ledger.settings),
     requestExpiresAt: toIso(requestDeadline(ledger, task)),
     events: [{ ...actionNow(ledger, 'assigned', actor), taskId: task.id }],

@@ -21,6 +21,8 @@ import { usePhone, useView } from '../../phone/context';
 import { reportError } from '../../phone/errors';
 import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
+import { Choices } from '../../ui/Choices';
+import { Field } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
 import { Rows, RuledRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Row';
@@ -51,12 +53,15 @@ function Scan({ task }: { task: Task }): ReactNode {
   const isFocused = useIsFocused();
   const [typed, setTyped] = useState('');
   const [trouble, setTrouble] = useState<string>();
+  const [namedId, setNamedId] = useState(task.assignmentId);
+  const unlisted = tasks.filter((each) => parcelsOf(each).length === 0);
+  const named = unlisted.find((each) => each.assignmentId === namedId) ?? unlisted[0];
   const next = nextStatus(task.status);
 
   async function take(text: string): Promise<void> {
     const code = toWesternDigits(text).trim();
     if (!code) return;
-    const isKept = await keepScan(phone, tasks, code);
+    const isKept = await keepScan(phone, tasks, code, named);
     Vibration.vibrate(isKept ? 60 : [0, 150, 100, 150]);
     setTrouble(isKept ? undefined : t('{{code}} is not one of these parcels.', { code: code.slice(0, 40) }));
     if (isKept && text === typed) setTyped('');
@@ -82,6 +87,16 @@ function Scan({ task }: { task: Task }): ReactNode {
   );
   return (
     <Screen title={t('Scan parcels')} footer={footer}>
+      {named && tasks.length > 1 && (
+        <Field label={t('Scanning for')}>
+          <Choices
+            label={t('Scanning for')}
+            options={unlisted.map((each) => ({ value: each.assignmentId, label: nameOf(each) }))}
+            value={named.assignmentId}
+            onChange={setNamedId}
+          />
+        </Field>
+      )}
       {isFocused && <QrScanner forParcels onScan={(text) => void take(text).catch(reportError)} />}
       <Row style={styles.typing}>
         <View style={styles.fill}>
@@ -104,6 +119,10 @@ function Scan({ task }: { task: Task }): ReactNode {
   );
 }
 
+function nameOf({ serviceCode, customerName }: Task): string {
+  return [serviceCode, customerName].filter(Boolean).join(', ');
+}
+
 function Parcels({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const phone = usePhone();
@@ -111,7 +130,7 @@ function Parcels({ task }: { task: Task }): ReactNode {
   const listed = parcelsOf(task);
   const codes = listed.length > 0 ? listed : scanned;
   return (
-    <Rows title={[task.serviceCode, task.customerName].filter(Boolean).join(', ')}>
+    <Rows title={nameOf(task)}>
       {codes.length === 0 && <Parcel code={t('Any barcode')} isScanned={false} />}
       {codes.map((code) => (
         <Parcel key={code} code={code} isScanned={hasBarcode(scanned, code)}>

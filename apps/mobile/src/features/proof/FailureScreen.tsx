@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useView } from '../../phone/context';
 import { Banner } from '../../ui/Banner';
+import { CashKept } from '../cash/CashKept';
 import { useTogether } from '../parcels/useTogether';
 import { ReasonPicker } from '../tasks/ReasonPicker';
 import { WithTask } from '../tasks/WithTask';
@@ -19,23 +20,29 @@ function Failure({ task }: { task: Task }): ReactNode {
   const editor = useDraft(task.assignmentId);
   const reasons = useView((view) => view.business()?.failureReasons) ?? [];
   const { failureReason } = editor.draft;
-  const together = useTogether(task);
+  const atStop = useTogether(task);
+  // At a pickup it is one order that is missing. At a door, nobody is there for any of them.
+  const together = nextStop(task).kind === 'drop' ? atStop : undefined;
   const address = carriesGoods(task) ? originOf(task).pickupAddress : '';
   return (
     <ClosingScreen
       task={task}
       editor={editor}
-      // At a pickup it is one order that is missing. At a door, nobody is there for any of them.
-      together={nextStop(task).kind === 'drop' ? together : undefined}
+      together={together}
       title={t('What went wrong?')}
       ending={{ status: 'failed', label: t('Mark failed'), lacks: !failureReason, lackMessage: t('Give a reason.') }}
       beforePhotos={
-        <ReasonPicker
-          label={t('Reason')}
-          reasons={reasons}
-          initial={failureReason ?? ''}
-          onChange={(reason) => editor.set('failureReason', reason)}
-        />
+        <>
+          {[task, ...(together?.chosen ?? [])].map((each) => (
+            <CashKept key={each.assignmentId} task={each} editor={editor} />
+          ))}
+          <ReasonPicker
+            label={t('Reason')}
+            reasons={reasons}
+            initial={failureReason ?? ''}
+            onChange={(reason) => editor.set('failureReason', reason)}
+          />
+        </>
       }
       afterPhotos={
         address !== '' && <Banner tone="info" text={t('The goods then go back to {{address}}.', { address })} />

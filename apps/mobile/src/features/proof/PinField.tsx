@@ -10,7 +10,7 @@ import { TextField } from '../../ui/TextField';
 type Props = { task: Task; initial?: string; isMissing: boolean; onChange: (pin: string | undefined) => void };
 type Verdict = 'typing' | 'checking' | 'unchecked' | 'wrong_pin' | 'pin_locked';
 
-/** The draft holds the PIN only while the server has not judged it. */
+/** The draft holds the PIN that was typed, unless the server has found it wrong. */
 export function PinField({ task, initial = '', isMissing, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const phone = usePhone();
@@ -31,7 +31,7 @@ export function PinField({ task, initial = '', isMissing, onChange }: Props): Re
     if (latest.current !== digits) return;
     const code = result.kind === 'refused' && result.problem.code;
     setVerdict(code === 'wrong_pin' || code === 'pin_locked' ? code : 'unchecked');
-    if (result.kind === 'ok' || code === 'wrong_pin') onChange(undefined);
+    if (code === 'wrong_pin') onChange(undefined);
   }
 
   if (task.pinConfirmed) return <Banner tone="good" text={t('The PIN is right.')} />;

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { ImportOptions, ImportReport, Merchant, NewTask, Settings, SheetField } from '@field-agent/contract';
-import { CURRENCIES, type Money, normaliseEmail, toPoint } from '@field-agent/domain';
+import { CURRENCIES, isSameMoney, type Money, normaliseEmail, toPoint } from '@field-agent/domain';
 import { addressKey } from '../../places/pins.ts';
 import { type DecimalMark, readCurrency, readMoney } from './amounts.ts';
 import { keyword } from './cells.ts';
@@ -41,17 +41,42 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
   const rowsByKey = new Map<string, number>();
   const twins = new Map<string, number>();
 
-  function money(row: Row, field: SheetField): Money | undefined {
+  function money(row: Row, field: SheetField, withCurrency: Row = row): Money | undefined {
     return row.read(field, (text) => {
       const inHeader = /\(([A-Z]{3})\)/.exec(row.columnName(field))?.[1] ?? '';
-      const currency = CURRENCIES.includes(inHeader) ? inHeader : row.read('currency', readCurrency);
+      const currency = CURRENCIES.includes(inHeader) ? inHeader : withCurrency.read('currency', readCurrency);
       return readMoney(text, row.isNumber(field) ? 'point' : context.decimalMark, currency ?? settings.currency);
     });
   }
 
-  function cashToCollect(row: Row): Money | undefined {
-    const paysAtTheDoor = /^cod$|cash on delivery/i.test(row.text('paymentMethod'));
-    const due = money(row, 'collect') ?? (paysAtTheDoor ? money(row, 'orderTotal') : undefined);
+  /** An order's amount may stand on any of its rows, or on all. Two amounts could be parts or a mistake. */
+  function orderAmount(lines: Row[], field: SheetField): Money | undefined {
+    const withCurrency = lines.find((line) => line.text('currency'));
+    let found: Money | undefined;
+    for (const line of lines) {
+      const amount = money(line, field, line.text('currency') ? line : withCurrency);
+      if (found && amount && !isSameMoney(found, amount))
+        throw line.fault(
+          field,
+          `differs from the ${found.amount} on an earlier row of this order. Give its total once`,
+        );
+      found ??= amount;
+    }
+    return found;
+  }
+
+  function unpaidTotal(lines: Row[]): Money | undefined {
+    if (!lines.some((line) => /^cod$|cash on delivery/i.test(line.text('paymentMethod')))) return undefined;
+    const marked = (status: RegExp): Row | undefined =>
+      lines.find((line) => line.texts('status').some((text) => status.test(keyword(text))));
+    const partlyPaid = marked(/^partiallypaid$/);
+    if (partlyPaid)
+      throw partlyPaid.fault('status', 'does not say how much is left to pay. Add a "Cash to collect" column');
+    return marked(/^(paid|partiallyrefunded)$/) ? undefined : orderAmount(lines, 'orderTotal');
+  }
+
+  function cashToCollect(lines: Row[]): Money | undefined {
+    const due = orderAmount(lines, 'collect') ?? unpaidTotal(lines);
     return due && Number(due.amount) > 0 ? due : undefined;
   }
 
@@ -87,7 +112,7 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
     const pickup = isCollection ? undefined : completePickup(ownPickup);
     const { day, ...schedule } = context.readSchedule(row, pickupRow);
     const fee = money(row, 'fee');
-    const cash = cashToCollect(row);
+    const cash = cashToCollect(lines);
     const barcodes = lines.flatMap((line) => line.read('barcodes', readBarcodes) ?? []);
     const notes = [...(pickupRow ? [pickupRow] : []), ...lines].flatMap((line) => line.texts('notes'));
     const task: NewTask = {

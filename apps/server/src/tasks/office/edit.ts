@@ -53,7 +53,7 @@ function showEdits(ledger: Ledger, task: TaskRow, held: Task, edits: Task['edits
       held.status === 'assigned' && held.templateId !== task.templateId
         ? requirementsOf(task, ledger.settings)
         : held.requires,
-    ...detailsForAgent(task, ledger.settings),
+    ...detailsForAgent(ledger.leftFor(held.agentId, task), ledger.settings),
     requestExpiresAt: followsWindow ? toIso(requestDeadline(ledger, task)) : held.requestExpiresAt,
     edits: [...held.edits, ...edits].slice(-MOST_EDITS_KEPT),
   });

@@ -1,5 +1,6 @@
 import type { BodyOf, NewTask } from '@field-agent/contract';
 import { type FirstPickup, whereGoodsAre } from '@field-agent/domain';
+import { collectedFor, lessCollected } from '../../cash/unpaid.ts';
 import type { Reader } from '../../db/database.ts';
 import { fillRememberedPins } from '../../places/pins.ts';
 import { notFound, Refusal } from '../../refusal.ts';
@@ -26,8 +27,9 @@ export function retryTask(
     if (first.retriedAsId) return { id: first.retriedAsId, isNew: false };
     if (first.status !== 'failed' && first.status !== 'cancelled') throw new Refusal('not_retriable');
 
+    const unpaid = lessCollected(first, await collectedFor(tx, [id]));
     const given: NewTask = {
-      ...whatStillHolds({ ...first, ...(await nextPickup(tx, first)) }, changes),
+      ...whatStillHolds({ ...unpaid, ...(await nextPickup(tx, first)) }, changes),
       kind: first.kind,
       templateId: findTemplate(needs.settings.current, first.templateId)?.id,
       teamId: needs.settings.current.teams?.find(({ id }) => id === first.teamId)?.id,

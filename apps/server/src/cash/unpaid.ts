@@ -1,0 +1,17 @@
+import type { Transaction } from '../db/database.ts';
+import type { TaskRow } from '../tasks/tables.ts';
+import type { CashEntryRow } from './tables.ts';
+
+export async function collectedFor(tx: Transaction, taskIds: string[]): Promise<CashEntryRow[]> {
+  if (taskIds.length === 0) return [];
+  return tx.query.selectFrom('cashEntries').selectAll().where(tx.isAnyOf('taskId', taskIds)).execute();
+}
+
+/** The task with only the cash that these entries leave to collect. */
+export function lessCollected(task: TaskRow, entries: CashEntryRow[]): TaskRow {
+  if (task.cashToCollect === null) return task;
+  const left = entries
+    .filter(({ taskId, currency }) => taskId === task.id && currency === task.cashCurrency)
+    .reduce((due, { amount }) => due - amount, task.cashToCollect);
+  return left > 0 ? { ...task, cashToCollect: left } : { ...task, cashToCollect: null, cashCurrency: null };
+}
