@@ -88,10 +88,19 @@ export async function openPhone(platform: Platform, onError: (error: unknown) =>
     forgetCustomers(cache, view.serverNow()).catch(onError);
   }
 
+  function tidyAfter(delay: number): void {
+    cancelTidying();
+    cancelTidying = platform.setTimer(() => void tidy().catch(onError), delay);
+  }
+
   async function tidy(): Promise<void> {
-    cancelTidying = platform.setTimer(() => void tidy().catch(onError), HOUR);
+    tidyAfter(HOUR);
     if (!status.historyLoaded) {
-      await loadHistory(cache);
+      await loadHistory(cache).catch((error: unknown) => {
+        // It could be neither read nor cleared, and Earnings is waiting for it.
+        tidyAfter(MINUTE / 4);
+        throw error;
+      });
       forgetCustomersWhenDue();
       status.historyLoaded = true;
       notify();
@@ -127,7 +136,7 @@ export async function openPhone(platform: Platform, onError: (error: unknown) =>
   await eraseIfSignedOut(stores).catch(onError);
   const subscriptions = [queue.subscribe(followQueue), cache.subscribe(notify)];
   followQueue();
-  cancelTidying = platform.setTimer(() => void tidy().catch(onError), 0);
+  tidyAfter(0);
 
   return {
     view,

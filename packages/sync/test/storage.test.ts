@@ -139,3 +139,19 @@ test("two tabs that have not yet heard from each other keep each other's steps a
   ]);
   for (const { view } of tabs) expect(view.allTasks().map(({ status }) => status)).toEqual(['delivered', 'successful']);
 });
+
+test('history that could be neither read nor cleared is back within a minute', async () => {
+  const road = await givenRoad();
+  await road.givenTask('successful');
+  road.device.cache.tables.get('endedTasks').set('damaged', '{"id":');
+  const mendStorage = road.failStorage('cache', { isWrite: true });
+  await road.restartApp();
+  await road.time.pass(MINUTE);
+  expect(road.app.view.hasHistory()).toBe(false);
+
+  mendStorage();
+  await road.time.pass(MINUTE);
+
+  expect(road.app.view.hasHistory()).toBe(true);
+  expect(road.app.view.allTasks()).toMatchObject([{ status: 'successful' }]);
+});
