@@ -4,7 +4,8 @@ import { browserOptions } from './scripts/browser.ts';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  // A test spends a third of its time waiting, so three keep two cores busy.
+  workers: 3,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
