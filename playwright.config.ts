@@ -4,8 +4,7 @@ import { browserOptions } from './scripts/browser.ts';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  // A test spends a third of its time waiting, so three keep two cores busy.
-  workers: 3,
+  workers: 2,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
