@@ -30,7 +30,7 @@ test('the owner sees where backups go, and resumes the server after a restore', 
   // The command's clock cannot be moved, so this reply stands for two days without a backup.
   const failed = { at: new Date().toISOString(), failure: 'The disk is full' };
   await desk.route('**/office/backups', async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { ...status, isOverdue: true, backups: [failed] } }),
+    route.fulfill({ response: await route.fetch(), json: { ...status, overdue: true, backups: [failed] } }),
   );
   await desk.reload();
   await expect(desk.getByRole('row', { name: /Failed: The disk is full/ })).toBeVisible();

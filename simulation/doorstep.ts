@@ -40,7 +40,7 @@ const STRICT = {
 };
 
 export async function setUpDoorsteps({ server, agents, doorsteps }: World): Promise<void> {
-  await server.call('PATCH /office/settings', { body: { hasChat: true, taskTemplates: [STRICT] } });
+  await server.call('PATCH /office/settings', { body: { chatEnabled: true, taskTemplates: [STRICT] } });
   const agentIds = agents.slice(0, TEAM_SIZE).map(({ agent }) => agent.id);
   doorsteps.teamId = (await server.call('POST /office/teams', { body: { name: 'North', agentIds } })).id;
 }
@@ -161,7 +161,7 @@ export async function checkChat(
   devices: Device[],
 ): Promise<void> {
   const thread: ChatMessage[] = [];
-  for (let after: number | null | undefined; after !== null;) {
+  for (let after: string | null | undefined; after !== null;) {
     const page = await server.call('GET /office/agents/{id}/chat', { params: { id: agentId }, query: { after } });
     thread.unshift(...page.messages.reverse());
     after = page.next;

@@ -19,7 +19,7 @@ import { expect, test } from '../support/fixtures.ts';
 import { showLabelToCamera } from './camera.ts';
 
 test('a message reaches the helmet, and a reply tapped offline reaches dispatch', async ({ server, phone, desk }) => {
-  await succeeded(server.office.patch('/office/settings', { hasChat: true }));
+  await succeeded(server.office.patch('/office/settings', { chatEnabled: true }));
   const agent = await server.givenAgent();
   const task = await server.givenTask({ agent, status: 'started' });
   await phone.addInitScript(() => {

@@ -272,7 +272,7 @@ test('with the switch on, a new address, a cancellation and a request are read a
 
 test('the camera scans a parcel, its cash is recorded, and a tap on a chat push opens the thread', async () => {
   const template = { id: 'parcel', name: 'Parcel', serviceVisit: false, requires: { scan: true } };
-  await server.office.patch('/office/settings', { hasChat: true, taskTemplates: [template] });
+  await server.office.patch('/office/settings', { chatEnabled: true, taskTemplates: [template] });
   const agent = await server.givenAgent();
   const task = await server.givenTask({ agent, status: 'arrived_merchant', templateId: 'parcel', cashToCollect: '9' });
   await agent.step(task, 'picked_up', { barcodes: ['RX-1'] });
@@ -295,5 +295,5 @@ test('the camera scans a parcel, its cash is recorded, and a tap on a chat push 
   await act(async () => tapPush({ kind: 'chat', agentId: agent.id }));
   await takeStep('On my way');
   await officeSees(`agents/${agent.id}/chat`, { messages: [{ text: 'On my way' }, { readAt: expect.any(String) }] });
-  await server.office.patch('/office/settings', { hasChat: false, taskTemplates: [] });
+  await server.office.patch('/office/settings', { chatEnabled: false, taskTemplates: [] });
 });

@@ -154,7 +154,7 @@ test('a backup is made once a night, and only its own old ones are pruned', asyn
   await server.givenTask();
   async function nextNight() {
     await server.passTime(2 * DAY);
-    expect((await statusOf(server)).isOverdue).toBe(true);
+    expect((await statusOf(server)).overdue).toBe(true);
     await backUpIfDue(server.services(), NEVER_STOPPED);
     return (await statusOf(server)).backups[0];
   }
@@ -162,7 +162,7 @@ test('a backup is made once a night, and only its own old ones are pruned', asyn
   const [first, second] = [await nextNight(), await nextNight()];
   await backUpIfDue(server.services(), NEVER_STOPPED);
 
-  expect(await statusOf(server)).toMatchObject({ isOverdue: false, backups: [{ ...second, failure: null }] });
+  expect(await statusOf(server)).toMatchObject({ overdue: false, backups: [{ ...second, failure: null }] });
   await expect(buffer(place.getStream(first.name))).rejects.toMatchObject({ code: 'ENOENT' });
   expect(String(await buffer(place.getStream('another-fleet-nightly.jsonl.gz')))).toBe('theirs');
   const { stdout } = await runCommand(server.env, ['restore', '--check', second.name]).exited;
@@ -183,13 +183,13 @@ test('a failed nightly backup is shown with its cause, and tried again an hour l
   const server = await givenServer({ S3_URL: '' });
   const obstacle = join(server.env.DATA_DIR, 'backups');
   writeFileSync(obstacle, '');
-  expect(await statusOf(server)).toMatchObject({ isOverdue: false, nightsKept: 2, sharesDiskWithData: true });
+  expect(await statusOf(server)).toMatchObject({ overdue: false, nightsKept: 2, sharesDiskWithData: true });
 
-  const failed = { isOverdue: true, backups: [{ failure: expect.stringContaining(obstacle) }] };
+  const failed = { overdue: true, backups: [{ failure: expect.stringContaining(obstacle) }] };
   expect(await statusAfter(server, 2 * DAY)).toMatchObject(failed);
   rmSync(obstacle);
   expect(await statusAfter(server, HOUR / 2)).toMatchObject(failed);
-  expect(await statusAfter(server, HOUR / 2)).toMatchObject({ isOverdue: false, backups: [{ failure: null }] });
+  expect(await statusAfter(server, HOUR / 2)).toMatchObject({ overdue: false, backups: [{ failure: null }] });
 });
 
 test('a backup gives up before it fills the disk, and leaves nothing', async () => {

@@ -52,7 +52,7 @@ test('cash counts once when the task was cancelled, closed or edited while the p
     await atDoor(),
   ];
   await office.post(`/office/tasks/${cancelled.id}/cancel`);
-  await office.post(`/office/tasks/${closed.id}/close`, { outcome: 'successful', reason: 'Dead phone' });
+  await office.post(`/office/tasks/${closed.id}/close`, { status: 'successful', reason: 'Dead phone' });
   for (const { id } of [edited, added]) await succeeded(office.patch(`/office/tasks/${id}`, { cashToCollect: '9' }));
   expect(await held()).toBe('20.00');
 
@@ -84,7 +84,7 @@ test('a sheet brings cash, barcodes and team, and the export gives them back', a
     { row: 4, column: 'Barcode' },
   ]);
   const day = localDate(now(), 'UTC');
-  expect(String((await office.get(`/office/exports/tasks?from=${day}&to=${day}`)).body)).toContain(
+  expect(String((await office.get(`/office/tasks/export?from=${day}&to=${day}`)).body)).toContain(
     '12.50 EUR,"A1; A2",North',
   );
 });

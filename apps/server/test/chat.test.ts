@@ -4,7 +4,7 @@ import { givenServer } from './support/server.ts';
 
 async function givenChat() {
   const server = await givenServer();
-  await succeeded(server.office.patch('/office/settings', { hasChat: true }));
+  await succeeded(server.office.patch('/office/settings', { chatEnabled: true }));
   const agent = await server.givenAgent();
   return { ...server, agent, thread: `/office/agents/${agent.id}/chat` };
 }
@@ -47,7 +47,7 @@ test('an announcement reaches those on duty, once', async () => {
   });
   await office.post('/office/announcements', { text: 'Bridge', teamId: team.id });
 
-  expect(await chatOf(available)).toMatchObject([{ text: 'Ice', isAnnouncement: true }]);
+  expect(await chatOf(available)).toMatchObject([{ text: 'Ice', announcement: true }]);
   expect(await chatOf(working)).toMatchObject([{ text: 'Ice' }, { text: 'Bridge' }]);
   expect(await chatOf(offDuty)).toBeUndefined();
 });

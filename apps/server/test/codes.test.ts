@@ -86,16 +86,16 @@ test('a password change needs the current one or a code, and ends only the other
 test('a new address holds once its code is entered, and that code logs nobody in', async () => {
   const { agent, givenAgent, logIn, mail, sms } = await givenAgentWithMail();
   const [colleague, squatter] = [await givenAgent(), await givenAgent({ approved: false })];
-  const confirm = (code) => agent.post('/me/address/confirm', { code });
+  const confirm = (code) => agent.post('/me/identifier/confirm', { code });
 
-  await succeeded(agent.post('/me/address', { identifier: '202 555 0101' }));
+  await succeeded(agent.post('/me/identifier', { identifier: '202 555 0101' }));
   const code = codeIn(await sms.next());
   expect((await agent.get('/me')).body.phone).toBeNull();
   expect((await logIn({ code })).status).toBe(401);
   expect((await confirm(code)).body).toMatchObject({ email: agent.email, phone: '+12025550101' });
 
-  expect((await agent.post('/me/address', { identifier: colleague.email })).status).toBe(409);
-  await succeeded(agent.post('/me/address', { identifier: squatter.email }));
+  expect((await agent.post('/me/identifier', { identifier: colleague.email })).status).toBe(409);
+  await succeeded(agent.post('/me/identifier', { identifier: squatter.email }));
   expect((await confirm(codeIn(await mail.next()))).body.email).toBe(squatter.email);
 });
 
@@ -104,7 +104,7 @@ test('no token, code or password reaches the log, or stays in the database', asy
     await givenAgentWithMail();
   mail.refuseNext(451);
   await succeeded(office.post('/office/agents', { name: 'Sample Rider', email: 'invited@example.com' }));
-  await expect.poll(async () => (await office.get('/office/messages')).body.failures).toHaveLength(1);
+  await expect.poll(async () => (await office.get('/office/channels')).body.failures).toHaveLength(1);
   await passTime(30 * MINUTE);
   const invitePassword = passwordIn(await mail.next());
   const sent = await askForCode();

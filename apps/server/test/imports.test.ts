@@ -149,7 +149,7 @@ test('an export runs no formula, adds nothing where it came from, and imports el
   await home.givenTask({ scheduledStart: '2037-03-02T23:00:00Z' });
   await succeeded(home.office.post(`/office/tasks/${(await home.givenTask(window)).id}/cancel`));
 
-  const csv = await succeeded(home.office.get('/office/exports/tasks?from=2037-03-02&to=2037-03-02'));
+  const csv = await succeeded(home.office.get('/office/tasks/export?from=2037-03-02&to=2037-03-02'));
   expect(parse(csv, { bom: true, columns: true })).toMatchObject([
     { 'Customer name': "'=1+1", Phone: "'+493023125002", Longitude: '-13.43', 'Window start': '2037-03-02 00:00:00' },
     { Status: 'cancelled' },

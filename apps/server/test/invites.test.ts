@@ -112,8 +112,8 @@ test('a pasted list invites each person once, names its bad lines, and can be se
   expect(first.rejected).toMatchObject([{ line: 4, message: 'email is not a valid email address' }]);
   expect(second.agents).toEqual([]);
   expect((await names('page=2'))[0]).toBe('Sample Rider 50');
-  expect(await names('search=another SAMPLE')).toEqual(['Sample Ánother']);
-  expect(await names('search=(202) 555-0101')).toEqual(['Sample Ánother']);
+  expect(await names('text=another SAMPLE')).toEqual(['Sample Ánother']);
+  expect(await names('text=(202) 555-0101')).toEqual(['Sample Ánother']);
   expect(await names('group=pending')).toEqual([]);
 });
 

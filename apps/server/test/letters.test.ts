@@ -120,7 +120,7 @@ test('with nothing set up, nothing is queued or reported as sent', async () => {
   const server = await givenServer();
   expect(await sendCode(server, { email: EMAIL, phone: PHONE })).toBeUndefined();
   expect(await channelState(server, 'sms')).toBe('not_set_up');
-  expect((await server.office.post('/office/messages/test', { channel: 'mail', to: EMAIL })).body.code).toBe(
+  expect((await server.office.post('/office/channels/test', { channel: 'mail', to: EMAIL })).body.code).toBe(
     'channel_not_set_up',
   );
 });
@@ -141,10 +141,10 @@ test('a test SMS takes a number typed the local way, and can come from a messagi
   const { vendor, server } = await givenVendor(startTwilio(), { TWILIO_FROM: service });
   await server.office.patch('/office/settings', { region: 'DE' });
 
-  expect((await server.office.post('/office/messages/test', { channel: 'sms', to: 'soon' })).body.detail).toBe(
+  expect((await server.office.post('/office/channels/test', { channel: 'sms', to: 'soon' })).body.detail).toBe(
     'to is not a phone number',
   );
-  expect((await server.office.post('/office/messages/test', { channel: 'sms', to: '0151 1234 5678' })).status).toBe(
+  expect((await server.office.post('/office/channels/test', { channel: 'sms', to: '0151 1234 5678' })).status).toBe(
     202,
   );
   expect(await vendor.next()).toMatchObject({ to: PHONE, service });

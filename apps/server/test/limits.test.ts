@@ -73,7 +73,7 @@ test('nobody can run up the SMS bill, and agents still get their codes', async (
   const ask = (host) => strangerFrom(`192.0.2.${host}`).post('/auth/code', { identifier: '+12025550101' });
 
   await givenUses(server, 50, 'smsToUnapproved');
-  expect((await unapproved.post('/me/address', { identifier: '+12025550199' })).status).toBe(429);
+  expect((await unapproved.post('/me/identifier', { identifier: '+12025550199' })).status).toBe(429);
   expect(tally(await times(8, () => ask(100)))).toEqual({ 202: 5, 429: 3 });
   expect(tally(await times(30, ask))).toEqual({ 202: 30 });
 

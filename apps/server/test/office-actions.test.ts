@@ -5,7 +5,7 @@ test('closing for an agent records each remaining step in the name of the office
   const { office, givenAgent, givenTask } = await givenServer();
   const agent = await givenAgent();
   const task = await givenTask({ agent, status: 'arrived_merchant' });
-  const close = () => office.post(`/office/tasks/${task.id}/close`, { outcome: 'successful', reason: 'Phone died' });
+  const close = () => office.post(`/office/tasks/${task.id}/close`, { status: 'successful', reason: 'Phone died' });
 
   const { body } = await close();
 
@@ -15,7 +15,7 @@ test('closing for an agent records each remaining step in the name of the office
     { status: 'delivered', by: 'office' },
     { status: 'successful', by: 'office', byName: expect.any(String), note: 'Phone died' },
   ]);
-  expect((await close()).body.code).toBe('task_closed');
+  expect((await close()).body.code).toBe('task_ended');
   expect((await agent.get('/sync')).body.payLines).toMatchObject([{ amount: '7.50' }]);
 });
 
@@ -32,7 +32,7 @@ test('a task failed after pickup says where the goods go, and its one next attem
   expect((await retry()).body.code).toBe('not_retriable');
 
   await office.post(`/office/tasks/${task.id}/close`, {
-    outcome: 'failed',
+    status: 'failed',
     reason: 'Flat tyre',
     goodsDestination: 'Sample Depot',
   });
@@ -66,7 +66,7 @@ test('nobody is paid for a request that they never accepted', async () => {
   const ringing = await givenTask({ kind: 'on_demand', agent: await givenAgent({ available: true }) });
 
   for (const { id } of [ringing, await givenTask()]) {
-    const reply = await office.post(`/office/tasks/${id}/close`, { outcome: 'successful', reason: 'Said so' });
+    const reply = await office.post(`/office/tasks/${id}/close`, { status: 'successful', reason: 'Said so' });
     expect(reply.body.code).toBe('not_accepted');
   }
 });
@@ -78,7 +78,7 @@ test('what was meant for one agent is refused once another has the task', async 
   await office.post(`/office/tasks/${id}/assign`, { agentId: second.id, assignmentId });
 
   const actions = {
-    close: { outcome: 'successful', reason: 'Phone died' },
+    close: { status: 'successful', reason: 'Phone died' },
     assign: { agentId: first.id },
     unassign: {},
     cancel: {},
@@ -120,7 +120,7 @@ test('in bulk, a task that refuses is named and holds up no other', async () => 
 
 test('a remembered pin goes to a new task, and to one whose address changes', async () => {
   const { office, givenTask } = await givenServer();
-  await office.put('/office/pins', { address: '5 Other Street', lat: 52.4, lng: 13.3 });
+  await office.put('/office/address-pins', { address: '5 Other Street', lat: 52.4, lng: 13.3 });
   const [moved, customerAddress] = [await givenTask(), '5 other street'];
 
   expect(await givenTask({ customerAddress, dropLat: null, dropLng: null })).toMatchObject({ dropLat: 52.4 });

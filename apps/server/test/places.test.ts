@@ -37,7 +37,7 @@ test.each([
 test('a remembered pin fills a new task and a changed address, until it is forgotten', async () => {
   const { office, givenTask } = await givenServer();
   const unpinned = { customerAddress: '5 EXAMPLE LANE berlin', dropLat: null, dropLng: null };
-  await succeeded(office.put('/office/pins', { address: '5 Example Lane, Berlin', lat: 52.4, lng: 13.3 }));
+  await succeeded(office.put('/office/address-pins', { address: '5 Example Lane, Berlin', lat: 52.4, lng: 13.3 }));
 
   expect(await givenTask(unpinned)).toMatchObject({ dropLat: 52.4, dropLng: 13.3 });
   const ownPin = await givenTask({ ...unpinned, dropLat: 52.6, dropLng: 13.6 });
@@ -45,10 +45,10 @@ test('a remembered pin fills a new task and a changed address, until it is forgo
     succeeded(office.patch(`/office/tasks/${id}`, { customerAddress: unpinned.customerAddress }));
   expect((await edit(ownPin)).dropLat).toBe(52.6);
   expect((await edit(await givenTask())).dropLat).toBe(52.4);
-  expect((await office.get('/office/pins?startsWith=5 ex')).body.pins).toHaveLength(1);
-  expect((await office.get('/office/pins?startsWith=4')).body.pins).toEqual([]);
+  expect((await office.get('/office/address-pins?startsWith=5 ex')).body.pins).toHaveLength(1);
+  expect((await office.get('/office/address-pins?startsWith=4')).body.pins).toEqual([]);
 
-  await succeeded(office.delete('/office/pins?address=5 Example Lane, Berlin'));
+  await succeeded(office.delete('/office/address-pins?address=5 Example Lane, Berlin'));
   expect((await givenTask(unpinned)).dropLat).toBeNull();
 });
 

@@ -108,7 +108,7 @@ test('checks and completions share five wrong PINs, also when they come at once,
   expect(answers.filter(({ code }) => code === 'wrong_pin')).toHaveLength(3);
   expect((await check(pin)).code).toBe('pin_locked');
   expect((await agent.step(task, 'successful', { proof: { photoKeys, pin } })).body.code).toBe('pin_locked');
-  await succeeded(office.post(`/office/tasks/${task.id}/close`, { outcome: 'successful', reason: 'Customer called' }));
+  await succeeded(office.post(`/office/tasks/${task.id}/close`, { status: 'successful', reason: 'Customer called' }));
 });
 
 test('a business that uses none of this sends its phones nothing about it', async () => {

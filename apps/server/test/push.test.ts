@@ -254,7 +254,7 @@ test('a phone gets the pushes of the last agent to register it, and none after t
   expect(vendor.received).toHaveLength(1);
   expect((await device()).push).toEqual([]);
 
-  await succeeded(server.office.post(`/office/agents/${next.id}/test-push`));
+  await succeeded(server.office.post(`/office/agents/${next.id}/device/test`));
   await server.passTime(0);
   await next.post('/auth/logout');
   await server.givenTask({ agent: next });
@@ -281,7 +281,7 @@ test("the office sees what an agent's phone permits, and that its kind of push i
     lastPositionAt: expect.any(String),
     push: [{ channel: 'ios', state: 'not_set_up' }],
   });
-  expect((await server.office.post(`/office/agents/${agent.id}/test-push`)).body.code).toBe('channel_not_set_up');
+  expect((await server.office.post(`/office/agents/${agent.id}/device/test`)).body.code).toBe('channel_not_set_up');
 });
 
 test('a step that sends nothing makes no query', async () => {
@@ -318,14 +318,14 @@ test("a push is in the agent's language", async () => {
 
   const { serviceCode } = await request();
   expect(JSON.stringify(await vendor.next())).toContain(`Toca para aceptar o rechazar ${serviceCode}.`);
-  await succeeded(server.office.post(`/office/agents/${agent.id}/test-push`));
+  await succeeded(server.office.post(`/office/agents/${agent.id}/device/test`));
   await server.passTime(1);
   expect(JSON.stringify(await vendor.next())).toContain('Prueba de la central');
 });
 
 test('a message from dispatch is pushed without its text', async () => {
   const { vendor, server, agent } = await givenPhone(givenApns);
-  await server.office.patch('/office/settings', { hasChat: true });
+  await server.office.patch('/office/settings', { chatEnabled: true });
   await server.office.post(`/office/agents/${agent.id}/chat`, { text: 'Door code 42' });
 
   expect((await vendor.next()).payload).toMatchObject({

@@ -69,7 +69,7 @@ test('the audit log says who changed what, and nothing about a customer', async 
   expect(JSON.stringify(entries)).not.toMatch(/Sample Customer|Example|\+4930|: 52\.51/);
 
   await times(50, () => dispatcher.post('/office/tasks', SAMPLE_TASK));
-  const first = await audit(`actorId=${dispatcher.id}`);
+  const first = await audit(`actorId=${dispatcher.id}&limit=50`);
   const second = await audit(`actorId=${dispatcher.id}&after=${first.next}`);
   expect(second).toMatchObject({
     next: null,

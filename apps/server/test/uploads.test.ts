@@ -83,7 +83,7 @@ test('unapproved accounts cannot fill the disk, alone or together', async () => 
     ).status,
   ).toBe(201);
 
-  await services().db.query.updateTable('uploads').set({ size: 100_000_000 }).execute();
+  await services().db.query.updateTable('uploads').set({ bytes: 100_000_000 }).execute();
   expect(await upload(second, 0)).toMatchObject(refusal(429, 'upload_quota'));
   expect((await upload(await givenAgent(), 0)).status).toBe(201);
 

@@ -173,7 +173,7 @@ test('a webhook cannot be pointed at a private address that the operator has not
 test('the log comes in pages, newest first', async () => {
   const { server, path, log } = await givenWebhook();
   await Promise.all(Array.from({ length: 51 }, () => server.office.post(`${path}/test`)));
-  const { deliveries, next } = await succeeded(server.office.get(`${path}/deliveries`));
+  const { deliveries, next } = await succeeded(server.office.get(`${path}/deliveries?limit=50`));
   const ids = [...deliveries, ...(await log(`?after=${next}`))].map(({ id }) => id);
   expect(new Set(ids).size).toBe(51);
   expect(ids).toEqual(ids.toSorted((a, b) => b.localeCompare(a)));

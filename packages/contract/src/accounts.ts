@@ -81,7 +81,7 @@ export const accountEndpoints = {
     reply: Done,
     problems: ['unauthenticated', 'wrong_password', 'wrong_code', 'rate_limited'],
   },
-  'POST /me/address': {
+  'POST /me/identifier': {
     summary: 'Send a code to a new email address or number',
     access: AGENT,
     body: Input({ identifier: Identifier }),
@@ -89,7 +89,7 @@ export const accountEndpoints = {
     statuses: [202],
     problems: ['account_exists', 'channel_not_set_up', 'rate_limited'],
   },
-  'POST /me/address/confirm': {
+  'POST /me/identifier/confirm': {
     summary: 'Take the new email address or number into use',
     access: AGENT,
     body: Input({ code: Code }),

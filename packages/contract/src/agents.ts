@@ -121,7 +121,7 @@ export const agentEndpoints = {
     description: 'Those who wait for approval come first, then the others by name.',
     access: OFFICE,
     query: Input({
-      search: Type.Optional(Text(200, 'Parts of a name, an email address, a number or a plate.')),
+      text: Type.Optional(Text(200, 'Parts of a name, an email address, a number or a plate.')),
       group: Type.Optional(OneOf(AGENT_GROUPS, 'Without it, all but the deactivated.')),
       page: Type.Optional(Type.Integer({ minimum: 1, maximum: 100_000 })),
     }),

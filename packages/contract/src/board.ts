@@ -1,7 +1,7 @@
 import { type Static, Type } from 'typebox';
 import { Agent } from './agents.ts';
 import { type Endpoints, OFFICE } from './endpoint.ts';
-import { Input, LocalDate, Nullable, Text, Time } from './fields.ts';
+import { Input, LocalDate, Next, Paging, Text, Time } from './fields.ts';
 import { OfficeTask } from './office-tasks.ts';
 
 export const BoardTask = Type.Pick(OfficeTask, [
@@ -57,8 +57,8 @@ export const boardEndpoints = {
       'A page looks through up to 10,000 tasks from the newest, and gives up to 200, so an empty page may have a `next`. ' +
       'A whole service code or external id is found on the first page however old it is.',
     access: OFFICE,
-    query: Input({ text: Text(200), after: Type.Optional(Text(100, 'The `next` of the page before.')), ids: OnlyIds }),
-    reply: Type.Object({ tasks: Type.Array(BoardTask), next: Nullable(Type.String()) }),
+    query: Input({ text: Text(200), after: Paging.properties.after, ids: OnlyIds }),
+    reply: Type.Object({ tasks: Type.Array(BoardTask), next: Next }),
   },
   'GET /office/board/agents': {
     summary: 'Every agent, in brief',

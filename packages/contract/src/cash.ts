@@ -1,6 +1,6 @@
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE } from './endpoint.ts';
-import { AfterNumber, Amount, ById, Currency, Input, Maybe, Nullable, OneOf, Text, Time } from './fields.ts';
+import { Amount, ById, Currency, Input, Maybe, Next, Nullable, OneOf, Paging, Text, Time } from './fields.ts';
 import { ActionId } from './tasks.ts';
 
 export const cashProblems = { cash_held: [409, 'This agent still holds cash. Record its hand-in first'] } as const;
@@ -41,8 +41,8 @@ export const cashEndpoints = {
     summary: 'What an agent collected and handed in, newest first',
     access: OFFICE,
     params: ById,
-    query: AfterNumber,
-    reply: Type.Object({ entries: Type.Array(CashEntry), next: Nullable(Type.Integer()) }),
+    query: Paging,
+    reply: Type.Object({ entries: Type.Array(CashEntry), next: Next }),
   },
   'POST /office/agents/{id}/cash': {
     summary: 'Record cash that an agent handed in',

@@ -1,7 +1,7 @@
 import { CHAT_LIMITS } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { AGENT, type Endpoints, OFFICE } from './endpoint.ts';
-import { AfterNumber, ById, Done, Id, Input, Maybe, Nullable, OneOf, Text, Time } from './fields.ts';
+import { ById, Done, Id, Input, Maybe, Next, Nullable, OneOf, Paging, Text, Time } from './fields.ts';
 import { ActionId, Receipt } from './tasks.ts';
 
 export const chatProblems = { chat_off: [409, 'Chat is turned off in the settings'] } as const;
@@ -13,7 +13,7 @@ export const ChatMessage = Type.Object({
   text: Type.String({ description: "Empty once its task's customer is erased or, for the agent, withheld." }),
   taskId: Nullable(Type.String()),
   serviceCode: Nullable(Type.String()),
-  isAnnouncement: Type.Boolean(),
+  announcement: Type.Boolean(),
   at: Time,
   readAt: Nullable(Type.String({ ...Time, description: 'When the other side read it.' })),
   position: Type.Integer({ description: 'Rises along the thread.' }),
@@ -43,6 +43,7 @@ export const chatEndpoints = {
     access: AGENT,
     body: Input({ ...Written, taskId, at: Type.Optional(Time) }),
     reply: Type.Object({ ...ChatMessage.properties, receipt: Type.Optional(Receipt) }),
+    statuses: [201],
     problems: ['action_id_reused', 'agent_not_approved'],
   },
   'POST /chat/read': {
@@ -60,8 +61,8 @@ export const chatEndpoints = {
     summary: "An agent's thread, newest first",
     access: OFFICE,
     params: ById,
-    query: AfterNumber,
-    reply: Type.Object({ messages: Type.Array(ChatMessage), next: Nullable(Type.Integer()) }),
+    query: Paging,
+    reply: Type.Object({ messages: Type.Array(ChatMessage), next: Next }),
   },
   'POST /office/agents/{id}/chat': {
     summary: 'Write to an agent',

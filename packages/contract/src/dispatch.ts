@@ -52,6 +52,6 @@ export const dispatchEndpoints = {
       }),
     }),
     reply: Type.Object({ assigned: Type.Integer() }),
-    problems: ['plan_too_large', 'stale_edit', 'task_closed', 'agent_not_approved'],
+    problems: ['plan_too_large', 'stale_edit', 'task_ended', 'agent_not_approved'],
   },
 } as const satisfies Endpoints;

@@ -56,7 +56,10 @@ export const Password = Text(200, 'At least 8 characters, with a letter and a di
 export const UploadKey = Type.String({ ...Id, description: 'From `POST /uploads`.' });
 
 export const ById = Input({ id: Id });
-export const AfterNumber = Input({
-  after: Type.Optional(Type.Integer({ minimum: 0, maximum: 1e15, description: 'The `next` of the page before.' })),
+export const USUAL_PAGE_SIZE = 100;
+export const Paging = Input({
+  limit: Type.Optional(Type.Integer({ minimum: 1, maximum: 1000, description: `${USUAL_PAGE_SIZE} when left out.` })),
+  after: Type.Optional(Text(100, 'The `next` of the page before.')),
 });
+export const Next = Nullable(Type.String({ description: 'Null on the last page.' }));
 export const Done = Type.Object({});

@@ -165,7 +165,7 @@ export const importEndpoints = {
     reply: Type.Object({ done: Type.Integer(), total: Type.Integer() }),
   },
   'GET /office/imports/sample': { summary: 'A sample order sheet, as CSV', access: OFFICE, reply: 'bytes' },
-  'GET /office/exports/tasks': {
+  'GET /office/tasks/export': {
     summary: 'The tasks scheduled in a range of days, as CSV',
     description: "Both days are included, in the business's time zone. The file can be imported.",
     access: OFFICE,

@@ -6,6 +6,7 @@ export * from './cash.ts';
 export * from './chat.ts';
 export * from './dispatch.ts';
 export * from './endpoint.ts';
+export { USUAL_PAGE_SIZE } from './fields.ts';
 export * from './imports.ts';
 export * from './messages.ts';
 export * from './office-tasks.ts';

@@ -76,7 +76,7 @@ export const messageEndpoints = {
       lastPositionAt: Nullable(Time),
     }),
   },
-  'POST /office/agents/{id}/test-push': {
+  'POST /office/agents/{id}/device/test': {
     summary: "Send a test push to an agent's phones",
     access: OFFICE,
     params: ById,
@@ -84,12 +84,12 @@ export const messageEndpoints = {
     statuses: [202],
     problems: ['no_push_token', 'channel_not_set_up'],
   },
-  'GET /office/messages': {
+  'GET /office/channels': {
     summary: "Each channel's state, and the latest failures",
     access: OFFICE,
     reply: Type.Object({ channels: Type.Array(ChannelState), failures: Type.Array(MessageFailure) }),
   },
-  'POST /office/messages/test': {
+  'POST /office/channels/test': {
     summary: 'Send a test mail or SMS',
     description: "Its result shows as the channel's state.",
     access: OWNER,

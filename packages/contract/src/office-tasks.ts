@@ -12,15 +12,17 @@ import {
   Longitude,
   Maybe,
   Name,
+  Next,
   Nullable,
   OneOf,
+  Paging,
   Text,
   Time,
 } from './fields.ts';
 import { ActionId, Barcodes, EndReason, Proof, StatusEvent, Task, TaskDetails, TaskKind } from './tasks.ts';
 
 export const officeTaskProblems = {
-  task_closed: [409, 'This task has ended'],
+  task_ended: [409, 'This task has ended'],
   stale_edit: [409, 'Somebody else changed this task in the meantime'],
   fee_fixed: [409, 'The fee is fixed once the task is accepted'],
   not_accepted: [409, 'No agent has accepted this task'],
@@ -137,7 +139,7 @@ const Assigning = Input({
 });
 const goodsDestination = Maybe(Text(500, 'Where goods already picked up go. The pickup when left out.'));
 const Cancelling = Input({ reason: Maybe(Text(1000)), goodsDestination });
-const Closing = Input({ outcome: OneOf(['successful', 'failed']), reason: Name, goodsDestination });
+const Closing = Input({ status: OneOf(['successful', 'failed']), reason: Name, goodsDestination });
 const Retrying = Input(Type.Partial(Type.Omit(NewTask, ['externalId', 'actionId'])).properties);
 
 export const officeTaskEndpoints = {
@@ -155,11 +157,8 @@ export const officeTaskEndpoints = {
   'GET /office/tasks': {
     summary: 'List tasks, newest first',
     access: OFFICE,
-    query: Input({
-      limit: Type.Optional(Type.Integer({ minimum: 1, maximum: 1000, description: '100 when left out.' })),
-      after: Type.Optional(Text(100, 'The `next` of the page before.')),
-    }),
-    reply: Type.Object({ tasks: Type.Array(OfficeTask), next: Nullable(Type.String()) }),
+    query: Paging,
+    reply: Type.Object({ tasks: Type.Array(OfficeTask), next: Next }),
   },
   'GET /office/tasks/{id}': { summary: 'One task', access: OFFICE, params: ById, reply: OfficeTask },
   'PATCH /office/tasks/{id}': {
@@ -169,7 +168,7 @@ export const officeTaskEndpoints = {
     params: ById,
     body: Input({ ...TaskEdit.properties, revision }),
     reply: OfficeTask,
-    problems: ['task_closed', 'stale_edit', 'fee_fixed'],
+    problems: ['task_ended', 'stale_edit', 'fee_fixed'],
   },
   'POST /office/tasks/{id}/assign': {
     summary: 'Offer a task to an agent',
@@ -178,7 +177,7 @@ export const officeTaskEndpoints = {
     params: ById,
     body: Input({ ...Assigning.properties, assignmentId }),
     reply: OfficeTask,
-    problems: ['task_closed', 'stale_edit', 'agent_not_approved', 'agent_unavailable', 'agent_not_in_team'],
+    problems: ['task_ended', 'stale_edit', 'agent_not_approved', 'agent_unavailable', 'agent_not_in_team'],
   },
   'POST /office/tasks/{id}/unassign': {
     summary: 'Take a task back from its agent, before pickup',
@@ -186,7 +185,7 @@ export const officeTaskEndpoints = {
     params: ById,
     body: Input({ assignmentId }),
     reply: OfficeTask,
-    problems: ['task_closed', 'stale_edit', 'goods_picked_up'],
+    problems: ['task_ended', 'stale_edit', 'goods_picked_up'],
   },
   'POST /office/tasks/{id}/cancel': {
     summary: 'Cancel a task',
@@ -194,7 +193,7 @@ export const officeTaskEndpoints = {
     params: ById,
     body: Input({ ...Cancelling.properties, assignmentId }),
     reply: OfficeTask,
-    problems: ['task_closed', 'stale_edit'],
+    problems: ['task_ended', 'stale_edit'],
   },
   'POST /office/tasks/{id}/close': {
     summary: 'Close a task for its agent',
@@ -205,7 +204,7 @@ export const officeTaskEndpoints = {
     params: ById,
     body: Input({ ...Closing.properties, assignmentId }),
     reply: OfficeTask,
-    problems: ['task_closed', 'stale_edit', 'not_accepted'],
+    problems: ['task_ended', 'stale_edit', 'not_accepted'],
   },
   'POST /office/tasks/{id}/retry': {
     summary: 'Try a failed or cancelled task again',

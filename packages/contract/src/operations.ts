@@ -20,7 +20,7 @@ const BackupStatus = Type.Object({
   nightsKept: Type.Integer({ description: '0 when nightly backups are off.' }),
   sharesDiskWithData: Type.Boolean(),
   lastAt: Nullable(Time),
-  isOverdue: Type.Boolean({ description: 'No backup has succeeded for 30 hours.' }),
+  overdue: Type.Boolean({ description: 'No backup has succeeded for 30 hours.' }),
   restoredFrom: Nullable(
     Type.String({ ...Time, description: "The restored backup's time, while offers and messages are paused." }),
   ),

@@ -26,8 +26,8 @@ const Merchant = Type.Object({
 });
 export type Merchant = Static<typeof Merchant>;
 
-const Pin = Input({ address: Address, lat: Latitude, lng: Longitude });
-export type Pin = Static<typeof Pin>;
+const AddressPin = Input({ address: Address, lat: Latitude, lng: Longitude });
+export type AddressPin = Static<typeof AddressPin>;
 
 const PlaceMatch = Type.Object({
   label: Type.String(),
@@ -59,24 +59,24 @@ export const placeEndpoints = {
     reply: Merchant,
   },
   'DELETE /office/merchants/{id}': { summary: 'Remove a saved merchant', access: OFFICE, params: ById, reply: Done },
-  'GET /office/pins': {
+  'GET /office/address-pins': {
     summary: 'The first 50 remembered pins, by address',
     access: OFFICE,
     query: Input({ startsWith: Type.Optional(Text(500)) }),
     reply: Type.Object({
-      pins: Type.Array(Pin),
+      pins: Type.Array(AddressPin),
       more: Type.Boolean(),
       canLookUp: Type.Boolean({ description: 'Whether a look-up service is set up.' }),
     }),
   },
-  'PUT /office/pins': {
+  'PUT /office/address-pins': {
     summary: 'Remember the pin of an address',
     description: 'A task that later comes with this address and no coordinates gets this pin.',
     access: OFFICE,
-    body: Pin,
+    body: AddressPin,
     reply: Done,
   },
-  'DELETE /office/pins': {
+  'DELETE /office/address-pins': {
     summary: 'Forget the pin of an address',
     access: OFFICE,
     query: Input({ address: Address }),

@@ -59,7 +59,7 @@ export const Business = Type.Object({
   support: SupportInfo,
   signupTemplate: SignupTemplate,
   failureReasons: Type.Array(Name, { maxItems: 30 }),
-  hasChat: Type.Optional(Type.Boolean({ description: 'Whether agents and dispatch can write to each other.' })),
+  chatEnabled: Type.Optional(Type.Boolean({ description: 'Whether agents and dispatch can write to each other.' })),
   mapStyleUrl: Type.String(),
 });
 export type Business = Static<typeof Business>;

@@ -1,7 +1,7 @@
 import { type Static, Type } from 'typebox';
 import { Invite } from './agents.ts';
 import { type Endpoints, OFFICE, OWNER } from './endpoint.ts';
-import { ById, Done, Email, Id, Input, Name, Nullable, OneOf, Time } from './fields.ts';
+import { ById, Done, Email, Id, Input, Name, Next, Nullable, OneOf, Paging, Time } from './fields.ts';
 
 export const staffProblems = {
   last_owner: [409, 'The business needs an owner who has logged in. Make somebody else an owner first'],
@@ -27,7 +27,7 @@ const ApiKey = Type.Object({
   name: Type.String(),
   role: StaffRole,
   ending: Type.String({ description: "The key's last four characters." }),
-  createdBy: Type.String(),
+  byName: Type.String(),
   createdAt: Time,
 });
 export type ApiKey = Static<typeof ApiKey>;
@@ -98,7 +98,7 @@ export const staffEndpoints = {
   'GET /office/audit': {
     summary: 'Who changed what, newest first',
     access: OWNER,
-    query: Input({ after: Type.Optional(Id), actorId: Type.Optional(Id), subjectId: Type.Optional(Id) }),
-    reply: Type.Object({ entries: Type.Array(AuditEntry), next: Nullable(Type.String()) }),
+    query: Input({ actorId: Type.Optional(Id), subjectId: Type.Optional(Id), ...Paging.properties }),
+    reply: Type.Object({ entries: Type.Array(AuditEntry), next: Next }),
   },
 } as const satisfies Endpoints;

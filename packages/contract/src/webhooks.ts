@@ -1,7 +1,7 @@
 import { TASK_STATUSES } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OWNER } from './endpoint.ts';
-import { ById, Done, Input, Nullable, OneOf, Text, Time } from './fields.ts';
+import { ById, Done, Input, Next, Nullable, OneOf, Paging, Text, Time } from './fields.ts';
 
 export const webhookProblems = {
   too_many_webhooks: [409, 'There are too many webhooks'],
@@ -80,11 +80,8 @@ export const webhookEndpoints = {
     summary: "A webhook's deliveries, newest first",
     access: OWNER,
     params: ById,
-    query: Input({
-      state: Type.Optional(DeliveryState),
-      after: Type.Optional(Text(100, 'The `next` of the page before.')),
-    }),
-    reply: Type.Object({ deliveries: Type.Array(WebhookDelivery), next: Nullable(Type.String()) }),
+    query: Input({ state: Type.Optional(DeliveryState), ...Paging.properties }),
+    reply: Type.Object({ deliveries: Type.Array(WebhookDelivery), next: Next }),
   },
   'POST /office/webhook-deliveries/{id}/resend': {
     summary: 'Send a delivery again',

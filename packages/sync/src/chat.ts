@@ -19,7 +19,7 @@ export function withQueuedChat(
   const unsent = queued.flatMap((action): ShownMessage[] => {
     const id = recordId(agentId, action.id);
     if (action.kind !== 'chat' || known.has(id)) return [];
-    return [{ ...action.payload, id, by: 'agent', byName: null, isAnnouncement: false, isRead: false, unsent: true }];
+    return [{ ...action.payload, id, by: 'agent', byName: null, announcement: false, isRead: false, unsent: true }];
   });
   const thread = [...cached].sort((a, b) => a.position - b.position);
   return [

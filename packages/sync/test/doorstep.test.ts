@@ -72,7 +72,7 @@ test.each(['5.00', '0.00'])('a task that fails after a wrong PIN counts the %s t
 
 test("a phone that stays offline forgets a task's messages with its customer", async () => {
   const road = await givenRoad();
-  await road.server.call('PATCH /office/settings', { body: { hasChat: true } });
+  await road.server.call('PATCH /office/settings', { body: { chatEnabled: true } });
   const task = await road.givenTask('successful');
   await road.app.writeToDispatch('Left at flat 3', road.shown(task));
   await road.app.writeToDispatch('Going home');

@@ -9,8 +9,8 @@ import { MAIN_PAGES, openTo, SETTINGS_LINK } from './pages.ts';
 import classes from './shell.module.css';
 
 export function Gantry(): ReactNode {
-  const { name, hasChat } = useSettings();
-  const links = [...openTo(useMe(), MAIN_PAGES), SETTINGS_LINK].filter(({ path }) => hasChat || path !== 'chat');
+  const { name, chatEnabled } = useSettings();
+  const links = [...openTo(useMe(), MAIN_PAGES), SETTINGS_LINK].filter(({ path }) => chatEnabled || path !== 'chat');
   const [isMenuOpen, menu] = useDisclosure();
   return (
     <header className={classes.gantry}>

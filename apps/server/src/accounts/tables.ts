@@ -48,7 +48,7 @@ type ApiKeyRow = {
   name: string;
   role: Staff['role'];
   ending: string;
-  createdBy: string;
+  byName: string;
   createdAt: number;
   revokedAt: number | null;
 };
@@ -128,7 +128,7 @@ export async function createAccountTables({ schema, key }: SchemaTools): Promise
     .addColumn('name', 'text', required)
     .addColumn('role', 'text', required)
     .addColumn('ending', 'text', required)
-    .addColumn('createdBy', 'text', required)
+    .addColumn('byName', 'text', required)
     .addColumn('createdAt', 'bigint', required)
     .addColumn('revokedAt', 'bigint')
     .execute();

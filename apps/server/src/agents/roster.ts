@@ -11,7 +11,7 @@ const alphabet = new Intl.Collator('en', { numeric: true });
 /** Matches and sorts here, because the two databases disagree on letter case and accents. */
 export async function searchRoster(
   db: Reader,
-  { search = '', group, page: wanted = 1 }: QueryOf<'GET /office/roster'>,
+  { text: search = '', group, page: wanted = 1 }: QueryOf<'GET /office/roster'>,
 ): Promise<ReplyOf<'GET /office/roster'>> {
   const everyone = await db.query
     .selectFrom('users')

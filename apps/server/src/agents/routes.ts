@@ -13,8 +13,8 @@ export function agentRoutes(route: Router, services: Services): void {
   route('GET /me', ({ caller }) => getAgent(services.db, caller.id));
   route('PATCH /me', ({ caller, body }) => changeOwnProfile(services, caller.id, body));
   route('DELETE /me', ({ caller }) => deleteAccount(services, caller.id));
-  route('POST /me/address', ({ caller, body }) => requestAddressChange(services, caller.id, body.identifier));
-  route('POST /me/address/confirm', ({ caller, body }) => confirmAddressChange(services, caller.id, body.code));
+  route('POST /me/identifier', ({ caller, body }) => requestAddressChange(services, caller.id, body.identifier));
+  route('POST /me/identifier/confirm', ({ caller, body }) => confirmAddressChange(services, caller.id, body.code));
   route('PUT /me/position', ({ caller, body }) => {
     services.positions.report(caller.id, body);
     return {};

@@ -35,7 +35,7 @@ export async function backupStatus(query: Query, config: Config, now: number): P
     nightsKept: config.backups.nightsKept,
     sharesDiskWithData: await sharesDiskWithData(config),
     lastAt: toIso(lastAt),
-    isOverdue: now - (lastAt ?? installedAt) > RECENT_FOR,
+    overdue: now - (lastAt ?? installedAt) > RECENT_FOR,
     restoredFrom: toIso(restoredFrom),
     backups: backups.slice(0, MOST_SHOWN).map((backup) => ({ ...backup, at: toIso(backup.at) })),
   };

@@ -2,11 +2,10 @@ import type { CashEntry, CashHolder, ReplyOf } from '@field-agent/contract';
 import { formatAmount, toIso } from '@field-agent/domain';
 import { getAgent } from '../agents/queries.ts';
 import type { Reader } from '../db/database.ts';
+import { type Paging, readNumberCursor, readPage } from '../http/paging.ts';
 import { byAgentName } from '../pay/earnings.ts';
 import { agentNames } from '../tasks/office/view.ts';
 import type { CashEntryRow } from './tables.ts';
-
-const PAGE = 100;
 
 export function toCashEntry({ agentId: _agentId, ...row }: CashEntryRow): CashEntry {
   const { amount, balance, currency, at } = row;
@@ -29,19 +28,17 @@ export async function listCashHolders(db: Reader, { withSettled = false } = {}):
 export async function listCashEntries(
   db: Reader,
   agentId: string,
-  after = Number.MAX_SAFE_INTEGER,
+  paging: Paging,
 ): Promise<ReplyOf<'GET /office/agents/{id}/cash'>> {
   await getAgent(db, agentId);
-  const rows = await db.query
+  const newestFirst = db.query
     .selectFrom('cashEntries')
     .selectAll()
     .where('agentId', '=', agentId)
-    .where('version', '<', after)
-    .orderBy('version', 'desc')
-    .limit(PAGE + 1)
-    .execute();
-  const entries = rows.slice(0, PAGE).map(toCashEntry);
-  return { entries, next: rows.length > PAGE ? (entries.at(-1)?.version ?? null) : null };
+    .where('version', '<', readNumberCursor(paging))
+    .orderBy('version', 'desc');
+  const { rows, next } = await readPage(newestFirst, paging, ({ version }) => version);
+  return { entries: rows.map(toCashEntry), next };
 }
 
 /** For a page of `GET /sync`. */

@@ -6,7 +6,7 @@ import { listCashEntries, listCashHolders } from './queries.ts';
 export function cashRoutes(route: Router, services: Services): void {
   const { db } = services;
   route('GET /office/cash', async () => ({ agents: await listCashHolders(db, { withSettled: true }) }));
-  route('GET /office/agents/{id}/cash', ({ params, query }) => listCashEntries(db, params.id, query.after));
+  route('GET /office/agents/{id}/cash', ({ params, query }) => listCashEntries(db, params.id, query));
   route('POST /office/agents/{id}/cash', ({ caller, params, body }) =>
     recordHandIn(services, params.id, body, caller.name),
   );

@@ -2,13 +2,13 @@ import type { ChatMessage, ReplyOf, Thread } from '@field-agent/contract';
 import { isMessageWithheld, toIso } from '@field-agent/domain';
 import { getAgent } from '../agents/queries.ts';
 import type { Reader } from '../db/database.ts';
+import { type Paging, readNumberCursor, readPage } from '../http/paging.ts';
 import type { ChatRow } from './tables.ts';
 
-const PAGE = 100;
 const LATEST_THREADS = 200;
 
 export function toChatMessage({ agentId: _agentId, ...row }: ChatRow): ChatMessage {
-  return { ...row, isAnnouncement: row.isAnnouncement === 1, at: toIso(row.at), readAt: toIso(row.readAt) };
+  return { ...row, announcement: row.announcement === 1, at: toIso(row.at), readAt: toIso(row.readAt) };
 }
 
 export async function listThreads({ query }: Reader): Promise<Thread[]> {
@@ -34,19 +34,17 @@ export async function listThreads({ query }: Reader): Promise<Thread[]> {
 export async function listChat(
   db: Reader,
   agentId: string,
-  after = Number.MAX_SAFE_INTEGER,
+  paging: Paging,
 ): Promise<ReplyOf<'GET /office/agents/{id}/chat'>> {
   await getAgent(db, agentId);
-  const rows = await db.query
+  const newestFirst = db.query
     .selectFrom('chatMessages')
     .selectAll()
     .where('agentId', '=', agentId)
-    .where('position', '<', after)
-    .orderBy('position', 'desc')
-    .limit(PAGE + 1)
-    .execute();
-  const messages = rows.slice(0, PAGE).map(toChatMessage);
-  return { messages, next: rows.length > PAGE ? (messages.at(-1)?.position ?? null) : null };
+    .where('position', '<', readNumberCursor(paging))
+    .orderBy('position', 'desc');
+  const { rows, next } = await readPage(newestFirst, paging, ({ position }) => position);
+  return { messages: rows.map(toChatMessage), next };
 }
 
 /** A message about a task may name its customer, so the agent loses it with their details. */

@@ -11,7 +11,7 @@ export function chatRoutes(route: Router, services: Services): void {
     chat: await chatForAgent(db, caller.id, await markRead(services, caller.id, 'office', body.ids), clock()),
   }));
   route('GET /office/chat', async () => ({ threads: await listThreads(db) }));
-  route('GET /office/agents/{id}/chat', ({ params, query }) => listChat(db, params.id, query.after));
+  route('GET /office/agents/{id}/chat', ({ params, query }) => listChat(db, params.id, query));
   route('POST /office/agents/{id}/chat', ({ caller, params, body }) =>
     writeToAgent(services, params.id, body, caller.name),
   );

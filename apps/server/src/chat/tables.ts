@@ -1,9 +1,9 @@
 import type { ChatMessage } from '@field-agent/contract';
 import { type Flag, primary, required, type SchemaTools } from '../db/schema.ts';
 
-export type ChatRow = Omit<ChatMessage, 'isAnnouncement' | 'at' | 'readAt'> & {
+export type ChatRow = Omit<ChatMessage, 'announcement' | 'at' | 'readAt'> & {
   agentId: string;
-  isAnnouncement: Flag;
+  announcement: Flag;
   at: number;
   readAt: number | null;
 };
@@ -24,7 +24,7 @@ export async function createChatTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('text', 'text', required)
     .addColumn('taskId', key)
     .addColumn('serviceCode', 'text')
-    .addColumn('isAnnouncement', 'integer', required)
+    .addColumn('announcement', 'integer', required)
     .addColumn('at', 'bigint', required)
     .addColumn('readAt', 'bigint')
     .addColumn('position', 'bigint', required)

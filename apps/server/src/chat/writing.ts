@@ -34,7 +34,7 @@ export function writeToDispatch(
       ...((await aboutTask(tx, agentId, taskId, text)) ?? { ...NO_TASK, text: text.trim() }),
       by: 'agent',
       byName: null,
-      isAnnouncement: 0,
+      announcement: 0,
       at: at ? Math.min(Date.parse(at), tx.now) : tx.now,
     });
     return { ...toChatMessage((added[0] ?? known[0]) as ChatRow), receipt: { actionId, outcome: 'applied' } };
@@ -47,13 +47,13 @@ export function writeToAgent(
   { text, taskId, actionId = needs.newId() }: BodyOf<'POST /office/agents/{id}/chat'>,
   byName: string,
 ): Promise<ChatMessage> {
-  if (!needs.settings.current.hasChat) throw new Refusal('chat_off');
+  if (!needs.settings.current.chatEnabled) throw new Refusal('chat_off');
   return needs.db.write(async (tx) => {
     const agent = await lockApproved(tx, agentId);
     const about = await aboutTask(tx, agentId, taskId, text);
     if (taskId && !about?.text)
       throw invalidField('taskId', 'names no task that this agent has or had, or one that is erased');
-    const content = { ...NO_TASK, text: text.trim(), ...about, byName, isAnnouncement: 0 } as const;
+    const content = { ...NO_TASK, text: text.trim(), ...about, byName, announcement: 0 } as const;
     const [row] = await postAndPush(tx, needs, [agent], actionId, content);
     return toChatMessage(row as ChatRow);
   });
@@ -64,12 +64,12 @@ export async function announce(
   { text, teamId = null, actionId = needs.newId() }: BodyOf<'POST /office/announcements'>,
   byName: string,
 ): Promise<{ recipients: number }> {
-  const { hasChat, teams } = needs.settings.current;
-  if (!hasChat) throw new Refusal('chat_off');
+  const { chatEnabled, teams } = needs.settings.current;
+  if (!chatEnabled) throw new Refusal('chat_off');
   if (teamId && !teams?.some(({ id }) => id === teamId)) throw invalidField('teamId', 'names no team');
   const isInTeam = await readMembership(needs.db, 'teamId', teamId ? [teamId] : []);
   const ids = (await agentsOnDuty(needs)).filter((id) => isInTeam({ teamId }, id));
-  const content = { ...NO_TASK, text: text.trim(), byName, isAnnouncement: 1 } as const;
+  const content = { ...NO_TASK, text: text.trim(), byName, announcement: 1 } as const;
   for (let first = 0; first < ids.length; first += AGENTS_PER_COMMIT) {
     await needs.db.write(async (tx) => {
       const agents = await lockAgents(tx, ids.slice(first, first + AGENTS_PER_COMMIT));

@@ -58,7 +58,7 @@ export function importRoutes(route: Router, services: Services): void {
     offerAsCsv(reply, 'sample-orders.csv');
     return (await import('./task-sheets.ts')).sampleSheet(services);
   });
-  route('GET /office/exports/tasks', async ({ query, reply }) => {
+  route('GET /office/tasks/export', async ({ query, reply }) => {
     const csv = (await import('./task-sheets.ts')).exportTasks(services, query);
     offerAsCsv(reply, `tasks-${query.from}-to-${query.to}.csv`);
     return csv;

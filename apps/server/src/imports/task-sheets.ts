@@ -55,7 +55,7 @@ export function sampleSheet({ settings, clock }: Needs<'settings' | 'clock'>): s
 
 export function exportTasks(
   { db, settings }: Needs<'db' | 'settings'>,
-  { from, to }: QueryOf<'GET /office/exports/tasks'>,
+  { from, to }: QueryOf<'GET /office/tasks/export'>,
 ): Readable {
   if (to < from) throw invalidField('to', 'must not be before the first day');
   const { timeZone, taskTemplates, teams } = settings.current;

@@ -21,7 +21,7 @@ export async function messageHealth({
   db,
   config,
   clock,
-}: Needs<'db' | 'config' | 'clock'>): Promise<ReplyOf<'GET /office/messages'>> {
+}: Needs<'db' | 'config' | 'clock'>): Promise<ReplyOf<'GET /office/channels'>> {
   const states = await db.query.selectFrom('channelStates').selectAll().execute();
   const failures = await db.query
     .selectFrom('messageFailures')
@@ -79,7 +79,7 @@ function stateOf(config: Config, channel: Channel, { lastTriedAt, cause }: LastT
 
 export function sendTestLetter(
   needs: Needs<'db' | 'config' | 'newId' | 'settings'>,
-  { channel, to }: BodyOf<'POST /office/messages/test'>,
+  { channel, to }: BodyOf<'POST /office/channels/test'>,
 ): Promise<object> {
   const isMail = channel === 'mail';
   const address = isMail ? normaliseEmail(to) : normalisePhone(to, needs.settings.current.region);

@@ -11,7 +11,7 @@ export function messageRoutes(route: Router, services: Services): void {
   route('GET /app-links', () => ({ ios: iosAppUrl ?? null, android: androidAppUrl ?? null }));
   route('PUT /me/device', ({ caller, body }) => reportPermissions(services, caller.id, body));
   route('GET /office/agents/{id}/device', ({ params }) => agentDevice(services, params.id));
-  route('POST /office/agents/{id}/test-push', ({ params }) => sendTestPush(services, params.id));
-  route('GET /office/messages', () => messageHealth(services));
-  route('POST /office/messages/test', ({ body }) => sendTestLetter(services, body));
+  route('POST /office/agents/{id}/device/test', ({ params }) => sendTestPush(services, params.id));
+  route('GET /office/channels', () => messageHealth(services));
+  route('POST /office/channels/test', ({ body }) => sendTestLetter(services, body));
 }

@@ -119,7 +119,7 @@ async function checkBackups(config: Config): Promise<Finding> {
       'FIX',
       `The last backup lacks ${lostFiles} of the files that the database names. Check DATA_DIR and S3_URL.`,
     ];
-  if (status?.isOverdue) return ['FIX', 'There is no recent backup. Run field-agent backup.'];
+  if (status?.overdue) return ['FIX', 'There is no recent backup. Run field-agent backup.'];
   if (nightsKept === 0) return ['note', 'Nightly backups are off, since BACKUP_NIGHTS is 0.'];
   return status?.sharesDiskWithData
     ? ['note', `${addressOf(to)} is on the same disk as the data. Set BACKUP_TO to another disk or a bucket.`]

@@ -1,4 +1,4 @@
-import type { Pin, TaskEdit } from '@field-agent/contract';
+import type { AddressPin, TaskEdit } from '@field-agent/contract';
 import { isNowhere, type Point } from '@field-agent/domain';
 import type { Reader, Transaction } from '../db/database.ts';
 
@@ -19,10 +19,10 @@ export function addressKey(address: string): string {
     .trim();
 }
 
-export async function rememberPin(tx: Transaction, { address, lat, lng }: Pin): Promise<void> {
+export async function rememberPin(tx: Transaction, { address, lat, lng }: AddressPin): Promise<void> {
   const pin = { address: address.trim(), lat, lng };
   await tx.query
-    .insertInto('pins')
+    .insertInto('addressPins')
     .values({ key: addressKey(address), ...pin })
     .onConflict((conflict) => conflict.column('key').doUpdateSet(pin))
     .execute();
@@ -31,7 +31,7 @@ export async function rememberPin(tx: Transaction, { address, lat, lng }: Pin): 
 
 export async function forgetPins(tx: Transaction, addresses: string[]): Promise<void> {
   await tx.query
-    .deleteFrom('pins')
+    .deleteFrom('addressPins')
     .where(tx.isAnyOf('key', addresses.map(addressKey)))
     .execute();
   tx.announce({ kind: 'office', topic: 'places', id: 'pins' });
@@ -40,15 +40,17 @@ export async function forgetPins(tx: Transaction, addresses: string[]): Promise<
 export async function findPins(db: Reader, addresses: string[]): Promise<(address: string) => Point | undefined> {
   const keys = [...new Set(addresses)].map(addressKey);
   const rows =
-    keys.length > 0 ? await db.query.selectFrom('pins').selectAll().where(db.isAnyOf('key', keys)).execute() : [];
+    keys.length > 0
+      ? await db.query.selectFrom('addressPins').selectAll().where(db.isAnyOf('key', keys)).execute()
+      : [];
   const points = new Map(rows.map(({ key, lat, lng }) => [key, { lat, lng }]));
   return (address) => (points.size > 0 ? points.get(addressKey(address)) : undefined);
 }
 
-export async function listPins(db: Reader, startsWith = ''): Promise<{ pins: Pin[]; more: boolean }> {
+export async function listPins(db: Reader, startsWith = ''): Promise<{ pins: AddressPin[]; more: boolean }> {
   const prefix = addressKey(startsWith);
   const pins = await db.query
-    .selectFrom('pins')
+    .selectFrom('addressPins')
     .select(['address', 'lat', 'lng'])
     .where('key', '>=', prefix)
     .where('key', '<', `${prefix}\u{10FFFF}`)

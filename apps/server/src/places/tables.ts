@@ -1,7 +1,7 @@
-import type { Merchant, Pin } from '@field-agent/contract';
+import type { Merchant, AddressPin } from '@field-agent/contract';
 import { primary, required, type SchemaTools } from '../db/schema.ts';
 
-export type PlaceTables = { merchants: Merchant; pins: Pin & { key: string } };
+export type PlaceTables = { merchants: Merchant; addressPins: AddressPin & { key: string } };
 
 export async function createPlaceTables({ schema, key }: SchemaTools): Promise<void> {
   await schema
@@ -15,7 +15,7 @@ export async function createPlaceTables({ schema, key }: SchemaTools): Promise<v
     .execute();
 
   await schema
-    .createTable('pins')
+    .createTable('addressPins')
     .addColumn('key', key, primary)
     .addColumn('address', 'text', required)
     .addColumn('lat', 'double precision', required)

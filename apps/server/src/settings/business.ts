@@ -2,7 +2,7 @@ import type { Business } from '@field-agent/contract';
 import type { Needs } from '../services.ts';
 
 export function describeBusiness({ settings, config }: Needs<'settings' | 'config'>): Business {
-  const { name, timeZone, region, currency, support, signupTemplate, failureReasons, hasChat } = settings.current;
+  const { name, timeZone, region, currency, support, signupTemplate, failureReasons, chatEnabled } = settings.current;
   return {
     name,
     timeZone,
@@ -11,7 +11,7 @@ export function describeBusiness({ settings, config }: Needs<'settings' | 'confi
     support,
     signupTemplate,
     failureReasons,
-    hasChat,
+    chatEnabled,
     mapStyleUrl: config.mapStyleUrl,
   };
 }

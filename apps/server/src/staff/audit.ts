@@ -3,9 +3,9 @@ import { api, type Endpoint, type QueryOf, type ReplyOf, type Route } from '@fie
 import { toIso } from '@field-agent/domain';
 import type { AuditRow } from '../accounts/tables.ts';
 import type { Transaction } from '../db/database.ts';
+import { readPage } from '../http/paging.ts';
 import type { Needs } from '../services.ts';
 
-const PAGE = 50;
 const HARMLESS_FORMATS = new Set(['decimal', 'currency', 'region', 'time-zone', 'date', 'date-time']);
 
 type Actor = { id: string; name: string };
@@ -78,7 +78,7 @@ function describeFields({ body: schema }: Endpoint, body: unknown): string[] {
 
 export async function listAudit(
   { db }: Needs<'db'>,
-  { after, actorId, subjectId }: QueryOf<'GET /office/audit'>,
+  { limit, after, actorId, subjectId }: QueryOf<'GET /office/audit'>,
 ): Promise<ReplyOf<'GET /office/audit'>> {
   let select = db.query
     .selectFrom('audit')
@@ -91,17 +91,14 @@ export async function listAudit(
   if (after) select = select.where('audit.id', '<', after);
   if (actorId) select = select.where('actorId', '=', actorId);
   if (subjectId) select = select.where('subjectId', '=', subjectId);
-  const rows = await select
-    .orderBy('audit.id', 'desc')
-    .limit(PAGE + 1)
-    .execute();
+  const { rows, next } = await readPage(select.orderBy('audit.id', 'desc'), { limit }, ({ id }) => id);
 
   const endpoints: Record<string, Endpoint> = api;
-  const entries = rows.slice(0, PAGE).map((row) => ({
+  const entries = rows.map((row) => ({
     ...row,
     at: toIso(row.at),
     summary: endpoints[row.action]?.summary ?? row.action,
     fields: JSON.parse(row.fields) as string[],
   }));
-  return { entries, next: rows.length > PAGE ? (entries.at(-1)?.id ?? null) : null };
+  return { entries, next };
 }

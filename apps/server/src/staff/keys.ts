@@ -7,7 +7,7 @@ import type { Needs } from '../services.ts';
 export async function listKeys({ db }: Needs<'db'>): Promise<ApiKey[]> {
   const rows = await db.query
     .selectFrom('apiKeys')
-    .select(['id', 'name', 'role', 'ending', 'createdBy', 'createdAt'])
+    .select(['id', 'name', 'role', 'ending', 'byName', 'createdAt'])
     .where('revokedAt', 'is', null)
     .orderBy('id')
     .execute();
@@ -17,10 +17,10 @@ export async function listKeys({ db }: Needs<'db'>): Promise<ApiKey[]> {
 export function makeKey(
   { db, newId }: Needs<'db' | 'newId'>,
   { name, role }: BodyOf<'POST /office/keys'>,
-  createdBy: string,
+  byName: string,
 ): Promise<ReplyOf<'POST /office/keys'>> {
   const key = newApiKey();
-  const about = { id: newId(), name: name.trim(), role, ending: key.slice(-4), createdBy };
+  const about = { id: newId(), name: name.trim(), role, ending: key.slice(-4), byName };
   return db.write(async (tx) => {
     await tx.insertRows('apiKeys', [{ ...about, hash: hashToken(key), createdAt: tx.now, revokedAt: null }]);
     tx.announce({ kind: 'office', topic: 'keys', id: about.id });

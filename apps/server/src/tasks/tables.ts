@@ -98,7 +98,7 @@ export type TaskTables = {
   receipts: ReceiptRow;
   lateEvidence: LateEvidenceRow;
   /** By the `actionId` of the request that made the task. */
-  creations: { id: string; bodyHash: string; taskId: string };
+  taskCreations: { id: string; bodyHash: string; taskId: string };
   counters: { name: string; value: number };
 };
 
@@ -201,7 +201,7 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .execute();
 
   await schema
-    .createTable('creations')
+    .createTable('taskCreations')
     .addColumn('id', key, primary)
     .addColumn('bodyHash', 'text', required)
     .addColumn('taskId', key, required)

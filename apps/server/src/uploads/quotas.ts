@@ -21,7 +21,7 @@ export async function requireRoom(
     .selectFrom('uploads')
     .select((eb) => [
       eb.fn.countAll<number>().as('files'),
-      eb.fn.coalesce(eb.fn.sum<number>('size'), eb.lit(0)).as('bytes'),
+      eb.fn.coalesce(eb.fn.sum<number>('bytes'), eb.lit(0)).as('bytes'),
     ]);
   const own = await totals
     .where('agentId', '=', agentId)

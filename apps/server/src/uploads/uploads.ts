@@ -32,7 +32,7 @@ export async function storeUpload(
   await files.put(key, bytes);
   await db.query
     .insertInto('uploads')
-    .values({ key, agentId, contentType, size: bytes.length, createdAt: clock() })
+    .values({ key, agentId, contentType, bytes: bytes.length, createdAt: clock() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return { key };

@@ -23,7 +23,7 @@ export const deliveryHandler: JobHandler<unknown> = {
       .selectFrom('webhookDeliveries')
       .innerJoin('webhooks', 'webhooks.id', 'webhookId')
       .selectAll('webhookDeliveries')
-      .select(['url', 'enabled', 'secret', 'oldSecret', 'oldSecretUntil'])
+      .select(['url', 'enabled', 'secret', 'oldSecret', 'oldSecretExpiresAt'])
       .where('webhookDeliveries.id', '=', id)
       .executeTakeFirst();
     if (!delivery) return undefined;
@@ -62,11 +62,11 @@ async function post(services: Services, delivery: Addressed): Promise<Try> {
 }
 
 function signed(
-  { id, secret, oldSecret, oldSecretUntil }: Addressed,
+  { id, secret, oldSecret, oldSecretExpiresAt }: Addressed,
   body: string,
   now: number,
 ): Record<string, string> {
-  const secrets = oldSecretUntil > now ? [secret, oldSecret] : [secret];
+  const secrets = oldSecretExpiresAt > now ? [secret, oldSecret] : [secret];
   return {
     'content-type': 'application/json',
     'user-agent': 'field-agent-delivery',

@@ -1,6 +1,7 @@
 import type { QueryOf, ReplyOf } from '@field-agent/contract';
 import { DAY, toIso } from '@field-agent/domain';
 import type { Reader, Transaction } from '../db/database.ts';
+import { readPage } from '../http/paging.ts';
 import { type JobKind, newJob, replaceJobs, scheduleJobs } from '../jobs/job.ts';
 import { notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
@@ -8,7 +9,6 @@ import type { DeliveryRow } from './tables.ts';
 import { getWebhook } from './webhooks.ts';
 
 const KEPT_FOR = 14 * DAY;
-const PAGE_SIZE = 50;
 
 export type WebhookEvent = Pick<DeliveryRow, 'type' | 'taskId' | 'serviceCode'> & { facts: object; personal: object };
 
@@ -52,20 +52,20 @@ export function bodyOf({ type, createdAt, facts, personal }: DeliveryRow): strin
 export async function listDeliveries(
   db: Reader,
   webhookId: string,
-  { state, after }: QueryOf<'GET /office/webhooks/{id}/deliveries'>,
+  { state, limit, after }: QueryOf<'GET /office/webhooks/{id}/deliveries'>,
 ): Promise<ReplyOf<'GET /office/webhooks/{id}/deliveries'>> {
   await getWebhook(db, webhookId);
   const newestFirst = db.query
     .selectFrom('webhookDeliveries')
     .selectAll()
     .where((where) => where.and({ webhookId, state }))
-    .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1);
-  const rows = await (after ? newestFirst.where('id', '<', after) : newestFirst).execute();
+    .orderBy('id', 'desc');
+  const older = after ? newestFirst.where('id', '<', after) : newestFirst;
+  const { rows, next } = await readPage(older, { limit }, ({ id }) => id);
   const deliveries = rows
-    .slice(0, PAGE_SIZE)
+
     .map((row) => ({ ...row, createdAt: toIso(row.createdAt), retryAt: toIso(row.retryAt), body: bodyOf(row) }));
-  return { deliveries, next: rows.length > PAGE_SIZE ? (deliveries.at(-1)?.id ?? null) : null };
+  return { deliveries, next };
 }
 
 export function sendTestEvent(needs: Needs<'db' | 'newId'>, webhookId: string): Promise<object> {

@@ -7,7 +7,7 @@ export type WebhookRow = {
   enabled: Flag;
   secret: string;
   oldSecret: string;
-  oldSecretUntil: number;
+  oldSecretExpiresAt: number;
 };
 
 export type DeliveryRow = Pick<
@@ -32,7 +32,7 @@ export async function createWebhookTables({ schema, key }: SchemaTools): Promise
     .addColumn('enabled', 'integer', required)
     .addColumn('secret', 'text', required)
     .addColumn('oldSecret', 'text', required)
-    .addColumn('oldSecretUntil', 'bigint', required)
+    .addColumn('oldSecretExpiresAt', 'bigint', required)
     .execute();
   await schema
     .createTable('webhookDeliveries')

@@ -49,7 +49,7 @@ export function addWebhook(needs: Needs<'db' | 'webhooks' | 'config' | 'newId'>,
     enabled: 1,
     secret: newSecret(),
     oldSecret: '',
-    oldSecretUntil: 0,
+    oldSecretExpiresAt: 0,
   };
   return writeWebhook(needs, id, async (tx) => {
     if ((await listWebhooks(tx)).length >= MOST_WEBHOOKS) {
@@ -75,7 +75,7 @@ export function replaceSecret(needs: Needs<'db' | 'webhooks' | 'clock'>, id: str
   return changeWebhook(needs, id, (row) => ({
     secret: newSecret(),
     oldSecret: row.secret,
-    oldSecretUntil: needs.clock() + DAY,
+    oldSecretExpiresAt: needs.clock() + DAY,
   }));
 }
 

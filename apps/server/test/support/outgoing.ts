@@ -3,10 +3,10 @@ export function waitingJobs(server, kind) {
 }
 
 export async function failures(server) {
-  return (await server.office.get('/office/messages')).body.failures;
+  return (await server.office.get('/office/channels')).body.failures;
 }
 
 export async function channelState(server, channel) {
-  const { channels } = (await server.office.get('/office/messages')).body;
+  const { channels } = (await server.office.get('/office/channels')).body;
   return channels.find((each) => each.channel === channel).state;
 }

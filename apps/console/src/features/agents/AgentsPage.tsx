@@ -20,8 +20,8 @@ const GROUPS: [AgentGroup, string][] = [
 ];
 
 export function AgentsPage(): ReactNode {
-  const [query, setQuery] = useSetState<{ search: string; group?: AgentGroup; page: number }>({ search: '', page: 1 });
-  const searchFor = useDebouncedCallback((search: string) => setQuery({ search, page: 1 }), 150);
+  const [query, setQuery] = useSetState<{ text: string; group?: AgentGroup; page: number }>({ text: '', page: 1 });
+  const searchFor = useDebouncedCallback((text: string) => setQuery({ text, page: 1 }), 150);
   const roster = useQuery({
     queryKey: ['GET /office/roster', query],
     queryFn: () => call('GET /office/roster', { query }),
@@ -33,7 +33,7 @@ export function AgentsPage(): ReactNode {
   const tab = query.group ?? 'all';
 
   const nobody =
-    query.search || query.group ? (
+    query.text || query.group ? (
       <Empty icon={Search} title="No agent matches">
         Try another tab, or part of a name, address, number or plate.
       </Empty>

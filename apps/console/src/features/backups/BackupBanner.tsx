@@ -31,7 +31,7 @@ export function BackupBanner(): ReactNode {
       </Banner>
     );
   }
-  if (!status?.isOverdue || isHidden) return null;
+  if (!status?.overdue || isHidden) return null;
   return (
     <Banner
       text={

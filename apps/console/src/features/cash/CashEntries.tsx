@@ -13,7 +13,7 @@ export function CashEntries({ agentId }: { agentId: string }): ReactNode {
     queryKey: ['cash', agentId],
     queryFn: ({ pageParam }) =>
       call('GET /office/agents/{id}/cash', { params: { id: agentId }, query: { after: pageParam } }),
-    initialPageParam: undefined as number | undefined,
+    initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     meta: { topics: [`cash:${agentId}`] },
   });

@@ -21,7 +21,7 @@ export function ThreadView({ agentId, firstAbout }: Props): ReactNode {
     queryKey: ['chat', agentId],
     queryFn: ({ pageParam }) =>
       call('GET /office/agents/{id}/chat', { params: { id: agentId }, query: { after: pageParam } }),
-    initialPageParam: undefined as number | undefined,
+    initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     meta: { topics: [`chat:${agentId}`] },
   });
@@ -69,13 +69,13 @@ function useMarkRead(agentId: string, messages: ChatMessage[]): void {
 }
 
 function Message({
-  message: { by, byName, text, taskId, serviceCode, isAnnouncement, at, readAt },
+  message: { by, byName, text, taskId, serviceCode, announcement, at, readAt },
 }: {
   message: ChatMessage;
 }): ReactNode {
   const format = useFormat();
   const remarks = [
-    isAnnouncement && 'Announcement',
+    announcement && 'Announcement',
     byName,
     format.when(at),
     by === 'office' && (readAt ? 'seen' : 'not seen yet'),

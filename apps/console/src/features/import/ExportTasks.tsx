@@ -9,7 +9,7 @@ import { useFormat } from '../../ui/format.ts';
 import { Section } from '../../ui/Page.tsx';
 
 async function exportTasks(query: { from: string; to: string }): Promise<void> {
-  const reply = call('GET /office/exports/tasks', { query, timeout: 10 * MINUTE });
+  const reply = call('GET /office/tasks/export', { query, timeout: 10 * MINUTE });
   download(`tasks-${query.from}-to-${query.to}.csv`, reply);
   await Promise.allSettled([reply]);
 }

@@ -23,7 +23,7 @@ export function AgentDevice({ agentId }: { agentId: string }): ReactNode {
   const format = useFormat();
   const request = { params: { id: agentId } };
   const query = useApi('GET /office/agents/{id}/device', request, [`devices:${agentId}`, 'positions']);
-  const test = useWrite('POST /office/agents/{id}/test-push', {
+  const test = useWrite('POST /office/agents/{id}/device/test', {
     onSuccess: () => notifications.show({ message: 'The test is queued. Ask the agent whether it showed.' }),
   });
   const canPush = query.data?.push.some(({ state }) => state !== 'not_set_up');

@@ -11,7 +11,7 @@ import { Failures } from './Failures.tsx';
 import { type TestChannel, TestDialog } from './TestDialog.tsx';
 
 export function MessagesPage(): ReactNode {
-  const query = useApi('GET /office/messages', {}, ['messages']);
+  const query = useApi('GET /office/channels', {}, ['messages']);
   const isOwner = useMe().role === 'owner';
   const [testing, setTesting] = useState<TestChannel>();
 

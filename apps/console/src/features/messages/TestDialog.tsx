@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { useWrite } from '../../api/queries.ts';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 
-export type TestChannel = BodyOf<'POST /office/messages/test'>['channel'];
+export type TestChannel = BodyOf<'POST /office/channels/test'>['channel'];
 
 export function TestDialog({ channel, onClose }: { channel: TestChannel; onClose: () => void }): ReactNode {
   const isMail = channel === 'mail';
   const form = useForm({ initialValues: { to: '' } });
-  const send = useWrite('POST /office/messages/test', {
+  const send = useWrite('POST /office/channels/test', {
     form,
     onSuccess() {
       notifications.show({ message: 'The test is queued. Its result shows beside the channel.' });

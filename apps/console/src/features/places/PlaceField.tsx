@@ -16,7 +16,7 @@ const NO_PIN = { lat: null, lng: null };
 export function PlaceField({ value, onChange, ...input }: Props): ReactNode {
   const id = useId();
   const [picking, setPicking] = useState(false);
-  const remember = useWrite('PUT /office/pins');
+  const remember = useWrite('PUT /office/address-pins');
   const point = toPoint(value.lat, value.lng);
   // A pin set before any address belongs to the address that is typed next.
   const pinAwaitsAddress = useRef(false);

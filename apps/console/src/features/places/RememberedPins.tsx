@@ -9,8 +9,8 @@ import { Section } from '../../ui/Page.tsx';
 
 export function RememberedPins(): ReactNode {
   const [startsWith, setStartsWith] = useDebouncedState('', 200);
-  const query = useApi('GET /office/pins', { query: { startsWith } }, ['places']);
-  const forget = useWrite('DELETE /office/pins');
+  const query = useApi('GET /office/address-pins', { query: { startsWith } }, ['places']);
+  const forget = useWrite('DELETE /office/address-pins');
   return (
     <Section
       title="Remembered pins"

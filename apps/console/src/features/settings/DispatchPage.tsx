@@ -18,9 +18,15 @@ function forEachVehicle<From, To>(
 }
 
 export function DispatchPage(): ReactNode {
-  const { dispatchMode, offerSeconds, sendTrackingLinks, vehicleSpeeds, hasChat = false } = useSettings();
+  const { dispatchMode, offerSeconds, sendTrackingLinks, vehicleSpeeds, chatEnabled = false } = useSettings();
   const editing = useSettingsForm(
-    { dispatchMode, offerSeconds, sendTrackingLinks, hasChat, vehicleSpeeds: forEachVehicle(vehicleSpeeds, String) },
+    {
+      dispatchMode,
+      offerSeconds,
+      sendTrackingLinks,
+      chatEnabled,
+      vehicleSpeeds: forEachVehicle(vehicleSpeeds, String),
+    },
     (values) => ({
       ...values,
       vehicleSpeeds: forEachVehicle(values.vehicleSpeeds, (typed) => Number(typed.replace(',', '.'))),
@@ -76,7 +82,7 @@ export function DispatchPage(): ReactNode {
           <Switch
             label="Chat with agents"
             description="Adds a thread with dispatch to the app, and a Chat page here."
-            {...inputOf('hasChat', { type: 'checkbox' })}
+            {...inputOf('chatEnabled', { type: 'checkbox' })}
           />
         </Section>
         <Section title="Customers">

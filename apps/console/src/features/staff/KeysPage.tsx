@@ -25,7 +25,7 @@ export function KeysPage(): ReactNode {
     <b key="name">{key.name}</b>,
     <Code key="ending">{key.ending}</Code>,
     upperFirst(key.role),
-    `${format.date(key.createdAt)} by ${key.createdBy}`,
+    `${format.date(key.createdAt)} by ${key.byName}`,
     <Button
       key="revoke"
       size="compact-sm"

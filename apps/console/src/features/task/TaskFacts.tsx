@@ -12,7 +12,7 @@ import { useTask } from './useTask.ts';
 
 export function TaskFacts({ task, tracking }: { task: OfficeTask; tracking?: ReactNode }): ReactNode {
   const format = useFormat();
-  const { taskTemplates, teams, hasChat } = useSettings();
+  const { taskTemplates, teams, chatEnabled } = useSettings();
   const due = cashDue(task);
   const template = taskTemplates.find(({ id }) => id === task.templateId);
   const phone = useBoardAgents().get(task.agentId ?? '')?.phone;
@@ -25,7 +25,7 @@ export function TaskFacts({ task, tracking }: { task: OfficeTask; tracking?: Rea
               {task.agentName}
             </Anchor>
             {phone && <Anchor href={`tel:${phone}`}>{phone}</Anchor>}
-            {hasChat && !task.endedAt && (
+            {chatEnabled && !task.endedAt && (
               <Anchor component={Link} to={`/chat?agent=${task.agentId}&task=${task.id}`}>
                 Write to them
               </Anchor>

@@ -20,7 +20,7 @@ export function ChangeAddressScreen(): ReactNode {
   const [sentTo, setSentTo] = useState<string>();
 
   async function send({ identifier }: typeof BLANK): Promise<string | void> {
-    const result = await phone.call('POST /me/address', { body: { identifier } });
+    const result = await phone.call('POST /me/identifier', { body: { identifier } });
     if (result.kind === 'ok') return setSentTo(identifier);
     return result.kind === 'refused' && result.problem.code === 'account_exists'
       ? t('An account already uses this email or number.')
@@ -28,7 +28,7 @@ export function ChangeAddressScreen(): ReactNode {
   }
 
   async function confirm({ code }: typeof BLANK): Promise<string | void> {
-    const result = await phone.call('POST /me/address/confirm', { body: { code } });
+    const result = await phone.call('POST /me/identifier/confirm', { body: { code } });
     if (result.kind !== 'ok') return explainFailure(result);
     await phone.sync();
     showDone(t('Contact details changed.'));

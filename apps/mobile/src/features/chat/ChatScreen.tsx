@@ -25,7 +25,7 @@ export function ChatScreen(): ReactNode {
   const task = useView((view) => view.task(about));
   const messages = useView((view) => view.chat());
   const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
-  const [hasChat, readOnly] = [useHasChat(), useIsReadOnly()];
+  const [chatEnabled, readOnly] = [useHasChat(), useIsReadOnly()];
   const [unreadAtFirst] = useState(() => new Set(messages.filter(isUnread).map(({ id }) => id)));
 
   const isWatched = [useInForeground(), useIsFocused(), !use(Interrupted)].every(Boolean);
@@ -40,7 +40,7 @@ export function ChatScreen(): ReactNode {
         title={t('Dispatch')}
         action={<CallDispatchButton />}
         scroll="own"
-        footer={hasChat && !readOnly && <Composer about={task} />}
+        footer={chatEnabled && !readOnly && <Composer about={task} />}
       >
         {messages.length === 0 ? (
           <NothingInHistory glyph={MessagesSquare} text={t('No messages yet.')} />

@@ -18,7 +18,7 @@ export function MessageRow({ message, isNew }: { message: ShownMessage; isNew: b
   const { t } = useTranslation();
   const colours = useColours();
   const today = useToday();
-  const { by, byName, text, taskId, serviceCode, isAnnouncement, at, isRead, unsent } = message;
+  const { by, byName, text, taskId, serviceCode, announcement, at, isRead, unsent } = message;
   const isOwn = by === 'agent';
   const plate = [
     styles.plate,
@@ -26,7 +26,7 @@ export function MessageRow({ message, isNew }: { message: ShownMessage; isNew: b
   ];
   const content = (
     <>
-      {(serviceCode !== null || isAnnouncement) && (
+      {(serviceCode !== null || announcement) && (
         <Row>
           {serviceCode === null ? (
             <Chip glyph={Megaphone} tone="info" label={t('Announcement')} />

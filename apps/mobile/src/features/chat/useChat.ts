@@ -8,7 +8,7 @@ import { announce } from '../duty/announce';
 const MOST_READ_ALOUD = 3;
 
 export function useHasChat(): boolean {
-  return useView((view) => view.business()?.hasChat === true && view.agent()?.state === 'approved');
+  return useView((view) => view.business()?.chatEnabled === true && view.agent()?.state === 'approved');
 }
 
 export function useChatAlerts(): void {

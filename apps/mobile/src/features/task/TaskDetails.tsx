@@ -57,12 +57,12 @@ type ActionProps = { assignmentId: string; canFail: boolean; canAddProof: boolea
 
 export const TaskActions = memo(function TaskActions({ assignmentId, canFail, canAddProof }: ActionProps): ReactNode {
   const { t } = useTranslation();
-  const hasChat = useHasChat();
+  const chatEnabled = useHasChat();
   const open = (page: string): void => router.push(`/task/${assignmentId}/${page}`);
   return (
     <Rows>
       <ListRow glyph={UserRound} text={t('Customer contact')} onPress={() => open('contact')} />
-      {hasChat && (
+      {chatEnabled && (
         <ListRow
           glyph={MessagesSquare}
           text={t('Write to dispatch')}

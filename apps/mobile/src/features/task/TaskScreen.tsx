@@ -41,7 +41,7 @@ export function TaskScreen(): ReactNode {
 function Task({ task }: { task: ShownTask }): ReactNode {
   const { t } = useTranslation();
   const readOnly = useIsReadOnly();
-  const hasChat = useHasChat();
+  const chatEnabled = useHasChat();
   const together = useTogether(task);
   const expired = useServerClock((now) => hasExpired(task, now), task.status === 'assigned');
   // The sign and the button answer a tap first. The long part below them follows.
@@ -52,7 +52,7 @@ function Task({ task }: { task: ShownTask }): ReactNode {
   return (
     <Screen
       title={task.serviceCode}
-      action={!hasChat && <CallDispatchButton />}
+      action={!chatEnabled && <CallDispatchButton />}
       footer={open && !readOnly && !isRequest(task) && <NextStep task={task} alongWith={together.chosen} />}
     >
       <LoginEndedBanner />

@@ -23,7 +23,7 @@ export function onOpenTask(
     decide(ledger) {
       const task = ledger.task(reads.taskId);
       if (!task) return notFound('task');
-      if (task.endedAt !== null) return new Refusal('task_closed', `${task.serviceCode} is already ${task.status}`);
+      if (task.endedAt !== null) return new Refusal('task_ended', `${task.serviceCode} is already ${task.status}`);
       expireIfDue(ledger, task.id);
       return hasChangedHands(ledger, task, { assignmentId })
         ? new Refusal('stale_edit', `${task.serviceCode} has gone to another agent in the meantime`)

@@ -8,7 +8,7 @@ import { isRinging, onOpenTask } from './change.ts';
 /** Takes the steps that the agent's phone no longer can. Each event names the dispatcher. */
 export function closeTask(
   taskId: string,
-  { outcome, reason, goodsDestination, assignmentId }: BodyOf<'POST /office/tasks/{id}/close'>,
+  { status: outcome, reason, goodsDestination, assignmentId }: BodyOf<'POST /office/tasks/{id}/close'>,
   actor: Actor,
 ): Change<undefined> {
   return onOpenTask({ taskId, assignmentId }, (ledger, task) => {

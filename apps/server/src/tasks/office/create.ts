@@ -111,7 +111,7 @@ export async function createTask(
     const earlier = request && (await findCreation(tx, request));
     if (earlier) return earlier;
     const [creation] = (await createTasks(tx, needs, [draft], actor)) as [Creation];
-    if (request) await tx.insertRows('creations', [{ ...request, taskId: creation.id }]);
+    if (request) await tx.insertRows('taskCreations', [{ ...request, taskId: creation.id }]);
     return creation;
   });
 }
@@ -119,10 +119,10 @@ export async function createTask(
 async function findCreation(tx: Transaction, request: { id: string; bodyHash: string }): Promise<Creation | undefined> {
   await lockServiceNumber(tx);
   const known = await tx.query
-    .selectFrom('creations')
-    .innerJoin('tasks', 'tasks.id', 'creations.taskId')
+    .selectFrom('taskCreations')
+    .innerJoin('tasks', 'tasks.id', 'taskCreations.taskId')
     .select(['taskId', 'bodyHash', 'serviceCode'])
-    .where('creations.id', '=', request.id)
+    .where('taskCreations.id', '=', request.id)
     .executeTakeFirst();
   if (known && known.bodyHash !== request.bodyHash) {
     throw new Refusal(

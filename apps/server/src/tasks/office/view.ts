@@ -1,6 +1,7 @@
 import type { LateEvidence, OfficeTask, QueryOf, ReplyOf, Task } from '@field-agent/contract';
 import { type Action, toIso, toProof } from '@field-agent/domain';
 import type { Reader } from '../../db/database.ts';
+import { readPage } from '../../http/paging.ts';
 import { notFound } from '../../refusal.ts';
 import { assignmentsOf } from '../assignments.ts';
 import { detailsOf, firstPickupOf } from '../details.ts';
@@ -16,16 +17,12 @@ export async function getOfficeTask(db: Reader, id: string): Promise<OfficeTask>
 
 export async function listOfficeTasks(
   db: Reader,
-  { limit = 100, after }: QueryOf<'GET /office/tasks'>,
+  { limit, after }: QueryOf<'GET /office/tasks'>,
 ): Promise<ReplyOf<'GET /office/tasks'>> {
-  const newestFirst = db.query
-    .selectFrom('tasks')
-    .selectAll()
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
-  const rows = await (after ? newestFirst.where('id', '<', after) : newestFirst).execute();
-  const tasks = await toOfficeTasks(db, rows.slice(0, limit));
-  return { tasks, next: rows.length > limit ? (tasks.at(-1)?.id ?? null) : null };
+  const newestFirst = db.query.selectFrom('tasks').selectAll().orderBy('id', 'desc');
+  const older = after ? newestFirst.where('id', '<', after) : newestFirst;
+  const { rows, next } = await readPage(older, { limit }, ({ id }) => id);
+  return { tasks: await toOfficeTasks(db, rows), next };
 }
 
 async function toOfficeTasks(db: Reader, rows: TaskRow[]): Promise<OfficeTask[]> {

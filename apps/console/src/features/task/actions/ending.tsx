@@ -36,21 +36,21 @@ export function CloseDialog(props: ActionProps): ReactNode {
   const { tasks, onClose } = props;
   const { failureReasons } = useSettings();
   const form = useForm({
-    initialValues: { outcome: 'successful' as 'successful' | 'failed', reason: '', goodsDestination: '' },
+    initialValues: { status: 'successful' as 'successful' | 'failed', reason: '', goodsDestination: '' },
   });
-  const { outcome } = form.getValues();
+  const { status } = form.getValues();
   const bulk = useBulk(props, 'Closed');
   return (
     <ConfirmDialog
-      danger={outcome === 'failed'}
+      danger={status === 'failed'}
       title={`Close ${nameOf(tasks)} for the agent`}
-      confirmLabel={`Mark ${outcome}`}
+      confirmLabel={`Mark ${status}`}
       pending={bulk.isPending}
       onConfirm={() => bulk.mutate({ close: form.getValues() })}
       onClose={onClose}
     >
       <Text c="dimmed">For when their phone cannot. It is recorded in your name, and cannot be undone.</Text>
-      <Radio.Group label="Outcome" {...form.getInputProps('outcome')}>
+      <Radio.Group label="Outcome" {...form.getInputProps('status')}>
         <Stack gap="xs" mt={6}>
           <Radio
             value="successful"
@@ -64,12 +64,12 @@ export function CloseDialog(props: ActionProps): ReactNode {
         data-autofocus
         required
         label="Reason"
-        description={outcome === 'successful' && 'It stands in place of proof. Say how you know.'}
+        description={status === 'successful' && 'It stands in place of proof. Say how you know.'}
         maxLength={200}
-        data={outcome === 'failed' ? [...new Set(failureReasons)] : []}
+        data={status === 'failed' ? [...new Set(failureReasons)] : []}
         {...form.getInputProps('reason')}
       />
-      {outcome === 'failed' && <GoodsField tasks={tasks} {...form.getInputProps('goodsDestination')} />}
+      {status === 'failed' && <GoodsField tasks={tasks} {...form.getInputProps('goodsDestination')} />}
     </ConfirmDialog>
   );
 }
