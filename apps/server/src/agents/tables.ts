@@ -1,5 +1,5 @@
 import type { Language, VehicleType } from '@field-agent/domain';
-import { type Flag, primary, required, type SchemaTools } from '../db/schema.ts';
+import type { Flag } from '../db/schema.ts';
 
 /** Shares its id with the user, who holds the name, the addresses and the state. */
 export type AgentRow = {
@@ -28,31 +28,3 @@ export type AgentRow = {
 export type PositionRow = { agentId: string; lat: number; lng: number; at: number };
 
 export type AgentTables = { agents: AgentRow; positions: PositionRow };
-
-export async function createAgentTables({ schema, key }: SchemaTools): Promise<void> {
-  await schema
-    .createTable('agents')
-    .addColumn('id', key, primary)
-    .addColumn('photoKey', key)
-    .addColumn('vehicleType', 'text', required)
-    .addColumn('vehiclePlate', 'text', required)
-    .addColumn('vehicleColour', 'text', required)
-    .addColumn('available', 'integer', required)
-    .addColumn('missedRequests', 'integer', required)
-    .addColumn('idleSince', 'bigint', required)
-    .addColumn('shiftEndsAt', 'bigint')
-    .addColumn('timeZone', 'text', required)
-    .addColumn('language', 'text', required)
-    .addColumn('templateId', key)
-    .addColumn('templateAnswers', 'text', required)
-    .addColumn('changeCounter', 'bigint', required)
-    .addColumn('version', 'bigint', required)
-    .execute();
-  await schema
-    .createTable('positions')
-    .addColumn('agentId', key, primary)
-    .addColumn('lat', 'double precision', required)
-    .addColumn('lng', 'double precision', required)
-    .addColumn('at', 'bigint', required)
-    .execute();
-}

@@ -1,8 +1,8 @@
 import { Migrator } from 'kysely/migration';
 import { errorMessage, OperatorError } from '../operator-error.ts';
 import type { Engine, Query } from './engine.ts';
+import { createTables } from './migrations/0001-initial/index.ts';
 import type { SchemaTools } from './schema.ts';
-import { createTables } from './tables.ts';
 
 type Migrations = Record<string, (tools: SchemaTools) => Promise<void>>;
 
@@ -12,8 +12,9 @@ export const MIGRATIONS: Migrations = { '0001-initial': createTables };
 /** Runs all that are due in one transaction, under a lock that nodes starting together wait for. */
 export async function migrate(engine: Engine, migrations: Migrations = MIGRATIONS): Promise<void> {
   await schemaVersion(engine.query, migrations);
+  const toolsFor = (query: SchemaTools['query']): SchemaTools => ({ query, schema: query.schema, key: engine.keyType });
   const steps = Object.entries(migrations).map(
-    ([name, up]) => [name, { up: ({ schema }: Query) => up({ schema, key: engine.keyType }) }] as const,
+    ([name, up]) => [name, { up: (query: SchemaTools['query']) => up(toolsFor(query)) }] as const,
   );
   const provider = { getMigrations: async () => Object.fromEntries(steps) };
   const { error } = await new Migrator({ db: engine.query, provider }).migrateToLatest();

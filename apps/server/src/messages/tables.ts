@@ -1,5 +1,4 @@
 import type { BodyOf, Channel, MessagePurpose, PushPlatform } from '@field-agent/contract';
-import { primary, required, type SchemaTools } from '../db/schema.ts';
 
 /** How the latest message went. `cause` is null when it was accepted. */
 export type LastTry = { lastTriedAt: number | null; cause: string | null };
@@ -34,47 +33,3 @@ export type MessageTables = {
   channelStates: LastTry & { channel: Channel };
   messageFailures: MessageFailureRow;
 };
-
-export async function createMessageTables({ schema, key }: SchemaTools): Promise<void> {
-  await schema
-    .createTable('pushTokens')
-    .addColumn('id', key, primary)
-    .addColumn('agentId', key, required)
-    .addColumn('loginId', key, required)
-    .addColumn('platform', 'text', required)
-    .addColumn('token', 'text', required)
-    .addColumn('registeredAt', 'bigint', required)
-    .addColumn('lastTriedAt', 'bigint')
-    .addColumn('cause', 'text')
-    .execute();
-  await schema.createIndex('pushTokensByAgent').on('pushTokens').column('agentId').execute();
-  await schema
-    .createTable('devicePermissions')
-    .addColumn('agentId', key, primary)
-    .addColumn('notifications', 'text', required)
-    .addColumn('location', 'text', required)
-    .execute();
-  await schema
-    .createTable('webPushKeys')
-    .addColumn('id', 'integer', primary)
-    .addColumn('publicKey', 'text', required)
-    .addColumn('privateKey', 'text', required)
-    .execute();
-  await schema
-    .createTable('channelStates')
-    .addColumn('channel', key, primary)
-    .addColumn('lastTriedAt', 'bigint')
-    .addColumn('cause', 'text')
-    .execute();
-  await schema
-    .createTable('messageFailures')
-    .addColumn('id', key, primary)
-    .addColumn('at', 'bigint', required)
-    .addColumn('channel', 'text', required)
-    .addColumn('purpose', 'text', required)
-    .addColumn('recipient', key, required)
-    .addColumn('cause', 'text', required)
-    .addColumn('retryAt', 'bigint')
-    .execute();
-  await schema.createIndex('messageFailuresByTime').on('messageFailures').column('at').execute();
-}

@@ -1,5 +1,3 @@
-import { primary, required, type SchemaTools } from '../db/schema.ts';
-
 export type SettingsTables = {
   /** One row. */
   settings: {
@@ -14,16 +12,3 @@ export type SettingsTables = {
     values: string;
   };
 };
-
-export async function createSettingsTables({ schema }: SchemaTools): Promise<void> {
-  await schema
-    .createTable('settings')
-    .addColumn('id', 'integer', primary)
-    .addColumn('epoch', 'text', required)
-    .addColumn('createdAt', 'bigint', required)
-    .addColumn('restoredAt', 'bigint')
-    .addColumn('restoredFrom', 'bigint')
-    .addColumn('version', 'integer', required)
-    .addColumn('values', 'text', required)
-    .execute();
-}

@@ -1,5 +1,5 @@
 import type { WebhookDelivery } from '@field-agent/contract';
-import { type Flag, primary, required, type SchemaTools } from '../db/schema.ts';
+import type { Flag } from '../db/schema.ts';
 
 export type WebhookRow = {
   id: string;
@@ -23,34 +23,3 @@ export type DeliveryRow = Pick<
 };
 
 export type WebhookTables = { webhooks: WebhookRow; webhookDeliveries: DeliveryRow };
-
-export async function createWebhookTables({ schema, key }: SchemaTools): Promise<void> {
-  await schema
-    .createTable('webhooks')
-    .addColumn('id', key, primary)
-    .addColumn('url', 'text', required)
-    .addColumn('enabled', 'integer', required)
-    .addColumn('secret', 'text', required)
-    .addColumn('oldSecret', 'text', required)
-    .addColumn('oldSecretExpiresAt', 'bigint', required)
-    .execute();
-  await schema
-    .createTable('webhookDeliveries')
-    .addColumn('id', key, primary)
-    .addColumn('webhookId', key, required)
-    .addColumn('type', 'text', required)
-    .addColumn('taskId', key)
-    .addColumn('serviceCode', 'text')
-    .addColumn('state', 'text', required)
-    .addColumn('attempts', 'integer', required)
-    .addColumn('answer', 'text')
-    .addColumn('createdAt', 'bigint', required)
-    .addColumn('retryAt', 'bigint')
-    .addColumn('facts', 'text', required)
-    .addColumn('personal', 'text', required)
-    .execute();
-  await schema.createIndex('deliveriesByWebhook').on('webhookDeliveries').columns(['webhookId', 'id']).execute();
-  await schema.createIndex('deliveriesByState').on('webhookDeliveries').columns(['webhookId', 'state', 'id']).execute();
-  await schema.createIndex('deliveriesByTask').on('webhookDeliveries').column('taskId').execute();
-  await schema.createIndex('deliveriesByTime').on('webhookDeliveries').column('createdAt').execute();
-}
