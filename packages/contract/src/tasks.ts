@@ -73,16 +73,16 @@ const ProofContent = Type.Object({
   photoKeys: Type.Array(UploadKey, { maxItems: PROOF_LIMITS.photos }),
   signatureKey: Nullable(UploadKey),
   notes: Text(PROOF_LIMITS.notesLength),
-  failureReason: Nullable(Text(200)),
-  recipientName: Type.Optional(Text(200)),
+  failureReason: Nullable(Text(PROOF_LIMITS.lineLength)),
+  recipientName: Type.Optional(Text(PROOF_LIMITS.lineLength)),
   cash: Type.Optional(
     Input({
       amount: Amount,
       currency: Currency,
-      reason: Type.Optional(Text(200, 'Why it is not the amount that was due.')),
+      reason: Type.Optional(Text(PROOF_LIMITS.lineLength, 'Why it is not the amount that was due.')),
     }),
   ),
-  answers: Type.Optional(byFieldKey(Text(1000))),
+  answers: Type.Optional(byFieldKey(Text(PROOF_LIMITS.notesLength))),
   answerPhotos: Type.Optional(byFieldKey(UploadKey)),
 });
 
@@ -198,7 +198,7 @@ const Step = Input({
   at: Type.Optional(Time),
   lat: Type.Optional(Nullable(Latitude)),
   lng: Type.Optional(Nullable(Longitude)),
-  note: Maybe(Text(1000)),
+  note: Maybe(Text(PROOF_LIMITS.notesLength)),
   barcodes: Maybe(Barcodes),
   proof: Maybe(ProofInput),
 });

@@ -28,16 +28,20 @@ export function currencyDigits(currency: string): number {
 
 /** Whole minor units, or nothing when the text is no amount or would need rounding. */
 export function parseAmount(text: string, currency: string): number | undefined {
-  const [, sign, whole, fraction = ''] = /^(-?)(\d{1,12})(?:\.(\d{1,12}))?$/.exec(text) ?? [];
+  return /\d{13}/.test(text) ? undefined : toUnits(text, currency);
+}
+
+function toUnits(text: string, currency: string): number | undefined {
+  const [, sign, whole, fraction = ''] = /^(-?)(\d+)(?:\.(\d+))?$/.exec(text) ?? [];
   const digits = currencyDigits(currency);
   if (whole === undefined || /[1-9]/.test(fraction.slice(digits))) return undefined;
   const units = Number(whole + fraction.slice(0, digits).padEnd(digits, '0'));
   return sign && units > 0 ? -units : units;
 }
 
-/** For amounts that were checked when they came in. */
+/** For amounts that were checked when they came in, and for sums of them, which can be longer. */
 export function minorUnits({ amount, currency }: Money): number {
-  const units = parseAmount(amount, currency);
+  const units = toUnits(amount, currency);
   if (units === undefined) throw new RangeError(`${amount} is not an amount in ${currency}`);
   return units;
 }

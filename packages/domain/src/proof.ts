@@ -1,6 +1,14 @@
 import type { CashPaid } from './cash.ts';
 
-export const PROOF_LIMITS = { photos: 5, notesLength: 1000, photoEdge: 1600, photoBytes: 1_500_000 } as const;
+export const PROOF_LIMITS = {
+  photos: 5,
+  /** Also for a step's note and the answer to a question. */
+  notesLength: 1000,
+  /** A name or a reason. */
+  lineLength: 200,
+  photoEdge: 1600,
+  photoBytes: 1_500_000,
+} as const;
 
 /** Tried in turn until a photo fits `PROOF_LIMITS.photoBytes`. */
 export const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2] as const;

@@ -30,7 +30,7 @@ export function withExpectedCash(
     const earlier = entries.filter((entry) => entry.taskId === taskId && entry.currency === currency);
     const units = earlier.reduce((left, entry) => left - minorUnits(entry), minorUnits(paid));
     if (units === 0 || earlier.some((entry) => entry.id === id)) continue;
-    const balance = formatAmount(Number(balances.get(currency)?.replace('.', '') ?? 0) + units, currency);
+    const balance = formatAmount(minorUnits({ amount: balances.get(currency) ?? '0', currency }) + units, currency);
     balances.set(currency, balance);
     const money = { amount: formatAmount(units, currency), currency, balance };
     entries.push({

@@ -4,7 +4,7 @@ import type { LimitFunction } from 'p-limit';
 import { absorb, type Cache } from './cache.ts';
 import { failWith, type RowChange } from './durable-store.ts';
 import type { Platform } from './platform.ts';
-import { FORMAT_MARK, type Login, type Queue, type QueueTables } from './queue.ts';
+import type { Login, Queue, QueueTables } from './queue.ts';
 
 export type Stores = {
   platform: Platform;
@@ -33,7 +33,7 @@ export function beginLogin(
     await platform.secrets.set(handInKey(login), handInToken).catch(failWith('Could not store the login'));
     await storeTokens(platform, login, tokens);
     await cache.commit(() => absorb(cache, login.account, { agent }));
-    await queue.commit(() => [FORMAT_MARK, ...markCurrentLogin(queue, 'ended'), ['logins', login.id, login]]);
+    await queue.commit(() => [...markCurrentLogin(queue, 'ended'), ['logins', login.id, login]]);
   });
 }
 

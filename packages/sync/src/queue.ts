@@ -7,7 +7,9 @@ const TRIES_BEFORE_ERROR = 5;
 
 /** Raise it with any change to the rows that an older app would misread. */
 const FORMAT = 1;
-export const FORMAT_MARK: RowChange<QueueTables> = ['format', 'queue', { version: FORMAT }];
+
+/** A newer version of the app has written the queue, and this one leaves it alone. */
+export class NewerQueueError extends StorageError {}
 
 /** An agent on one server. Queued work goes nowhere else. */
 export type Account = `${string} ${string}`;
@@ -80,15 +82,29 @@ export type QueueTables = {
   deadlines: { at: number };
 };
 
-export type Queue = DurableStore<QueueTables>;
+/** Each write carries the format, so that it also fails where a newer app in another tab has just raised it. */
+export class Queue extends DurableStore<QueueTables> {
+  override commit(decide: () => RowChange<QueueTables>[]): Promise<void> {
+    return super.commit(() => {
+      const changes = decide();
+      if (changes.length === 0) return [];
+      refuseNewerFormat(this);
+      return [['format', 'queue', { version: FORMAT }], ...changes];
+    });
+  }
+}
+
+function refuseNewerFormat(queue: Queue): void {
+  if (queue.rows('format').some(({ version }) => version > FORMAT))
+    throw new NewerQueueError('The stored work was written by a newer version of the app');
+}
 
 export async function loadQueue(disk: Disk): Promise<Queue> {
-  const queue = new DurableStore<QueueTables>(disk);
-  const tables = ['format', 'logins', 'accounts', 'clocks', 'actions', 'sent', 'drafts', 'deadlines'] as const;
+  const queue = new Queue(disk);
+  await queue.load('format');
+  refuseNewerFormat(queue);
+  const tables = ['logins', 'accounts', 'clocks', 'actions', 'sent', 'drafts', 'deadlines'] as const;
   await Promise.all(tables.map((table) => queue.load(table)));
-  if (queue.rows('format').some(({ version }) => version > FORMAT)) {
-    throw new StorageError('The stored work was written by a newer version of the app');
-  }
   return queue;
 }
 

@@ -22,8 +22,6 @@ import { currentLogin, type Stores } from './logins.ts';
 import { type Draft, inOrder, laneOf, type QueueTables, type SendingState, type StepWork, type Work } from './queue.ts';
 import { toAction, type View } from './view.ts';
 
-const LONGEST = { note: 1000, answer: 1000, line: 200 };
-
 export type Tap = {
   assignmentId: string;
   /** Other assignments that take the same step, with this one's proof. */
@@ -76,7 +74,7 @@ function toWork(view: View, task: Task, tap: Tap, at: string): StepWork {
     status,
     at,
     ...(position && { lat: position.lat, lng: position.lng }),
-    ...(note && { note: storable(note, LONGEST.note) }),
+    ...(note && { note: storable(note, PROOF_LIMITS.notesLength) }),
     follows: inOrder(earlier).at(-1)?.id ?? null,
     ...(status === 'accepted' && { shownFee: { amount: task.fee, currency: task.currency } }),
     ...(needsScan(task, status) && { barcodes: toBarcodes(draft) }),
@@ -98,19 +96,21 @@ function toProof(draft: Draft, status: TaskStatus): Draft {
     photos: photos.slice(0, PROOF_LIMITS.photos),
     signature,
     notes: storable(notes, PROOF_LIMITS.notesLength),
-    cash: cash?.amount ? { ...cash, reason: cash.reason && storable(cash.reason, LONGEST.line) } : undefined,
+    cash: cash?.amount ? { ...cash, reason: cash.reason && storable(cash.reason, PROOF_LIMITS.lineLength) } : undefined,
   };
   if (status === 'failed')
-    return { ...basics, failureReason: failureReason ? storable(failureReason, LONGEST.line) : null };
+    return { ...basics, failureReason: failureReason ? storable(failureReason, PROOF_LIMITS.lineLength) : null };
   return {
     ...basics,
     failureReason: null,
-    recipientName: recipientName && storable(recipientName, LONGEST.line).trim(),
+    recipientName: recipientName && storable(recipientName, PROOF_LIMITS.lineLength).trim(),
     // Also once it is confirmed, since a restored server may have forgotten that.
     pin: pin ? storable(pin, PIN_LIMITS.digits) : undefined,
     answers:
       answers &&
-      Object.fromEntries(Object.entries(answers).map(([key, text]) => [key, storable(text, LONGEST.answer).trim()])),
+      Object.fromEntries(
+        Object.entries(answers).map(([key, text]) => [key, storable(text, PROOF_LIMITS.notesLength).trim()]),
+      ),
     answerPhotos,
   };
 }

@@ -86,3 +86,16 @@ test("a phone that stays offline forgets a task's messages with its customer", a
 
   expect(road.app.view.chat().map(({ text }) => text)).toEqual(['', 'Going home']);
 });
+
+test('the longest texts and amounts that the phone keeps are ones that the server takes', async () => {
+  const road = await givenRoad();
+  const cash = { amount: '999999999999.00', currency: 'EUR', reason: 'r'.repeat(5000) };
+  for (const held of ['999999999999.00', '1999999999998.00', '2999999999997.00']) {
+    const task = await road.givenTask('delivered', { cashToCollect: '5' });
+    await road.app.changeDraft(task.assignmentId, () => ({ cash, notes: cash.reason, recipientName: cash.reason }));
+    await road.workUntil(task, 'successful');
+    expect(road.app.view.cash().held).toEqual([{ amount: held, currency: 'EUR' }]);
+    await road.settle();
+    expect((await road.officeTask(task)).status).toBe('successful');
+  }
+});

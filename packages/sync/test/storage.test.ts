@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, STATUS_ORDER } from '@field-agent/domain';
 import { expect, test } from 'vitest';
 import { keyOfPicture } from '../../../simulation/pictures.ts';
-import { StorageError } from '../src/index.ts';
+import { NewerQueueError, StorageError } from '../src/index.ts';
 import { givenRoad, history } from './support/road.ts';
 
 test('on a full phone a step fails at once, and neither shows nor goes out', async () => {
@@ -27,7 +27,9 @@ test('a queue that fails to load, or that a newer app wrote, is left as it is', 
   await expect(road.restartApp()).rejects.toThrow(StorageError);
   mend();
   tables.set('format', new Map([['queue', '{"version":2}']]));
-  await expect(road.restartApp()).rejects.toThrow('newer version');
+  tables.set('drafts', new Map([['new', 'rows that this version cannot read']]));
+  await expect(road.restartApp()).rejects.toThrow(NewerQueueError);
+  tables.set('drafts', stored.get('drafts'));
   tables.set('format', stored.get('format'));
 
   expect(tables).toEqual(stored);
@@ -35,6 +37,33 @@ test('a queue that fails to load, or that a newer app wrote, is left as it is', 
   await road.goOnline();
   await road.settle();
   expect(history(await road.officeTask(task))).toEqual(STATUS_ORDER);
+});
+
+test('every write to the queue carries its format', async () => {
+  const road = await givenRoad();
+  const task = await road.givenTask();
+  const { tables } = road.device.queue;
+  tables.delete('format');
+  await road.restartApp();
+
+  await road.addPicture(task);
+
+  expect(tables.get('format')).toEqual(new Map([['queue', '{"version":1}']]));
+});
+
+test('a tab that is still open writes nothing once a newer app has taken over the queue', async () => {
+  const road = await givenRoad();
+  const task = await road.givenTask();
+  await road.device.openApp();
+  await road.settle();
+  const { tables } = road.device.queue;
+  tables.set('format', new Map([['queue', '{"version":2}']]));
+  const stored = structuredClone(tables);
+
+  await expect(road.workUntil(task, 'started')).rejects.toThrow(NewerQueueError);
+  await expect(road.signIn(road.agent)).rejects.toThrow(NewerQueueError);
+
+  expect(tables).toEqual(stored);
 });
 
 test.each(['openTasks', 'endedTasks'])('a cache with damaged %s is fetched again', async (table) => {

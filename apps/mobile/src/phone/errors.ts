@@ -1,5 +1,5 @@
 import type { Failure } from '@field-agent/contract/client';
-import { StorageError } from '@field-agent/sync';
+import { NewerQueueError, StorageError } from '@field-agent/sync';
 import { toast } from '../device/toast';
 import { i18n } from '../i18n';
 
@@ -13,9 +13,9 @@ export function showError(title: string): void {
 
 export function reportError(error: unknown): void {
   console.warn(error);
-  showError(
-    error instanceof StorageError ? i18n.t('Not saved. Free some storage.') : i18n.t('That did not work. Try again.'),
-  );
+  if (error instanceof NewerQueueError) showError(i18n.t('Not saved. Update the app.'));
+  else if (error instanceof StorageError) showError(i18n.t('Not saved. Free some storage.'));
+  else showError(i18n.t('That did not work. Try again.'));
 }
 
 /** Why a call about the account failed, in the agent's words. */

@@ -1,4 +1,5 @@
 import type { Task } from '@field-agent/contract';
+import { PROOF_LIMITS } from '@field-agent/domain';
 import { gapsInDraft } from '@field-agent/sync';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { type ReactNode, useState } from 'react';
@@ -78,7 +79,7 @@ function Proof({ task }: { task: Task }): ReactNode {
               error={showsGaps && lacks('recipientName') ? t('Required') : undefined}
               autoCapitalize="words"
               autoCorrect={false}
-              maxLength={200}
+              maxLength={PROOF_LIMITS.lineLength}
               defaultValue={earlierName}
               onChangeText={(name) => editor.set('recipientName', name)}
             />

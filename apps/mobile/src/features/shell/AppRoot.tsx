@@ -1,4 +1,4 @@
-import type { Phone } from '@field-agent/sync';
+import { NewerQueueError, type Phone } from '@field-agent/sync';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -46,20 +46,24 @@ function WithPhone({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   const currentLanguage = useReading(language);
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  const [phone, setPhone] = useState<Phone | 'opening' | 'unreadable'>('opening');
+  const [phone, setPhone] = useState<Phone | 'opening' | 'unreadable' | 'newer'>('opening');
   useEffect(() => {
-    const opening = openOnThisDevice().catch(() => 'unreadable' as const);
+    const opening = openOnThisDevice().catch((error) => (error instanceof NewerQueueError ? 'newer' : 'unreadable'));
     void opening.then(setPhone);
-    return () => void opening.then((opened) => opened !== 'unreadable' && opened.close());
+    return () => void opening.then((opened) => typeof opened !== 'string' && opened.close());
   }, []);
 
   if (phone === 'opening' || !(fontsLoaded || fontError)) return null;
-  if (phone === 'unreadable') {
+  if (typeof phone === 'string') {
     return (
       <View style={styles.failure}>
         <Banner
           tone="danger"
-          text={t("This phone's storage could not be read. Your saved work has not been touched.")}
+          text={
+            phone === 'newer'
+              ? t('A newer version of the app saved your work. Update the app to go on.')
+              : t("This phone's storage could not be read. Your saved work has not been touched.")
+          }
         />
         <Button kind="main" label={t('Try again')} onPress={onRetry} />
       </View>

@@ -1,3 +1,4 @@
+import { PROOF_LIMITS } from '@field-agent/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '../../ui/Choices';
@@ -5,7 +6,6 @@ import { Field } from '../../ui/Field';
 import { TextField } from '../../ui/TextField';
 import { declineReasons, reasonLabel } from './reasons';
 
-const LONGEST_REASON = 200;
 const OTHER = Symbol('other');
 
 type Props = { label: string; reasons: string[]; initial?: string; onChange: (reason: string) => void };
@@ -35,7 +35,7 @@ export function ReasonPicker({ label, reasons, initial = '', onChange }: Props):
         <TextField
           label={t('In your own words')}
           autoFocus={ownWords === ''}
-          maxLength={LONGEST_REASON}
+          maxLength={PROOF_LIMITS.lineLength}
           value={ownWords}
           onChangeText={(typed) => {
             setOwnWords(typed);
