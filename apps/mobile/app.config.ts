@@ -1,6 +1,10 @@
 // docs/building-the-app.md lists the settings read here, and says what each permission is for.
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import {
+  withDocumentsLeftOutOfBackups,
+  withOldProguardFileAllowed,
+  withOnlyLocationInBackground,
+} from './config-plugins.ts';
 import prompts from './src/locales/ios-permissions.json' with { type: 'json' };
 
 const { APP_NAME, APP_ID, APP_ALLOW_HTTP, EAS_PROJECT_ID, GOOGLE_SERVICES_JSON, WEB_BASE_URL } = process.env;
@@ -110,8 +114,4 @@ const config: ExpoConfig = {
   experiments: { baseUrl: WEB_BASE_URL },
 };
 
-// expo-task-manager adds background fetch, which the app does not use.
-export default withInfoPlist(config, (plist) => {
-  plist.modResults.UIBackgroundModes = ['location'];
-  return plist;
-});
+export default withOnlyLocationInBackground(withOldProguardFileAllowed(withDocumentsLeftOutOfBackups(config)));
