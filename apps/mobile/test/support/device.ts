@@ -5,6 +5,7 @@ import {
   mkdtempSync,
   readdirSync,
   readFileSync,
+  realpathSync,
   renameSync,
   rmSync,
   statSync,
@@ -61,11 +62,23 @@ export const network = {
   },
 };
 
+const openDatabases = new Set();
+
 export const sqlite = {
+  async deleteDatabaseAsync(name) {
+    const file = realpathSync(join(device.folder, name));
+    if (openDatabases.has(file)) throw new Error('Unable to delete a database that is open');
+    for (const suffix of ['', '-wal', '-shm']) rmSync(file + suffix, { force: true });
+  },
   async openDatabaseAsync(name) {
     await device.diskReady;
     const database = new DatabaseSync(join(device.folder, name));
+    openDatabases.add(database.location());
     return {
+      async closeAsync() {
+        openDatabases.delete(database.location());
+        database.close();
+      },
       execAsync: async (sql) => database.exec(sql),
       runAsync: async (sql, values) => database.prepare(sql).run(...values),
       getAllAsync: async (sql, values) => database.prepare(sql).all(...values),
