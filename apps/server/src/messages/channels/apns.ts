@@ -13,9 +13,17 @@ type Reply = { status: number; reason?: string; timestamp?: number };
 const HINTS: Record<string, string> = {
   BadDeviceToken:
     '. Development builds need APNS_URL=https://api.sandbox.push.apple.com, and store builds must not have it',
+  BadEnvironmentKeyInToken: '. The key in APNS_KEY_FILE was made for the other of sandbox and production',
   DeviceTokenNotForTopic: ". APNS_BUNDLE_ID is not this app's",
   InvalidProviderToken: '. Check APNS_KEY_FILE, APNS_KEY_ID and APNS_TEAM_ID',
 };
+
+function connectTo(url: string): ClientHttp2Session {
+  // Routers forget a connection that is idle for a few minutes, and the next request would ring a timeout late.
+  const session = connect(url, (_, socket) => socket.setKeepAlive(true, MINUTE));
+  // A connection's error also reaches each of its requests.
+  return session.on('error', () => {});
+}
 
 export function apnsSender(
   { keyFile, keyId, teamId, bundleId, url }: NonNullable<Config['apns']>,
@@ -32,8 +40,7 @@ export function apnsSender(
   let session: ClientHttp2Session | undefined;
 
   async function post(headers: OutgoingHttpHeaders, body: object): Promise<Reply> {
-    // A connection's error also reaches each of its requests.
-    if (!session || session.closed || session.destroyed) session = connect(url).on('error', () => {});
+    if (!session || session.closed || session.destroyed) session = connectTo(url);
     const used = session;
     const signal = AbortSignal.timeout(VENDOR_TIMEOUT);
     try {
