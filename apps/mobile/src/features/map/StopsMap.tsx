@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, useColours } from '../../ui/theme';
+import { Grid } from './Grid';
 import { composeScene, pinsOf } from './scene';
 import { Sketch } from './Sketch';
 import { Streets } from './Streets';
@@ -29,6 +30,7 @@ export function StopsMap({ stops, numbered = false, height = 200 }: Props): Reac
     >
       {width > 0 && (
         <>
+          <Grid square={scene.square} size={{ width, height }} />
           <Streets centre={scene.centre} zoom={scene.zoom} />
           <Sketch scene={scene} label={t('Map of the stops')} />
         </>

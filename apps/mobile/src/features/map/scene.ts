@@ -10,6 +10,8 @@ export type Scene = {
   line: Route['geometry'] | undefined;
   centre: Coordinates;
   zoom: number;
+  /** A round distance, and its length on screen. */
+  square: { metres: number; side: number };
   toScreen(at: Coordinates): { x: number; y: number };
 };
 
@@ -17,6 +19,8 @@ export type Scene = {
 const WORLD = 512;
 const CLOSEST_ZOOM = 15.5;
 const MARGIN = 48;
+const EQUATOR_METRES = 40_075_017;
+const SMALLEST_SQUARE = 32;
 const RADIANS = Math.PI / 180;
 
 // Web Mercator, with the world as a unit square.
@@ -29,6 +33,14 @@ function fit(values: number[], room: number): { middle: number; scale: number } 
   return { middle: (least + most) / 2, scale: Math.max(room - 2 * MARGIN, 1) / (most - least) };
 }
 
+function squareAt(lat: number, scale: number): Scene['square'] {
+  const metresPerPoint = (EQUATOR_METRES * Math.cos(lat * RADIANS)) / scale;
+  const least = SMALLEST_SQUARE * metresPerPoint;
+  const decade = 10 ** Math.floor(Math.log10(least));
+  const metres = decade * ([1, 2, 5].find((step) => step * decade >= least) ?? 10);
+  return { metres, side: metres / metresPerPoint };
+}
+
 export function composeScene(pins: MapPin[], line: Scene['line'], { width, height }: Size): Scene {
   const all = [...pins.map((pin) => pin.at), ...(line?.coordinates ?? [])];
   const [xs, ys] = [all.map(([lng]) => toX(lng)), all.map(([, lat]) => toY(lat))];
@@ -39,6 +51,7 @@ export function composeScene(pins: MapPin[], line: Scene['line'], { width, heigh
     line,
     centre: [across.middle * 360, toLat(down.middle)],
     zoom: Math.log2(scale / WORLD),
+    square: squareAt(toLat(down.middle), scale),
     toScreen: ([lng, lat]) => ({
       x: width / 2 + (toX(lng) - across.middle) * scale,
       y: height / 2 + (toY(lat) - down.middle) * scale,
