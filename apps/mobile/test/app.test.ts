@@ -172,7 +172,14 @@ test('Offline sync: a proof survives the app being killed under the camera, and 
   rmSync(join(device.folder, 'cache'), { recursive: true });
   // Only Android hands over the photo that was being taken.
   const photos = Platform.select({ android: 2, ios: 1 });
-  if (Platform.OS === 'android') imagePicker.getPendingResultAsync.mockImplementationOnce(takePhoto);
+  if (Platform.OS === 'android') {
+    // With its process kept, the picker stays stuck until the app reloads.
+    const reload = (globalThis.expo.reloadAppAsync = jest.fn());
+    await openApp();
+    await waitFor(() => expect(reload).toHaveBeenCalled());
+    await killApp();
+    imagePicker.getPendingResultAsync.mockImplementationOnce(takePhoto);
+  }
   await openApp();
   await screen.findByLabelText(`Remove photo ${photos}`);
 

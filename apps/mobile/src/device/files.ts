@@ -38,6 +38,8 @@ export const files: DeviceFiles = {
       fieldName: 'file',
       mimeType: name.endsWith('.png') ? 'image/png' : 'image/jpeg',
       headers: { authorization: `Bearer ${token}` },
+      // iOS puts off a background session's transfers that begin with the screen off, until they time out here.
+      sessionType: 'foreground',
       onProgress,
       signal,
     });

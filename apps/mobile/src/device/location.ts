@@ -1,13 +1,10 @@
-import { type Point, SECOND } from '@field-agent/domain';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { i18n } from '../i18n';
+import { type Fix, FIX_EVERY } from './fix';
 import { createPermission, type Permission, type PermissionState, stateOf } from './permission';
 
-export type Fix = { point: Point; at: number };
-
 const TRACKING_TASK = 'duty-position';
-const FIX_EVERY = 20 * SECOND;
 
 async function withServices(response: Location.LocationPermissionResponse): Promise<PermissionState> {
   // A position that is kilometres off would mislead dispatch and the customer.

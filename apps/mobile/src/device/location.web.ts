@@ -1,8 +1,7 @@
 import { SECOND } from '@field-agent/domain';
+import { type Fix, FIX_EVERY } from './fix';
 import type * as Native from './location';
 import { createPermission, type PermissionState } from './permission';
-
-const FIX_EVERY = 20 * SECOND;
 
 // Safari goes on saying `prompt` after the agent has answered.
 let answered: PermissionState = 'undetermined';
@@ -25,11 +24,11 @@ export const locationPermission: typeof Native.locationPermission = createPermis
   },
 });
 
-function toFix({ coords }: GeolocationPosition): Native.Fix {
+function toFix({ coords }: GeolocationPosition): Fix {
   return { point: { lat: coords.latitude, lng: coords.longitude }, at: Date.now() };
 }
 
-function watch(onFix: (fix: Native.Fix) => void, options: PositionOptions): () => void {
+function watch(onFix: (fix: Fix) => void, options: PositionOptions): () => void {
   const id = navigator.geolocation.watchPosition(
     (position) => onFix(toFix(position)),
     () => void locationPermission.check(),
@@ -40,7 +39,7 @@ function watch(onFix: (fix: Native.Fix) => void, options: PositionOptions): () =
 
 export const watchRoughly: typeof Native.watchRoughly = (onFix) => watch(onFix, { maximumAge: FIX_EVERY });
 
-let report = (_fix: Native.Fix): void => {};
+let report = (_fix: Fix): void => {};
 let stop = (): void => {};
 
 export const onTrackedFix: typeof Native.onTrackedFix = (listener) => {
@@ -51,7 +50,7 @@ export const onTrackedFix: typeof Native.onTrackedFix = (listener) => {
 export const startTracking: typeof Native.startTracking = async () => {
   stop();
   const options = { enableHighAccuracy: true, maximumAge: FIX_EVERY };
-  let last: Native.Fix | undefined;
+  let last: Fix | undefined;
   const stopWatching = watch((fix) => report((last = fix)), options);
   // A watch is silent for as long as the phone stands still.
   const repeating = setInterval(() => last && !document.hidden && report({ ...last, at: Date.now() }), FIX_EVERY);

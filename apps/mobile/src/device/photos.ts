@@ -1,10 +1,12 @@
 import { JPEG_QUALITIES, PROOF_LIMITS } from '@field-agent/domain';
+import { i18n } from '../i18n';
 import { compress } from './compress';
 import { files } from './files';
 import { newId } from './ids';
 import { type PhotoSource, pickImages, takeOrphanedImages } from './picker';
 import { preferences } from './preferences';
 import { discardTemporary } from './temporary';
+import { toast } from './toast';
 
 export type Picked = { kind: 'picked'; names: string[] } | { kind: 'camera_denied' };
 
@@ -35,15 +37,15 @@ export async function recoverPhotos(most: number): Promise<string[]> {
   return keepPhotos(await takeOrphanedImages(), most);
 }
 
-/** One by one, because a decoded photo takes some 50 MB. */
+/** One by one, because a decoded photo takes some 50 MB. One that fails does not cost the others. */
 async function keepPhotos(images: string[], most: number): Promise<string[]> {
-  const names = [];
-  try {
-    for (const image of images.slice(0, most)) names.push(await keepPhoto(image));
-  } finally {
-    // They hold the customer's door and its position, and would outlive the proof.
-    images.forEach(discardTemporary);
-  }
+  const wanted = images.slice(0, most);
+  const names: string[] = [];
+  for (const image of wanted) await keepPhoto(image).then((name) => names.push(name), console.warn);
+  // They hold the customer's door and its position, and would outlive the proof.
+  images.forEach(discardTemporary);
+  const number = wanted.length - names.length;
+  if (number > 0) toast('error', i18n.t('Photos that could not be added: {{number}}', { number }));
   return names;
 }
 

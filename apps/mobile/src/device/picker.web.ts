@@ -19,5 +19,7 @@ export const pickImages: typeof Native.pickImages = async (source, most) => {
   return [...(input.files ?? [])].map((file) => URL.createObjectURL(file));
 };
 
+export const reloadIfPickerIsStuck: typeof Native.reloadIfPickerIsStuck = async () => false;
+
 /** A page that is reloaded loses its file input. */
 export const takeOrphanedImages: typeof Native.takeOrphanedImages = async () => [];

@@ -1,6 +1,7 @@
 import { distanceMetres, MINUTE, type Point } from '@field-agent/domain';
 import { useEffect } from 'react';
-import { type Fix, locationPermission, watchRoughly } from './location';
+import type { Fix } from './fix';
+import { locationPermission, watchRoughly } from './location';
 import { createReading, useReading } from './reading';
 
 /** A smaller move would redraw and re-sort lists without changing what they say. */

@@ -4,11 +4,11 @@ import { toast } from '../device/toast';
 import { i18n } from '../i18n';
 
 export function showDone(title: string): void {
-  toast({ title, preset: 'done', haptic: 'success' });
+  toast('done', title);
 }
 
 export function showError(title: string): void {
-  toast({ title, preset: 'error', haptic: 'error' });
+  toast('error', title);
 }
 
 export function reportError(error: unknown): void {

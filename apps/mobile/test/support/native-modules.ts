@@ -8,7 +8,7 @@ import { resetServices } from './services';
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 // jest-expo poses as Expo Go.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('burnt', () => ({ toast: jest.fn(), alert: jest.fn() }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
 jest.mock('expo-sqlite', () => require('./device').sqlite);
 jest.mock('expo-secure-store', () => require('./device').secureStore);

@@ -1,10 +1,11 @@
 import { distanceMetres, isUnderWay, MINUTE, type Point, SECOND } from '@field-agent/domain';
 import type { View } from '@field-agent/sync';
+import { FIX_EVERY } from '../../device/fix';
 
 export type Report = { point: Point; at: number; lost?: boolean };
 
 /** Every second fix. A report takes the place of the socket's heartbeat, so it adds only its coordinates. */
-const MOVING = { metres: 50, every: 35 * SECOND };
+const MOVING = { metres: 50, every: 2 * FIX_EVERY - 5 * SECOND };
 const STANDING_EVERY = 4 * MINUTE;
 
 /** The position leaves the phone only while the agent is available or has a task under way. */

@@ -2,8 +2,9 @@ import { SECOND } from '@field-agent/domain';
 import type { Phone } from '@field-agent/sync';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { type Fix, FIX_EVERY } from '../../device/fix';
 import { useInForeground } from '../../device/foreground';
-import { type Fix, locationPermission, startTracking, stopTracking } from '../../device/location';
+import { locationPermission, startTracking, stopTracking } from '../../device/location';
 import { noteFix } from '../../device/position';
 import { createReading, type Reading, useReading } from '../../device/reading';
 import { usePhone, useView } from '../../phone/context';
@@ -11,7 +12,7 @@ import { openOnThisDevice } from '../../phone/open';
 import { isDue, isOnDuty, type Report } from './position-reports';
 
 /** Longer than the time between two fixes, so that their tasks overlap. */
-const LONGEST_WAIT_FOR_QUEUE = 25 * SECOND;
+const LONGEST_WAIT_FOR_QUEUE = FIX_EVERY + 5 * SECOND;
 
 export const sharingPosition: Reading<boolean> = createReading(false);
 

@@ -3,10 +3,12 @@ import type { Phone } from '@field-agent/sync';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { recoverPhotos, takeInterruptedPurpose } from '../../device/photos';
+import { reloadIfPickerIsStuck } from '../../device/picker';
 import { usePhone } from '../../phone/context';
 import { reportError } from '../../phone/errors';
 
 async function returnToDraft(phone: Phone): Promise<void> {
+  if (await reloadIfPickerIsStuck()) return;
   const purpose = takeInterruptedPurpose();
   if (!purpose || !phone.view.task(purpose.assignmentId)) return;
   const { assignmentId, path } = purpose;
