@@ -1,4 +1,13 @@
-import { canFail, isOpen, nextStatus, SECOND, sharesStop, takesProof, type TaskStatus } from '@field-agent/domain';
+import {
+  canFail,
+  isOpen,
+  isRequest,
+  nextStatus,
+  SECOND,
+  sharesStop,
+  takesProof,
+  type TaskStatus,
+} from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { type App, Device } from './device.ts';
 import { chatOnTheRoad, meetDemands } from './doorstep.ts';
@@ -125,8 +134,4 @@ export class Rider {
     );
     this.#shownPictures.set(assignmentId, [...(this.#shownPictures.get(assignmentId) ?? []), name]);
   }
-}
-
-function isRequest({ kind, status }: ShownTask): boolean {
-  return kind === 'on_demand' && status === 'assigned';
 }

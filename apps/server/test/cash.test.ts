@@ -125,3 +125,29 @@ test("an order's cash comes from any of its rows, and is never a guess", async (
     { row: 7, column: 'Financial status' },
   ]);
 });
+
+test('cash that arrives after the task was handed on or tried again is not asked for twice', async () => {
+  const { office, atDoor, complete, givenAgent, officeTask, passTime } = await givenRound();
+  const [handedOn, retried, repriced] = [await atDoor('10'), await atDoor('10'), await atDoor('10')];
+  const next = await givenAgent();
+  const handover = { address: '1 Example Street' };
+  await succeeded(office.post(`/office/tasks/${handedOn.id}/assign`, { agentId: next.id, handover }));
+  async function tryAgain({ id }, changes) {
+    await succeeded(office.post(`/office/tasks/${id}/cancel`));
+    return succeeded(office.post(`/office/tasks/${id}/retry`, changes));
+  }
+  const third = await tryAgain(await tryAgain(retried, {}), { agentId: next.id });
+  const lowered = await tryAgain(repriced, { cashToCollect: '5' });
+
+  for (const task of [handedOn, retried, repriced])
+    await complete(task, { amount: '4', reason: 'No change' }, { follows: null });
+  await passTime(1);
+
+  for (const { id } of [handedOn, third]) {
+    expect((await next.get(`/tasks/${id}`)).body).toMatchObject({
+      cashToCollect: '6.00',
+      edits: [{ field: 'cashToCollect', from: '10.00', to: '6.00' }],
+    });
+  }
+  expect((await officeTask(lowered)).cashToCollect).toBe('5.00');
+});

@@ -78,3 +78,13 @@ test("a task's messages and barcodes are withheld with its customer, and its bar
   await succeeded(office.post('/office/erasures', { taskIds: [task.id] }));
   expect(JSON.stringify(await succeeded(office.get(`/office/tasks/${task.id}`)))).not.toContain('SECRET');
 });
+
+test('repeating a message does not bring back its withheld text', async () => {
+  const { agent, givenTask } = await givenChat();
+  const task = await givenTask({ agent });
+  const write = () => succeeded(agent.post('/chat', { text: 'Door code 42?', taskId: task.id, actionId: 'once' }));
+  await write();
+  await succeeded(agent.step(task, 'declined'));
+
+  expect(await write()).toMatchObject({ text: '', receipt: { outcome: 'applied' } });
+});

@@ -105,6 +105,19 @@ test('an open question is a 422 that names its answer, and corrected columns are
   expect((await send(['DATE,where to', '2037-05-01,D'])).tasks).toMatchObject([{ customerAddress: 'D' }]);
 });
 
+test('a column that is dropped, or loses its field to another, stays unread in the next sheet too', async () => {
+  const { send } = await givenOffice();
+  const task = { customerAddress: '1 Example Street', customerPhone: '', dispatchNotes: 'Ring', fee: '0.00' };
+
+  const first = await send(['Address,Door,Phone,Fee,Notes', 'Head office,1 Example Street,ask Sam,9,Ring'], {
+    columns: 'B:address,C:ignore,D:ignore',
+  });
+  const next = await send(['Fee,Notes,Phone,Door,Address', '9,Ring,ask Pat,2 Example Street,Head office']);
+
+  expect(first.columns.map(({ field }) => field)).toEqual(['ignore', 'address', 'ignore', 'ignore', 'notes']);
+  expect([...first.tasks, ...next.tasks]).toMatchObject([task, { ...task, customerAddress: '2 Example Street' }]);
+});
+
 test('an import looks each address up once, lists the misses, and shows its progress meanwhile', async () => {
   const places = {
     Found: [nominatimPlace(52.5, 13.4)],

@@ -1,8 +1,8 @@
 import { DAY, MINUTE } from '@field-agent/domain';
 import { expect, test } from 'vitest';
 import { countUse, networkOf } from '../src/accounts/limits.ts';
-import { givenServerWithChannels, refusal, times } from './support/accounts.ts';
-import { PASSWORD, succeeded } from './support/fleet.ts';
+import { givenServerWithChannels, givenStaff, refusal, times } from './support/accounts.ts';
+import { callerAt, PASSWORD, succeeded } from './support/fleet.ts';
 import { givenServer } from './support/server.ts';
 
 const tally = (replies) =>
@@ -30,6 +30,29 @@ test('guessing a password is stopped across restarts, and the agent is not locke
   expect((await agent.get('/sync')).status).toBe(200);
   await passTime(15 * MINUTE);
   expect((await logIn(guesser, PASSWORD)).status).toBe(200);
+});
+
+test.for([
+  ['/auth/login', (server) => server.givenAgent()],
+  ['/office/login', (server) => givenStaff(server, 'owner')],
+])('a stranger on the same network cannot keep a known device from %s', async ([path, givenAccount]) => {
+  const server = await givenServer();
+  const { url, stranger, givenAgent } = server;
+  const [{ email }, other] = [await givenAccount(server), await givenAgent()];
+  const logIn = (caller, password) => caller.post(path, { identifier: email, password });
+  const cookieOf = ({ headers }) => headers.get('set-cookie').split(';')[0];
+  const withCookie = (reply) => callerAt(url, undefined, undefined, { cookie: `theme=dark; ${cookieOf(reply)}` });
+  const first = await logIn(stranger, PASSWORD);
+  const othersDevice = withCookie(await stranger.post('/auth/login', { identifier: other.email, password: PASSWORD }));
+
+  await times(10, (index) => logIn(stranger, `guess-${index}`));
+  await givenUses(server, 1000, 'wrongGuessesFromNetwork', '127.0.0.1');
+
+  expect((await logIn(othersDevice, PASSWORD)).status).toBe(429);
+  expect((await logIn(withCookie(first), PASSWORD)).status).toBe(200);
+  expect(tally(await times(12, (index) => logIn(withCookie(first), `guess-${index}`)))).toEqual({ 401: 10, 429: 2 });
+  expect((await callerAt(url, cookieOf(first).split('=')[1]).post('/auth/logout')).status).toBe(401);
+  expect(JSON.stringify(first.body)).not.toContain(cookieOf(first).split('=')[1]);
 });
 
 test('a forwarded address counts only from a trusted proxy', async () => {

@@ -92,3 +92,15 @@ test('after pickup, a reassignment needs a handover point, which becomes the new
     pickupLat: null,
   });
 });
+
+test('a task may bring its own service code, which no other task then gets', async () => {
+  const { office, givenTask } = await givenServer();
+  const own = await givenTask({ serviceCode: ' SRV-10002 ', externalId: 'order-1' });
+  const others = [await givenTask(), await givenTask(), await givenTask({ serviceCode: 'rx/7' })];
+  const again = (fields) => office.post('/office/tasks', { ...SAMPLE_TASK, serviceCode: 'SRV-10002', ...fields });
+
+  expect([own, ...others].map((task) => task.serviceCode)).toEqual(['SRV-10002', 'SRV-10001', 'SRV-10003', 'rx/7']);
+  expect(await again({ externalId: 'order-1' })).toMatchObject({ status: 200, body: { id: own.id } });
+  expect(await again()).toMatchObject({ status: 409, body: { code: 'service_code_taken' } });
+  expect((await office.get('/office/erasures/matches?customer=rx/7')).body.tasks).toHaveLength(1);
+});

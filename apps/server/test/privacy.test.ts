@@ -1,6 +1,6 @@
-import { DAY } from '@field-agent/domain';
-import { expect, test } from 'vitest';
-import { SAMPLE_TASK, sampleImage } from './support/fleet.ts';
+import { DAY, MINUTE } from '@field-agent/domain';
+import { expect, test, vi } from 'vitest';
+import { SAMPLE_TASK, sampleImage, succeeded } from './support/fleet.ts';
 import { givenServer } from './support/server.ts';
 
 async function everythingStored({ db }) {
@@ -92,4 +92,34 @@ test('nothing is erased by age until a period is set, and a photo that a newer t
   expect([(await office.get(`/uploads/${shared}`)).status, (await office.get(`/uploads/${own}`)).status]).toEqual([
     200, 404,
   ]);
+});
+
+test("an address keeps its pin until its last task is erased, and a merchant's keeps it for good", async () => {
+  const { office, givenTask } = await givenServer();
+  await office.put('/office/address-pins', { address: '22 Example Street, Berlin', lat: 52.51, lng: 13.43 });
+  await office.post('/office/merchants', { name: 'Sample Shop', address: '3 Sample Square', lat: 52.5, lng: 13.4 });
+  const [old, toShop] = [await givenTask(), await givenTask({ customerAddress: '3 Sample Square' })];
+  const current = await givenTask({ customerName: 'Sample Neighbour', customerAddress: '22 example street berlin' });
+  async function pinsAfterErasing(...tasks) {
+    for (const { id } of tasks) await office.post(`/office/tasks/${id}/cancel`);
+    await succeeded(office.post('/office/erasures', { taskIds: tasks.map(({ id }) => id) }));
+    return (await office.get('/office/address-pins')).body.pins.map(({ address }) => address);
+  }
+
+  expect(await pinsAfterErasing(old, toShop)).toEqual(['22 Example Street, Berlin', '3 Sample Square']);
+  expect(await pinsAfterErasing(current)).toEqual(['3 Sample Square']);
+});
+
+test("a deleted agent's picture leaves the storage even if the first try fails", async () => {
+  const { givenAgent, services, passTime } = await givenServer();
+  const agent = await givenAgent();
+  const photoKey = await agent.upload();
+  await succeeded(agent.patch('/me', { photoKey }));
+  vi.spyOn(services().files, 'remove').mockRejectedValueOnce(new Error('The storage is down'));
+
+  await succeeded(agent.delete('/me'));
+  await passTime(0);
+  await passTime(MINUTE);
+
+  await expect(services().files.get(photoKey)).rejects.toMatchObject({ code: 'ENOENT' });
 });

@@ -333,3 +333,19 @@ test('a message from dispatch is pushed without its text', async () => {
     body: { kind: 'chat', agentId: agent.id },
   });
 });
+
+test('an agent is told once that missed requests have set them unavailable', async () => {
+  const { vendor, server, agent, request } = await givenPhone(givenApns);
+  for (let count = 0; count < 4; count++) {
+    await request();
+    await vendor.next();
+  }
+
+  await server.passTime(MINUTE);
+
+  expect((await vendor.next()).payload).toMatchObject({
+    aps: { alert: { title: 'You are now unavailable' } },
+    body: { kind: 'unavailable', agentId: agent.id },
+  });
+  expect(vendor.received).toHaveLength(5);
+});

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import writeXlsx from 'write-excel-file/node';
 import { readSheet } from '../src/imports/sheet/read-sheet.ts';
 
-const BERLIN = { timeZone: 'Europe/Berlin', region: 'DE', currency: 'EUR', taskTemplates: [] };
+const BERLIN = { timeZone: 'Europe/Berlin', region: 'DE', currency: 'EUR', taskTemplates: [], teams: [] };
 
 async function read(file, { options = {}, limits, merchants = [], ...settings } = {}) {
   const { summary, nextOrders } = await readSheet({
@@ -115,6 +115,7 @@ describe('a sheet as people save it', () => {
 describe('values', () => {
   test.each([
     ['2027-03-02', '03-01T23:00', '03-02T22:59'],
+    ['०२.०३.२०२७', '03-01T23:00', '03-02T22:59'],
     ['2.3.27', '03-01T23:00', '03-02T22:59'],
     ['Tue, March 2, 2027 2:30 PM', '03-02T13:30'],
     ['2. März 2027 9.30 Uhr', '03-02T08:30'],
@@ -177,6 +178,21 @@ describe('values', () => {
     expect(await firstFee([], { region: 'KW', currency: 'KWD' })).toBe('1.500');
     expect(await firstFee(['2.25', '2,25'])).toBe('decimalMark');
     expect(await firstFee(['2.25', '2,25'], { options: { decimalMark: 'point' } })).toBe('1.50');
+  });
+
+  test.for([
+    [['7.500'], 'TN', 'TND', '7.500'],
+    [['7,500'], 'TN', 'TND', '7.500'],
+    [['7.500'], 'LY', 'LYD', '7.500'],
+    [['7.500 TND'], 'DE', 'EUR', '7.500'],
+    [['5,000'], 'IQ', 'IQD', '5000.000'],
+    [['7,500'], 'KW', 'KWD', 'decimalMark'],
+    [['7.500', '2,5'], 'TN', 'TND', 'decimalMark'],
+    [['7.500', '8,500'], 'TN', 'TND', 'decimalMark'],
+    [['7.500 TND', '1.500'], 'DE', 'EUR', 'decimalMark'],
+  ])('three decimals are never taken for thousands: %j in %s', async ([fees, region, currency, expected]) => {
+    const { tasks, questions } = await readColumn('Fee', fees, { region, currency });
+    expect(questions[0]?.field ?? tasks[0].fee).toBe(expected);
   });
 
   test("a phone number follows its row's country, then the region", async () => {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { givenStaff, passwordIn, refusal, times } from './support/accounts.ts';
 import { callerAt, PASSWORD, SAMPLE_TASK, succeeded } from './support/fleet.ts';
 import { runCommand } from './support/process.ts';
@@ -75,6 +75,25 @@ test('the audit log says who changed what, and nothing about a customer', async 
     next: null,
     entries: [...entries, { action: 'POST /auth/password' }, { action: 'POST /office/login' }],
   });
+});
+
+test('no change is made without its audit entry, and one that breaks off keeps it', async () => {
+  const { office, services } = await givenServer();
+  const { db, settings } = services();
+  const renameTable = (from, to) => db.query.schema.alterTable(from).renameTo(to).execute();
+
+  await renameTable('audit', 'away');
+  expect((await office.post('/office/tasks', SAMPLE_TASK)).status).toBe(500);
+  await renameTable('away', 'audit');
+  expect((await office.get('/office/tasks')).body.tasks).toEqual([]);
+
+  await succeeded(office.patch('/office/settings', { offerSeconds: 30 }));
+  vi.spyOn(settings, 'reload').mockRejectedValue(new Error('Cut off after the commit'));
+  expect((await office.patch('/office/settings', { offerSeconds: 45 })).status).toBe(500);
+  expect((await office.get('/office/audit')).body.entries).toMatchObject([
+    { fields: ['offerSeconds: 45'], finished: false },
+    { fields: ['offerSeconds: 30'], finished: true },
+  ]);
 });
 
 test('an owner who has lost their password gets back in from the command line', async () => {

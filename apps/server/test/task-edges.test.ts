@@ -108,3 +108,19 @@ test('the map shows an unavailable agent only once they have set out', async () 
   await agent.step(task, 'started');
   expect((await office.get('/office/board/positions')).body.positions).toHaveLength(1);
 });
+
+test('a completion that was turned away waits for no decision once it is redone and paid', async () => {
+  const { office, givenAgent, givenTask } = await givenServer();
+  const [agent, earlier] = [await givenAgent(), await givenAgent()];
+  const task = await givenTask({ agent: earlier, status: 'accepted' });
+  await office.post(`/office/tasks/${task.id}/assign`, { agentId: agent.id });
+  await earlier.step(task, 'started', { follows: null });
+  await agent.workUntil(task, 'delivered');
+  await agent.step(task, 'successful', { follows: null, proof: { notes: 'No photo' } });
+  const waiting = async () => (await office.get('/office/late-evidence')).body.lateEvidence.map((each) => each.agentId);
+  expect(await waiting()).toEqual([earlier.id, agent.id]);
+
+  await agent.workUntil(task, 'successful');
+
+  expect(await waiting()).toEqual([earlier.id]);
+});

@@ -1,3 +1,4 @@
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { Agent, TemplateAnswers } from './agents.ts';
 import { AGENT, type Endpoints, OFFICE } from './endpoint.ts';
@@ -29,7 +30,7 @@ export type AgentLogin = Static<typeof AgentLogin>;
 const Staff = Type.Object({ id: Type.String(), name: Type.String(), role: OneOf(OFFICE) });
 export type Staff = Static<typeof Staff>;
 
-const Identifier = Text(254, 'An email address or a mobile number.');
+const Identifier = Text(TEXT_LIMITS.email, 'An email address or a mobile number.');
 const Code = Text(40, 'Works once. Spaces are ignored.');
 
 export const accountEndpoints = {

@@ -1,4 +1,4 @@
-import { LANGUAGES, VEHICLE_TYPES } from '@field-agent/domain';
+import { LANGUAGES, TEXT_LIMITS, VEHICLE_TYPES } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { AGENT, type Endpoints, OFFICE, OWNER } from './endpoint.ts';
 import {
@@ -8,6 +8,7 @@ import {
   Input,
   Latitude,
   Longitude,
+  Maybe,
   Name,
   Nullable,
   OneOf,
@@ -21,7 +22,7 @@ import { ActionId, Receipt } from './tasks.ts';
 
 export const TemplateAnswers = Type.Unsafe<Record<string, string>>({
   type: 'object',
-  additionalProperties: Text(1000),
+  additionalProperties: Text(TEXT_LIMITS.note),
   maxProperties: 50,
   description: "By field key. A photo field's answer is an upload key.",
 });
@@ -47,6 +48,7 @@ export const Agent = Type.Object({
   lastLat: Nullable(Type.Number()),
   lastLng: Nullable(Type.Number()),
   lastPositionAt: Nullable(Time),
+  pushToken: Nullable(Type.String({ description: 'The latest from `PUT /me/push-token`.' })),
   templateId: Nullable(Type.String()),
   templateAnswers: TemplateAnswers,
   createdAt: Time,
@@ -59,8 +61,8 @@ const ProfileEdit = Type.Partial(
     name: Name,
     photoKey: Nullable(UploadKey),
     vehicleType: OneOf(VEHICLE_TYPES),
-    vehiclePlate: Text(40),
-    vehicleColour: Text(40),
+    vehiclePlate: Text(TEXT_LIMITS.short),
+    vehicleColour: Text(TEXT_LIMITS.short),
     templateAnswers: TemplateAnswers,
   }),
 );
@@ -78,6 +80,37 @@ const AGENT_GROUPS = ['pending', 'invited', 'active', 'deactivated'] as const;
 export type AgentGroup = (typeof AGENT_GROUPS)[number];
 
 const Addresses = { email: Type.Optional(Nullable(Email)), phone: Type.Optional(Nullable(Phone)) };
+const SERVERS_OWN = [
+  'id',
+  'authUserId',
+  'state',
+  'mustChangePassword',
+  'inviteExpiresAt',
+  'unavailableReason',
+  'lastLat',
+  'lastLng',
+  'lastPositionAt',
+  'pushToken',
+  'templateId',
+  'createdAt',
+  'version',
+] as const;
+
+/** Every field of an agent, so that one that was read can be edited and sent back whole. */
+const AgentEdit = Input({
+  ...Type.Partial(Type.Pick(Agent, SERVERS_OWN)).properties,
+  ...ProfileEdit.properties,
+  ...Addresses,
+  photoUrl: Maybe(Text(TEXT_LIMITS.line, '`/uploads/` and a key. A `photoKey` goes before it.')),
+  available: Type.Optional(Type.Boolean()),
+  shiftEndsAt: Maybe(Time),
+  timeZone: Type.Optional(TimeZone),
+  language: Type.Optional(OneOf(LANGUAGES)),
+});
+export type AgentEdit = Static<typeof AgentEdit>;
+
+const SENT_BACK_WHOLE = 'Send the fields that change, or the whole agent as you read it.';
+
 const InvitedAgent = Type.Object({ ...Agent.properties, invite: Invite });
 export type InvitedAgent = Static<typeof InvitedAgent>;
 
@@ -88,22 +121,15 @@ export const agentEndpoints = {
     description: 'The profile is erased. Tasks, fees and dates stay for the books.',
     access: AGENT,
     reply: Agent,
-    problems: ['task_under_way'],
+    problems: ['task_under_way', 'cash_held'],
   },
   'PATCH /me': {
     summary: 'Change the profile or availability',
-    description: 'With an `actionId`, a repeat changes nothing, so it cannot undo a later edit.',
+    description: `${SENT_BACK_WHOLE} The email address and number change at \`POST /me/identifier\`. With an \`actionId\`, a repeat changes nothing, so it cannot undo a later edit.`,
     access: AGENT,
-    body: Input({
-      ...ProfileEdit.properties,
-      available: Type.Optional(Type.Boolean()),
-      shiftEndsAt: Type.Optional(Nullable(Time)),
-      timeZone: Type.Optional(TimeZone),
-      language: Type.Optional(OneOf(LANGUAGES)),
-      actionId: Type.Optional(ActionId),
-    }),
+    body: Input({ ...AgentEdit.properties, actionId: Type.Optional(ActionId) }),
     reply: Type.Object({ ...Agent.properties, receipt: Type.Optional(Receipt) }),
-    problems: ['action_id_reused'],
+    problems: ['action_id_reused', 'upload_missing'],
   },
   'PUT /me/position': {
     summary: 'Report where the agent is',
@@ -121,7 +147,7 @@ export const agentEndpoints = {
     description: 'Those who wait for approval come first, then the others by name.',
     access: OFFICE,
     query: Input({
-      text: Type.Optional(Text(200, 'Parts of a name, an email address, a number or a plate.')),
+      text: Type.Optional(Text(TEXT_LIMITS.line, 'Parts of a name, an email address, a number or a plate.')),
       group: Type.Optional(OneOf(AGENT_GROUPS, 'Without it, all but the deactivated.')),
       page: Type.Optional(Type.Integer({ minimum: 1, maximum: 100_000 })),
     }),
@@ -155,12 +181,12 @@ export const agentEndpoints = {
   },
   'PATCH /office/agents/{id}': {
     summary: 'Edit an agent',
-    description: "A changed address voids the codes and the invite's password that went to the old one.",
+    description: `${SENT_BACK_WHOLE} Only the agent changes their availability, time zone and language. A changed address voids the codes and the invite's password that went to the old one.`,
     access: OFFICE,
     params: ById,
-    body: Input({ ...ProfileEdit.properties, ...Addresses, shiftEndsAt: Type.Optional(Nullable(Time)) }),
+    body: AgentEdit,
     reply: Agent,
-    problems: ['account_exists'],
+    problems: ['account_exists', 'upload_missing'],
   },
   'DELETE /office/agents/{id}': {
     summary: "Delete an agent's account",
@@ -168,7 +194,7 @@ export const agentEndpoints = {
     access: OWNER,
     params: ById,
     reply: Agent,
-    problems: ['task_under_way'],
+    problems: ['task_under_way', 'cash_held'],
   },
   'POST /office/agents/{id}/invite': {
     summary: 'Invite an agent again',

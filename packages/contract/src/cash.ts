@@ -1,3 +1,4 @@
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE } from './endpoint.ts';
 import { Amount, ById, Currency, Input, Maybe, Next, Nullable, OneOf, Paging, Text, Time } from './fields.ts';
@@ -52,7 +53,7 @@ export const cashEndpoints = {
     body: Input({
       amount: Amount,
       currency: Type.Optional(Currency),
-      note: Maybe(Text(200)),
+      note: Maybe(Text(TEXT_LIMITS.line)),
       actionId: Type.Optional(ActionId),
     }),
     reply: CashEntry,

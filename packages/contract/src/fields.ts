@@ -1,3 +1,4 @@
+import { TEXT_LIMITS } from '@field-agent/domain';
 import {
   type Static,
   type TObject,
@@ -42,7 +43,7 @@ export function Input<Properties extends TProperties>(properties: Properties): T
 }
 
 export const Id = Type.String({ minLength: 1, maxLength: 100, pattern: STORABLE_TEXT });
-export const Name = Type.String({ maxLength: 200, pattern: STORABLE_TEXT, format: 'filled' });
+export const Name = Type.String({ maxLength: TEXT_LIMITS.line, pattern: STORABLE_TEXT, format: 'filled' });
 export const Time = Type.String({ format: 'date-time', examples: ['2027-03-02T09:00:00Z'] });
 export const LocalDate = Type.String({ format: 'date', examples: ['2027-03-02'] });
 export const TimeZone = Type.String({ maxLength: 64, format: 'time-zone', examples: ['Europe/Berlin'] });
@@ -50,8 +51,8 @@ export const Currency = Type.String({ format: 'currency', description: 'ISO 4217
 export const Amount = Type.String({ maxLength: 25, format: 'decimal', examples: ['7.50'] });
 export const Latitude = Type.Number({ minimum: -90, maximum: 90 });
 export const Longitude = Type.Number({ minimum: -180, maximum: 180 });
-export const Email = Text(254, 'Letter case and outer spaces are ignored.');
-export const Phone = Text(40, "E.164, or typed the local way for the business's region.");
+export const Email = Text(TEXT_LIMITS.email, 'Letter case and outer spaces are ignored.');
+export const Phone = Text(TEXT_LIMITS.short, "E.164, or typed the local way for the business's region.");
 export const Password = Text(200, 'At least 8 characters, with a letter and a digit.');
 export const UploadKey = Type.String({ ...Id, description: 'From `POST /uploads`.' });
 

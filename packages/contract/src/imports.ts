@@ -1,3 +1,4 @@
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE } from './endpoint.ts';
 import { Amount, ById, Id, Input, Latitude, LocalDate, Longitude, Nullable, OneOf, Text } from './fields.ts';
@@ -67,9 +68,9 @@ export const ImportOptions = Type.Partial(
     day: Type.String({ ...LocalDate, description: 'For rows without a date. Today when left out.' }),
     fee: Type.String({ ...Amount, description: "For rows without one. The template's fee when left out." }),
     templateId: Type.String({ ...Id, description: 'For rows without a template.' }),
-    merchantName: Text(200, 'For rows without a pickup.'),
-    merchantPhone: Text(40, 'For rows without a pickup.'),
-    pickupAddress: Text(500, 'For rows without a pickup.'),
+    merchantName: Text(TEXT_LIMITS.line, 'For rows without a pickup.'),
+    merchantPhone: Text(TEXT_LIMITS.short, 'For rows without a pickup.'),
+    pickupAddress: Text(TEXT_LIMITS.address, 'For rows without a pickup.'),
     pickupLat: Type.Number({ ...Latitude, description: 'For rows without a pickup.' }),
     pickupLng: Type.Number({ ...Longitude, description: 'For rows without a pickup.' }),
     columns: Text(8000, `Corrections by column letter, such as \`B:address,F:ignore\`: ${SHEET_FIELDS.join(', ')}.`),

@@ -1,3 +1,4 @@
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { AGENT, type Endpoints, OFFICE, OWNER } from './endpoint.ts';
 import { ById, Done, Input, Nullable, OneOf, Text, Time } from './fields.ts';
@@ -14,8 +15,8 @@ export type PushPlatform = Static<typeof Platform>;
 const Channel = OneOf(['mail', 'sms', ...PLATFORMS]);
 export type Channel = Static<typeof Channel>;
 
-const PUSH_KINDS = ['request', 'assigned', 'edited', 'cancelled', 'chat', 'test'] as const;
-const MessagePurpose = OneOf(['invite', 'code', 'notice', 'tracking', ...PUSH_KINDS]);
+const PUSH_KINDS = ['request', 'assigned', 'edited', 'cancelled', 'unavailable', 'chat', 'test'] as const;
+const MessagePurpose = OneOf(['invite', 'code', 'tracking', ...PUSH_KINDS]);
 export type MessagePurpose = Static<typeof MessagePurpose>;
 
 /** What a push tells the app. It has no `taskId` when it is about several tasks, or none. */
@@ -93,7 +94,7 @@ export const messageEndpoints = {
     summary: 'Send a test mail or SMS',
     description: "Its result shows as the channel's state.",
     access: OWNER,
-    body: Input({ channel: OneOf(['mail', 'sms']), to: Text(254) }),
+    body: Input({ channel: OneOf(['mail', 'sms']), to: Text(TEXT_LIMITS.email) }),
     reply: Done,
     statuses: [202],
     problems: ['channel_not_set_up'],

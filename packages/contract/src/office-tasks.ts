@@ -1,4 +1,4 @@
-import { STATUS_ORDER, TASK_STATUSES } from '@field-agent/domain';
+import { STATUS_ORDER, TASK_STATUSES, TEXT_LIMITS } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE } from './endpoint.ts';
 import {
@@ -28,6 +28,7 @@ export const officeTaskProblems = {
   not_accepted: [409, 'No agent has accepted this task'],
   goods_picked_up: [409, 'The goods have been picked up. Reassign the task with a handover point'],
   not_retriable: [409, 'Only a failed or cancelled task can be tried again'],
+  service_code_taken: [409, 'Another task has this service code'],
   agent_not_approved: [409, 'This agent is not approved'],
   agent_unavailable: [409, 'This agent is not available for on-demand requests'],
 } as const;
@@ -122,6 +123,13 @@ export type TaskEdit = Static<typeof TaskEdit>;
 const NewTask = Input({
   ...TaskEdit.properties,
   kind: TaskKind,
+  serviceCode: Maybe(
+    Type.String({
+      ...Name,
+      maxLength: TEXT_LIMITS.short,
+      description: 'One that no task has. The next of `SRV-10001` and on when left out.',
+    }),
+  ),
   agentId: Type.Optional(Nullable(Id)),
   externalId: Type.Optional(Nullable(Type.String({ ...Name, description: 'Your own id. Makes a repeat harmless.' }))),
   actionId: Type.Optional(ActionId),
@@ -137,10 +145,12 @@ const Assigning = Input({
   agentId: Id,
   handover: Type.Optional(Input({ address: Name, lat: Type.Optional(Latitude), lng: Type.Optional(Longitude) })),
 });
-const goodsDestination = Maybe(Text(500, 'Where goods already picked up go. The pickup when left out.'));
-const Cancelling = Input({ reason: Maybe(Text(1000)), goodsDestination });
+const goodsDestination = Maybe(
+  Text(TEXT_LIMITS.address, 'Where goods already picked up go. The pickup when left out.'),
+);
+const Cancelling = Input({ reason: Maybe(Text(TEXT_LIMITS.note)), goodsDestination });
 const Closing = Input({ status: OneOf(['successful', 'failed']), reason: Name, goodsDestination });
-const Retrying = Input(Type.Partial(Type.Omit(NewTask, ['externalId', 'actionId'])).properties);
+const Retrying = Input(Type.Partial(Type.Omit(NewTask, ['externalId', 'serviceCode', 'actionId'])).properties);
 
 export const officeTaskEndpoints = {
   'POST /office/tasks': {
@@ -152,7 +162,13 @@ export const officeTaskEndpoints = {
     body: NewTask,
     reply: OfficeTask,
     statuses: [201, 200],
-    problems: ['agent_not_approved', 'agent_unavailable', 'agent_not_in_team', 'action_id_reused'],
+    problems: [
+      'agent_not_approved',
+      'agent_unavailable',
+      'agent_not_in_team',
+      'service_code_taken',
+      'action_id_reused',
+    ],
   },
   'GET /office/tasks': {
     summary: 'List tasks, newest first',

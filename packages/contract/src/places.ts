@@ -1,3 +1,4 @@
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE } from './endpoint.ts';
 import { ById, Done, Input, Latitude, Longitude, Name, Nullable, OneOf, Phone, Text } from './fields.ts';
@@ -6,7 +7,7 @@ export const placeProblems = {
   look_up_failed: [502, 'The address look-up service did not answer'],
 } as const;
 
-const Address = Type.String({ ...Name, maxLength: 500 });
+const Address = Type.String({ ...Name, maxLength: TEXT_LIMITS.address });
 
 const MerchantInput = Input({
   name: Name,
@@ -62,7 +63,7 @@ export const placeEndpoints = {
   'GET /office/address-pins': {
     summary: 'The first 50 remembered pins, by address',
     access: OFFICE,
-    query: Input({ startsWith: Type.Optional(Text(500)) }),
+    query: Input({ startsWith: Type.Optional(Text(TEXT_LIMITS.address)) }),
     reply: Type.Object({
       pins: Type.Array(AddressPin),
       more: Type.Boolean(),

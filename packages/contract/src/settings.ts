@@ -1,4 +1,4 @@
-import { FIELD_TYPES } from '@field-agent/domain';
+import { FIELD_TYPES, TEXT_LIMITS } from '@field-agent/domain';
 import { type Static, Type } from 'typebox';
 import { type Endpoints, OFFICE, OWNER } from './endpoint.ts';
 import { Amount, Currency, Email, Id, Input, Name, Nullable, OneOf, Phone, Text, TimeZone } from './fields.ts';
@@ -47,19 +47,24 @@ const TaskTemplate = Input({
 });
 export type TaskTemplate = Static<typeof TaskTemplate>;
 
-const SupportInfo = Type.Object({ phone: Phone, email: Email, address: Text(500), website: Text(500) });
+const SupportInfo = Type.Object({
+  phone: Phone,
+  email: Email,
+  address: Text(TEXT_LIMITS.address),
+  website: Text(TEXT_LIMITS.address),
+});
 export type SupportInfo = Static<typeof SupportInfo>;
 
 /** What the app knows of the business, also before anybody logs in. */
 export const Business = Type.Object({
-  name: Text(200),
+  name: Text(TEXT_LIMITS.line),
   timeZone: TimeZone,
   region: Region,
   currency: Currency,
   support: SupportInfo,
   signupTemplate: SignupTemplate,
   failureReasons: Type.Array(Name, { maxItems: 30 }),
-  chatEnabled: Type.Optional(Type.Boolean({ description: 'Whether agents and dispatch can write to each other.' })),
+  chatEnabled: Type.Boolean({ description: 'Whether agents and dispatch can write to each other.' }),
   mapStyleUrl: Type.String(),
 });
 export type Business = Static<typeof Business>;
@@ -79,7 +84,7 @@ const Settings = Type.Object({
     Type.Integer({ minimum: 3, maximum: 3650, description: "Days after a task's end until its customer is erased." }),
   ),
   taskTemplates: Type.Array(TaskTemplate, { maxItems: 100 }),
-  teams: Type.Optional(Type.Array(Type.Object({ id: Id, name: Name }), { description: 'Changed at `/office/teams`.' })),
+  teams: Type.Array(Type.Object({ id: Id, name: Name }), { description: 'Changed at `/office/teams`.' }),
 });
 export type Settings = Static<typeof Settings>;
 

@@ -45,6 +45,7 @@ const AuditEntry = Type.Object({
     description: 'The fields that were sent. Only choices, amounts, times and ids come with their value.',
     examples: [['customerAddress', 'fee: 7.50']],
   }),
+  finished: Type.Boolean({ description: 'False while it runs, or if it broke off: all, some or none of it was done.' }),
 });
 export type AuditEntry = Static<typeof AuditEntry>;
 

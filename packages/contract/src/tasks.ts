@@ -1,4 +1,4 @@
-import { ACTORS, BARCODE_LIMITS, PIN_LIMITS, PROOF_LIMITS, TASK_STATUSES } from '@field-agent/domain';
+import { ACTORS, BARCODE_LIMITS, PIN_LIMITS, PROOF_LIMITS, TASK_STATUSES, TEXT_LIMITS } from '@field-agent/domain';
 import { type Static, type TString, type TUnsafe, Type } from 'typebox';
 import { AGENT, type Endpoints } from './endpoint.ts';
 import {
@@ -103,14 +103,14 @@ const ProofInput = Input({
 /** What the office says about a task, and may edit while it is open. */
 export const TaskDetails = Type.Object({
   templateId: Nullable(Id),
-  customerName: Text(200),
+  customerName: Text(TEXT_LIMITS.line),
   customerPhone: Phone,
-  customerAddress: Text(500),
+  customerAddress: Text(TEXT_LIMITS.address),
   dropLat: Nullable(Latitude),
   dropLng: Nullable(Longitude),
-  merchantName: Text(200),
+  merchantName: Text(TEXT_LIMITS.line),
   merchantPhone: Phone,
-  pickupAddress: Text(500),
+  pickupAddress: Text(TEXT_LIMITS.address),
   pickupLat: Nullable(Latitude),
   pickupLng: Nullable(Longitude),
   scheduledStart: Time,
@@ -118,7 +118,7 @@ export const TaskDetails = Type.Object({
   readyAt: Nullable(Type.String({ ...Time, description: 'When the goods can be picked up.' })),
   fee: Amount,
   currency: Currency,
-  dispatchNotes: Text(4000),
+  dispatchNotes: Text(TEXT_LIMITS.dispatchNotes),
   cashToCollect: Type.Optional(Amount),
   cashCurrency: Type.Optional(Currency),
   barcodes: Type.Optional(Barcodes),

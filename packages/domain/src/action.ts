@@ -89,3 +89,8 @@ export function eventTime({ at, receivedAt = at }: Action, previous: StatusEvent
   const claimed = Math.min(Date.parse(at), Date.parse(receivedAt));
   return new Date(previous ? Math.max(claimed, Date.parse(previous.at)) : claimed).toISOString();
 }
+
+/** The id of what an agent's action became on the server: its receipt, its cash entry or its message. */
+export function recordId(agentId: string, actionId: string): string {
+  return `${agentId}:${actionId}`;
+}

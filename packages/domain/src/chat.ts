@@ -1,6 +1,3 @@
-export const CHAT_LIMITS = { textLength: 1000, readAtOnce: 200 } as const;
+import { TEXT_LIMITS } from './text.ts';
 
-/** The id of what an agent's action became on the server, so the phone can tell its own pending copy from it. */
-export function recordId(agentId: string, actionId: string): string {
-  return `${agentId}:${actionId}`;
-}
+export const CHAT_LIMITS = { textLength: TEXT_LIMITS.note, readAtOnce: 200 } as const;

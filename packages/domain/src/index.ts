@@ -13,6 +13,7 @@ export * from './requirements.ts';
 export * from './server-address.ts';
 export * from './status.ts';
 export * from './template-fields.ts';
+export * from './text.ts';
 export * from './time.ts';
 export * from './typed-amount.ts';
 export * from './vehicles.ts';

@@ -26,6 +26,11 @@ export function currencyDigits(currency: string): number {
   return digits;
 }
 
+/** Whether people write prices with three decimals, so that 7.500 is seven and a half. Iraq's fils is out of use. */
+export function isPricedInThousandths(currency: string): boolean {
+  return digitsByCurrency.get(currency) === 3 && currency !== 'IQD';
+}
+
 /** Whole minor units, or nothing when the text is no amount or would need rounding. */
 export function parseAmount(text: string, currency: string): number | undefined {
   return /\d{13}/.test(text) ? undefined : toUnits(text, currency);

@@ -1,5 +1,6 @@
 import { nextStop, type Stop, type TaskPlaces } from './geo.ts';
 import { canFail, type TaskStatus } from './status.ts';
+import { addressKey } from './text.ts';
 
 export const BARCODE_LIMITS = { perTask: 100, length: 200 } as const;
 
@@ -55,9 +56,5 @@ export function sharesStop(a: Stepping, b: Stepping): boolean {
 }
 
 function placeOf({ kind, address, point }: Stop): string {
-  const words = address
-    .toLowerCase()
-    .replace(/[\s,.]+/g, ' ')
-    .trim();
-  return `${kind} ${words || `${point?.lat} ${point?.lng}`}`;
+  return `${kind} ${addressKey(address) || `${point?.lat} ${point?.lng}`}`;
 }

@@ -49,3 +49,14 @@ export function carriesGoods({
 }): boolean {
   return (status === 'picked_up' || status === 'delivered') && !serviceVisit;
 }
+
+/** An on-demand offer that waits for its answer. It moves from agent to agent by itself, and is nobody's yet. */
+export function isRequest({
+  kind,
+  status,
+}: {
+  kind: 'on_demand' | 'scheduled';
+  status: TaskStatus | 'unassigned';
+}): boolean {
+  return kind === 'on_demand' && status === 'assigned';
+}

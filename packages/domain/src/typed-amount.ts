@@ -1,4 +1,4 @@
-import { currencyDigits, formatAmount, parseAmount } from './money.ts';
+import { currencyDigits, formatAmount, isPricedInThousandths, parseAmount } from './money.ts';
 
 export type TypedAmount = { amount: string; fault?: undefined } | { amount?: undefined; fault: string };
 
@@ -14,6 +14,9 @@ export function readTypedAmount(typed: string, currency: string): TypedAmount {
   const mayBeThousands = ONE_MARK_BEFORE_THREE_DIGITS.test(text);
   if (mayBeThousands && digits === 2) {
     return { fault: `Write ${text.replace(/[.,]/, '')} for thousands, or at most 2 decimals` };
+  }
+  if (mayBeThousands && digits === 3 && text.includes(',') && !isPricedInThousandths(currency)) {
+    return { fault: `Write ${text.replace(',', '')} for thousands` };
   }
   const [, whole, , fraction = '0'] = (mayBeThousands && digits === 3 ? null : GROUPED.exec(text)) ?? [];
   const decimal = whole

@@ -22,6 +22,7 @@ test.each([
 test.each([
   ['15.000', 'IDR', 'Write 15000 for thousands'],
   ['7,505', 'EUR', 'at most 2 decimals'],
+  ['5,000', 'IQD', 'Write 5000 for thousands'],
   ['0.505', 'EUR', 'EUR has 2 decimals'],
   ['5,5', 'JPY', 'JPY has no decimals'],
   ['1.2.3', 'EUR', 'in figures'],

@@ -75,7 +75,7 @@ async function findLogin(db: Reader, tokenHash: string): Promise<Caller | undefi
     .innerJoin('users', 'users.id', 'tokens.userId')
     .select(['id', 'name', 'role', 'kind', 'loginId', 'expiresAt', 'inviteExpiresAt', 'wasApproved'])
     .where('hash', '=', tokenHash)
-    .where('kind', '!=', 'refresh')
+    .where('kind', 'in', ['access', 'hand_in'])
     .executeTakeFirst();
   if (!row) return undefined;
   const { kind, inviteExpiresAt, wasApproved, ...login } = row;

@@ -11,7 +11,14 @@ import { hashToken, newToken } from './secrets.ts';
 import type { TokenRow } from './tables.ts';
 import { lockUser } from './users.ts';
 
-const LIFETIMES: Record<TokenRow['kind'], number> = { access: HOUR, refresh: 90 * DAY, hand_in: 365 * DAY };
+export const LIFETIMES: Record<TokenRow['kind'], number> = {
+  access: HOUR,
+  refresh: 90 * DAY,
+  hand_in: 365 * DAY,
+  device: 365 * DAY,
+};
+
+export type NewLogin = Tokens & { deviceToken: string };
 
 type Login = Pick<TokenRow, 'userId' | 'loginId'>;
 
@@ -31,8 +38,12 @@ async function issueAccess(tx: Transaction, login: Login): Promise<string> {
   return issueToken(tx, login, 'access');
 }
 
-export async function startLogin(tx: Transaction, login: Login): Promise<Tokens> {
-  return { accessToken: await issueAccess(tx, login), refreshToken: await issueToken(tx, login, 'refresh') };
+export async function startLogin(tx: Transaction, login: Login): Promise<NewLogin> {
+  return {
+    accessToken: await issueAccess(tx, login),
+    refreshToken: await issueToken(tx, login, 'refresh'),
+    deviceToken: await issueToken(tx, login, 'device'),
+  };
 }
 
 /** Earlier access tokens stay valid, so requests that refresh side by side do not undo each other. */
@@ -58,7 +69,7 @@ export function refreshLogin({ db }: Needs<'db'>, refreshToken: string): Promise
   });
 }
 
-/** Ends a user's logins, all of them or those picked, and says how many were live. Hand-in tokens stay. */
+/** Ends a user's logins, all of them or those picked, and says how many were live. Hand-in and device tokens stay. */
 export async function endLogins(
   tx: Transaction,
   userId: string,

@@ -8,26 +8,30 @@ import { auditWithin } from '../staff/audit.ts';
 import type { Caller } from './callers.ts';
 import { matchCode, redeemCode, voidCodes } from './codes.ts';
 import { isInvitePassword } from './invites.ts';
+import { type Origin, userOfDevice } from './known-devices.ts';
 import { countUse, refuseIfSpent, resetCount, spend } from './limits.ts';
 import { endLogins } from './logins.ts';
 import { hashNewPassword, isPassword } from './secrets.ts';
 import type { UserRow } from './tables.ts';
 import { changeUser, findUser, lockUser, mayLogIn } from './users.ts';
 
-type PasswordNeeds = Needs<'db' | 'settings' | 'newId'>;
+type PasswordNeeds = Needs<'db' | 'settings' | 'newId' | 'clock'>;
 type PasswordChange = BodyOf<'POST /auth/password'>;
 
 /** Somebody's claim to an account. An unknown account is counted like a known one, so limits give nothing away. */
 type Claim = { user: UserRow | undefined; guesser: string; network: string };
 
 export async function claimTo(
-  { db, settings }: PasswordNeeds,
+  { db, settings, clock }: PasswordNeeds,
   side: UserRow['side'],
   typed: string,
-  network: string,
+  origin: Origin,
 ): Promise<Claim> {
   const identifier = parseIdentifier(typed, settings.current.region);
   const user = identifier && (await findUser(db, side, identifier));
+  const knownAs = await userOfDevice(db, origin, clock());
+  // The account's own devices count apart from the rest of their network, so nobody there can use up their tries.
+  const network = knownAs && knownAs === user?.id ? `${origin.network} ${knownAs}` : origin.network;
   return { user: mayLogIn(user) ? user : undefined, guesser: `${side} ${identifier?.value} ${network}`, network };
 }
 
@@ -66,9 +70,9 @@ async function lockIfUnchanged(tx: Transaction, { id, passwordHash }: UserRow): 
 export async function resetForgottenPassword(
   needs: PasswordNeeds,
   { identifier, code, newPassword }: { identifier: string; code: string; newPassword: string },
-  network: string,
+  origin: Origin,
 ): Promise<object> {
-  const { user, guesser } = await claimTo(needs, 'app', identifier, network);
+  const { user, guesser } = await claimTo(needs, 'app', identifier, origin);
   return setPasswordByCode(needs, { userId: user?.id, guesser, code }, newPassword);
 }
 

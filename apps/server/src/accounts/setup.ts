@@ -1,9 +1,9 @@
-import type { BodyOf, Tokens } from '@field-agent/contract';
+import type { BodyOf } from '@field-agent/contract';
 import { requireEmail } from '../http/typed-values.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { writeSettings } from '../settings/store.ts';
-import { startLogin } from './logins.ts';
+import { type NewLogin, startLogin } from './logins.ts';
 import { hashNewPassword, hashToken, newToken } from './secrets.ts';
 import { insertUser } from './users.ts';
 
@@ -28,7 +28,7 @@ export async function issueSetupToken({ db }: Needs<'db'>): Promise<string | und
 export async function setUp(
   { db, settings, newId }: Needs<'db' | 'settings' | 'newId'>,
   form: BodyOf<'POST /office/setup'>,
-): Promise<Tokens> {
+): Promise<NewLogin> {
   const email = requireEmail('email', form.email);
   const link = db.query.selectFrom('setupTokens').select('hash').where('hash', '=', hashToken(form.token));
   // Before the slow hash, which a stranger could otherwise keep busy.

@@ -8,20 +8,21 @@ import { invalidField, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { auditWithin } from '../staff/audit.ts';
 import { redeemCode } from './codes.ts';
+import type { Origin } from './known-devices.ts';
 import { spend } from './limits.ts';
-import { endLogins, issueToken, startLogin } from './logins.ts';
+import { endLogins, issueToken, type NewLogin, startLogin } from './logins.ts';
 import { claimTo, withPassword } from './passwords.ts';
 import { hashNewPassword } from './secrets.ts';
 import type { UserRow } from './tables.ts';
 import { changeUser, insertUser } from './users.ts';
 
-type SignInNeeds = Needs<'db' | 'settings' | 'newId'>;
+type SignInNeeds = Needs<'db' | 'settings' | 'newId' | 'clock'>;
 
 export async function signUp(
   { db, settings, newId }: SignInNeeds,
   form: BodyOf<'POST /auth/signup'>,
   network: string,
-): Promise<AgentLogin> {
+): Promise<AgentLogin & NewLogin> {
   const { region, timeZone, signupTemplate } = settings.current;
   const addresses = readAddresses(form, region);
   // An upload needs an account, so photo answers follow as a profile edit.
@@ -42,9 +43,9 @@ export async function signUp(
 export async function logInAgent(
   needs: SignInNeeds,
   { identifier, password, code }: BodyOf<'POST /auth/login'>,
-  network: string,
-): Promise<AgentLogin> {
-  const claim = await claimTo(needs, 'app', identifier, network);
+  origin: Origin,
+): Promise<AgentLogin & NewLogin> {
+  const claim = await claimTo(needs, 'app', identifier, origin);
   if (code !== undefined) {
     return redeemCode(
       needs,
@@ -66,9 +67,9 @@ export async function logInAgent(
 export async function logInStaff(
   needs: SignInNeeds,
   { identifier, password }: BodyOf<'POST /office/login'>,
-  network: string,
-): Promise<ReplyOf<'POST /office/login'>> {
-  const claim = await claimTo(needs, 'office', identifier, network);
+  origin: Origin,
+): Promise<ReplyOf<'POST /office/login'> & NewLogin> {
+  const claim = await claimTo(needs, 'office', identifier, origin);
   const login = await withPassword(needs, claim, password, async (tx, user) => {
     await auditWithin(tx, needs, user, 'POST /office/login', null);
     const tokens = await startLogin(tx, { userId: user.id, loginId: needs.newId() });
@@ -89,7 +90,7 @@ async function voidPassword(tx: Transaction, id: string): Promise<void> {
   await changeAgent(tx, id, {});
 }
 
-async function startAgentLogin(tx: Transaction, userId: string, loginId: string): Promise<AgentLogin> {
+async function startAgentLogin(tx: Transaction, userId: string, loginId: string): Promise<AgentLogin & NewLogin> {
   return {
     ...(await startLogin(tx, { userId, loginId })),
     handInToken: await issueToken(tx, { userId, loginId }, 'hand_in'),

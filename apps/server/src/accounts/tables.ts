@@ -22,7 +22,8 @@ export type UserRow = {
 
 export type TokenRow = {
   hash: string;
-  kind: 'access' | 'refresh' | 'hand_in';
+  /** A `device` token opens nothing. It only shows that its holder has logged in before. */
+  kind: 'access' | 'refresh' | 'hand_in' | 'device';
   /** The tokens of one login share it. */
   loginId: string;
   userId: string;
@@ -62,6 +63,7 @@ export type AuditRow = {
   subjectId: string | null;
   /** JSON. */
   fields: string;
+  finished: Flag;
 };
 
 export type AccountTables = {

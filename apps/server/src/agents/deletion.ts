@@ -8,18 +8,18 @@ import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { parseAssignment } from '../tasks/assignments.ts';
 import { SYSTEM } from '../tasks/moves.ts';
+import { removeFromStorage } from '../uploads/removal.ts';
 import { changeAgent } from './locks.ts';
 import { getAgent } from './queries.ts';
 import { afterReleasingTasks, shutOut } from './standing.ts';
 
 /** Erases the person. Their tasks, proofs, pay lines and cash entries stay, under an account with no name. */
 export async function deleteAccount(
-  needs: Needs<'db' | 'door' | 'files' | 'positions'>,
+  needs: Needs<'db' | 'door' | 'newId' | 'positions'>,
   agentId: string,
 ): Promise<Agent> {
-  const { db, files, positions } = needs;
-  await positions.flush();
-  const personalKeys = await afterReleasingTasks(needs, agentId, SYSTEM, async (tx, startedTaskIds) => {
+  await needs.positions.flush();
+  return afterReleasingTasks(needs, agentId, SYSTEM, async (tx, startedTaskIds) => {
     // The office could no longer reach whoever has the goods or the money.
     if (startedTaskIds.length > 0) throw new Refusal('task_under_way');
     const balances = await tx.query
@@ -35,23 +35,21 @@ export async function deleteAccount(
     await deleteThread(tx, agentId);
     await tx.query.deleteFrom('teamMembers').where('agentId', '=', agentId).execute();
     await tx.query.deleteFrom('positions').where('agentId', '=', agentId).execute();
-    return dropUploadsButProof(tx, agentId);
+    await removeFromStorage(tx, await dropUploadsButProof(tx, agentId), needs.newId);
+    return getAgent(tx, agentId);
   });
-  for (const key of personalKeys) await files.remove(key);
-  return getAgent(db, agentId);
 }
 
 /** That also finds the profile pictures and licence photos that were replaced long ago. */
-async function dropUploadsButProof(tx: Transaction, agentId: string): Promise<string[]> {
+async function dropUploadsButProof(tx: Transaction, agentId: string): Promise<{ key: string }[]> {
   const assignments = await tx.query.selectFrom('assignments').select('task').where('agentId', '=', agentId).execute();
   const late = await tx.query.selectFrom('lateEvidence').select('action').where('agentId', '=', agentId).execute();
   const recorded = [...assignments.map(parseAssignment), ...late.map(({ action }) => JSON.parse(action) as Action)];
   const proofKeys = recorded.flatMap(({ proof }) => uploadKeysOf(proof ?? undefined));
-  const dropped = await tx.query
+  return tx.query
     .deleteFrom('uploads')
     .where('agentId', '=', agentId)
     .where((eb) => eb.not(eb.parens(tx.isAnyOf('key', proofKeys))))
     .returning('key')
     .execute();
-  return dropped.map(({ key }) => key);
 }

@@ -8,6 +8,7 @@ import { readAddresses } from '../http/typed-values.ts';
 import { invalidField, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { freeAddresses, moveToAddresses } from './addresses.ts';
+import { checkOfficeEdit } from './fixed-fields.ts';
 import { changeAgent } from './locks.ts';
 import { readPastedList } from './pasted-list.ts';
 import { editProfile } from './profile.ts';
@@ -89,7 +90,9 @@ export function editAgent(
 ): Promise<Agent> {
   return db.write(async (tx) => {
     const user = await lockAgentUser(tx, agentId);
-    await editProfile(tx, settings.current, agentId, edit);
+    const stored = await getAgent(tx, agentId);
+    checkOfficeEdit(edit, stored);
+    await editProfile(tx, settings.current, stored, { ...edit, available: undefined });
     if ('email' in edit || 'phone' in edit)
       await moveToAddresses(tx, user, readAddresses({ ...user, ...edit }, settings.current.region));
     return getAgent(tx, agentId);

@@ -1,10 +1,11 @@
+import { TEXT_LIMITS } from '@field-agent/domain';
+
 export type ListEntry = { line: number; text: string } & (
   | { kind: 'person'; name: string; email?: string; phone?: string }
   | { kind: 'unclear'; message: string }
 );
 
 const LONGEST_ENTRY = 500;
-const LONGEST_NAME = 200;
 const EMAIL = /(?<![^\s,;|<>"():])[^\s,;|<>"():@]*@[^\s,;|<>"():]*/g;
 // It starts like a number, so that the 1 of "Sample Rider 1 0151 …" stays with the name.
 const PHONE = /(?:\(?\+\d|\(\d|\b0|\b\d{3}|(?<=^|[,;:|\t] ?)\d)[\d ()./-]{4,}\d/g;
@@ -48,6 +49,6 @@ function readEntry(line: number, text: string): ListEntry | undefined {
   if (!address) return name === '' || HEADING.test(name) ? undefined : unclear('No email address or number');
   if (secondEmail) return unclear('More than one email address');
   if (secondPhone) return unclear('More than one number');
-  if (name.length > LONGEST_NAME) return unclear('The name is too long');
+  if (name.length > TEXT_LIMITS.line) return unclear('The name is too long');
   return { line, text, kind: 'person', name: name || address, email, phone };
 }

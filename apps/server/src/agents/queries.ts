@@ -42,6 +42,15 @@ const selectAgents = ({ query }: Reader) =>
     .leftJoin('positions', 'positions.agentId', 'agents.id')
     .selectAll('agents')
     .select(['state', 'name', 'email', 'phone', 'inviteExpiresAt', 'createdAt', 'lat', 'lng', 'at'])
+    .select((eb) =>
+      eb
+        .selectFrom('pushTokens')
+        .select('token')
+        .whereRef('pushTokens.agentId', '=', 'agents.id')
+        .orderBy('registeredAt', 'desc')
+        .limit(1)
+        .as('pushToken'),
+    )
     .orderBy('agents.id');
 const selectById = prepared((db, id: string) => selectAgents(db).where('agents.id', '=', id));
 
@@ -72,6 +81,7 @@ function toAgent(row: Awaited<ReturnType<typeof selectById>>[number]): Agent {
     lastLat: row.lat,
     lastLng: row.lng,
     lastPositionAt: toIso(row.at),
+    pushToken: row.pushToken,
     templateId: row.templateId,
     templateAnswers: JSON.parse(row.templateAnswers) as Agent['templateAnswers'],
     createdAt: toIso(row.createdAt),

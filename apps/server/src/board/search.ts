@@ -62,7 +62,7 @@ async function idsByCode(db: Reader, text: string): Promise<string[]> {
   const rows = await db.query
     .selectFrom('tasks')
     .select('id')
-    .where((eb) => eb.or([eb('serviceCode', '=', serviceCode), eb('externalId', '=', text)]))
+    .where((eb) => eb.or([eb('serviceCode', 'in', [text, serviceCode]), eb('externalId', '=', text)]))
     .execute();
   return rows.map(({ id }) => id);
 }

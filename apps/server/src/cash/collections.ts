@@ -11,8 +11,9 @@ import {
 import type { Transaction } from '../db/database.ts';
 import type { Ledger } from '../tasks/ledger.ts';
 import { addCashEntry } from './entries.ts';
+import { deductLater } from './late-cash.ts';
 
-type Collection = { taskId: string; agentId: string; step: Action; paid: Money | undefined };
+type Collection = { taskId: string; agentId: string; step: Action; paid: Money };
 
 /** Late evidence counts too: the money is in the agent's pocket, whatever became of the task. */
 export async function recordCollections(tx: Transaction, ledger: Ledger): Promise<void> {
@@ -24,14 +25,17 @@ export async function recordCollections(tx: Transaction, ledger: Ledger): Promis
   }
   for (const { taskId, agentId, action } of ledger.lateEvidence) {
     const step = JSON.parse(action) as Action;
-    await collect(tx, ledger, { taskId, agentId, step, paid: step.proof?.cash });
+    const paid = step.proof?.cash;
+    if (!paid) continue;
+    await collect(tx, ledger, { taskId, agentId, step, paid });
+    await deductLater(tx, ledger.newId(), taskId);
   }
 }
 
 /** A door pays once. The agent's last word on it stands, also against the amount that the office assumed. */
 async function collect(tx: Transaction, ledger: Ledger, { taskId, agentId, step, paid }: Collection): Promise<void> {
   const agent = ledger.agent(agentId);
-  if (!paid || !agent) return;
+  if (!agent) return;
   const { currency } = paid;
   const earlier = await tx.query
     .selectFrom('cashEntries')

@@ -1,10 +1,10 @@
-import type { Transaction } from '../db/database.ts';
+import type { Reader } from '../db/database.ts';
 import type { TaskRow } from '../tasks/tables.ts';
 import type { CashEntryRow } from './tables.ts';
 
-export async function collectedFor(tx: Transaction, taskIds: string[]): Promise<CashEntryRow[]> {
+export async function collectedFor(db: Reader, taskIds: string[]): Promise<CashEntryRow[]> {
   if (taskIds.length === 0) return [];
-  return tx.query.selectFrom('cashEntries').selectAll().where(tx.isAnyOf('taskId', taskIds)).execute();
+  return db.query.selectFrom('cashEntries').selectAll().where(db.isAnyOf('taskId', taskIds)).execute();
 }
 
 /** The task with only the cash that these entries leave to collect. */

@@ -11,7 +11,7 @@ import { phonesOf, PUSH } from '../messages/push.ts';
 import { invalidField, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { readMembership } from '../teams/membership.ts';
-import { toChatMessage } from './queries.ts';
+import { chatForAgent, toChatMessage } from './queries.ts';
 import type { ChatRow } from './tables.ts';
 import { type Content, post } from './threads.ts';
 
@@ -37,7 +37,8 @@ export function writeToDispatch(
       announcement: 0,
       at: at ? Math.min(Date.parse(at), tx.now) : tx.now,
     });
-    return { ...toChatMessage((added[0] ?? known[0]) as ChatRow), receipt: { actionId, outcome: 'applied' } };
+    const [message] = await chatForAgent(tx, agentId, [...added, ...known].map(toChatMessage), tx.now);
+    return { ...(message as ChatMessage), receipt: { actionId, outcome: 'applied' } };
   });
 }
 
@@ -66,7 +67,7 @@ export async function announce(
 ): Promise<{ recipients: number }> {
   const { chatEnabled, teams } = needs.settings.current;
   if (!chatEnabled) throw new Refusal('chat_off');
-  if (teamId && !teams?.some(({ id }) => id === teamId)) throw invalidField('teamId', 'names no team');
+  if (teamId && !teams.some(({ id }) => id === teamId)) throw invalidField('teamId', 'names no team');
   const isInTeam = await readMembership(needs.db, 'teamId', teamId ? [teamId] : []);
   const ids = (await agentsOnDuty(needs)).filter((id) => isInTeam({ teamId }, id));
   const content = { ...NO_TASK, text: text.trim(), byName, announcement: 1 } as const;

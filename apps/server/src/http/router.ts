@@ -48,16 +48,15 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
       void reply.code(statuses?.[0] ?? 200);
       const caller = request.getDecorator<Caller>('caller');
       if (addsRows && caller.isUnapproved) await needs.db.write((tx) => spend(tx, 'writesByUnapproved', caller.id));
-      const answer = await handle({
+      const call = {
         params: request.params,
         query: request.query,
         body: request.body,
         caller,
         request,
         reply,
-      } as never);
-      if (audited) await audit(caller, route, request, answer);
-      return answer;
+      } as never;
+      return audited ? audit(caller, route, request, () => handle(call)) : handle(call);
     }
 
     app.route({

@@ -1,6 +1,6 @@
-import { distanceMetres } from '@field-agent/domain';
+import { addressKey, distanceMetres } from '@field-agent/domain';
 import { lookUp } from '../places/look-up.ts';
-import { addressKey, fillRememberedPins, rememberPin, unpinnedStops } from '../places/pins.ts';
+import { fillRememberedPins, rememberPin, unpinnedStops } from '../places/pins.ts';
 import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import type { Findings } from './findings.ts';

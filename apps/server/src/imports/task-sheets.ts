@@ -64,7 +64,7 @@ export function exportTasks(
   const time = (at: number | null): string => (at === null ? '' : clock.format(at));
 
   const columns: Record<string, (task: TaskRow, nameOf: (agentId: string) => string) => CsvRow[number]> = {
-    'Service code': (task) => task.serviceCode,
+    'Service ID': (task) => task.serviceCode,
     'Order ID': (task) => task.externalId ?? task.id,
     Status: (task) => task.status,
     Agent: (task, nameOf) => task.agentId && nameOf(task.agentId),
@@ -89,7 +89,7 @@ export function exportTasks(
     Notes: (task) => task.dispatchNotes,
     'Cash to collect': (task) => task.cashCurrency && `${detailsOf(task).cashToCollect} ${task.cashCurrency}`,
     Barcodes: (task) => task.barcodes && detailsOf(task).barcodes?.join('; '),
-    Team: (task) => teams?.find(({ id }) => id === task.teamId)?.name,
+    Team: (task) => teams.find(({ id }) => id === task.teamId)?.name,
   };
 
   async function* lines(): AsyncGenerator<string> {

@@ -1,9 +1,10 @@
+import { lateCashHandler } from '../cash/late-cash.ts';
 import { importedTasksHandler } from '../imports/announce.ts';
 import { letterHandler } from '../messages/outbox.ts';
 import { pushHandler } from '../messages/push.ts';
 import { roundPushHandler } from '../messages/task-pushes.ts';
-import { removeFileHandler } from '../privacy/proof-files.ts';
 import { expiryHandler } from '../tasks/expiry.ts';
+import { removeFileHandler } from '../uploads/removal.ts';
 import { deliveryHandler } from '../webhooks/deliver.ts';
 import type { JobHandler } from './job.ts';
 
@@ -14,5 +15,6 @@ export const JOB_HANDLERS: JobHandler<unknown>[] = [
   expiryHandler,
   ...OUTGOING,
   removeFileHandler,
+  lateCashHandler,
   importedTasksHandler,
 ];

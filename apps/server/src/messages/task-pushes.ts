@@ -43,6 +43,7 @@ function newsIn(happening: Happening): News | [] {
   if (!('assignment' in happening) || !happening.assignment) return [];
   const { kind, assignment } = happening;
   if (kind === 'offered') return { kind: assignment.kind === 'on_demand' ? 'request' : 'assigned', assignment };
+  if (kind === 'set_unavailable') return { kind: 'unavailable', assignment };
   if (kind === 'edited') return { kind, assignment };
   return assignment.status === 'cancelled' ? { kind: 'cancelled', assignment } : [];
 }
@@ -74,7 +75,7 @@ function toPush(
   timing: Timing,
 ): Push {
   const count = new Set(tasks.map(({ id }) => id)).size;
-  const only = count === 1 ? tasks[0] : undefined;
+  const only = count === 1 && kind !== 'unavailable' ? tasks[0] : undefined;
   return {
     ...PUSH_TEXTS[language][kind](count, only?.serviceCode ?? ''),
     ...timing,

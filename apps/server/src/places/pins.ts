@@ -1,5 +1,5 @@
 import type { AddressPin, TaskEdit } from '@field-agent/contract';
-import { isNowhere, type Point } from '@field-agent/domain';
+import { addressKey, isNowhere, type Point } from '@field-agent/domain';
 import type { Reader, Transaction } from '../db/database.ts';
 
 const STOPS = [
@@ -9,15 +9,6 @@ const STOPS = [
 type StopFields = (typeof STOPS)[number];
 
 const PINS_LISTED = 50;
-
-/** Two spellings of an address are the same if only letter case, commas, full stops and spacing differ. */
-export function addressKey(address: string): string {
-  return address
-    .normalize()
-    .toLowerCase()
-    .replace(/[\s.,;]+/g, ' ')
-    .trim();
-}
 
 export async function rememberPin(tx: Transaction, { address, lat, lng }: AddressPin): Promise<void> {
   const pin = { address: address.trim(), lat, lng };
@@ -33,6 +24,22 @@ export async function forgetPins(tx: Transaction, addresses: string[]): Promise<
   await tx.query
     .deleteFrom('addressPins')
     .where(tx.isAnyOf('key', addresses.map(addressKey)))
+    .execute();
+  tx.announce({ kind: 'office', topic: 'places', id: 'pins' });
+}
+
+/** An address that another task or a saved merchant still has is stored anyway, and keeps its pin. */
+export async function forgetUnusedPins(tx: Transaction, addresses: string[]): Promise<void> {
+  const merchants = await tx.query.selectFrom('merchants').select('address').execute();
+  const keys = new Set(addresses.map(addressKey)).difference(
+    new Set(merchants.map(({ address }) => addressKey(address))),
+  );
+  await tx.query
+    .deleteFrom('addressPins')
+    .where(tx.isAnyOf('key', [...keys]))
+    .where((eb) =>
+      eb.not(eb.exists(eb.selectFrom('tasks').select('id').whereRef('addressKey', '=', 'addressPins.key'))),
+    )
     .execute();
   tx.announce({ kind: 'office', topic: 'places', id: 'pins' });
 }

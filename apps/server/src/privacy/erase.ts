@@ -1,7 +1,7 @@
 import { type CustomerTask, MOST_TASKS_PER_ERASURE } from '@field-agent/contract';
 import { parseIdentifier, toIso, withholdCustomerData } from '@field-agent/domain';
 import { eraseFromChat } from '../chat/threads.ts';
-import { forgetPins } from '../places/pins.ts';
+import { forgetUnusedPins } from '../places/pins.ts';
 import { nameKey } from '../plain-text.ts';
 import { notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
@@ -16,6 +16,7 @@ const NO_CUSTOMER = {
   customerPhone: '',
   customerEmail: '',
   customerAddress: '',
+  addressKey: '',
   dropLat: null,
   dropLng: null,
   dispatchNotes: '',
@@ -36,7 +37,7 @@ export async function findCustomerTasks(
     .where((eb) =>
       eb.or([
         eb('customerKey', '=', nameKey(customer) || customer),
-        eb('serviceCode', '=', customer.toUpperCase()),
+        eb('serviceCode', 'in', [customer, customer.toUpperCase()]),
         ...(contact ? [eb(contact.kind === 'email' ? 'customerEmail' : 'customerPhone', '=', contact.value)] : []),
       ]),
     )
@@ -62,7 +63,7 @@ export function eraseCustomers({ db, door, newId }: Needs<'db' | 'door' | 'newId
       return result;
     });
     await eraseEvidence(tx, taskIds, newId);
-    await forgetPins(tx, addresses);
+    await forgetUnusedPins(tx, addresses);
     await eraseFromDeliveries(tx, taskIds);
     await eraseTrackingLinks(tx, taskIds);
     await eraseFromChat(tx, taskIds);

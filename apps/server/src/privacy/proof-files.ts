@@ -1,10 +1,7 @@
 import { type Action, uploadKeysOf } from '@field-agent/domain';
 import type { Transaction } from '../db/database.ts';
-import { type JobHandler, type JobKind, newJob, scheduleJobs } from '../jobs/job.ts';
 import type { Ledger } from '../tasks/ledger.ts';
-import { findUploads } from '../uploads/queries.ts';
-
-const REMOVE_FILE: JobKind<{ key: string }> = { name: 'remove_file' };
+import { removeFromStorage } from '../uploads/removal.ts';
 
 export function recordProofFiles(tx: Transaction, { happenings, lateEvidence }: Ledger): Promise<void> {
   const proofs = [
@@ -19,7 +16,6 @@ export function recordProofFiles(tx: Transaction, { happenings, lateEvidence }: 
   );
 }
 
-/** The files stop being served with this commit, and leave the storage by jobs, which outlast a crash. */
 export async function removeProofFiles(tx: Transaction, taskIds: string[], newId: () => string): Promise<void> {
   const released = await tx.query
     .deleteFrom('proofFiles')
@@ -39,17 +35,5 @@ export async function removeProofFiles(tx: Transaction, taskIds: string[], newId
     )
     .returning('key')
     .execute();
-  await scheduleJobs(
-    tx,
-    unused.map((file) => newJob(REMOVE_FILE, newId(), file, tx.now)),
-  );
+  await removeFromStorage(tx, unused, newId);
 }
-
-export const removeFileHandler: JobHandler<{ key: string }> = {
-  kind: REMOVE_FILE,
-  concurrency: 8,
-  async run({ db, files }, { key }) {
-    const cameBack = (await findUploads(db, [key])).has(key);
-    if (!cameBack) await files.remove(key);
-  },
-};

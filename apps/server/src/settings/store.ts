@@ -15,7 +15,9 @@ const DEFAULTS: Settings = {
   vehicleSpeeds: USUAL_SPEEDS,
   sendTrackingLinks: false,
   retentionDays: null,
+  chatEnabled: false,
   taskTemplates: [],
+  teams: [],
   failureReasons: [
     'Customer not there',
     'Wrong address',

@@ -4,6 +4,7 @@ import { toIso } from '@field-agent/domain';
 import type { AuditRow } from '../accounts/tables.ts';
 import type { Transaction } from '../db/database.ts';
 import { readPage } from '../http/paging.ts';
+import { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 
 const HARMLESS_FORMATS = new Set(['decimal', 'currency', 'region', 'time-zone', 'date', 'date-time']);
@@ -11,42 +12,53 @@ const HARMLESS_FORMATS = new Set(['decimal', 'currency', 'region', 'time-zone', 
 type Actor = { id: string; name: string };
 type Asked = { params: unknown; query: unknown; body: unknown };
 type FieldSchema = { type?: string | string[]; format?: string; enum?: unknown };
-type Auditor = (actor: Actor, route: Route, request: Asked, answer: unknown) => Promise<void>;
+type Auditor = (actor: Actor, route: Route, request: Asked, change: () => unknown) => Promise<unknown>;
 
 export function isAudited(route: Route): boolean {
   const { access, changesNothing }: Endpoint = api[route];
   return /^(?!GET)\w+ \/office\//.test(route) && access !== 'public' && !changesNothing;
 }
 
-/** Records an office write before its reply goes out. Entries that wait at the same moment share a commit. */
+/**
+ * Commits the entry before the change begins, so that neither a crash nor a change of many commits can leave it out.
+ * Entries that wait at the same moment share a commit.
+ */
 export function createAuditor({ db, clock, newId, log }: Needs<'db' | 'clock' | 'newId' | 'log'>): Auditor {
-  const waiting: AuditRow[] = [];
+  const waiting: ((tx: Transaction) => Promise<unknown>)[] = [];
   let next: Promise<void> | undefined;
 
   async function commit(): Promise<void> {
     await setImmediate();
     next = undefined;
-    const entries = waiting.splice(0);
-    // The change itself is made, so its reply must not say otherwise.
-    await db
-      .write((tx) => tx.insertRows('audit', entries))
-      .catch((err: unknown) => log.error({ err, entries }, 'Could not write to the audit log'));
+    const writes = waiting.splice(0);
+    await db.write(async (tx) => {
+      for (const write of writes) await write(tx);
+    });
   }
 
-  return async (actor, route, { params, query, body }, answer) => {
-    if ((query as { dryRun?: boolean }).dryRun) return;
-    const subjectId = idOf(params) ?? idOf(answer) ?? null;
-    const fields = JSON.stringify(describeFields(api[route], body));
-    waiting.push({
-      id: newId(),
-      at: clock(),
-      actorId: actor.id,
-      actorName: actor.name,
-      action: route,
-      subjectId,
-      fields,
-    });
-    await (next ??= commit());
+  function inNextCommit(write: (typeof waiting)[number]): Promise<void> {
+    waiting.push(write);
+    return (next ??= commit());
+  }
+
+  // The change has its outcome by then, and the reply must not say otherwise.
+  const close: typeof inNextCommit = (write) =>
+    inNextCommit(write).catch((err: unknown) => log.error({ err }, 'Could not close an audit entry'));
+
+  return async ({ id: actorId, name: actorName }, action, { params, query, body }, change) => {
+    if ((query as { dryRun?: boolean }).dryRun) return change();
+    const [id, subjectId] = [newId(), idOf(params)];
+    const fields = JSON.stringify(describeFields(api[action], body));
+    const entry: AuditRow = { id, at: clock(), actorId, actorName, action, subjectId, fields, finished: 0 };
+    await inNextCommit((tx) => tx.insertRows('audit', [entry]));
+    try {
+      const answer = await change();
+      await close((tx) => tx.updateRows('audit', [{ id, subjectId: subjectId ?? idOf(answer), finished: 1 }]));
+      return answer;
+    } catch (error) {
+      if (error instanceof Refusal) await close((tx) => tx.query.deleteFrom('audit').where('id', '=', id).execute());
+      throw error;
+    }
   };
 }
 
@@ -58,11 +70,13 @@ export function auditWithin(
   action: Route,
   subjectId: string | null,
 ): Promise<void> {
-  return tx.insertRows('audit', [{ id: newId(), at: tx.now, actorId, actorName, action, subjectId, fields: '[]' }]);
+  return tx.insertRows('audit', [
+    { id: newId(), at: tx.now, actorId, actorName, action, subjectId, fields: '[]', finished: 1 },
+  ]);
 }
 
-function idOf(holder: unknown): string | undefined {
-  return (holder as { id?: string } | undefined)?.id;
+function idOf(holder: unknown): string | null {
+  return (holder as { id?: string } | undefined)?.id ?? null;
 }
 
 /** Free text and coordinates may be personal or secret, so the log only names those fields. */
@@ -99,6 +113,7 @@ export async function listAudit(
     at: toIso(row.at),
     summary: endpoints[row.action]?.summary ?? row.action,
     fields: JSON.parse(row.fields) as string[],
+    finished: row.finished === 1,
   }));
   return { entries, next };
 }

@@ -1,5 +1,6 @@
 import type { Settings, Task, TaskDetails, TaskEdit, TaskTemplate } from '@field-agent/contract';
 import {
+  addressKey,
   barcodeKey,
   distanceMetres,
   dropOf,
@@ -85,7 +86,7 @@ export function readDetails(
   if (given.templateId && !template && given.templateId !== stored?.templateId) {
     throw invalidField('templateId', 'names no task template');
   }
-  if (sent.teamId && !settings.teams?.some(({ id }) => id === sent.teamId))
+  if (sent.teamId && !settings.teams.some(({ id }) => id === sent.teamId))
     throw invalidField('teamId', 'names no team');
   const places = readPlaces(given, settings.region);
   const currency = given.currency ?? settings.currency;
@@ -95,6 +96,7 @@ export function readDetails(
     templateId: given.templateId ?? null,
     ...places,
     customerKey: nameKey(places.customerName),
+    addressKey: addressKey(places.customerAddress),
     ...window,
     requestExpiresAt: readDeadline(sent, window, stored),
     readyAt: given.readyAt ? Date.parse(given.readyAt) : null,

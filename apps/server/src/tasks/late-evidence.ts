@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Step, Task } from '@field-agent/contract';
 import { type Action, eventTime, toProof, uploadKeysOf } from '@field-agent/domain';
 import type { Transaction } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import type { Refusal } from '../refusal.ts';
 import type { Ledger } from './ledger.ts';
 import type { LateEvidenceRow } from './tables.ts';
@@ -50,16 +51,20 @@ export function keepAsEvidence(
   ledger.lateEvidence.push({ id: ledger.newId(), ...whose, action: JSON.stringify(kept), resolution });
 }
 
-/** A completion that was turned away needs no decision once a later one has been paid. */
+const settleOwnEvidence = prepared((db, taskIds: string[]) =>
+  db.query
+    .updateTable('lateEvidence')
+    .set({ resolution: 'paid' })
+    .where(db.isAnyOf('taskId', taskIds))
+    .where('agentId', '=', (eb) =>
+      eb.selectFrom('tasks').select('tasks.agentId').whereRef('tasks.id', '=', 'lateEvidence.taskId'),
+    ),
+);
+
+/** What was turned away from an agent needs no decision once they have been paid for that task. */
 export async function settleMendedProofs(tx: Transaction, { happenings }: Ledger): Promise<void> {
-  for (const happening of happenings) {
-    if (happening.kind !== 'stepped' || happening.event.status !== 'successful') continue;
-    const { id: taskId, assignmentId, requires, cashToCollect } = happening.assignment;
-    if (!requires && !cashToCollect) continue;
-    await tx.query
-      .updateTable('lateEvidence')
-      .set({ resolution: 'paid' })
-      .where((where) => where.and({ taskId, assignmentId }))
-      .execute();
-  }
+  const paid = happenings.flatMap((each) =>
+    each.kind === 'stepped' && each.event.status === 'successful' ? each.task.id : [],
+  );
+  if (paid.length > 0) await settleOwnEvidence(tx, paid);
 }

@@ -18,7 +18,7 @@ export type Reads = { taskId: string; agentId?: string; receiptIds?: string[]; u
 
 export type Happening = { task: TaskRow } & (
   | { kind: 'created' | 'cancelled' }
-  | { kind: 'offered'; assignment: Task }
+  | { kind: 'offered' | 'set_unavailable'; assignment: Task }
   | { kind: 'stepped'; assignment: Task; event: StatusEvent }
   | { kind: 'edited'; assignment: Task | undefined; edits: Task['edits'] }
 );

@@ -6,6 +6,7 @@ import {
   carriesGoods,
   feeLine,
   HOUR,
+  isRequest,
   originOf,
   type Outcome,
   SECOND,
@@ -101,7 +102,9 @@ export function step(ledger: Ledger, task: TaskRow, before: Task, action: Action
   if (status === 'failed') ledger.changeTask(task, { failureOpen: 1 });
 
   const agent = ledger.agentOf(assignment);
-  if (before.kind === 'on_demand' && before.status === 'assigned') countAnswer(agent, action, ending);
+  if (isRequest(before) && countAnswer(agent, action, ending) === 'too_many_missed') {
+    ledger.happenings.push({ kind: 'set_unavailable', task, assignment });
+  }
   if (endedAt && before.status !== 'assigned') agent.idleSince = ledger.now;
   if (endedAt && status === 'successful') payFee(ledger, assignment, endedAt);
   for (const event of events.slice(-1)) ledger.happenings.push({ kind: 'stepped', task, assignment, event });
@@ -113,9 +116,11 @@ export function payFee(ledger: Ledger, assignment: Task, at: string): void {
   ledger.payLines.push(toPayLineRow(feeLine(assignment, at, agent.timeZone), agent));
 }
 
-function countAnswer(agent: LockedAgent, { by }: Action, { endReason }: Ending): void {
+function countAnswer(agent: LockedAgent, { by }: Action, { endReason }: Ending): 'too_many_missed' | undefined {
   if (by === 'agent' && agent.available) agent.missedRequests = 0;
-  if (endReason !== 'expired' || !agent.available || ++agent.missedRequests < MISSES_BEFORE_UNAVAILABLE) return;
+  if (endReason !== 'expired' || !agent.available || ++agent.missedRequests < MISSES_BEFORE_UNAVAILABLE)
+    return undefined;
   agent.available = 0;
   agent.version = nextVersion(agent);
+  return 'too_many_missed';
 }

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Receipt } from '@field-agent/contract';
+import { recordId } from '@field-agent/domain';
 import stringify from 'safe-stable-stringify';
 import type { Reader } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
@@ -9,10 +10,6 @@ import type { ReceiptRow } from './tables.ts';
 const selectReceipts = prepared((db, ids: string[]) =>
   db.query.selectFrom('receipts').selectAll().where(db.isAnyOf('id', ids)),
 );
-
-export function receiptId(agentId: string, actionId: string): string {
-  return `${agentId}:${actionId}`;
-}
 
 /** Read them only under the agent's lock, or a repeat that is committing just now would be missed. */
 export async function findReceipts(db: Reader, ids: string[]): Promise<Map<string, ReceiptRow>> {
@@ -26,7 +23,7 @@ type Decided = { agentId: string; actionId: string; body: object; refusal?: Refu
 export function newReceipt({ agentId, actionId, body, refusal, kept, now }: Decided): ReceiptRow {
   const refused = kept ? 'late_evidence' : 'refused';
   return {
-    id: receiptId(agentId, actionId),
+    id: recordId(agentId, actionId),
     bodyHash: hashBody(body),
     outcome: refusal ? refused : 'applied',
     code: refusal?.problem.code ?? null,

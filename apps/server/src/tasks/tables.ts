@@ -18,6 +18,8 @@ export type DetailColumns = Omit<
   customerEmail: string;
   /** The name's `nameKey`. */
   customerKey: string;
+  /** The `addressKey` of the customer's address. */
+  addressKey: string;
   /** The office's own deadline for answering a scheduled task. */
   requestExpiresAt: number | null;
 };

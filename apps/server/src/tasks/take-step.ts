@@ -4,6 +4,7 @@ import {
   applyAction,
   findProofGaps,
   nextStatus,
+  recordId,
   toIso,
   uploadKeysOf,
   withholdWhenDue,
@@ -21,7 +22,7 @@ import { expireIfDue } from './expiry.ts';
 import { isWorthKeeping, keepAsEvidence } from './late-evidence.ts';
 import type { Ledger } from './ledger.ts';
 import { step } from './moves.ts';
-import { answerOf, checkReplay, newReceipt, receiptId } from './receipts.ts';
+import { answerOf, checkReplay, newReceipt } from './receipts.ts';
 
 type AgentStep = Step & { agentId: string; taskId: string };
 type Stepped = Task & { receipt?: Receipt };
@@ -39,7 +40,7 @@ export function takeStep({ door, settings }: StepNeeds, request: AgentStep, offe
   return door.submit({
     taskId,
     agentId,
-    receiptIds: [actionId, follows].flatMap((id) => (id ? receiptId(agentId, id) : [])),
+    receiptIds: [actionId, follows].flatMap((id) => (id ? recordId(agentId, id) : [])),
     uploadKeys: uploadKeysOf(proof),
     decide(ledger) {
       // This refusal gets no receipt, since the phone may hold a later login's token too.
@@ -55,10 +56,10 @@ export function takeStep({ door, settings }: StepNeeds, request: AgentStep, offe
 /** Looks for the action's receipt before anything else, so that a repeat adds nothing. */
 function answerOnce(ledger: Ledger, request: AgentStep, wasRestored: boolean): Receipt | Refusal | undefined {
   const { agentId, actionId, follows, proof } = request;
-  const known = actionId && ledger.receipt(receiptId(agentId, actionId));
+  const known = actionId && ledger.receipt(recordId(agentId, actionId));
   if (known) return checkReplay(known, request);
   // This refusal gets no receipt: after a restore, the phone sends the lost steps again, and then this one.
-  if (follows && !ledger.receipt(receiptId(agentId, follows))) return new Refusal('earlier_step_missing');
+  if (follows && !ledger.receipt(recordId(agentId, follows))) return new Refusal('earlier_step_missing');
 
   expireIfDue(ledger, request.taskId);
   const assignment = ownAssignment(ledger, request);

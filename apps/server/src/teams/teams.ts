@@ -14,7 +14,7 @@ export async function listTeams({ db, settings }: TeamNeeds): Promise<Team[]> {
   await settings.reload();
   const rows = await db.query.selectFrom('teamMembers').selectAll().orderBy('teamId').orderBy('agentId').execute();
   const members = Map.groupBy(rows, ({ teamId }) => teamId);
-  return (settings.current.teams ?? []).map((team) => ({
+  return settings.current.teams.map((team) => ({
     ...team,
     agentIds: members.get(team.id)?.map(({ agentId }) => agentId) ?? [],
   }));
@@ -69,7 +69,7 @@ async function saveTeam(
 
 async function writeNames(tx: Transaction, id: string, change: (teams: Named) => Named): Promise<void> {
   await writeSettings(tx, (current) => {
-    const teams = change(current.teams ?? []);
+    const teams = change(current.teams);
     if (teams.length > MOST_TEAMS) throw invalidField('name', `would be one more than ${MOST_TEAMS} teams`);
     if (new Set(teams.map(({ name }) => nameKey(name))).size < teams.length)
       throw invalidField('name', 'is used by another team');

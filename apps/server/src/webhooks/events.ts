@@ -43,6 +43,8 @@ function nameOf(happening: Happening): { type: WebhookEvent['type']; status: Off
       return { type: 'task.created', status: 'unassigned' };
     case 'offered':
       return { type: 'task.assigned', status: 'assigned' };
+    case 'set_unavailable':
+      return undefined;
     case 'edited':
       return { type: 'task.edited', status: happening.task.status };
     case 'cancelled':

@@ -10,7 +10,7 @@ import { StateBadge } from './StateBadge.tsx';
 const PURPOSES: Record<MessagePurpose, string> = {
   invite: 'Invite',
   code: 'Sign-in code',
-  notice: 'Notice',
+  unavailable: 'Set unavailable',
   tracking: 'Tracking link',
   request: 'Request',
   assigned: 'Scheduled tasks',

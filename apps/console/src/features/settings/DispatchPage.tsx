@@ -18,7 +18,7 @@ function forEachVehicle<From, To>(
 }
 
 export function DispatchPage(): ReactNode {
-  const { dispatchMode, offerSeconds, sendTrackingLinks, vehicleSpeeds, chatEnabled = false } = useSettings();
+  const { dispatchMode, offerSeconds, sendTrackingLinks, vehicleSpeeds, chatEnabled } = useSettings();
   const editing = useSettingsForm(
     {
       dispatchMode,

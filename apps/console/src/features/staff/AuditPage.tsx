@@ -32,6 +32,7 @@ export function AuditPage(): ReactNode {
     </Anchor>,
     <div key="what">
       <b>{entry.summary}</b>
+      {!entry.finished && ' (not finished: it may be done only in part, or not at all)'}
       <Text size="xs" c="dimmed" maw="32rem">
         {entry.fields.map(inWords).join(', ')}
       </Text>

@@ -32,7 +32,7 @@ export function TaskFacts({ task, tracking }: { task: OfficeTask; tracking?: Rea
             )}
           </Group>
         ),
-        Team: teams?.find(({ id }) => id === task.teamId)?.name,
+        Team: teams.find(({ id }) => id === task.teamId)?.name,
         Dispatch: task.dispatchReason,
         'Answer due': task.status === 'assigned' && task.requestExpiresAt && format.when(task.requestExpiresAt),
         [task.kind === 'on_demand' ? 'On demand' : 'Scheduled']: format.window(task.scheduledStart, task.scheduledEnd),

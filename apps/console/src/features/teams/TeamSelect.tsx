@@ -4,7 +4,7 @@ import { useSettings } from '../../api/office.ts';
 
 /** A business without teams does not see it. */
 export function TeamSelect(props: SelectProps): ReactNode {
-  const { teams = [] } = useSettings();
+  const { teams } = useSettings();
   if (teams.length === 0) return null;
   return (
     <Select

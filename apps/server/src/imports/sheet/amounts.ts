@@ -26,12 +26,24 @@ export function decimalMarkIn(text: string): DecimalMark | 'either' | undefined 
   return point ? 'point' : 'comma';
 }
 
+/** A code beside the amount beats `usualCurrency`. */
+export function currencyIn(text: string, usualCurrency: string): string {
+  const { unit } = partsOf(text);
+  return CURRENCIES.find((code) => code === unit.toUpperCase()) ?? usualCurrency;
+}
+
+/** As in "Fee (EUR)". */
+export function currencyInHeader(name: string): string | undefined {
+  const code = /\(([A-Z]{3})\)/.exec(name)?.[1];
+  return code && CURRENCIES.includes(code) ? code : undefined;
+}
+
 export function readCurrency(text: string): string {
   if (!CURRENCIES.includes(text.toUpperCase())) throw new ValueFault('is not a currency code such as EUR');
   return text.toUpperCase();
 }
 
-/** `mark` settles only an amount that can be read either way. A code beside the amount beats `usualCurrency`. */
+/** `mark` settles only an amount that can be read either way. */
 export function readMoney(text: string, mark: DecimalMark, usualCurrency: string): Money {
   const { unit, isNegative, figures } = partsOf(text);
   const shown = decimalMarkIn(text) ?? 'either';
@@ -39,7 +51,7 @@ export function readMoney(text: string, mark: DecimalMark, usualCurrency: string
   if (!figures || whole === undefined) throw new ValueFault('is not an amount');
   if (isNegative) throw new ValueFault('is negative');
 
-  const currency = CURRENCIES.find((code) => code === unit.toUpperCase()) ?? usualCurrency;
+  const currency = currencyIn(text, usualCurrency);
   if (unit && !signsOf(currency).includes(unit.replace(/(?<=\p{L})\.$/u, '').toUpperCase())) {
     throw new ValueFault(`is not an amount in ${currency}. Write another currency as its code, such as 7.50 GBP`);
   }

@@ -1,3 +1,5 @@
+import { toWesternDigits } from '@field-agent/domain';
+
 /** A workbook's number stays one, since it has no decimal mark to doubt. */
 export type Cell = string | number;
 
@@ -29,13 +31,10 @@ export function keyword(text: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Full-width and Arabic digits, and typographic dashes, as the plain ones. */
+/** Full-width, Arabic and Hindi digits, and typographic dashes, as the plain ones. */
 export function plainFigures(text: string): string {
   if (PLAIN.test(text)) return text;
-  return text
-    .normalize('NFKC')
-    .replace(/[−–—‑]/g, '-')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+  return toWesternDigits(text.normalize('NFKC').replace(/[−–—‑]/g, '-'));
 }
 
 export function isBlank(cells: Cell[]): boolean {

@@ -1,6 +1,7 @@
-import type { ImportOptions, ImportReport, SheetField } from '@field-agent/contract';
-import { type DecimalMark, decimalMarkIn } from './amounts.ts';
-import { shortened } from './cells.ts';
+import type { ImportOptions, ImportReport, Settings, SheetField } from '@field-agent/contract';
+import { isPricedInThousandths } from '@field-agent/domain';
+import { currencyIn, currencyInHeader, type DecimalMark, decimalMarkIn } from './amounts.ts';
+import { plainFigures, shortened } from './cells.ts';
 import { countryName, localeOf } from './countries.ts';
 import { type DateOrder, dateOrderIn } from './dates.ts';
 import type { Row } from './row.ts';
@@ -13,13 +14,13 @@ type Sighting = { count: number; text: string; where: string };
 function gather<Kind extends string>(
   rows: Row[],
   fields: SheetField[],
-  kindOf: (text: string) => Kind | undefined,
+  kindOf: (text: string, row: Row, field: SheetField) => Kind | undefined,
 ): Partial<Record<Kind, Sighting>> {
   const seen: Partial<Record<Kind, Sighting>> = {};
   for (const row of rows) {
     for (const field of fields) {
       const text = shortened(row.text(field));
-      const kind = text && kindOf(text);
+      const kind = text && kindOf(text, row, field);
       if (!kind || row.isNumber(field)) continue;
       (seen[kind] ??= { count: 0, text, where: `"${text}" (row ${row.number}, ${row.columnName(field)})` }).count++;
     }
@@ -56,19 +57,36 @@ export function settleDateOrder(rows: Row[], region: string, { dateOrder }: Impo
 
 export function settleDecimalMark(
   rows: Row[],
-  region: string,
+  { region, currency }: Pick<Settings, 'region' | 'currency'>,
   { decimalMark }: ImportOptions,
 ): Convention<DecimalMark> {
   if (decimalMark) return { value: decimalMark };
-  const { point, comma, either } = gather(rows, ['fee', 'collect', 'orderTotal'], decimalMarkIn);
-  if (!either) return { value: 'point' };
-  if (point && comma) {
-    const message = `The amount ${either.where} is ambiguous: ${point.where} has a decimal point, and ${comma.where} a decimal comma.`;
-    return { value: 'point', question: { field: 'decimalMark', message } };
-  }
+  const seen = gather(rows, ['fee', 'collect', 'orderTotal'], (text, row, field) => {
+    const mark = decimalMarkIn(text);
+    if (mark !== 'either') return mark;
+    const usual = currencyInHeader(row.columnName(field)) ?? (row.text('currency').toUpperCase() || currency);
+    if (!isPricedInThousandths(currencyIn(text, usual))) return mark;
+    return /\d,\d/.test(plainFigures(text)) ? 'commaThousandths' : 'pointThousandths';
+  });
+  const { point, comma, pointThousandths, commaThousandths } = seen;
+  const doubtful = seen.either ?? commaThousandths ?? pointThousandths;
+  if (!doubtful) return { value: 'point' };
+
+  const ask = ({ where }: Sighting, cause: string): Convention<DecimalMark> => ({
+    value: 'point',
+    question: { field: 'decimalMark', message: `The amount ${where} is ambiguous: ${cause}.` },
+  });
+  const settled = (value: DecimalMark, reason: string): Convention<DecimalMark> => {
+    // Taken for thousands, a price with three decimals would be a thousand times too high.
+    const atRisk = value === 'point' ? commaThousandths : pointThousandths;
+    if (atRisk) return ask(atRisk, 'its last three figures may be decimals or thousands');
+    return { value, note: `Amounts such as ${doubtful.text} are read with a decimal ${value}, as ${reason}.` };
+  };
+
+  if (point && comma) return ask(doubtful, `${point.where} has a decimal point, and ${comma.where} a decimal comma`);
   const proof = point ?? comma;
-  const usesComma = proof ? proof === comma : (0.5).toLocaleString(localeOf(region)).includes(',');
-  const value = usesComma ? 'comma' : 'point';
-  const reason = proof ? `in ${proof.where}` : `is usual in ${countryName(region)}`;
-  return { value, note: `Amounts such as ${either.text} are read with a decimal ${value}, as ${reason}.` };
+  if (proof) return settled(comma ? 'comma' : 'point', `in ${proof.where}`);
+  if (doubtful === pointThousandths) return settled('point', 'their currency has three decimals');
+  const usesComma = (0.5).toLocaleString(localeOf(region)).includes(',');
+  return settled(usesComma ? 'comma' : 'point', `is usual in ${countryName(region)}`);
 }

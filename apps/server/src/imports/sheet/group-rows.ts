@@ -1,4 +1,4 @@
-import { addressKey } from '../../places/pins.ts';
+import { addressKey } from '@field-agent/domain';
 import { keyword } from './cells.ts';
 import type { Row } from './row.ts';
 

@@ -1,8 +1,7 @@
 import { hash } from 'node:crypto';
 import type { ImportOptions, ImportReport, Merchant, NewTask, Settings, SheetField } from '@field-agent/contract';
-import { CURRENCIES, isSameMoney, type Money, normaliseEmail, toPoint } from '@field-agent/domain';
-import { addressKey } from '../../places/pins.ts';
-import { type DecimalMark, readCurrency, readMoney } from './amounts.ts';
+import { addressKey, isSameMoney, type Money, normaliseEmail, toPoint } from '@field-agent/domain';
+import { currencyInHeader, type DecimalMark, readCurrency, readMoney } from './amounts.ts';
 import { keyword } from './cells.ts';
 import { RowFault, ValueFault } from './faults.ts';
 import { describeGoods, reasonToSkip } from './goods.ts';
@@ -43,8 +42,7 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
 
   function money(row: Row, field: SheetField, withCurrency: Row = row): Money | undefined {
     return row.read(field, (text) => {
-      const inHeader = /\(([A-Z]{3})\)/.exec(row.columnName(field))?.[1] ?? '';
-      const currency = CURRENCIES.includes(inHeader) ? inHeader : withCurrency.read('currency', readCurrency);
+      const currency = currencyInHeader(row.columnName(field)) ?? withCurrency.read('currency', readCurrency);
       return readMoney(text, row.isNumber(field) ? 'point' : context.decimalMark, currency ?? settings.currency);
     });
   }
@@ -82,7 +80,7 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
 
   /** Another product's export names its teams, which mean nothing to a business that has none here. */
   function teamId(name: string): string | undefined {
-    if (!settings.teams?.length) return undefined;
+    if (settings.teams.length === 0) return undefined;
     const team = settings.teams.find((each) => keyword(each.name) === keyword(name));
     if (!team) throw new ValueFault('is not the name of a team');
     return team.id;

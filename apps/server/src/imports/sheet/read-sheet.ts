@@ -47,7 +47,7 @@ export async function readSheet(request: SheetRequest): Promise<Sheet> {
   const { rows, columns, mapping, isShopExport } = layout;
   const { geography, notes: placeNotes } = settleGeography(layout, request);
   const dates = settleDateOrder(rows, geography.region, options);
-  const decimals = settleDecimalMark(rows, geography.region, options);
+  const decimals = settleDecimalMark(rows, { ...settings, region: geography.region }, options);
   const questions = [whichSheet(candidates), whichAddress(layout), dates.question, decimals.question].filter(
     (each) => !!each,
   );

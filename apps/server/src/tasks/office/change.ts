@@ -1,4 +1,4 @@
-import type { Task } from '@field-agent/contract';
+import { isRequest } from '@field-agent/domain';
 import { notFound, Refusal } from '../../refusal.ts';
 import type { Change } from '../door.ts';
 import { expireIfDue } from '../expiry.ts';
@@ -34,11 +34,6 @@ export function onOpenTask(
 
 function hasChangedHands(ledger: Ledger, task: TaskRow, seen: Seen): boolean {
   const held = ledger.openAssignment(task.id);
-  if (!held || seen.assignmentId === undefined || isRinging(held)) return false;
+  if (!held || seen.assignmentId === undefined || isRequest(held)) return false;
   return held.assignmentId !== seen.assignmentId;
-}
-
-/** An on-demand request moves from agent to agent by itself, and is nobody's until it is accepted. */
-export function isRinging({ kind, status }: Task): boolean {
-  return kind === 'on_demand' && status === 'assigned';
 }

@@ -1,9 +1,9 @@
 import type { BodyOf } from '@field-agent/contract';
-import { hasReached, STATUS_ORDER } from '@field-agent/domain';
+import { hasReached, isRequest, STATUS_ORDER } from '@field-agent/domain';
 import { Refusal } from '../../refusal.ts';
 import type { Change } from '../door.ts';
 import { actionNow, type Actor, step } from '../moves.ts';
-import { isRinging, onOpenTask } from './change.ts';
+import { onOpenTask } from './change.ts';
 
 /** Takes the steps that the agent's phone no longer can. Each event names the dispatcher. */
 export function closeTask(
@@ -13,7 +13,7 @@ export function closeTask(
 ): Change<undefined> {
   return onOpenTask({ taskId, assignmentId }, (ledger, task) => {
     const held = ledger.openAssignment(taskId);
-    if (!held || isRinging(held)) return new Refusal('not_accepted', `No agent has accepted ${task.serviceCode}`);
+    if (!held || isRequest(held)) return new Refusal('not_accepted', `No agent has accepted ${task.serviceCode}`);
 
     // A scheduled task can be accepted offline, so even that step may have died with the phone.
     const way = outcome === 'successful' ? STATUS_ORDER.slice(0, -1) : (['accepted'] as const);

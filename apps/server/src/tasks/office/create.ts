@@ -8,14 +8,17 @@ import type { Needs } from '../../services.ts';
 import { type Membership, readMembership } from '../../teams/membership.ts';
 import { readDetails } from '../details.ts';
 import type { Change } from '../door.ts';
+import type { Ledger } from '../ledger.ts';
 import { type Actor, agentForOffer, offer } from '../moves.ts';
 import type { TaskRow } from '../tables.ts';
 import { onOpenTask } from './change.ts';
+import { lockServiceNumber, withServiceCodes } from './service-codes.ts';
 
-const FIRST_SERVICE_NUMBER = 10_001;
-
-/** A checked task that lacks only its service code. */
-export type TaskDraft = { row: Omit<TaskRow, 'serviceCode'>; agentId: string | undefined };
+/** A checked task that lacks at most its service code. */
+export type TaskDraft = {
+  row: Omit<TaskRow, 'serviceCode'> & { serviceCode: string | undefined };
+  agentId: string | undefined;
+};
 export type Creation = { id: string; isNew: boolean };
 
 export function draftTask(
@@ -27,6 +30,7 @@ export function draftTask(
     agentId: given.agentId ?? undefined,
     row: {
       id: newId(),
+      serviceCode: given.serviceCode?.trim(),
       externalId: given.externalId?.trim() ?? null,
       kind: given.kind,
       status: 'unassigned',
@@ -60,7 +64,7 @@ export async function createTasks(
   actor: Actor,
 ): Promise<Creation[]> {
   // The counter's lock also keeps two creations with one externalId apart.
-  let serviceNumber = await lockServiceNumber(tx);
+  const serviceNumber = await lockServiceNumber(tx);
   const externalIds = drafts.flatMap(({ row }) => row.externalId ?? []);
   const existing = await tx.query
     .selectFrom('tasks')
@@ -81,9 +85,12 @@ export async function createTasks(
 
   await tx.insertRows(
     'tasks',
-    fresh.map(({ row }) => ({ ...row, serviceCode: `SRV-${serviceNumber++}` })),
+    await withServiceCodes(
+      tx,
+      fresh.map(({ row }) => row),
+      serviceNumber,
+    ),
   );
-  await tx.query.updateTable('counters').set({ value: serviceNumber }).where('name', '=', 'serviceCode').execute();
   const isInTeam = await readMembership(
     tx,
     'agentId',
@@ -91,7 +98,7 @@ export async function createTasks(
   );
   const results = await door.within(
     tx,
-    fresh.map((draft) => introduce(draft, actor, isInTeam)),
+    fresh.flatMap((draft) => [introduce(draft, actor, isInTeam), ...linkEarlierAttempt(draft)]),
   );
   const refusal = results.find((result) => result instanceof Refusal);
   if (refusal) throw refusal;
@@ -133,16 +140,6 @@ async function findCreation(tx: Transaction, request: { id: string; bodyHash: st
   return known && { id: known.taskId, isNew: false };
 }
 
-async function lockServiceNumber(tx: Transaction): Promise<number> {
-  const { value } = await tx.query
-    .insertInto('counters')
-    .values({ name: 'serviceCode', value: FIRST_SERVICE_NUMBER })
-    .onConflict((conflict) => conflict.column('name').doUpdateSet((eb) => ({ value: eb.ref('counters.value') })))
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value;
-}
-
 function introduce({ row, agentId }: TaskDraft, actor: Actor, isInTeam: Membership): Change<undefined> {
   return onOpenTask({ taskId: row.id, agentId }, (ledger, task) => {
     ledger.moveTask(task, task);
@@ -152,4 +149,13 @@ function introduce({ row, agentId }: TaskDraft, actor: Actor, isInTeam: Membersh
     if (agent) offer(ledger, task, agent, actor, `Chosen by ${actor.byName}.`);
     return undefined;
   });
+}
+
+function linkEarlierAttempt({ row: { id, retryOfId: taskId } }: TaskDraft): Change<undefined>[] {
+  if (!taskId) return [];
+  const decide = (ledger: Ledger): undefined => {
+    const earlier = ledger.task(taskId);
+    if (earlier) ledger.changeTask(earlier, { retriedAsId: id, failureOpen: 0 });
+  };
+  return [{ taskId, decide }];
 }

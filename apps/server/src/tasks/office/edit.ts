@@ -1,4 +1,4 @@
-import type { BodyOf, Task, TaskDetails } from '@field-agent/contract';
+import { type BodyOf, type Task, TaskDetails } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
 import { invalidField, orRefusal, Refusal } from '../../refusal.ts';
 import { drawPinIfNeeded } from '../../tracking/pin.ts';
@@ -26,25 +26,33 @@ export function editTask(taskId: string, { revision, ...edit }: BodyOf<'PATCH /o
       return invalidField('barcodes', 'cannot change once a task that needs them scanned is accepted');
     }
 
-    const edits = differences(task, details, toIso(ledger.now));
-    const movesDeadline = details.requestExpiresAt !== task.requestExpiresAt && held?.status === 'assigned';
-    ledger.changeTask(task, { ...details, revision: task.revision + 1 });
-    if (edits.length === 0 && !movesDeadline) return undefined;
-    ledger.happenings.push({ kind: 'edited', task, edits, assignment: held && showEdits(ledger, task, held, edits) });
+    applyEdit(ledger, task, details);
     return undefined;
   });
 }
 
-function differences(before: DetailColumns, after: DetailColumns, at: string): Task['edits'] {
-  const [from, to] = [detailsOf(before), detailsOf(after)];
+/** Stores checked details, and shows the task's agent what that changes for them. */
+export function applyEdit(ledger: Ledger, task: TaskRow, details: DetailColumns): void {
+  const held = ledger.openAssignment(task.id);
+  const edits = differences(detailsOf(task), detailsOf(details), ledger.now);
+  const movesDeadline = details.requestExpiresAt !== task.requestExpiresAt && held?.status === 'assigned';
+  ledger.changeTask(task, { ...details, revision: task.revision + 1 });
+  if (edits.length === 0 && !movesDeadline) return;
+  ledger.happenings.push({ kind: 'edited', task, edits, assignment: held && showEdits(ledger, task, held) });
+}
+
+function differences(from: TaskDetails, to: TaskDetails, now: number): Task['edits'] {
+  const at = toIso(now);
   const shown = (value: TaskDetails[keyof TaskDetails]): string | number | null =>
     Array.isArray(value) ? value.join(', ') : (value ?? null);
-  return (Object.keys({ ...from, ...to }) as (keyof TaskDetails)[])
+  return (Object.keys(TaskDetails.properties) as (keyof TaskDetails)[])
     .map((field) => ({ at, field, from: shown(from[field]), to: shown(to[field]) }))
     .filter((edit) => edit.from !== edit.to);
 }
 
-function showEdits(ledger: Ledger, task: TaskRow, held: Task, edits: Task['edits']): Task {
+/** Brings the agent's copy up to date, and notes in it what differs. */
+export function showEdits(ledger: Ledger, task: TaskRow, held: Task): Task {
+  const details = detailsForAgent(ledger.leftFor(held.agentId, task), ledger.settings);
   const followsWindow = held.kind === 'scheduled' && held.status === 'assigned';
   const { cashToCollect: _amount, cashCurrency: _currency, barcodes: _barcodes, ...kept } = held;
   const assignment = ledger.putAssignment({
@@ -53,9 +61,9 @@ function showEdits(ledger: Ledger, task: TaskRow, held: Task, edits: Task['edits
       held.status === 'assigned' && held.templateId !== task.templateId
         ? requirementsOf(task, ledger.settings)
         : held.requires,
-    ...detailsForAgent(ledger.leftFor(held.agentId, task), ledger.settings),
+    ...details,
     requestExpiresAt: followsWindow ? toIso(requestDeadline(ledger, task)) : held.requestExpiresAt,
-    edits: [...held.edits, ...edits].slice(-MOST_EDITS_KEPT),
+    edits: [...held.edits, ...differences(held, details, ledger.now)].slice(-MOST_EDITS_KEPT),
   });
   drawPinIfNeeded(ledger, task, assignment);
   return assignment;

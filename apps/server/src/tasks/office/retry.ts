@@ -32,7 +32,7 @@ export function retryTask(
       ...whatStillHolds({ ...unpaid, ...(await nextPickup(tx, first)) }, changes),
       kind: first.kind,
       templateId: findTemplate(needs.settings.current, first.templateId)?.id,
-      teamId: needs.settings.current.teams?.find(({ id }) => id === first.teamId)?.id,
+      teamId: needs.settings.current.teams.find(({ id }) => id === first.teamId)?.id,
       scheduledStart: undefined,
       scheduledEnd: undefined,
       readyAt: null,
@@ -42,8 +42,6 @@ export function retryTask(
     const draft = draftTask(needs, given);
     draft.row.retryOfId = id;
     await createTasks(tx, needs, [draft], actor);
-    await tx.updateRows('tasks', [{ id, retriedAsId: draft.row.id, failureOpen: 0, updatedAt: tx.now }]);
-    tx.announce({ kind: 'office', topic: 'tasks', id });
     return { id: draft.row.id, isNew: true };
   });
 }

@@ -1,4 +1,5 @@
 import type { BoardTask, TaskTemplate } from '@field-agent/contract';
+import { isRequest } from '@field-agent/domain';
 import { Button, type ButtonProps } from '@mantine/core';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useSettings } from '../../../api/office.ts';
@@ -18,7 +19,6 @@ type TaskAction = {
 
 const isOpen = (task: BoardTask): boolean => task.endedAt === null;
 const isHeld = (task: BoardTask): boolean => isOpen(task) && task.agentId !== null;
-const isRinging = ({ kind, status }: BoardTask): boolean => kind === 'on_demand' && status === 'assigned';
 const canRetry = ({ status, retriedAsId, erasedAt }: BoardTask): boolean =>
   (status === 'failed' || status === 'cancelled') && !retriedAsId && !erasedAt;
 
@@ -33,7 +33,7 @@ const OTHER_ACTIONS: TaskAction[] = [
     fits: (task, templates) => isHeld(task) && !hasGoodsOnBoard(task, templates),
   },
   { label: 'Edit', Dialog: EditDialog, fits: isOpen },
-  { label: 'Close for agent', Dialog: CloseDialog, fits: (task) => isHeld(task) && !isRinging(task) },
+  { label: 'Close for agent', Dialog: CloseDialog, fits: (task) => isHeld(task) && !isRequest(task) },
   { label: 'Cancel', Dialog: CancelDialog, fits: isOpen },
 ];
 

@@ -67,6 +67,7 @@ export async function createAccountTables({ schema, key }: SchemaTools): Promise
     .addColumn('action', 'text', required)
     .addColumn('subjectId', key)
     .addColumn('fields', 'text', required)
+    .addColumn('finished', 'integer', required)
     .execute();
   await schema.createIndex('auditByActor').on('audit').columns(['actorId', 'id']).execute();
   await schema.createIndex('auditBySubject').on('audit').columns(['subjectId', 'id']).execute();

@@ -20,6 +20,7 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('customerPhone', 'text', required)
     .addColumn('customerEmail', 'text', required)
     .addColumn('customerAddress', 'text', required)
+    .addColumn('addressKey', key, required)
     .addColumn('dropLat', 'double precision')
     .addColumn('dropLng', 'double precision')
     .addColumn('merchantName', 'text', required)
@@ -126,6 +127,7 @@ export async function createPrivacyTables({ schema, key }: SchemaTools): Promise
   await schema.createIndex('proofFilesByKey').on('proofFiles').column('key').execute();
 
   await schema.createIndex('tasksByCustomerName').on('tasks').column('customerKey').execute();
+  await schema.createIndex('tasksByAddress').on('tasks').column('addressKey').execute();
   await schema.createIndex('tasksByCustomerPhone').on('tasks').column('customerPhone').execute();
   await schema.createIndex('tasksByCustomerEmail').on('tasks').column('customerEmail').execute();
   const isKept = sql<boolean>`"endedAt" is not null and "erasedAt" is null`;
