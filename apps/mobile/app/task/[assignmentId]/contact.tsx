@@ -1,1 +1,1 @@
-export { CustomerScreen as default } from '../../../src/features/task/CustomerScreen';
+export { CustomerScreen as default } from '../../../src/features/task-detail/CustomerScreen';

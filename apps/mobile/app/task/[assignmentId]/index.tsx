@@ -1,1 +1,1 @@
-export { TaskScreen as default } from '../../../src/features/task/TaskScreen';
+export { TaskScreen as default } from '../../../src/features/task-detail/TaskScreen';
