@@ -1,20 +1,31 @@
 import { createHash } from 'node:crypto';
 import { copyFileSync, existsSync, globSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename, join, posix } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { bundleServer } from './bundle-server.ts';
 import { fail, MOBILE, ROOT, run, withProgress } from './programs.ts';
 
 const SHARED_SOURCES = ['package-lock.json', 'scripts/build.ts', 'packages/*/src/**/*.*'];
 
 type Build = { label: string; folder: string; sources: string[]; build(): Promise<void> };
 
-const BUILDS: Build[] = [
+const SERVER: Build = {
+  label: 'Bundling the server',
+  folder: 'apps/server',
+  sources: ['src/**/*.*', '../../scripts/bundle-server.ts'],
+  build: bundleServer,
+};
+
+const PAGES: Build[] = [
   {
     label: 'Building the console',
     folder: 'apps/console',
     sources: ['*.{html,ts}', '{src,public}/**/*.*'],
-    build: () => run('vite', ['build', 'apps/console'], { quiet: true, env: { NODE_ENV: 'production' } }),
+    async build() {
+      await run('vite', ['build', 'apps/console'], { quiet: true, env: { NODE_ENV: 'production' } });
+      await precompress(join(ROOT, 'apps/console/dist'));
+    },
   },
   {
     label: 'Building the web app',
@@ -28,21 +39,27 @@ const BUILDS: Build[] = [
         env: { WEB_BASE_URL: '/app', NODE_ENV: 'production' },
       });
       await writeServiceWorker(join(MOBILE, 'dist'));
+      await precompress(join(MOBILE, 'dist'));
     },
   },
 ];
 
-/** Builds the console and the web app, unless their sources are the ones they were last built from. */
 export async function buildWhatIsStale(): Promise<void> {
-  await Promise.all(
-    BUILDS.map(async (each) => {
-      const stamp = join(ROOT, each.folder, 'dist', '.sources');
-      const wanted = hashFiles([...SHARED_SOURCES, ...each.sources.map((pattern) => `${each.folder}/${pattern}`)]);
-      if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
-      await withProgress(each.label, () => each.build().then(() => precompress(join(ROOT, each.folder, 'dist'))));
-      writeFileSync(stamp, wanted);
-    }),
-  );
+  await Promise.all([SERVER, ...PAGES].map(buildIfStale));
+}
+
+/** Gives the path of the command that users run. */
+export async function buildServerIfStale(): Promise<string> {
+  await buildIfStale(SERVER);
+  return join(ROOT, SERVER.folder, 'dist/lib/cli.js');
+}
+
+async function buildIfStale(each: Build): Promise<void> {
+  const stamp = join(ROOT, each.folder, 'dist', '.sources');
+  const wanted = hashFiles([...SHARED_SOURCES, ...each.sources.map((pattern) => posix.join(each.folder, pattern))]);
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
+  await withProgress(each.label, () => each.build());
+  writeFileSync(stamp, wanted);
 }
 
 /** By folder of the web app's `public`. */

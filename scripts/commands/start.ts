@@ -1,4 +1,7 @@
-import { buildWhatIsStale } from '../build.ts';
+import { pathToFileURL } from 'node:url';
+import { buildServerIfStale, buildWhatIsStale } from '../build.ts';
 
 await buildWhatIsStale();
-await import('../../apps/server/src/cli.ts');
+// The command may start Node again in place, and should then find only itself there.
+const command = (process.argv[1] = await buildServerIfStale());
+await import(pathToFileURL(command).href);

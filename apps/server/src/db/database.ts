@@ -34,7 +34,7 @@ export type Transaction = Pick<Engine, 'isAnyOf' | 'lockRows'> & {
 /** What a query needs, inside a transaction or not. */
 export type Reader = Pick<Engine, 'query' | 'isAnyOf'>;
 
-export type Database = Pick<Engine, 'name' | 'query' | 'isAnyOf' | 'onOneNode' | 'close'> & {
+export type Database = Pick<Engine, 'name' | 'parallelCommits' | 'query' | 'isAnyOf' | 'onOneNode' | 'close'> & {
   signals: EventEmitter<SignalEvents>;
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
 };

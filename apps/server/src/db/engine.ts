@@ -16,6 +16,8 @@ type Lockable<Select> = { forNoKeyUpdate(): Select; skipLocked(): Select };
 /** All that differs between SQLite and PostgreSQL. */
 export type Engine = {
   name: 'sqlite' | 'postgres';
+  /** How many batches of changes are worth working on at once. */
+  parallelCommits: number;
   query: Query;
   /** Text that compares byte by byte, for ids and other keys. */
   keyType: RawBuilder<unknown>;

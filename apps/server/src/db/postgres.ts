@@ -47,6 +47,8 @@ export async function openPostgres(url: string, log: Logger, onSignal: (signal: 
 
   return {
     name: 'postgres',
+    // This process decides one batch while PostgreSQL works on the other. A third gains nothing.
+    parallelCommits: 2,
     query,
     keyType: sql`text collate "C"`,
     isAnyOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,

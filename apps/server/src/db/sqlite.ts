@@ -79,6 +79,7 @@ export function openSqlite(path: string): Engine {
 
   return {
     name: 'sqlite',
+    parallelCommits: 1,
     query,
     keyType: sql`text`,
     isAnyOf: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${values}))`,

@@ -68,7 +68,9 @@ function createTurns(server: Server): (lane: Lane) => Promise<void> {
     if (!pauses) {
       pausesUntil = 0;
       for (const [lane, queue] of waiting) {
-        for (const begin of queue.splice(0, lane === 'steps' ? Infinity : BEGUN_PER_TURN)) begin();
+        if (lane === 'steps') for (const begin of queue.splice(0)) begin();
+        // One after the other, so that they do not all hold their rows at once.
+        else for (const begin of queue.splice(0, BEGUN_PER_TURN)) setImmediate(begin);
         if (queue.length === 0) waiting.delete(lane);
       }
     }

@@ -25,7 +25,12 @@ type Call<R extends Route> = Omit<RequestOf<R>, Api[R] extends { body: 'file' } 
   reply: FastifyReply;
 };
 
-type Answer<R extends Route> = Api[R]['reply'] extends 'bytes' ? Buffer | NodeJS.ReadableStream | string : ReplyOf<R>;
+/** A reply that its endpoint has written as JSON itself. */
+export type Written<Reply> = string & { holds: Reply };
+
+type Answer<R extends Route> = Api[R]['reply'] extends 'bytes'
+  ? Buffer | NodeJS.ReadableStream | string
+  : ReplyOf<R> | Written<ReplyOf<R>>;
 
 /** Serves an endpoint of the contract, which gives its access, its validation and its reply's fields. */
 export type Router = <R extends Route>(route: R, handle: (call: Call<R>) => Answer<R> | Promise<Answer<R>>) => void;
@@ -44,7 +49,7 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
     const audited = isAudited(route);
     const lane = laneOf(route);
 
-    async function serve(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
+    async function serve(request: FastifyRequest, reply: FastifyReply): Promise<void> {
       void reply.code(statuses?.[0] ?? 200);
       const caller = request.getDecorator<Caller>('caller');
       if (addsRows && caller.isUnapproved) await needs.db.write((tx) => spend(tx, 'writesByUnapproved', caller.id));
@@ -56,7 +61,9 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
         request,
         reply,
       } as never;
-      return audited ? audit(caller, route, request, () => handle(call)) : handle(call);
+      const answer = await (audited ? audit(caller, route, request, () => handle(call)) : handle(call));
+      // Sent from here: the promises that waited for a turn are old by now, and would keep it until a full collection.
+      void reply.send(answer);
     }
 
     app.route({
@@ -84,7 +91,10 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
         );
       },
       // After the body is read, so a slow sender takes nobody's place.
-      handler: (request, reply) => (lane ? inLane(lane, () => serve(request, reply)) : serve(request, reply)),
+      handler(request, reply) {
+        const serving = lane ? inLane(lane, () => serve(request, reply)) : serve(request, reply);
+        serving.catch((error: unknown) => void reply.send(error));
+      },
       serializerCompiler: ({ schema }) => serializerFor(schema as Schema),
       onSend: compressText,
     });

@@ -1,5 +1,6 @@
+import type { SyncPage } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
-import type { Router } from '../http/router.ts';
+import type { Router, Written } from '../http/router.ts';
 import type { Services } from '../services.ts';
 import { readSyncPage, shortEpoch } from './pages.ts';
 
@@ -7,12 +8,9 @@ export function syncRoutes(route: Router, services: Services): void {
   route('GET /sync', async ({ caller, query, reply }) => {
     const { tasks, ...page } = await readSyncPage(services, caller.id, query.after);
     // Tasks are stored as the JSON that goes out. Reading and writing it again would be most of this endpoint's work.
-    void reply
-      .type('application/json; charset=utf-8')
-      .serializer((rest) =>
-        String(reply.serializeInput(rest, '2xx')).replace('"tasks":[]', () => `"tasks":[${tasks.join()}]`),
-      );
-    return { ...page, tasks: [] };
+    const rest = String(reply.serializeInput({ ...page, tasks: [] }, '2xx'));
+    void reply.type('application/json; charset=utf-8');
+    return rest.replace('"tasks":[]', () => `"tasks":[${tasks.join()}]`) as Written<SyncPage>;
   });
   route('GET /time', () => ({ serverTime: toIso(services.clock()), epoch: shortEpoch(services.settings) }));
 }

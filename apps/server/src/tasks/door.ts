@@ -25,7 +25,7 @@ const LARGEST_BATCH = 200;
 
 export function createDoor(needs: Needs<'db' | 'newId' | 'settings'> & FollowUpNeeds): Door {
   const waiting: Waiting[] = [];
-  let draining = false;
+  let draining = 0;
 
   async function within<Result>(tx: Transaction, changes: Change<Result>[]): Promise<(Result | Refusal)[]> {
     const ledger = await Ledger.open(tx, needs, changes);
@@ -56,13 +56,13 @@ export function createDoor(needs: Needs<'db' | 'newId' | 'settings'> & FollowUpN
   }
 
   async function drain(): Promise<void> {
-    draining = true;
+    draining++;
     while (waiting.length > 0) {
       // Lets in the requests that have already arrived, and waits for no others.
       await setImmediate();
-      await commit(waiting.splice(0, LARGEST_BATCH));
+      if (waiting.length > 0) await commit(waiting.splice(0, LARGEST_BATCH));
     }
-    draining = false;
+    draining--;
   }
 
   return {
@@ -70,7 +70,7 @@ export function createDoor(needs: Needs<'db' | 'newId' | 'settings'> & FollowUpN
     submit: (change) =>
       new Promise((resolve, reject) => {
         waiting.push({ change, resolve, reject });
-        if (!draining) void drain();
+        if (draining < needs.db.parallelCommits) void drain();
       }),
   };
 }
