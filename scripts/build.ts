@@ -78,14 +78,14 @@ export function copyUnbundled(): void {
   }
 }
 
-/** Lets the app open with no network. The HEIC decoder is among what it keeps. */
+/** Lets the app open with no network. The HEIC decoder and the barcode reader are among what it keeps. */
 async function writeServiceWorker(dist: string): Promise<void> {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: dist,
-    globPatterns: ['**/*.{html,js,css,ttf,png,wav,webmanifest}'],
-    // Streets and joining by QR code need the network anyway.
-    globIgnores: ['worker-events.js', ...Object.keys(UNBUNDLED).map((folder) => `${folder}/*`)],
+    globPatterns: ['**/*.{html,js,css,ttf,png,wav,wasm,webmanifest}'],
+    // Streets need the network anyway.
+    globIgnores: ['worker-events.js', 'maplibre/*'],
     dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 10_000_000,
     swDest: join(dist, 'sw.js'),

@@ -93,6 +93,8 @@ test('an archive that is cut short, changed or foreign is refused before anythin
     [edited('"base64":"/', '"base64":"A'), /the file \w+ does not match/],
     [edited('"file","key":"', '"file","key":"../'), 'not a key'],
     [edited('"schema":"0', '"schema":"9'), 'from a newer version'],
+    [edited('"version":1', '"version":2'), 'from a newer version'],
+    [edited('"kind":"rows"', '"kind":"columns"'), 'of no known kind'],
     [Buffer.from('name,address\n'), 'not a backup'],
     [gzipSync('{"orders":[]}\n'), 'not a backup'],
     [Buffer.alloc(0), 'not a backup'],
@@ -102,6 +104,20 @@ test('an archive that is cut short, changed or foreign is refused before anythin
 
   expect(readdirSync(env.DATA_DIR)).toEqual([]);
   expect(await rowsByTable(env, [])).toEqual({});
+});
+
+test('a restore names the table of another program that it leaves out', async () => {
+  const server = await givenServer();
+  const { query } = server.services().db;
+  await query.schema.createTable('other').addColumn('id', 'integer').execute();
+  await query.insertInto('other').values({ id: 1 }).execute();
+
+  const restoring = runCommand(await emptyInstallation(), ['restore', await givenArchive(server.env)]);
+
+  expect(await restoring.exited).toMatchObject({
+    code: 0,
+    stdout: expect.stringContaining('Left out the table other'),
+  });
 });
 
 test('an installation with no data gives no backup', async () => {

@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../src/config.ts';
 import { migrate, MIGRATIONS, schemaVersion } from '../src/db/migrate.ts';
 import { listTables } from '../src/db/snapshot.ts';
-import { openAsItIs } from '../src/operations/stored-data.ts';
+import { checkStoredData, openAsItIs } from '../src/operations/stored-data.ts';
 import { callerAt } from './support/fleet.ts';
 import { startStandIn } from './support/inbox.ts';
 import { runCommand } from './support/process.ts';
@@ -135,4 +135,18 @@ test('the doctor names each fault with the setting to fix, and shows no password
   expect(stdout).toMatch(/^FIX +Android push +FCM_SERVICE_ACCOUNT_FILE must name/m);
   expect(stdout).not.toContain('mistyped');
   expect(code).toBe(1);
+});
+
+test('a command beside the server neither makes nor migrates its database', async () => {
+  const env = await emptyInstallation();
+  const reset = () => runCommand(env, ['reset-password', 'owner@example.com']).exited;
+
+  expect(await reset()).toMatchObject({ code: 1, stderr: expect.stringContaining('No server has run') });
+  await using engine = await openAsItIs(readConfig(env));
+  expect(await schemaVersion(engine.query)).toBeUndefined();
+
+  await migrate(engine);
+  onTestFinished(() => void delete MIGRATIONS['9999-later']);
+  MIGRATIONS['9999-later'] = addTable;
+  await expect(checkStoredData(readConfig(env))).rejects.toThrow('Restart the server');
 });

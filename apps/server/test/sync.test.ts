@@ -20,6 +20,23 @@ test("a cursor gives only what changed since, and only the agent's own", async (
   expect(await sync(agent, second.cursor)).toMatchObject({ tasks: [], payLines: [], cursor: second.cursor });
 });
 
+test('the business is sent when it has changed, in the console or in the environment', async () => {
+  const server = await givenServer();
+  const agent = await server.givenAgent();
+  const { cursor } = await sync(agent);
+
+  await server.office.patch('/office/settings', { offerSeconds: 30 });
+  expect((await sync(agent, cursor)).business).toBeUndefined();
+
+  server.env.MAP_STYLE_URL = 'http://127.0.0.1:1/other.json';
+  await server.restart();
+  const restyled = await sync(agent, cursor);
+  expect(restyled.business.mapStyleUrl).toBe(server.env.MAP_STYLE_URL);
+
+  await server.office.patch('/office/settings', { name: 'Sample Couriers' });
+  expect((await sync(agent, restyled.cursor)).business.name).toBe('Sample Couriers');
+});
+
 test('a first sync leads with the oldest open task, then pages through all history', async () => {
   const server = await givenServer();
   const agent = await server.givenAgent();

@@ -7,11 +7,14 @@ import type { Row } from '../db/engine.ts';
 import { errorCode, OperatorError } from '../operator-error.ts';
 
 export const FORMAT = 'field-agent-backup';
+/** Of the lines' layout. The heading's `schema` says which tables the rows fit. */
+export const FORMAT_VERSION = 1;
+export const FROM_NEWER_VERSION = 'The archive is from a newer version of this program. Install that version.';
 /** Far above the largest photo in Base64. */
 const LONGEST_LINE = 200_000_000;
 const CHUNK_BYTES = 256 * 1024;
 
-export type Heading = { kind: typeof FORMAT; schema: string; at: number };
+export type Heading = { kind: typeof FORMAT; version: number; schema: string; at: number };
 
 export type Entry =
   | Heading
@@ -24,6 +27,8 @@ type Line =
   | Exclude<Entry, { kind: 'file' }>
   | { kind: 'file'; key: string; sha256: string; base64: string }
   | { kind: 'end'; sha256: string };
+
+const KINDS = new Set<Line['kind']>([FORMAT, 'rows', 'file', 'no-file', 'end']);
 
 /** Each line is a gzip member of its own, which any gunzip reads as one stream. */
 export async function* pack(entries: AsyncIterable<Entry>): AsyncIterable<Buffer> {
@@ -54,6 +59,8 @@ export async function* unpack(chunks: AsyncIterable<Uint8Array>): AsyncIterable<
     for await (const text of splitLines(gunzip.setEncoding('utf8'))) {
       const line = JSON.parse(text) as Line | null;
       if (!line || (!last && line.kind !== FORMAT)) throw fault('a line is empty');
+      if (line.kind === FORMAT && line.version !== FORMAT_VERSION) throw new OperatorError(FROM_NEWER_VERSION);
+      if (!KINDS.has(line.kind)) throw fault('a line is of no known kind');
       if (line.kind === 'file') {
         // A key becomes a path.
         if (!/^[\w-]+$/.test(line.key)) throw fault("a file's name is not a key");

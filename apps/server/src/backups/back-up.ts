@@ -11,7 +11,7 @@ import { errorCode, OperatorError } from '../operator-error.ts';
 import type { FileStore } from '../uploads/file-store.ts';
 import { openFiles } from '../uploads/open-files.ts';
 import { findUploads } from '../uploads/queries.ts';
-import { type Entry, FORMAT, pack } from './archive.ts';
+import { type Entry, FORMAT, FORMAT_VERSION, pack } from './archive.ts';
 import { addressOf, openPlace } from './places.ts';
 import { markInUse } from './store-mark.ts';
 import type { BackupRow } from './tables.ts';
@@ -24,9 +24,10 @@ export async function backUp({ config, to, ...order }: BackupOrder, signal: Abor
   await using engine = await openAsItIs(config);
   const schema = await schemaVersion(engine.query);
   if (!schema) throw new OperatorError(NO_DATA);
+  const heading: Entry = { kind: FORMAT, version: FORMAT_VERSION, schema, at: order.at };
   const backup: BackupRow = { ...order, id: randomUUID(), place: addressOf(to), bytes: 0, lostFiles: 0, failure: null };
 
-  async function* entries(heading: Entry): AsyncIterable<Entry> {
+  async function* entries(): AsyncIterable<Entry> {
     yield heading;
     for await (const entry of readEverything(config, engine)) {
       signal.throwIfAborted();
@@ -36,14 +37,14 @@ export async function backUp({ config, to, ...order }: BackupOrder, signal: Abor
     }
   }
 
-  async function* archive(heading: Entry): AsyncIterable<Buffer> {
-    for await (const chunk of pack(entries(heading))) {
+  async function* archive(): AsyncIterable<Buffer> {
+    for await (const chunk of pack(entries())) {
       backup.bytes += chunk.length;
       yield chunk;
     }
   }
 
-  await (await openPlace(to)).putStream(order.name, archive({ kind: FORMAT, schema, at: order.at }));
+  await (await openPlace(to)).putStream(order.name, archive());
   await markInUse(await openFiles(config));
   await engine.query.insertInto('backups').values(backup).execute();
   return backup;

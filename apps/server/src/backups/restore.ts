@@ -8,7 +8,7 @@ import { prepareDataDir } from '../operations/data-dir.ts';
 import { openAsItIs } from '../operations/stored-data.ts';
 import { OperatorError } from '../operator-error.ts';
 import { openFiles } from '../uploads/open-files.ts';
-import { FORMAT, type Heading, unpack } from './archive.ts';
+import { FORMAT, FROM_NEWER_VERSION, type Heading, unpack } from './archive.ts';
 import { markInUse, requireUnused } from './store-mark.ts';
 
 const FILES_AT_ONCE = 8;
@@ -16,7 +16,10 @@ const FILES_AT_ONCE = 8;
 /** Opens the archive anew at each call. */
 export type Source = () => AsyncIterable<Uint8Array>;
 
-type Contents = Omit<Heading, 'kind'> & { tasks: number; files: number };
+export type Contents = Pick<Heading, 'schema' | 'at'> & { tasks: number; files: number };
+
+/** `leftOut` names tables that are not this program's, such as one that an extension of PostgreSQL kept beside ours. */
+type Restored = Contents & { leftOut: string[] };
 
 /** Reads the whole archive, and writes nothing. */
 export async function verify(source: Source): Promise<Contents> {
@@ -25,15 +28,14 @@ export async function verify(source: Source): Promise<Contents> {
     if (entry.kind === 'file') contents.files++;
     if (entry.kind === 'rows' && entry.table === 'tasks') contents.tasks += entry.rows.length;
     if (entry.kind !== FORMAT) continue;
-    if (!Object.hasOwn(MIGRATIONS, entry.schema))
-      throw new OperatorError('The archive is from a newer version of this program. Install that version.');
+    if (!Object.hasOwn(MIGRATIONS, entry.schema)) throw new OperatorError(FROM_NEWER_VERSION);
     Object.assign(contents, { schema: entry.schema, at: entry.at });
   }
   return contents;
 }
 
 /** The rows commit last and at once, so a restore that fails can simply be run again. */
-export async function restore(config: Config, source: Source, now: number): Promise<Contents> {
+export async function restore(config: Config, source: Source, now: number): Promise<Restored> {
   const contents = await verify(source);
   await prepareDataDir(config.dataDir);
   await using engine = await openAsItIs(config);
@@ -43,15 +45,17 @@ export async function restore(config: Config, source: Source, now: number): Prom
   // The rows fit the tables of their own time. The server's next start runs the later migrations.
   await migrate(engine, Object.fromEntries(Object.entries(MIGRATIONS).filter(([name]) => name <= contents.schema)));
   const ownTables = new Set<string>(await listTables(engine));
+  const leftOut = new Set<string>();
 
   await engine.query.transaction().execute(async (query) => {
     const waiting: { key: string; bytes: Buffer }[] = [];
     const storeWaiting = (): Promise<unknown> =>
       Promise.all(waiting.splice(0).map(({ key, bytes }) => files.put(key, bytes)));
     for await (const entry of unpack(source())) {
-      // An extension of PostgreSQL may have kept a table beside ours.
-      if (entry.kind === 'rows' && ownTables.has(entry.table))
-        await engine.writeRows(query, [{ ...entry, kind: 'insert' }]);
+      if (entry.kind === 'rows') {
+        if (ownTables.has(entry.table)) await engine.writeRows(query, [{ ...entry, kind: 'insert' }]);
+        else leftOut.add(entry.table);
+      }
       if (entry.kind === 'file' && waiting.push(entry) === FILES_AT_ONCE) await storeWaiting();
       if (entry.kind === 'no-file') await query.deleteFrom('uploads').where('key', '=', entry.key).execute();
     }
@@ -63,7 +67,7 @@ export async function restore(config: Config, source: Source, now: number): Prom
     await skipServiceCodes(query, contents.at);
     await markInUse(files);
   });
-  return contents;
+  return { ...contents, leftOut: [...leftOut] };
 }
 
 /** A server that has only been started counts too: if it still runs, it would not know to pause. */

@@ -8,7 +8,7 @@ import { importSheet } from '../imports/import-sheet.ts';
 import { howToAnswer } from '../imports/questions.ts';
 import { ReplyWriter } from '../imports/reply-writer.ts';
 import { checkerFor } from '../imports/store-orders.ts';
-import { databaseExists } from '../operations/stored-data.ts';
+import { checkStoredData } from '../operations/stored-data.ts';
 import { errorCode, errorMessage, OperatorError } from '../operator-error.ts';
 import { Refusal } from '../refusal.ts';
 import { openServices } from '../services.ts';
@@ -70,8 +70,8 @@ async function readSheetFile(file: string): Promise<Buffer> {
 async function importFile({ file, options, dryRun, json }: Arguments): Promise<void> {
   const bytes = await readSheetFile(typedPath(file));
   const config = readConfig(process.env);
-  if (!databaseExists(config)) {
-    console.error(`Starting a new database in ${config.dataDir}. If your server has one, set DATA_DIR to its folder.`);
+  if ((await checkStoredData(config)) === 'none') {
+    console.error('Starting a new database. If your server has one, check DATA_DIR and DATABASE_URL.');
   }
   const services = await openServices(config, {
     publicUrl: () => config.publicUrl ?? `http://${config.host}:${config.port}`,

@@ -3,6 +3,7 @@ import { INVITE_DAYS, setInvitePassword } from '../accounts/invites.ts';
 import { endLogins } from '../accounts/logins.ts';
 import { findUser } from '../accounts/users.ts';
 import { readConfig } from '../config.ts';
+import { checkStoredData, NO_DATA } from '../operations/stored-data.ts';
 import { OperatorError } from '../operator-error.ts';
 import { openServices } from '../services.ts';
 import { auditWithin } from '../staff/audit.ts';
@@ -13,7 +14,9 @@ const COMMAND_LINE = { id: 'command-line', name: 'Command line' };
 export async function run([typed = '', ...rest]: string[]): Promise<void> {
   const email = normaliseEmail(typed);
   if (!email || rest.length > 0) throw new OperatorError('Usage: field-agent reset-password EMAIL');
-  const services = await openServices(readConfig(process.env), { publicUrl: () => '' });
+  const config = readConfig(process.env);
+  if ((await checkStoredData(config)) === 'none') throw new OperatorError(NO_DATA);
+  const services = await openServices(config, { publicUrl: () => '' });
   try {
     const user = await findUser(services.db, 'office', { kind: 'email', value: email });
     if (!user) {

@@ -2,7 +2,7 @@ import { createReadStream, existsSync } from 'node:fs';
 import { basename } from 'node:path';
 import { toIso } from '@field-agent/domain';
 import { addressOf, openPlace } from '../backups/places.ts';
-import { restore, type Source, verify } from '../backups/restore.ts';
+import { type Contents, restore, type Source, verify } from '../backups/restore.ts';
 import { type Config, readConfig } from '../config.ts';
 import { errorMessage, OperatorError } from '../operator-error.ts';
 import { typedPath } from './typed-path.ts';
@@ -15,10 +15,18 @@ export async function run(args: string[]): Promise<void> {
   const config = readConfig(process.env);
   const source = await findArchive(config, typed);
 
-  const reading = onlyChecks ? verify(source) : restore(config, source, Date.now());
-  const { at, tasks, files } = await reading.catch((error: unknown) => {
+  const reading: Promise<Contents & { leftOut?: string[] }> = onlyChecks
+    ? verify(source)
+    : restore(config, source, Date.now());
+  const {
+    at,
+    tasks,
+    files,
+    leftOut = [],
+  } = await reading.catch((error: unknown) => {
     throw error instanceof OperatorError ? error : new OperatorError(`Nothing was restored: ${errorMessage(error)}.`);
   });
+  for (const table of leftOut) console.log(`Left out the table ${table}, which is not this program's.`);
   const contents = `backup of ${toIso(at)} (tasks: ${tasks}, files: ${files})`;
   console.log(
     onlyChecks

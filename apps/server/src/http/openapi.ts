@@ -1,4 +1,5 @@
 import { api, type Endpoint, Problem, type ProblemCode, PROBLEMS } from '@field-agent/contract';
+import { API_VERSION } from '@field-agent/contract/client';
 import type { TObject } from 'typebox';
 
 const INTRODUCTION = `
@@ -18,7 +19,7 @@ export function describeApi(): object {
     openapi: '3.1.0',
     info: {
       title: 'Field Agent Delivery',
-      version: '1',
+      version: API_VERSION,
       description: INTRODUCTION,
       license: { name: 'MIT', identifier: 'MIT' },
     },

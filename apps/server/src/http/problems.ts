@@ -1,5 +1,5 @@
 import type { ProblemCode } from '@field-agent/contract';
-import { SERVER_MARK } from '@field-agent/contract/client';
+import { API_VERSION, SERVER_MARK } from '@field-agent/contract/client';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { RateLimited } from '../accounts/limits.ts';
 import { Refusal } from '../refusal.ts';
@@ -25,7 +25,7 @@ export function sendProblem(error: FastifyError | Refusal, request: FastifyReque
   if (error instanceof RateLimited) void reply.header('retry-after', error.retryAfterSeconds);
   void reply
     .code(problem.status)
-    .header(SERVER_MARK, '1')
+    .header(SERVER_MARK, API_VERSION)
     .type('application/problem+json')
     .send(JSON.stringify(problem));
 }

@@ -8,7 +8,7 @@ import {
   type Role,
   type Route,
 } from '@field-agent/contract';
-import { SERVER_MARK } from '@field-agent/contract/client';
+import { API_VERSION, SERVER_MARK } from '@field-agent/contract/client';
 import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Callers } from '../accounts/callers.ts';
@@ -77,7 +77,7 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
       },
       // Before the body is read, so a stranger's upload costs nothing.
       async onRequest(request, reply) {
-        void reply.header(SERVER_MARK, '1').header('cache-control', 'no-store');
+        void reply.header(SERVER_MARK, API_VERSION).header('cache-control', 'no-store');
         if (access === 'public') return;
         request.setDecorator('caller', await admit(needs.callers, request, access, beforePasswordChange));
       },

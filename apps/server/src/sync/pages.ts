@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import type { SyncPage } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
 import { getAgent } from '../agents/queries.ts';
@@ -15,8 +16,8 @@ import { jsonForAgent, type StoredAssignment } from '../tasks/assignments.ts';
 /** A page is a range of the agent's change counter. Each value is in at most one row, which bounds its size. */
 const VERSIONS_PER_PAGE = 1000;
 
-/** The phone has every row whose version is above `oldest` and up to `newest`. */
-type Cursor = { epoch: string; newest: number; oldest: number; settingsVersion: number };
+/** The phone has every row whose version is above `oldest` and up to `newest`, and the business of that checksum. */
+type Cursor = { epoch: string; newest: number; oldest: number; business: number };
 
 type Rows = Pick<SyncPage, 'payLines' | 'statements' | 'cash' | 'chat'> & { tasks: StoredAssignment[] };
 
@@ -85,14 +86,9 @@ export async function readSyncPage(
   const { changeCounter, version } = counters;
   const known = given?.epoch === epoch && given.newest <= changeCounter ? given : undefined;
 
-  const next: Cursor = {
-    newest: changeCounter,
-    oldest: changeCounter,
-    ...known,
-    epoch,
-    settingsVersion: settings.version,
-  };
-  const business = known?.settingsVersion === settings.version ? undefined : describeBusiness(needs);
+  const business = describeBusiness(needs);
+  const checksum = crc32(JSON.stringify(business));
+  const next: Cursor = { newest: changeCounter, oldest: changeCounter, ...known, epoch, business: checksum };
   const agent = !known || version > known.newest ? await getAgent(db, agentId) : undefined;
   let rows: Rows;
   if (known && known.newest < changeCounter) {
@@ -109,8 +105,8 @@ export async function readSyncPage(
     tasks: rows.tasks.map((task) => jsonForAgent(task, clock())),
     chat: rows.chat && (await chatForAgent(db, agentId, rows.chat, clock())),
     agent,
-    business,
-    cursor: [next.epoch, next.newest, next.oldest, next.settingsVersion].join('.'),
+    business: known?.business === checksum ? undefined : business,
+    cursor: [next.epoch, next.newest, next.oldest, next.business].join('.'),
     more: next.newest < changeCounter || next.oldest > 0,
     restored: given !== undefined && !known,
     epoch,
@@ -121,8 +117,8 @@ export async function readSyncPage(
 function parseCursor(text: string): Cursor {
   const [, epoch, ...numbers] = /^([\w-]+)\.(\d{1,15})\.(\d{1,15})\.(\d{1,15})$/.exec(text) ?? [];
   if (epoch === undefined) throw invalidField('after', 'is not a cursor that this server gave');
-  const [newest = 0, oldest = 0, settingsVersion = 0] = numbers.map(Number);
-  return { epoch, newest, oldest: Math.min(oldest, newest), settingsVersion };
+  const [newest = 0, oldest = 0, business = 0] = numbers.map(Number);
+  return { epoch, newest, oldest: Math.min(oldest, newest), business };
 }
 
 async function rowsBetween(db: Reader, counters: Counters, above: number, upTo: number): Promise<Rows> {

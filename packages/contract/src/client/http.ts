@@ -3,6 +3,8 @@ import type { Problem } from '../problems.ts';
 
 /** On every reply of the server. A reply without it comes from a proxy or a Wi-Fi portal. */
 export const SERVER_MARK = 'field-agent';
+/** That header's value. It rises when a request may hold something that older servers would refuse. */
+export const API_VERSION = '1';
 
 export const REQUEST_TIMEOUT = 10_000;
 
