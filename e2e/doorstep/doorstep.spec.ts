@@ -171,6 +171,27 @@ test("two parcels for one door are closed offline with one photo, and the neighb
   expect((await agent.get('/sync')).body.payLines).toHaveLength(2);
 });
 
+test('a shared step asks for the scan that only the other task needs', async ({ server, phone }) => {
+  const taskTemplates = [{ id: 'scan', name: 'Scanned', serviceVisit: false, requires: { scan: true } }];
+  await succeeded(server.office.patch('/office/settings', { taskTemplates }));
+  const agent = await server.givenAgent();
+  const plain = await server.givenTask({ agent, status: 'arrived_merchant' });
+  const scanned = await server.givenTask({ agent, status: 'arrived_merchant', templateId: 'scan', barcodes: ['RX-1'] });
+  await logIn(phone, server, agent);
+  await openTask(phone, plain);
+  await phone.getByRole('switch', { name: 'Together with 1 more at this stop' }).click();
+
+  await takeStep(phone, 'Scan parcels (all 2)');
+  await expect(shown(phone, '0 of 1 scanned')).toBeVisible();
+  await fillIn(phone, { Barcode: 'RX-1' });
+  await button(phone, 'Add').click();
+  await expect(shown(phone, '1 of 1 scanned')).toBeVisible();
+  await takeStep(phone, 'Picked up (all 2)');
+
+  for (const task of [plain, scanned])
+    await expect.poll(() => server.officeTask(task)).toMatchObject({ status: 'picked_up' });
+});
+
 test("a team's request passes an outsider by, and rings for its member once they are back online", async ({
   server,
   phone,

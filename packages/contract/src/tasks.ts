@@ -73,16 +73,16 @@ const ProofContent = Type.Object({
   photoKeys: Type.Array(UploadKey, { maxItems: PROOF_LIMITS.photos }),
   signatureKey: Nullable(UploadKey),
   notes: Text(PROOF_LIMITS.notesLength),
-  failureReason: Nullable(Text(PROOF_LIMITS.lineLength)),
-  recipientName: Type.Optional(Text(PROOF_LIMITS.lineLength)),
+  failureReason: Nullable(Text(TEXT_LIMITS.line)),
+  recipientName: Type.Optional(Text(TEXT_LIMITS.line)),
   cash: Type.Optional(
     Input({
       amount: Amount,
       currency: Currency,
-      reason: Type.Optional(Text(PROOF_LIMITS.lineLength, 'Why it is not the amount that was due.')),
+      reason: Type.Optional(Text(TEXT_LIMITS.line, 'Why it is not the amount that was due.')),
     }),
   ),
-  answers: Type.Optional(byFieldKey(Text(PROOF_LIMITS.notesLength))),
+  answers: Type.Optional(byFieldKey(Text(TEXT_LIMITS.note))),
   answerPhotos: Type.Optional(byFieldKey(UploadKey)),
 });
 
@@ -198,7 +198,7 @@ const Step = Input({
   at: Type.Optional(Time),
   lat: Type.Optional(Nullable(Latitude)),
   lng: Type.Optional(Nullable(Longitude)),
-  note: Maybe(Text(PROOF_LIMITS.notesLength)),
+  note: Maybe(Text(TEXT_LIMITS.note)),
   barcodes: Maybe(Barcodes),
   proof: Maybe(ProofInput),
 });

@@ -3,10 +3,7 @@ import { TEXT_LIMITS } from './text.ts';
 
 export const PROOF_LIMITS = {
   photos: 5,
-  /** Also for a step's note and the answer to a question. */
   notesLength: TEXT_LIMITS.note,
-  /** A name or a reason. */
-  lineLength: TEXT_LIMITS.line,
   photoEdge: 1600,
   photoBytes: 1_500_000,
 } as const;

@@ -12,6 +12,7 @@ import {
   type StepRefusal,
   takesProof,
   type TaskStatus,
+  TEXT_LIMITS,
   toIso,
 } from '@field-agent/domain';
 import { isUnread } from './chat.ts';
@@ -74,7 +75,7 @@ function toWork(view: View, task: Task, tap: Tap, at: string): StepWork {
     status,
     at,
     ...(position && { lat: position.lat, lng: position.lng }),
-    ...(note && { note: storable(note, PROOF_LIMITS.notesLength) }),
+    ...(note && { note: storable(note, TEXT_LIMITS.note) }),
     follows: inOrder(earlier).at(-1)?.id ?? null,
     ...(status === 'accepted' && { shownFee: { amount: task.fee, currency: task.currency } }),
     ...(needsScan(task, status) && { barcodes: toBarcodes(draft) }),
@@ -96,21 +97,19 @@ function toProof(draft: Draft, status: TaskStatus): Draft {
     photos: photos.slice(0, PROOF_LIMITS.photos),
     signature,
     notes: storable(notes, PROOF_LIMITS.notesLength),
-    cash: cash?.amount ? { ...cash, reason: cash.reason && storable(cash.reason, PROOF_LIMITS.lineLength) } : undefined,
+    cash: cash?.amount ? { ...cash, reason: cash.reason && storable(cash.reason, TEXT_LIMITS.line) } : undefined,
   };
   if (status === 'failed')
-    return { ...basics, failureReason: failureReason ? storable(failureReason, PROOF_LIMITS.lineLength) : null };
+    return { ...basics, failureReason: failureReason ? storable(failureReason, TEXT_LIMITS.line) : null };
   return {
     ...basics,
     failureReason: null,
-    recipientName: recipientName && storable(recipientName, PROOF_LIMITS.lineLength).trim(),
+    recipientName: recipientName && storable(recipientName, TEXT_LIMITS.line).trim(),
     // Also once it is confirmed, since a restored server may have forgotten that.
     pin: pin ? storable(pin, PIN_LIMITS.digits) : undefined,
     answers:
       answers &&
-      Object.fromEntries(
-        Object.entries(answers).map(([key, text]) => [key, storable(text, PROOF_LIMITS.notesLength).trim()]),
-      ),
+      Object.fromEntries(Object.entries(answers).map(([key, text]) => [key, storable(text, TEXT_LIMITS.note).trim()])),
     answerPhotos,
   };
 }

@@ -5,8 +5,9 @@ type DeviceFiles = Files & {
   /** Takes a file out of a folder that the system may purge. */
   keep(name: string, temporaryUri: string): Promise<void>;
   keepBase64(name: string, base64: string): Promise<void>;
-  /** For an `Image` to show. */
+  /** For an `Image` to show. A browser holds the file in memory until its address is released. */
   uriOf(name: string): Promise<string>;
+  release(uri: string): void;
 };
 
 function proofFolder(): Directory {
@@ -24,6 +25,7 @@ export const files: DeviceFiles = {
   keep: async (name, temporaryUri) => new File(temporaryUri).move(fileNamed(name)),
   keepBase64: async (name, base64) => fileNamed(name).write(base64, { encoding: 'base64' }),
   uriOf: async (name) => fileNamed(name).uri,
+  release: () => {},
   async size(name) {
     const file = fileNamed(name);
     return file.exists ? (file.size ?? 0) : null;

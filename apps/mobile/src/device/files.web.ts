@@ -26,6 +26,7 @@ export const files: typeof Native.files = {
   keep,
   keepBase64: (name, base64) => keep(name, `data:image/png;base64,${base64}`),
   uriOf: async (name) => URL.createObjectURL(await read(name)),
+  release: (uri) => URL.revokeObjectURL(uri),
   size: async (name) => (await (await opening).get('files', name))?.bytes.byteLength ?? null,
   list: async () => (await opening).getAllKeys('files'),
   // `fetch` does not report the progress of an upload.

@@ -1,3 +1,4 @@
+import type { ProblemCode } from '@field-agent/contract';
 import type { Failure } from '@field-agent/contract/client';
 import { NewerQueueError, StorageError } from '@field-agent/sync';
 import { toast } from '../device/toast';
@@ -18,10 +19,30 @@ export function reportError(error: unknown): void {
   else showError(i18n.t('That did not work. Try again.'));
 }
 
-/** Why a call about the account failed, in the agent's words. */
+export function explainSignInFailure(failure: Failure): string {
+  const isAnswered = failure.kind === 'refused' && failure.problem.status < 500;
+  return isAnswered ? explainFailure(failure) : i18n.t("Can't reach sign-in, try again");
+}
+
+/** Why a call failed, in the agent's words. */
 export function explainFailure(failure: Failure): string {
-  if (failure.kind === 'unreachable' || failure.problem.status >= 500) return i18n.t("Can't reach sign-in, try again");
-  switch (failure.problem.code) {
+  return explainCause(failure.kind === 'refused' ? failure.problem.code : failure.cause);
+}
+
+export function explainCause(cause: ProblemCode | Extract<Failure, { kind: 'unreachable' }>['cause']): string {
+  switch (cause) {
+    case 'no_reply':
+      return i18n.t('No connection. Try again.');
+    case 'portal':
+      return i18n.t('This Wi-Fi wants you to sign in. Do that, or turn it off.');
+    case 'gateway':
+    case 'unavailable':
+    case 'internal_error':
+      return i18n.t('The server is down or busy.');
+    case 'storage_full':
+      return i18n.t("The server's disk is full. Tell the office.");
+    case 'request_expired':
+      return i18n.t('This request has expired.');
     case 'wrong_credentials':
       return i18n.t('Wrong email/number or password');
     case 'account_exists':
@@ -46,6 +67,6 @@ export function explainFailure(failure: Failure): string {
     case 'agent_deactivated':
       return i18n.t('The office has deactivated this account.');
     default:
-      return i18n.t('The server refused it ({{code}}). Tell the office.', { code: failure.problem.code });
+      return i18n.t('The server refused it ({{code}}). Tell the office.', { code: cause });
   }
 }

@@ -1,14 +1,25 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from './theme';
 
 /** For the rest of the field and its error. */
 const ROOM_UNDER_CARET = 2 * SPACE.xl;
 
+export type Scroller = KeyboardAwareScrollViewRef;
+
 /** Without `scrolling`, the content brings its own list. */
-type Props = { scrolling?: ScrollViewProps; footer: ReactNode; children: ReactNode };
+type Props = {
+  scrolling?: ScrollViewProps & { ref?: Ref<Scroller> };
+  footer: ReactNode;
+  children: ReactNode;
+};
 
 /** Keeps the footer above the keyboard, and the field that is being typed in above the footer. */
 export function AboveKeyboard({ scrolling, footer, children }: Props): ReactNode {

@@ -1,11 +1,11 @@
 import { router, useNavigation } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
-import { createContext, memo, type ReactNode, use } from 'react';
+import { createContext, memo, type ReactNode, type Ref, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { AboveKeyboard } from './AboveKeyboard';
+import { AboveKeyboard, type Scroller } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -25,6 +25,7 @@ type Props = {
   footer?: ReactNode;
   /** `own` for a screen that brings its list, `locked` while a finger draws. */
   scroll?: 'auto' | 'own' | 'locked';
+  scrollRef?: Ref<Scroller>;
   children: ReactNode;
 };
 
@@ -41,6 +42,7 @@ export function Screen({
   trailing,
   footer,
   scroll = 'auto',
+  scrollRef,
   children,
 }: Props): ReactNode {
   const colours = useColours();
@@ -54,6 +56,7 @@ export function Screen({
               role="heading"
               type="title"
               mostScale={1.4}
+              numberOfLines={2}
               style={[styles.title, leading === 'none' && styles.alone]}
             >
               {title}
@@ -68,6 +71,7 @@ export function Screen({
             scroll === 'own'
               ? undefined
               : {
+                  ref: scrollRef,
                   tabIndex: 0,
                   scrollEnabled: scroll === 'auto',
                   keyboardShouldPersistTaps: 'handled',

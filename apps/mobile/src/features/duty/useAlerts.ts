@@ -5,18 +5,11 @@ import { chime } from '../../device/sound';
 import { i18n } from '../../i18n';
 import { usePhone, useView } from '../../phone/context';
 import { formatFee } from '../../ui/format';
+import { useFirstRequest } from '../requests/open-requests';
 import { announce } from './announce';
 
 /** Long enough for two addresses to be read out between chimes. */
 const RING_EVERY = 12 * SECOND;
-
-export function openRequests(view: View): ShownTask[] {
-  if (view.login()?.state !== 'active') return [];
-  return view
-    .currentTasks()
-    .filter(({ kind, status }) => kind === 'on_demand' && status === 'assigned')
-    .filter(({ requestExpiresAt }) => Date.parse(requestExpiresAt ?? '') > view.serverNow());
-}
 
 function describeRequest({ fee, currency, pickupAddress, customerAddress }: ShownTask): string {
   const values = { fee: formatFee({ fee, currency }), pickup: pickupAddress, drop: customerAddress };
@@ -52,7 +45,7 @@ function describeNews(before: readonly ShownTask[], view: View): string[] {
 /** Sounds follow the cache, so news is heard once whether socket, push or a later sync brought it. */
 export function useAlerts(): void {
   const { view, subscribe } = usePhone();
-  const requestId = useView((current) => openRequests(current)[0]?.assignmentId);
+  const requestId = useFirstRequest().request?.assignmentId;
   // What the first sync brings is no news.
   const syncedLogin = useView((current) => current.hasSynced() && current.login()?.id);
 
@@ -60,11 +53,7 @@ export function useAlerts(): void {
     const request = requestId && view.task(requestId);
     if (!request) return undefined;
     const stop = announce('request', describeRequest(request));
-    // Offline, nothing tells of the expiry but the clock.
-    const ringing = setInterval(
-      () => openRequests(view).length > 0 && void chime('request').catch(console.warn),
-      RING_EVERY,
-    );
+    const ringing = setInterval(() => void chime('request').catch(console.warn), RING_EVERY);
     return () => {
       clearInterval(ringing);
       stop();

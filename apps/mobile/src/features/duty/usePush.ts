@@ -7,7 +7,7 @@ import { preferences } from '../../device/preferences';
 import { notificationPermission, push } from '../../device/push';
 import { useReading } from '../../device/reading';
 import { usePhone, useView } from '../../phone/context';
-import { openRequests } from './useAlerts';
+import { openRequests } from '../requests/open-requests';
 
 /** The id of the login that this phone's push token was made for. */
 const TOKEN_OWNER = 'push-token-owner';

@@ -1,5 +1,5 @@
 import type { Business } from '@field-agent/contract';
-import { type AnswerFault, checkAnswer, PROOF_LIMITS, type TemplateField } from '@field-agent/domain';
+import { type AnswerFault, checkAnswer, type TemplateField, TEXT_LIMITS } from '@field-agent/domain';
 import type { TFunction } from 'i18next';
 import type { ComponentProps, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -80,7 +80,7 @@ export function AnswerInput({ field, error, value, isDraft, ref, onChange, onBlu
       {...shared}
       ref={ref}
       inputMode={KEYPADS[field.type]}
-      maxLength={PROOF_LIMITS.notesLength}
+      maxLength={TEXT_LIMITS.note}
       onChangeText={onChange}
       onBlur={onBlur}
     />

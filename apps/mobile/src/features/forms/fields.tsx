@@ -1,4 +1,4 @@
-import { isAcceptablePassword, parseIdentifier } from '@field-agent/domain';
+import { isAcceptablePassword, parseIdentifier, TEXT_LIMITS } from '@field-agent/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '../../i18n';
@@ -14,7 +14,7 @@ export function NameField(): ReactNode {
       name="name"
       rules={FILLED}
       label={t('Name')}
-      maxLength={200}
+      maxLength={TEXT_LIMITS.line}
       autoComplete="name"
       autoCapitalize="words"
     />
@@ -33,7 +33,7 @@ export function IdentifierField({ label, region }: { label?: string; region?: st
       name="identifier"
       rules={region ? valid : FILLED}
       label={label ?? t('Email or mobile number')}
-      maxLength={254}
+      maxLength={TEXT_LIMITS.email}
       inputMode="email"
       autoCapitalize="none"
       autoCorrect={false}

@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsReadOnly, usePhone, useToday, useView } from '../../phone/context';
-import { reportError, showError } from '../../phone/errors';
+import { explainFailure, reportError, showError } from '../../phone/errors';
 import { Choices } from '../../ui/Choices';
 import { formatMoment } from '../../ui/format';
 import { ListRow } from '../../ui/ListRow';
@@ -24,7 +24,7 @@ function useSetDuty(): [asking: boolean, setDuty: (duty: Parameters<Phone['setDu
     (duty) =>
       ask(async () => {
         const result = await phone.setDuty(duty).catch(reportError);
-        if (result && result.kind !== 'ok') showError(t('No connection. Availability is unchanged.'));
+        if (result && result.kind !== 'ok') showError(t('Not changed. {{cause}}', { cause: explainFailure(result) }));
       }),
   ];
 }

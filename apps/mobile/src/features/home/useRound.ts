@@ -1,10 +1,10 @@
 import { type OrderedStop, orderStops } from '@field-agent/dispatch';
-import { canFail, isUnderWay } from '@field-agent/domain';
+import { canFail, isRequest, isUnderWay } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { useDeferredValue, useMemo } from 'react';
 import { useHere, usePhone, useToday, useView } from '../../phone/context';
 import { dayOf } from '../../ui/format';
-import { earliestFirst, isRequest } from '../tasks/facts';
+import { earliestFirst } from '../tasks/facts';
 
 export type Round = {
   /** What is left of the first day that has accepted work, in the best order. */

@@ -12,12 +12,20 @@ type Field = Task['edits'][number]['field'];
 const TIMES: Field[] = ['scheduledStart', 'scheduledEnd', 'readyAt'];
 /** Their values mean nothing to a reader. */
 const UNREADABLE: Field[] = ['dropLat', 'dropLng', 'pickupLat', 'pickupLng', 'templateId'];
+/** A new address says enough. */
+const ADDRESS_OF_PIN: Partial<Record<Field, Field>> = {
+  dropLat: 'customerAddress',
+  dropLng: 'customerAddress',
+  pickupLat: 'pickupAddress',
+  pickupLng: 'pickupAddress',
+};
 
 export function EditList({ edits }: { edits: Task['edits'] }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const labels = fieldLabels(t);
-  const byLabel = new Map(edits.map((edit) => [labels[edit.field], edit]));
+  const news = edits.filter(({ field }) => !edits.some((other) => other.field === ADDRESS_OF_PIN[field]));
+  const byLabel = new Map(news.map((edit) => [labels[edit.field], edit]));
 
   function show(field: Field, value: string | number | null): string {
     if (value === null || value === '') return t('none');
@@ -45,13 +53,13 @@ function fieldLabels(t: TFunction): Record<Field, string> {
     customerName: t('Customer'),
     customerPhone: t("Customer's phone"),
     customerAddress: t("Customer's address"),
-    dropLat: t("The customer's pin has changed"),
-    dropLng: t("The customer's pin has changed"),
+    dropLat: t('The drop-off has moved on the map'),
+    dropLng: t('The drop-off has moved on the map'),
     merchantName: t('Merchant'),
     merchantPhone: t("Merchant's phone"),
     pickupAddress: t('Pickup address'),
-    pickupLat: t('The pickup pin has changed'),
-    pickupLng: t('The pickup pin has changed'),
+    pickupLat: t('The pickup has moved on the map'),
+    pickupLng: t('The pickup has moved on the map'),
     scheduledStart: t('Earliest time'),
     scheduledEnd: t('Latest time'),
     readyAt: t('Ready for pickup'),

@@ -42,7 +42,7 @@ export function EndBanner({ task, title, children }: { task: Task; title?: strin
   );
 }
 
-function describeEnd(t: TFunction, { status, endReason, events }: Task): string {
+export function describeEnd(t: TFunction, { status, endReason, events }: Task): string {
   const byOffice = events.at(-1)?.by === 'office';
   if (status === 'successful')
     return byOffice ? t('Dispatch completed this task for you.') : t('You completed this task.');

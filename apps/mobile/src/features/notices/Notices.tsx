@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useView } from '../../phone/context';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { nameOfTask } from '../tasks/wording';
 import { EditList } from './EditList';
 import { EndBanner } from './EndBanner';
 import { editNotices, endNotices, type Mishap, type Notice, mishapNotices } from './news';
@@ -45,10 +46,7 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
       );
     case 'ended':
       return (
-        <EndBanner
-          task={notice.task}
-          title={[notice.task.serviceCode, notice.task.customerName].filter(Boolean).join(', ')}
-        >
+        <EndBanner task={notice.task} title={nameOfTask(notice.task)}>
           {gotIt}
         </EndBanner>
       );

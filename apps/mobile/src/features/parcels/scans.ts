@@ -1,14 +1,35 @@
 import type { Task } from '@field-agent/contract';
-import { hasBarcode, ownersOfScan } from '@field-agent/domain';
-import type { Phone } from '@field-agent/sync';
+import { hasBarcode, needsScan, ownersOfScan, parcelsOf, type TaskStatus } from '@field-agent/domain';
+import type { Phone, View } from '@field-agent/sync';
 
-/** Keeps a barcode with the task that it belongs to, and says whether there is one. */
+export function needsAnyScan(tasks: Task[], step: TaskStatus): boolean {
+  return tasks.some((task) => needsScan(task, step));
+}
+
+/** Those that the office listed or the pickup recorded, or else whatever has been scanned. */
+export function expectedParcels(task: Task, scanned: string[]): string[] {
+  return parcelsOf(task).length > 0 ? parcelsOf(task) : scanned;
+}
+
+/** A task that lists no parcel still needs one. */
+export function countScans(view: View, tasks: Task[]): { done: number; all: number } {
+  const count = { done: 0, all: 0 };
+  for (const task of tasks) {
+    const { scanned = [] } = view.draft(task.assignmentId);
+    const codes = expectedParcels(task, scanned);
+    count.done += codes.filter((code) => hasBarcode(scanned, code)).length;
+    count.all += Math.max(1, codes.length);
+  }
+  return count;
+}
+
+/** Keeps a barcode with the task that it belongs to, and resolves with that task. */
 export async function keepScan(
   { view, changeDraft }: Phone,
   tasks: Task[],
   code: string,
   named?: Task,
-): Promise<boolean> {
+): Promise<Task | undefined> {
   const scansOf = (task: Task): string[] => view.draft(task.assignmentId).scanned ?? [];
   const owners = ownersOfScan(code, tasks, scansOf, named);
   for (const { assignmentId } of owners) {
@@ -16,7 +37,7 @@ export async function keepScan(
       scanned: hasBarcode(scanned, code) ? scanned : [...scanned, code],
     }));
   }
-  return owners.length > 0;
+  return owners[0];
 }
 
 export function dropScan({ changeDraft }: Phone, { assignmentId }: Task, code: string): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Agent, ProfileEdit } from '@field-agent/contract';
-import { VEHICLE_TYPES } from '@field-agent/domain';
+import { TEXT_LIMITS, VEHICLE_TYPES } from '@field-agent/domain';
 import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -77,11 +77,11 @@ function ProfileForm({ before }: { before: Agent }): ReactNode {
       <FormField
         name="vehiclePlate"
         label={t('Plate')}
-        maxLength={40}
+        maxLength={TEXT_LIMITS.short}
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormField name="vehicleColour" label={t('Colour')} maxLength={40} />
+      <FormField name="vehicleColour" label={t('Colour')} maxLength={TEXT_LIMITS.short} />
       {business && <TemplateFields business={business} />}
     </FormScreen>
   );

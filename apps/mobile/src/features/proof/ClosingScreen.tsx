@@ -1,10 +1,12 @@
 import type { Task } from '@field-agent/contract';
 import { isOpen, PROOF_LIMITS } from '@field-agent/domain';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { useIsReadOnly } from '../../phone/context';
-import { reportError } from '../../phone/errors';
+import { reportError, showDone } from '../../phone/errors';
+import type { Scroller } from '../../ui/AboveKeyboard';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
@@ -13,6 +15,7 @@ import { Shield } from '../../ui/Shield';
 import { StepButton } from '../../ui/StepButton';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { SPACE } from '../../ui/theme';
 import { EndBanner } from '../notices/EndBanner';
 import { LoginEndedBanner } from '../notices/LoginEndedBanner';
 import { countedLabel, TogetherList } from '../parcels/TogetherList';
@@ -21,11 +24,14 @@ import { useStep } from '../tasks/useStep';
 import { PhotoList } from './PhotoList';
 import type { DraftEditor } from './useDraft';
 
+/** The first thing that keeps the task from ending, and the part of the form that holds it. */
+export type Lack = { message: string; part: 'beforePhotos' | 'photos' | 'afterPhotos' };
+
 type Props = {
   task: Task;
   editor: DraftEditor;
   title: string;
-  ending: { status: 'successful' | 'failed'; label: string; lacks: boolean; lackMessage: string };
+  ending: { status: 'successful' | 'failed'; label: string; lack: Lack | undefined };
   together?: Together;
   onRefused?: () => void;
   drawing?: boolean;
@@ -45,12 +51,28 @@ export function ClosingScreen(props: Props): ReactNode {
   // The draft lags behind the keyboard, and a field that followed it would drop letters.
   const [earlierNotes] = useState(editor.draft.notes);
 
+  const scrollRef = useRef<Scroller>(null);
+  const top = useRef<ViewInstance>(null);
+  const photos = useRef<ViewInstance>(null);
+  const afterwards = useRef<ViewInstance>(null);
+
+  function reveal({ part }: Lack): void {
+    const target = { beforePhotos: top, photos, afterPhotos: afterwards }[part];
+    top.current?.measureInWindow((_x, start) =>
+      target.current?.measureInWindow((_left, y) => scrollRef.current?.scrollTo({ y: y - start })),
+    );
+  }
+
   async function end(): Promise<void> {
     await editor.saved();
     const recorded = await step({ assignmentId: task.assignmentId, alongWith }, ending.status);
-    if (recorded.kind === 'queued') return router.dismissTo('/');
-    setRefused(true);
-    onRefused?.();
+    if (recorded.kind === 'refused') {
+      setRefused(true);
+      onRefused?.();
+      return ending.lack && reveal(ending.lack);
+    }
+    router.dismissTo('/');
+    if (ending.status === 'successful') showDone(t('Task completed.'));
   }
 
   if (readOnly || !isOpen(task.status)) {
@@ -66,7 +88,7 @@ export function ClosingScreen(props: Props): ReactNode {
       />
     ) : (
       <>
-        {refused && ending.lacks && <Banner tone="danger" text={ending.lackMessage} />}
+        {refused && ending.lack && <Banner tone="danger" text={ending.lack.message} />}
         <StepButton
           label={countedLabel(t, ending.label, alongWith)}
           busy={addingPhotos}
@@ -75,23 +97,34 @@ export function ClosingScreen(props: Props): ReactNode {
       </>
     );
   return (
-    <Screen title={title} footer={footer} scroll={drawing ? 'locked' : 'auto'}>
-      <Row wrap>
-        <Shield code={task.serviceCode} colour="quiet" />
-        <Text colour="quiet">{task.customerName}</Text>
-      </Row>
-      {together && <TogetherList together={together} />}
-      {beforePhotos}
-      <PhotoList editor={editor} onBusy={setAddingPhotos} />
-      {afterPhotos}
-      <TextField
-        label={t('Notes')}
-        hint={t('{{used}} of {{most}} characters', { used: editor.draft.notes.length, most: PROOF_LIMITS.notesLength })}
-        multiline
-        maxLength={PROOF_LIMITS.notesLength}
-        defaultValue={earlierNotes}
-        onChangeText={(notes) => editor.set('notes', notes)}
-      />
+    <Screen title={title} footer={footer} scroll={drawing ? 'locked' : 'auto'} scrollRef={scrollRef}>
+      <View ref={top} collapsable={false} style={styles.part}>
+        <Row wrap>
+          <Shield code={task.serviceCode} colour="quiet" />
+          <Text colour="quiet">{task.customerName}</Text>
+        </Row>
+        {together && <TogetherList together={together} />}
+        {beforePhotos}
+      </View>
+      <View ref={photos} collapsable={false}>
+        <PhotoList editor={editor} onBusy={setAddingPhotos} />
+      </View>
+      <View ref={afterwards} collapsable={false} style={styles.part}>
+        {afterPhotos}
+        <TextField
+          label={t('Notes')}
+          hint={t('{{used}} of {{most}} characters', {
+            used: editor.draft.notes.length,
+            most: PROOF_LIMITS.notesLength,
+          })}
+          multiline
+          maxLength={PROOF_LIMITS.notesLength}
+          defaultValue={earlierNotes}
+          onChangeText={(notes) => editor.set('notes', notes)}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ part: { gap: SPACE.l } });

@@ -24,16 +24,24 @@ function Failure({ task }: { task: Task }): ReactNode {
   // At a pickup it is one order that is missing. At a door, nobody is there for any of them.
   const together = nextStop(task).kind === 'drop' ? atStop : undefined;
   const address = carriesGoods(task) ? originOf(task).pickupAddress : '';
+  const tasks = [task, ...(together?.chosen ?? [])];
+  const lacksAmount = useView((view) => tasks.some((each) => view.draft(each.assignmentId).cash?.amount === ''));
+  const lackOfReason = failureReason ? undefined : t('Give a reason.');
+  const message = lacksAmount ? t('Check the marked fields.') : lackOfReason;
   return (
     <ClosingScreen
       task={task}
       editor={editor}
       together={together}
       title={t('What went wrong?')}
-      ending={{ status: 'failed', label: t('Mark failed'), lacks: !failureReason, lackMessage: t('Give a reason.') }}
+      ending={{
+        status: 'failed',
+        label: t('Mark failed'),
+        lack: message === undefined ? undefined : { message, part: 'beforePhotos' },
+      }}
       beforePhotos={
         <>
-          {[task, ...(together?.chosen ?? [])].map((each) => (
+          {tasks.map((each) => (
             <CashKept key={each.assignmentId} task={each} editor={editor} />
           ))}
           <ReasonPicker

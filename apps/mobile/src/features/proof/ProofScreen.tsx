@@ -1,5 +1,5 @@
 import type { Task } from '@field-agent/contract';
-import { PROOF_LIMITS } from '@field-agent/domain';
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { gapsInDraft } from '@field-agent/sync';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { type ReactNode, useState } from 'react';
@@ -12,7 +12,7 @@ import { Row } from '../../ui/Row';
 import { TextField } from '../../ui/TextField';
 import { useTogether } from '../parcels/useTogether';
 import { WithTask } from '../tasks/WithTask';
-import { ClosingScreen } from './ClosingScreen';
+import { ClosingScreen, type Lack } from './ClosingScreen';
 import { SignatureImage } from './RecordedProof';
 import { SignaturePad } from './SignaturePad';
 import { TaskQuestions } from './TaskQuestions';
@@ -38,10 +38,12 @@ function Proof({ task }: { task: Task }): ReactNode {
   const lacks = (part: string): boolean => gaps.split(',').includes(part);
   const hasPicture = photos.length > 0 || signature !== null;
 
-  function nameLack(): string {
-    if (lacks('photoKeys')) return t('This task needs a photo.');
-    if (lacks('signatureKey')) return t('This task needs a signature.');
-    return hasPicture ? t('Fill in what is marked above.') : t('Add a photo or a signature.');
+  function firstLack(): Lack | undefined {
+    if (gaps.split(',').some((gap) => !['', 'photoKeys', 'signatureKey'].includes(gap)))
+      return { message: t('Check the marked fields.'), part: 'beforePhotos' };
+    if (lacks('photoKeys')) return { message: t('This task needs a photo.'), part: 'photos' };
+    if (lacks('signatureKey')) return { message: t('This task needs a signature.'), part: 'afterPhotos' };
+    return hasPicture ? undefined : { message: t('Add a photo or a signature.'), part: 'photos' };
   }
 
   function clearSignature(): void {
@@ -54,12 +56,7 @@ function Proof({ task }: { task: Task }): ReactNode {
       task={task}
       editor={editor}
       title={task.serviceVisit ? t('Proof of work') : t('Proof of delivery')}
-      ending={{
-        status: 'successful',
-        label: t('Complete'),
-        lacks: !hasPicture || gaps !== '',
-        lackMessage: nameLack(),
-      }}
+      ending={{ status: 'successful', label: t('Complete'), lack: firstLack() }}
       together={together}
       onRefused={() => setShowsGaps(true)}
       beforePhotos={
@@ -79,7 +76,7 @@ function Proof({ task }: { task: Task }): ReactNode {
               error={showsGaps && lacks('recipientName') ? t('Required') : undefined}
               autoCapitalize="words"
               autoCorrect={false}
-              maxLength={PROOF_LIMITS.lineLength}
+              maxLength={TEXT_LIMITS.line}
               defaultValue={earlierName}
               onChangeText={(name) => editor.set('recipientName', name)}
             />

@@ -27,8 +27,12 @@ export function StoredImage({ name, label, draft = false, resizeMode, style }: P
   useEffect(() => {
     if (!obtainable) return undefined;
     let wanted = true;
-    void (file ? files.uriOf(file) : download(phone, name)).catch(() => null).then((found) => wanted && setUri(found));
-    return () => void (wanted = false);
+    const finding = (file ? files.uriOf(file) : download(phone, name)).catch(() => null);
+    void finding.then((found) => wanted && setUri(found));
+    return () => {
+      wanted = false;
+      if (file) void finding.then((found) => found && files.release(found));
+    };
   }, [phone, name, file, obtainable]);
 
   return (

@@ -11,7 +11,7 @@ export function listRequirements(
     recipientName && t("Recipient's name"),
     photo && t('Photo'),
     signature && t('Signature'),
-    ...fields.map(({ label }) => label),
+    ...fields.filter(({ required }) => required).map(({ label }) => label),
   ]
     .filter(Boolean)
     .join(', ');

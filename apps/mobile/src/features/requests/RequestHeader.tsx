@@ -1,11 +1,9 @@
 import type { Task } from '@field-agent/contract';
 import { SECOND } from '@field-agent/domain';
-import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
-import { Chip } from '../../ui/Chip';
 import { formatFee } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -26,7 +24,11 @@ export function RequestHeader({ request, waiting }: { request: Task; waiting: nu
           <Text role="heading" type="strong" mostScale={1.4}>
             {t('New task')}
           </Text>
-          {waiting > 0 && <Chip glyph={Bell} tone="info" label={t('{{number}} more waiting', { number: waiting })} />}
+          {waiting > 0 && (
+            <Text type="label" colour="info" mostScale={1.4}>
+              {t('{{number}} more waiting', { number: waiting })}
+            </Text>
+          )}
         </Row>
         <Text type="figure">{formatFee(request)}</Text>
       </View>

@@ -22,6 +22,16 @@ export function RequestSummary({ request }: { request: Task }): ReactNode {
   const stops = stopsOf(request);
   return (
     <>
+      <Row spread>
+        <Text type="strong" mostScale={1.4}>
+          {formatWindow(request, today)}
+        </Text>
+        {request.templateName !== null && (
+          <Text colour="quiet" mostScale={1.4}>
+            {request.templateName}
+          </Text>
+        )}
+      </Row>
       <Sign>
         <View>
           {stops.map((stop, index) => {
@@ -53,11 +63,9 @@ export function RequestSummary({ request }: { request: Task }): ReactNode {
         </View>
         <CashPlate task={request} />
       </Sign>
-      <Row spread>
+      <Row>
         <Shield code={request.serviceCode} />
-        <Text type="strong">{formatWindow(request, today)}</Text>
       </Row>
-      {request.templateName !== null && <Text colour="quiet">{request.templateName}</Text>}
     </>
   );
 }

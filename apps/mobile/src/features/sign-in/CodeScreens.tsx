@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState, useTransition } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { explainFailure } from '../../phone/errors';
+import { explainSignInFailure } from '../../phone/errors';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { CodeField, IdentifierField, NewPasswordFields } from '../forms/fields';
@@ -31,7 +31,7 @@ export function ForgottenPasswordScreen(): ReactNode {
     const changed = await client('POST /auth/password', { body: { identifier, code, newPassword } });
     // Tried either way: an earlier reply may have been lost after the code was spent.
     const login = await client('POST /auth/login', { body: { identifier, password: newPassword } });
-    return login.kind !== 'ok' && changed.kind !== 'ok' ? explainFailure(changed) : enter(login);
+    return login.kind !== 'ok' && changed.kind !== 'ok' ? explainSignInFailure(changed) : enter(login);
   }
 
   return (
@@ -59,7 +59,7 @@ function CodeForm({ title, submitLabel, onCode, children }: Props): ReactNode {
 
   async function send(): Promise<void> {
     const result = await client('POST /auth/code', { body: { identifier: form.getValues('identifier') } });
-    if (result.kind !== 'ok') return form.setError('root', { message: explainFailure(result) });
+    if (result.kind !== 'ok') return form.setError('root', { message: explainSignInFailure(result) });
     form.clearErrors('root');
     setSource(result.value.channelReady ? 'sent' : 'cannot_send');
   }

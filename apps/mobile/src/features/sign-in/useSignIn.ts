@@ -2,7 +2,7 @@ import type { AgentLogin, Business } from '@field-agent/contract';
 import type { Client, Result } from '@field-agent/contract/client';
 import { useEffect, useMemo, useState } from 'react';
 import { usePhone } from '../../phone/context';
-import { explainFailure } from '../../phone/errors';
+import { explainSignInFailure } from '../../phone/errors';
 import { useChosenServer } from './chosen-server';
 
 type SignIn = {
@@ -17,7 +17,8 @@ export function useSignIn(): SignIn {
   return useMemo(
     () => ({
       client: phone.clientFor(server),
-      enter: async (result) => (result.kind === 'ok' ? phone.signIn(server, result.value) : explainFailure(result)),
+      enter: async (result) =>
+        result.kind === 'ok' ? phone.signIn(server, result.value) : explainSignInFailure(result),
     }),
     [phone, server],
   );
@@ -38,5 +39,5 @@ export function useBusiness(): { business?: Business; failure?: string; retry: (
   const retry = (): void => setAnswer(undefined);
   return result?.kind === 'ok'
     ? { business: result.value, retry }
-    : { failure: result && explainFailure(result), retry };
+    : { failure: result && explainSignInFailure(result), retry };
 }

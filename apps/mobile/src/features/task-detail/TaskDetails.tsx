@@ -31,6 +31,7 @@ export const TaskDetails = memo(function TaskDetails({ task }: { task: ShownTask
   const today = useToday();
   // On the way to the drop it is on the sign.
   const due = (!isOpen(task.status) || nextStop(task).kind === 'pickup') && cashDue(task);
+  const needed = task.requires && isOpen(task.status) ? listRequirements(t, task.requires) : '';
   return (
     <>
       {task.dispatchNotes !== '' && <Banner tone="info" title={t('Notes from dispatch')} text={task.dispatchNotes} />}
@@ -43,9 +44,7 @@ export const TaskDetails = memo(function TaskDetails({ task }: { task: ShownTask
         {task.templateName !== null && (
           <ListRow glyph={ClipboardList} caption={t('Template')} text={task.templateName} />
         )}
-        {task.requires && isOpen(task.status) && (
-          <ListRow glyph={Camera} caption={t('Proof needed')} text={listRequirements(t, task.requires)} />
-        )}
+        {needed !== '' && <ListRow glyph={Camera} caption={t('Proof needed')} text={needed} />}
       </Rows>
       <StopsMap stops={stopsOf(task)} />
       <TaskStops task={task} />

@@ -1,47 +1,56 @@
-import { canFail, isOpen, needsScan, nextStatus, nextStop, toPoint } from '@field-agent/domain';
+import { canFail, isOpen, isRequest, nextStatus, nextStop, toPoint } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { router } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dial, openDirections, sendSms } from '../../device/links';
 import { useIsReadOnly } from '../../phone/context';
 import { reportError } from '../../phone/errors';
+import type { Scroller } from '../../ui/AboveKeyboard';
 import { Banner } from '../../ui/Banner';
 import { Tile } from '../../ui/Button';
 import { formatFee } from '../../ui/format';
 import { Row } from '../../ui/Row';
-import { Screen } from '../../ui/Screen';
+import { HeaderStatus, Screen } from '../../ui/Screen';
 import { StepButton } from '../../ui/StepButton';
 import { Text } from '../../ui/Text';
 import { CallDispatchButton } from '../chat/CallDispatchButton';
-import { useHasChat } from '../chat/useChat';
+import { UnreadBanner } from '../chat/UnreadBanner';
 import { EndBanner } from '../notices/EndBanner';
 import { LoginEndedBanner } from '../notices/LoginEndedBanner';
 import { TaskNotices } from '../notices/Notices';
+import { needsAnyScan } from '../parcels/scans';
 import { countedLabel, TogetherList } from '../parcels/TogetherList';
 import { useTogether } from '../parcels/useTogether';
 import { useServerClock } from '../requests/useServerClock';
-import { hasExpired, isRequest } from '../tasks/facts';
+import { hasExpired } from '../tasks/facts';
 import { StatusChips } from '../tasks/StatusChips';
 import { StopSign } from '../tasks/StopSign';
 import { useStep } from '../tasks/useStep';
 import { WithTask } from '../tasks/WithTask';
 import { stepLabel } from '../tasks/wording';
 import { StuckBanner } from '../unsent/StuckBanner';
+import { UnsentCount } from '../unsent/UnsentCount';
 import { DeclineButton } from './DeclineButton';
 import { TaskActions, TaskDetails, TaskRecord } from './TaskDetails';
 
+// The call to dispatch takes the chat's place in the header, which has no room for both.
+const UNSENT_COUNT = <UnsentCount />;
+
 export function TaskScreen(): ReactNode {
-  return <WithTask screen={Task} />;
+  return (
+    <HeaderStatus value={UNSENT_COUNT}>
+      <WithTask screen={Task} />
+    </HeaderStatus>
+  );
 }
 
 function Task({ task }: { task: ShownTask }): ReactNode {
   const { t } = useTranslation();
   const readOnly = useIsReadOnly();
-  const chatEnabled = useHasChat();
   const together = useTogether(task);
   const expired = useServerClock((now) => hasExpired(task, now), task.status === 'assigned');
   // The sign and the button answer a tap first. The long part below them follows.
@@ -49,15 +58,20 @@ function Task({ task }: { task: ShownTask }): ReactNode {
   const open = isOpen(task.status) && !expired;
   const workable = canFail(task.status) && !readOnly;
   const stop = nextStop(task);
+  const scrollRef = useRef<Scroller>(null);
+  // A new stop, an edit and a cancellation all show at the top.
+  useEffect(() => void scrollRef.current?.scrollTo({ y: 0 }), [stop.kind, task.edits.length, open]);
   return (
     <Screen
       title={task.serviceCode}
-      action={!chatEnabled && <CallDispatchButton />}
+      action={<CallDispatchButton />}
+      scrollRef={scrollRef}
       footer={open && !readOnly && !isRequest(task) && <NextStep task={task} alongWith={together.chosen} />}
     >
       <LoginEndedBanner />
       {expired ? <Banner tone="warning" text={t('This request has expired.')} /> : !open && <EndBanner task={task} />}
       <TaskNotices task={task} />
+      <UnreadBanner />
       {task.unsent === 'stuck' && <StuckBanner />}
       {open && (
         <>
@@ -124,7 +138,7 @@ function NextStep({ task, alongWith }: { task: ShownTask; alongWith: ShownTask[]
   const next = nextStatus(task.status);
   if (!next) return null;
   const { assignmentId } = task;
-  const page = next === 'successful' ? 'proof' : needsScan(task, next) && 'scan';
+  const page = next === 'successful' ? 'proof' : needsAnyScan([task, ...alongWith], next) && 'scan';
   return (
     <>
       {next === 'accepted' && <DeclineButton task={task} />}

@@ -1,4 +1,4 @@
-import { PROOF_LIMITS } from '@field-agent/domain';
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '../../ui/Choices';
@@ -35,7 +35,7 @@ export function ReasonPicker({ label, reasons, initial = '', onChange }: Props):
         <TextField
           label={t('In your own words')}
           autoFocus={ownWords === ''}
-          maxLength={PROOF_LIMITS.lineLength}
+          maxLength={TEXT_LIMITS.line}
           value={ownWords}
           onChangeText={(typed) => {
             setOwnWords(typed);

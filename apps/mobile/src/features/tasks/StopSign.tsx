@@ -16,6 +16,9 @@ import { CashPlate } from '../cash/CashPlate';
 import { distanceToNextStop } from './facts';
 import { addressOf, stopLabel } from './wording';
 
+/** Beside the arrow, a small phone would break it in two. */
+const LONG_WORD = /[^\s-]{14}/;
+
 /** Where a task goes next. Away from the task's own screen, `named` adds which task it is and when. */
 export function StopSign({ task, named = false }: { task: Task; named?: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +45,7 @@ export function StopSign({ task, named = false }: { task: Task; named?: boolean 
           </Text>
           {stop.name !== '' && <Text colour="onSign">{stop.name}</Text>}
         </View>
-        {!cramped && <Icon glyph={ArrowUpRight} colour="onSign" size={52} />}
+        {!cramped && !LONG_WORD.test(stop.address) && <Icon glyph={ArrowUpRight} colour="onSign" size={52} />}
       </Row>
       {stop.kind === 'drop' && <CashPlate task={task} />}
       {named && (

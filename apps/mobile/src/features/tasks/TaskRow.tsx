@@ -38,7 +38,7 @@ export const TaskRow = memo(function TaskRow({ task }: { task: ShownTask }): Rea
           <Text type="title" numberOfLines={2}>
             {task.customerName || addressOf(dropOf(task)) || t('Customer')}
           </Text>
-          {isOpen(task.status) && (
+          {isOpen(task.status) && (task.customerName !== '' || stop.kind === 'pickup') && (
             <Text colour="quiet" numberOfLines={2}>
               {t('{{label}}: {{value}}', { label: stopLabel(t, stop, task), value: addressOf(stop) })}
             </Text>

@@ -18,11 +18,6 @@ export function earliestFirst({ scheduledStart: a }: Task, { scheduledStart: b }
   return a < b ? -1 : Number(a > b);
 }
 
-/** An on-demand offer, which the request sheet shows. */
-export function isRequest(task: Task): boolean {
-  return task.kind === 'on_demand' && task.status === 'assigned';
-}
-
 /** Also true before the server has said so. */
 export function hasExpired({ status, endReason, requestExpiresAt }: Task, now: number): boolean {
   return (

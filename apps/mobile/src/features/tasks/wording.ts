@@ -37,6 +37,9 @@ export function stepLabel(t: TFunction, next: TaskStatus, task: Task): string {
       return t('Start');
     case 'arrived_merchant':
       return task.serviceVisit || !pickupOf(task) ? t('Arrived') : t('Arrived at merchant');
+    case 'picked_up':
+      // With no pickup, this step is taken at the customer's door.
+      return task.serviceVisit || pickupOf(task) ? statusLabel(t, next, task.serviceVisit) : t('Goods in hand');
     case 'delivered':
       return task.serviceVisit ? t('Work done') : t('Delivered to customer');
     case 'successful':
@@ -54,4 +57,8 @@ export function stopLabel(t: TFunction, stop: Stop, { serviceVisit }: Task): str
 /** The office may give a pin in place of an address. */
 export function addressOf({ address, point }: Stop): string {
   return address || (point ? `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}` : '');
+}
+
+export function nameOfTask({ serviceCode, customerName }: Task): string {
+  return [serviceCode, customerName].filter(Boolean).join(', ');
 }

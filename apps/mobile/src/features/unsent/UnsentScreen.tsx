@@ -20,7 +20,7 @@ export function UnsentScreen(): ReactNode {
   const { t } = useTranslation();
   const unsent = useView((view) => view.unsent());
   return (
-    <Screen title={t('Unsent work')} scroll="own">
+    <Screen title={t('Unsent work')} scroll="own" footer={unsent.length > 0 && <RetryButton />}>
       {unsent.length === 0 ? (
         <Empty glyph={CloudCheck} text={t('Everything has been sent.')} />
       ) : (
@@ -64,20 +64,17 @@ function UnsentRow({ action }: { action: PendingAction }): ReactNode {
           </Text>
         </Row>
       )}
-      <Row spread>
-        <View style={styles.words}>
-          <Text type="title">{name}</Text>
-          <Text colour={isStuck(action) ? 'danger' : 'quiet'}>
-            {causeOfWait(t, action, { reachable, readOnly, behindAnother })}
+      <View>
+        <Text type="title">{name}</Text>
+        <Text colour={isStuck(action) ? 'danger' : 'quiet'}>
+          {causeOfWait(t, action, { reachable, readOnly, behindAnother })}
+        </Text>
+        {action.attempts > 0 && (
+          <Text type="small" colour="quiet">
+            {t('Tries so far: {{number}}', { number: action.attempts })}
           </Text>
-          {action.attempts > 0 && (
-            <Text type="small" colour="quiet">
-              {t('Tries so far: {{number}}', { number: action.attempts })}
-            </Text>
-          )}
-        </View>
-        <RetryButton />
-      </Row>
+        )}
+      </View>
     </RuledRow>
   );
 }
@@ -85,5 +82,4 @@ function UnsentRow({ action }: { action: PendingAction }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   intro: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
 });

@@ -1,5 +1,6 @@
 import { filesOf, isStep, type PendingAction, type Phone } from '@field-agent/sync';
 import type { TFunction } from 'i18next';
+import { explainCause } from '../../phone/errors';
 import { statusLabel } from '../tasks/wording';
 
 /** Empty for what is no step. */
@@ -30,14 +31,9 @@ export function causeOfWait(
       return t('Waiting for the step before it.');
     case 'no_reply':
       return t('The server did not answer.');
-    case 'gateway':
-    case 'unavailable':
-    case 'internal_error':
     case 'rate_limited':
-      return t('The server is down or busy.');
-    case 'storage_full':
-      return t("The server's disk is full. Tell the office.");
+      return explainCause('unavailable');
     default:
-      return t('The server refused it ({{code}}). Tell the office.', { code: action.lastFailure });
+      return explainCause(action.lastFailure);
   }
 }
