@@ -56,3 +56,17 @@ test('a plan that is out of date or ill-formed is refused whole', async () => {
   expect((await preview(['nobody'])).body.code).toBe('invalid_fields');
   expect((await preview([])).body.code).toBe('invalid_fields');
 });
+
+test('a plan allows a service visit the time that dispatch does', async () => {
+  const { server, agents, givenDrop, preview } = await givenDay();
+  await server.office.patch('/office/settings', {
+    taskTemplates: [{ id: 'visit', name: 'Visit', serviceVisit: true }],
+  });
+  const window = { templateId: 'visit', scheduledEnd: `${day}T00:20:00+01:00` };
+  for (const dropLng of [WEST, WEST + 0.0001]) await givenDrop(dropLng, window);
+
+  const [first, second] = (await succeeded(preview([agents[0].id]))).rounds[0].stops;
+
+  expect((Date.parse(second.expectedAt) - Date.parse(first.expectedAt)) / 60_000).toBeCloseTo(34, 0);
+  expect(second.late).toBe(true);
+});

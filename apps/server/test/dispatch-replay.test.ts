@@ -69,7 +69,7 @@ test("a made-up day, played through the API, gets the benchmark's assignments", 
       await catchUp(phones.get(courier.id), courier, tasks);
     }
     for (const task of minute.tasks.filter(({ id }) => !tasks.has(id))) {
-      tasks.set(task.id, await server.givenTask({ kind: 'on_demand', ...fieldsOf(task) }));
+      tasks.set(task.id, await server.givenTask({ kind: 'on_demand', ...fieldsOf(task), serviceVisit: undefined }));
     }
     await runRound(server.services);
     for (const { taskId, agentId } of minute.offers)

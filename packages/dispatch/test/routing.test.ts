@@ -14,12 +14,13 @@ const named = (stops) => stops.map(({ kind, task }) => `${kind} ${task.id}`);
 const plan = (tasks, agents) => planDay({ startsAt: now, speeds: USUAL_SPEEDS, agents, tasks });
 
 function costOf(stops) {
-  let [place, clock, cost] = [TOWN_CENTRE, -4, 0];
-  for (const { point, opensAt, dueAt } of stops) {
+  let [place, clock, cost, work] = [TOWN_CENTRE, -4, 0, 0];
+  for (const { point, opensAt, dueAt, kind, task } of stops) {
     const ride = distanceMetres(place, point) / SPEED;
-    clock = Math.max(0, clock + (ride && ride + 4), (opensAt - now) / MINUTE);
+    clock = Math.max(0, clock + work + (ride && ride + 4), (opensAt - now) / MINUTE);
     cost += ride + 1000 * Math.max(0, clock - (dueAt - now) / MINUTE);
     place = point;
+    work = kind === 'drop' && task.serviceVisit ? 30 : 0;
   }
   return cost + clock / 4;
 }
@@ -54,11 +55,15 @@ describe("an agent's stops", () => {
     { tasks: 7 },
     { tasks: 7, window: 45, spread: 90 },
     { tasks: 7, window: 0 },
+    { tasks: 7, window: 90, spread: 120, visits: true },
+    { tasks: 4, pickups: 'own', window: 90, spread: 120, visits: true },
     { tasks: 4, pickups: 'own', window: 60, spread: 120 },
     { tasks: 4, pickups: 'depot', window: 60, spread: 60 },
   ])('are in the best of all orders: %o', (shape) => {
     for (let seed = 0; seed < 8; seed++) {
-      const stops = order(madeUpTasks(seed, shape));
+      const stops = order(
+        madeUpTasks(seed, shape).map((task, at) => ({ ...task, serviceVisit: shape.visits && at % 3 > 0 })),
+      );
       expect(costOf(stops)).toBeCloseTo(leastOfEveryOrder(stops), 4);
     }
   });
@@ -99,6 +104,22 @@ describe("an agent's stops", () => {
     expect(named(stops).join()).toMatch(/^drop t2,.*pickup t4,drop t4.*,drop t3$/);
     expect(stops.at(-1).metres).toBeNull();
     expect(order([])).toEqual([]);
+  });
+
+  test('begin with a visit that is being worked, and fill a wait with one that has no coordinates', () => {
+    const [working, unpinned, afternoon] = madeUpTasks(1, { tasks: 3, window: 480 }).map((task) => ({
+      ...task,
+      serviceVisit: true,
+    }));
+    const nowhere = { dropLat: null, dropLng: null };
+    const stops = order([
+      { ...afternoon, scheduledStart: toIso(timeOf(300)), scheduledEnd: toIso(timeOf(360)) },
+      { ...unpinned, ...nowhere },
+      { ...working, ...nowhere, status: 'picked_up' },
+    ]);
+
+    expect(named(stops)).toEqual(['drop t0', 'drop t1', 'drop t2']);
+    expect(stops.at(-1).expectedAt).toBe(timeOf(300));
   });
 
   test("put all of tomorrow's after today's", () => {

@@ -7,6 +7,7 @@ import { dayBounds } from '../days.ts';
 import type { Reader } from '../db/database.ts';
 import { invalidField, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
+import { findTemplate } from '../tasks/details.ts';
 import type { Change } from '../tasks/door.ts';
 import type { Actor } from '../tasks/moves.ts';
 import { assignTask } from '../tasks/office/assign.ts';
@@ -106,6 +107,7 @@ async function tasksToPlan(
   const isInTeam = await readMembership(db, 'agentId', agentIds);
   return rows.map((row) => ({
     ...row,
+    serviceVisit: findTemplate(settings.current, row.templateId)?.serviceVisit ?? false,
     among: row.teamId && !row.agentId ? agentIds.filter((agentId) => isInTeam(row, agentId)) : undefined,
     status: row.status === 'unassigned' ? 'assigned' : row.status,
     scheduledStart: toIso(row.scheduledStart),

@@ -1,12 +1,11 @@
 // Times here are minutes from now. A ride is reckoned in whole minutes, rounded up.
 import { MINUTE } from '@field-agent/domain';
-import { metresPerMinute, STOP_MINUTES } from '../travel.ts';
+import { metresPerMinute, STOP_MINUTES, VISIT_MINUTES } from '../travel.ts';
 import type { DispatchTask, Round } from './round.ts';
 import { metresBetween, type Spot, toSpot } from './spots.ts';
 
 /** Goods change hands half-way through a stop. */
 export const HALF_STOP: number = STOP_MINUTES / 2;
-const VISIT_MINUTES = 30;
 
 export type Order = {
   id: string;

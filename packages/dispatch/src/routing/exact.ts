@@ -1,12 +1,19 @@
-// oxlint-disable typescript/no-non-null-assertion -- Stops index the tables that numbered them.
-import { FINISH_WEIGHT, LATE_WEIGHT, legMinutes, type Problem, START_BEGINS } from './problem.ts';
+import {
+  FINISH_WEIGHT,
+  LATE_WEIGHT,
+  legMinutes,
+  metresBetween,
+  type Place,
+  type Problem,
+  START_BEGINS,
+} from './problem.ts';
 import { type Route, timeRoute } from './route.ts';
 
 /** The beginning of a route. `left` has one bit for each stop still to visit. */
-type Path = { place: number; left: number; begin: number; cost: number; before: Path | null };
+type Path = { place: Place; left: number; begin: number; cost: number; before: Path | null };
 
 /** What visiting a set of stops takes at the very least, in whatever order, counted from the first of them. */
-type Floor = { stops: number[]; riding: number; reached: number[]; lastOpens: number };
+type Floor = { stops: Place[]; riding: number; reached: number[]; lastOpens: number };
 
 const ROUNDING = 1e-7;
 
@@ -15,25 +22,25 @@ const ROUNDING = 1e-7;
  * stops is as early and as cheap, or when it cannot beat the known route, which leaves few.
  */
 export function exactRoute(problem: Problem, known: Route): Route {
-  const { opens, due } = problem;
+  const count = problem.stops.length;
   const { rider } = known;
-  const rides = problem.metres.map((row) => row.map((metres) => metres / rider.metresPerMinute));
-  const floorOf = createFloors(problem, rides);
-  const needs = opens.map(() => 0);
-  for (const { first, second } of problem.jobs) if (second !== null) needs[second] = 1 << first;
+  const speed = rider.metresPerMinute;
+  const floorOf = createFloors(problem, speed);
+  const needs = problem.stops.map(() => 0);
+  for (const { first, second } of problem.jobs) if (second) needs[second.index] = 1 << first.index;
 
   function extend(paths: Path[]): Path[] {
     const rivalsAt = new Map<number, Path[]>();
     for (const before of paths) {
       const floor = floorOf(before.left);
       for (const place of floor.stops) {
-        if (needs[place]! & before.left) continue;
-        const ride = rides[before.place]![place]!;
-        const begin = Math.max(before.begin + legMinutes(ride), opens[place]!);
-        const cost = before.cost + ride + LATE_WEIGHT * Math.max(0, begin - due[place]!);
+        if ((needs[place.index] ?? 0) & before.left) continue;
+        const ride = metresBetween(before.place, place) / speed;
+        const begin = Math.max(before.begin + before.place.work + legMinutes(ride), place.opens);
+        const cost = before.cost + ride + LATE_WEIGHT * Math.max(0, begin - place.due);
         if (cost + leastCostAfter(floor, place, begin) > known.cost - ROUNDING) continue;
-        const path = { place, left: before.left ^ (1 << place), begin, cost, before };
-        const key = path.left * opens.length + place;
+        const path = { place, left: before.left ^ (1 << place.index), begin, cost, before };
+        const key = path.left * count + place.index;
         const rivals = rivalsAt.get(key) ?? [];
         if (rivals.some((rival) => beats(rival, path))) continue;
         rivalsAt.set(key, rivals.filter((rival) => !beats(path, rival)).concat(path));
@@ -43,23 +50,24 @@ export function exactRoute(problem: Problem, known: Route): Route {
   }
 
   /** The other stops could do no better than to be reached along the shortest legs, the most urgent first. */
-  function leastCostAfter({ stops, riding, reached, lastOpens }: Floor, place: number, begin: number): number {
+  function leastCostAfter({ stops, riding, reached, lastOpens }: Floor, place: Place, begin: number): number {
     let late = 0;
     let rank = 0;
-    for (let at = 0; at < stops.length; at++) {
-      if (stops[at] === place) continue;
-      const over = begin + reached[++rank]! - due[stops[at]!]!;
-      if (over > 0) late += over;
+    let last = begin;
+    for (const stop of stops) {
+      if (stop === place) continue;
+      last = begin + (reached[rank++] ?? 0);
+      if (last > stop.due) late += last - stop.due;
     }
-    return riding + LATE_WEIGHT * late + FINISH_WEIGHT * Math.max(lastOpens, begin + reached[rank]!);
+    return riding + LATE_WEIGHT * late + FINISH_WEIGHT * Math.max(lastOpens, last);
   }
 
-  const all = (1 << opens.length) - 1;
+  const all = (1 << count) - 1;
   let paths: Path[] = [{ place: rider.start, left: all, begin: START_BEGINS, cost: 0, before: null }];
-  for (let length = 0; length < opens.length; length++) paths = extend(paths);
+  for (let length = 0; length < count; length++) paths = extend(paths);
   const [best] = paths.sort((a, b) => a.cost - b.cost + FINISH_WEIGHT * (a.begin - b.begin));
   if (!best) return known;
-  const stops: number[] = [];
+  const stops: Place[] = [];
   for (let path = best; path.before; path = path.before) stops.unshift(path.place);
   return timeRoute(problem, rider, stops);
 }
@@ -68,39 +76,37 @@ function beats(path: Path, other: Path): boolean {
   return path.cost <= other.cost + ROUNDING && path.begin <= other.begin + ROUNDING;
 }
 
-function createFloors({ opens, due }: Problem, rides: Float64Array[]): (set: number) => Floor {
-  const byDue = opens.map((_, stop) => stop).sort((a, b) => due[a]! - due[b]!);
+function createFloors(problem: Problem, speed: number): (set: number) => Floor {
+  const byDue = [...problem.stops].sort((a, b) => a.due - b.due);
   const floors = new Map<number, Floor>();
   return (set) => {
     const cached = floors.get(set);
     if (cached) return cached;
-    const stops = byDue.filter((stop) => set & (1 << stop));
-    const floor = { stops, riding: 0, reached: [0], lastOpens: Math.max(...stops.map((stop) => opens[stop]!)) };
+    const stops = byDue.filter(({ index }) => set & (1 << index));
+    const floor: Floor = { stops, riding: 0, reached: [], lastOpens: Math.max(...stops.map(({ opens }) => opens)) };
+    const work = stops.map((stop) => stop.work).sort((a, b) => a - b);
+    let minutes = 0;
     // No k legs between these stops are shorter together than the k shortest of their spanning tree.
-    for (const ride of spanningTreeRides(stops, rides).sort((a, b) => a - b)) {
-      floor.riding += ride;
-      floor.reached.push(floor.reached[floor.reached.length - 1]! + legMinutes(ride));
-    }
+    spanningTree(stops)
+      .sort((a, b) => a - b)
+      .forEach((metres, rank) => {
+        floor.riding += metres / speed;
+        floor.reached.push((minutes += legMinutes(metres / speed) + (work[rank] ?? 0)));
+      });
     floors.set(set, floor);
     return floor;
   };
 }
 
-function spanningTreeRides(stops: number[], rides: Float64Array[]): number[] {
-  const outside = stops.slice(1);
-  const gaps = outside.map(() => Infinity);
+/** The metres of each of its legs. */
+function spanningTree(stops: Place[]): number[] {
+  const outside = stops.map((stop) => ({ stop, gap: Infinity }));
   const tree: number[] = [];
-  let fromNewest = rides[stops[0]!]!;
-  for (let count = outside.length; count > 0; count--) {
-    let nearest = 0;
-    for (let at = 0; at < count; at++) {
-      if (fromNewest[outside[at]!]! < gaps[at]!) gaps[at] = fromNewest[outside[at]!]!;
-      if (gaps[at]! < gaps[nearest]!) nearest = at;
-    }
-    tree.push(gaps[nearest]!);
-    fromNewest = rides[outside[nearest]!]!;
-    outside[nearest] = outside[count - 1]!;
-    gaps[nearest] = gaps[count - 1]!;
+  for (let newest = outside.pop(); newest && outside.length > 0;) {
+    for (const each of outside) each.gap = Math.min(each.gap, metresBetween(newest.stop, each.stop));
+    newest = outside.reduce((a, b) => (b.gap < a.gap ? b : a));
+    tree.push(newest.gap);
+    outside.splice(outside.indexOf(newest), 1);
   }
   return tree;
 }

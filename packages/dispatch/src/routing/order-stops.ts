@@ -1,4 +1,4 @@
-import { isOpen, type Point, USUAL_SPEEDS, type VehicleType } from '@field-agent/domain';
+import { hasReached, isOpen, pickupOf, type Point, USUAL_SPEEDS, type VehicleType } from '@field-agent/domain';
 import { metresPerMinute } from '../travel.ts';
 import { exactRoute } from './exact.ts';
 import { searchRoutes } from './search.ts';
@@ -10,12 +10,12 @@ const TOLERANCES = { firstTolerance: 3, lastTolerance: 0.6 };
 
 type AgentDay<Task> = { position: Point | null; now: number; vehicle: VehicleType; tasks: readonly Task[] };
 
-/** The stops that an agent has left, in the best order. A delivered task that only lacks its proof comes first. */
+/** The stops that an agent has left, in the best order. One that they are still at comes first. */
 export function orderStops<Task extends RoutedTask>(day: AgentDay<Task>): OrderedStop<Task>[] {
   const { position, now, vehicle, tasks } = day;
   const start = { position, metresPerMinute: metresPerMinute(vehicle, USUAL_SPEEDS), shiftEndsAt: null };
-  const atTheDoor = tasks.filter((task) => task.status === 'delivered').flatMap(stopsLeft);
-  const ahead = tasks.filter((task) => isOpen(task.status) && task.status !== 'delivered').map(stopsLeft);
+  const atTheDoor = tasks.filter(isAtTheDoor).flatMap(stopsLeft);
+  const ahead = tasks.filter((task) => isOpen(task.status) && !isAtTheDoor(task)).map(stopsLeft);
   const { problem, located } = toProblem(ahead, [start], now);
   const effort = Math.min(EFFORT.most, EFFORT.perStopCubed * located.length ** 3);
   const routes =
@@ -24,7 +24,13 @@ export function orderStops<Task extends RoutedTask>(day: AgentDay<Task>): Ordere
           exactRoute(problem, known),
         )
       : searchRoutes(problem, { ...TOLERANCES, effort });
-  const route = routes.flatMap(({ stops }) => stops.flatMap((stop) => located[stop] ?? []));
+  const route = routes.flatMap(({ stops }) => stops.flatMap((stop) => located[stop.index] ?? []));
   const unlocated = ahead.flat().filter((stop) => !stop.point);
   return [...completeRound(atTheDoor, [], start, now), ...completeRound(route, unlocated, start, now)];
+}
+
+/** A delivery that only lacks its proof, or a visit from the arrival on. */
+function isAtTheDoor(task: RoutedTask): boolean {
+  const arrival = task.serviceVisit && !pickupOf(task) ? 'arrived_merchant' : 'delivered';
+  return isOpen(task.status) && hasReached(task.status, arrival);
 }

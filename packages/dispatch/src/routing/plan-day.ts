@@ -26,7 +26,7 @@ export function planDay<Task extends DayTask>({ startsAt, speeds, agents, tasks 
   problem.mostStopsEach = evenShare(located.length, agents.length);
   const teams = teamsOf(located, agents);
   for (const job of problem.jobs) {
-    const task = located[job.first]?.task;
+    const task = located[job.first.index]?.task;
     job.rider = problem.riders[agents.findIndex(({ id }) => id === task?.agentId)];
     job.team = teams.get(task?.among?.join());
   }
@@ -34,7 +34,7 @@ export function planDay<Task extends DayTask>({ startsAt, speeds, agents, tasks 
   const effort = Math.min(MOST_EFFORT, EFFORT_PER_PAIR_OF_STOPS * located.length ** 2);
   const routes = searchRoutes(problem, { effort, firstTolerance: 1, lastTolerance: 0.03 });
   const rounds = starts.map((start, index) => {
-    const route = routes[index]?.stops.flatMap((stop) => located[stop] ?? []) ?? [];
+    const route = routes[index]?.stops.flatMap((stop) => located[stop.index] ?? []) ?? [];
     return { start, route, tasks: new Set(route.map((stop) => stop.task)), unlocated: [] as TaskStop<Task>[] };
   });
   for (const stop of stopsByTask.flat().filter(({ point }) => !point)) {

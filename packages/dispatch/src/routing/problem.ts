@@ -1,4 +1,3 @@
-// oxlint-disable typescript/no-non-null-assertion -- Stops index the tables that numbered them.
 import { distanceMetres, type Point } from '@field-agent/domain';
 import { STOP_MINUTES } from '../travel.ts';
 
@@ -9,22 +8,31 @@ export const FINISH_WEIGHT = 0.25;
 /** The start counts as a stop that ends at minute 0. */
 export const START_BEGINS: number = -STOP_MINUTES;
 
-/** One task's stops, by number: `first` comes before `second`, on the same route. With a `rider`, on theirs. */
+/** A stop or a rider's start. Times are minutes from setting out. */
+export type Place = {
+  index: number;
+  /** To each place, by its index. */
+  metres: Float64Array;
+  opens: number;
+  due: number;
+  /** Minutes of work that no other stop at this place shares. */
+  work: number;
+};
+
+/** One task's stops: `first` comes before `second`, on the same route. With a `rider`, on theirs. */
 export type Job = {
-  first: number;
-  second: number | null;
+  first: Place;
+  second: Place | null;
   rider: Rider | undefined;
   /** The only routes that may take it, and how many stops each of them may then have. */
   team?: { routes: number[]; mostStopsEach: number };
 };
 
-export type Rider = { start: number; metresPerMinute: number; shiftEnd: number };
+export type Rider = { start: Place; metresPerMinute: number; shiftEnd: number };
 
-/** Places are numbered, the stops first and then the riders' starts. Times are minutes from setting out. */
 export type Problem = {
-  metres: Float64Array[];
-  opens: number[];
-  due: number[];
+  /** In the order of their indexes, which come before those of the riders' starts. */
+  stops: Place[];
   jobs: Job[];
   riders: Rider[];
   mostStopsEach: number;
@@ -32,7 +40,7 @@ export type Problem = {
   effort: number;
 };
 
-export function lastStop({ first, second }: Job): number {
+export function lastStop({ first, second }: Job): Place {
   return second ?? first;
 }
 
@@ -41,15 +49,24 @@ export function legMinutes(ride: number): number {
   return ride > 0 ? STOP_MINUTES + ride : 0;
 }
 
-/** A rider whose start is unknown is no distance from anywhere, so their route begins where that is best. */
-export function distanceTable(places: readonly (Point | null)[]): Float64Array[] {
-  const table = places.map(() => new Float64Array(places.length));
-  places.forEach((from, row) => {
-    if (!from) return;
-    for (let column = 0; column < row; column++) {
-      const to = places[column];
-      if (to) table[row]![column] = table[column]![row] = distanceMetres(from, to);
+export function metresBetween(from: Place, to: Place): number {
+  return from.metres[to.index] ?? 0;
+}
+
+/**
+ * Gives a function that adds one of `count` places.
+ * A rider whose start is unknown is no distance from anywhere, so their route begins where that is best.
+ */
+export function createPlaces(count: number): (point: Point | null, opens: number, due: number, work: number) => Place {
+  const known: { point: Point; place: Place }[] = [];
+  let index = 0;
+  return (point, opens, due, work) => {
+    const place = { index: index++, metres: new Float64Array(count), opens, due, work };
+    if (!point) return place;
+    for (const other of known) {
+      place.metres[other.place.index] = other.place.metres[place.index] = distanceMetres(point, other.point);
     }
-  });
-  return table;
+    known.push({ point, place });
+    return place;
+  };
 }

@@ -1,5 +1,4 @@
-// oxlint-disable typescript/no-non-null-assertion -- Stops index the tables that numbered them.
-import { type Job, lastStop, type Problem } from './problem.ts';
+import { type Job, lastStop, type Place, type Problem } from './problem.ts';
 import { type Route, timeRoute } from './route.ts';
 
 const LONGEST_CUT = 10;
@@ -14,35 +13,41 @@ export function createRuin(
 ): (routes: Route[]) => { routes: Route[]; jobs: Job[] } {
   const below = (count: number): number => Math.floor(random() * count);
   const jobAt: Job[] = [];
-  for (const job of problem.jobs) jobAt[lastStop(job)] = jobAt[job.first] = job;
+  for (const job of problem.jobs) jobAt[lastStop(job).index] = jobAt[job.first.index] = job;
 
   /** Inserting alone seldom turns a long stretch round. A job with both stops in the stretch keeps their order. */
-  function turnRound(stops: number[]): number[] {
+  function turnRound(stops: Place[]): Place[] {
     const from = Math.max(0, below(stops.length * 1.25) - (stops.length >> 2));
     const stretch = stops.slice(from, from + 2 + below(stops.length)).reverse();
     const inside = new Set(stretch);
     const turned = stretch.map((stop) => {
-      const { first, second } = jobAt[stop]!;
-      return second !== null && inside.has(first) && inside.has(second) ? first + second - stop : stop;
+      const job = jobAt[stop.index];
+      if (!job?.second || !inside.has(job.first) || !inside.has(job.second)) return stop;
+      return stop === job.first ? job.second : job.first;
     });
     return stops.slice(0, from).concat(turned, stops.slice(from + turned.length));
   }
 
   return (from) => {
-    const around = near(problem.jobs[below(problem.jobs.length)]!);
+    const centre = problem.jobs[below(problem.jobs.length)];
+    const around = centre ? near(centre) : [];
     const routes = from.slice();
-    const jobs = new Set<Job>();
+    const jobs = new Set<Job | undefined>();
     for (let cuts = 1 + below(Math.min(MOST_CUTS, routes.length + 1)); cuts > 0; cuts--) {
-      const stop = lastStop(around[below(around.length)]!);
-      const index = routes.findIndex((route) => route.stops.includes(stop));
-      if (index < 0) continue;
-      const { rider, stops } = routes[index]!;
+      const job = around[below(around.length)];
+      const route = job && routes.find(({ stops }) => stops.includes(job.first));
+      if (!route) continue;
+      const { rider, stops } = route;
       const length = 1 + below(Math.min(LONGEST_CUT, stops.length / 2));
-      const cutAt = Math.max(0, stops.indexOf(stop) - below(length));
-      for (const cut of stops.slice(cutAt, cutAt + length)) jobs.add(jobAt[cut]!);
-      const kept = stops.filter((other) => !jobs.has(jobAt[other]!));
-      routes[index] = timeRoute(problem, rider, random() * routes.length < TURNING_SHARE ? turnRound(kept) : kept);
+      const cutAt = Math.max(0, stops.indexOf(lastStop(job)) - below(length));
+      for (const cut of stops.slice(cutAt, cutAt + length)) jobs.add(jobAt[cut.index]);
+      const kept = stops.filter((other) => !jobs.has(jobAt[other.index]));
+      routes[routes.indexOf(route)] = timeRoute(
+        problem,
+        rider,
+        random() * routes.length < TURNING_SHARE ? turnRound(kept) : kept,
+      );
     }
-    return { routes, jobs: Array.from(jobs) };
+    return { routes, jobs: Array.from(jobs).filter((job) => job !== undefined) };
   };
 }

@@ -1,6 +1,5 @@
-// oxlint-disable typescript/no-non-null-assertion -- Stops index the tables that numbered them.
 import { seededRandom, shuffled } from '../random.ts';
-import { type Job, lastStop, LATE_WEIGHT, type Problem } from './problem.ts';
+import { type Job, lastStop, LATE_WEIGHT, metresBetween, type Problem } from './problem.ts';
 import { cheapestInsertion, type Insertion, type Route, timeRoute, withJob } from './route.ts';
 import { createRuin } from './ruin.ts';
 
@@ -23,7 +22,7 @@ export function searchRoutes(problem: Problem, { effort, firstTolerance, lastTol
   const ruin = createRuin(problem, near, random);
   const recreate = createRecreate(problem, near);
   const empty = problem.riders.map((rider) => timeRoute(problem, rider, []));
-  const urgentFirst = shuffled(problem.jobs, random).sort((a, b) => problem.due[a.first]! - problem.due[b.first]!);
+  const urgentFirst = shuffled(problem.jobs, random).sort((a, b) => a.first.due - b.first.due);
   let current = recreate(empty, urgentFirst, true);
   let best = current;
   if (problem.jobs.length < 2) return best;
@@ -39,17 +38,18 @@ export function searchRoutes(problem: Problem, { effort, firstTolerance, lastTol
   return best;
 }
 
-function meanRideMinutes({ opens }: Problem, routes: Route[]): number {
-  const rides = routes.flatMap(({ rider, legs }) => legs.slice(1).map((metres) => metres / rider.metresPerMinute));
-  return rides.reduce((sum, ride) => sum + ride, 0) / opens.length;
+function meanRideMinutes(problem: Problem, routes: Route[]): number {
+  const rides = routes.flatMap(({ rider, stops }) =>
+    stops.map((stop, at) => metresBetween(stop, stops[at + 1] ?? stop) / rider.metresPerMinute),
+  );
+  return rides.reduce((sum, ride) => sum + ride, 0) / problem.stops.length;
 }
 
-function createNeighbours({ metres, jobs }: Problem): (job: Job) => Job[] {
+function createNeighbours({ jobs }: Problem): (job: Job) => Job[] {
   const neighbours: Job[][] = [];
   return (job) => {
-    const away = metres[lastStop(job)]!;
-    neighbours[job.first] ??= [...jobs].sort((a, b) => away[lastStop(a)]! - away[lastStop(b)]!).slice(0, NEIGHBOURS);
-    return neighbours[job.first]!;
+    const away = (other: Job): number => metresBetween(lastStop(job), lastStop(other));
+    return (neighbours[job.first.index] ??= [...jobs].sort((a, b) => away(a) - away(b)).slice(0, NEIGHBOURS));
   };
 }
 
@@ -58,11 +58,14 @@ function createRecreate(
   near: (job: Job) => Job[],
 ): (from: Route[], jobs: Job[], wide: boolean) => Route[] {
   const everyRoute = problem.riders.map((_, index) => index);
-  const lastSeenOn = problem.opens.map(() => 0);
+  const lastSeenOn = problem.stops.map(() => 0);
 
   function routesNear(job: Job): number[] {
     const found: number[] = [];
-    for (const { first } of near(job)) if (!found.includes(lastSeenOn[first]!)) found.push(lastSeenOn[first]!);
+    for (const { first } of near(job)) {
+      const index = lastSeenOn[first.index] ?? 0;
+      if (!found.includes(index)) found.push(index);
+    }
     return found;
   }
 
@@ -70,16 +73,18 @@ function createRecreate(
     let best: Insertion | null = null;
     let chosen = 0;
     for (const index of among) {
-      const route = routes[index]!;
+      const route = routes[index];
+      if (!route) continue;
       if (job.rider ? job.rider !== route.rider : route.stops.length >= (job.team ?? problem).mostStopsEach) continue;
       const insertion = cheapestInsertion(problem, route, job, best?.cost ?? limit);
       if (!insertion) continue;
       best = insertion;
       chosen = index;
     }
-    if (!best) return false;
-    routes[chosen] = withJob(problem, routes[chosen]!, job, best);
-    lastSeenOn[job.first] = chosen;
+    const route = routes[chosen];
+    if (!best || !route) return false;
+    routes[chosen] = withJob(problem, route, job, best);
+    lastSeenOn[job.first.index] = chosen;
     return true;
   }
 
