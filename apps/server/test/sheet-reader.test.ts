@@ -148,6 +148,8 @@ describe('values', () => {
     ['Phone', 'ask Sam', 'not a phone number'],
     ['Phone', '4.93023E+11', 'lost digits'],
     ['Email', 'sam@', 'not an email address'],
+    ['Barcode', '4,006,381,333,931', 'thousands'],
+    ['Barcode', '4.006.381.333.931', 'thousands'],
     ['Latitude', '52.5', 'no longitude'],
   ])('%s "%s" is rejected', async (column, text, cause) => {
     expect((await readColumn(column, [text])).rejected).toEqual([
@@ -255,8 +257,8 @@ describe("other products' layouts", () => {
     [
       'WooCommerce',
       [
-        'order_id,order_date,status,shipping_total,fee_total,order_total,payment_method,billing_phone,billing_address_1,shipping_first_name,shipping_last_name,shipping_address_1,customer_note,order_notes,line_item_1',
-        '7,2027-01-02 06:29:00,processing,4.90,1.00,20.00,cod,030 23125001,9 Other Road,Sam,Sample,1 Example Street,Ring,Private,name:Rye|product_id:3|quantity:2',
+        'order_id,order_date,status,shipping_total,fee_total,order_total,payment_method,billing_phone,billing_address_1,shipping_first_name,shipping_last_name,shipping_address_1,customer_note,order_notes,shipping_items,line_item_1',
+        '7,2027-01-02 06:29:00,processing,4.90,1.00,20.00,cod,030 23125001,9 Other Road,Sam,Sample,1 Example Street,Ring,Private,items:Rye|method_id:flat_rate,name:Rye|product_id:3|quantity:2',
       ],
       [
         {

@@ -80,7 +80,7 @@ export const accountEndpoints = {
       newPassword: Password,
     }),
     reply: Done,
-    problems: ['unauthenticated', 'wrong_password', 'wrong_code', 'rate_limited'],
+    problems: ['unauthenticated', 'wrong_password', 'wrong_code', 'invite_expired', 'rate_limited'],
   },
   'POST /me/identifier': {
     summary: 'Send a code to a new email address or number',

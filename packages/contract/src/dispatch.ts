@@ -52,6 +52,13 @@ export const dispatchEndpoints = {
       }),
     }),
     reply: Type.Object({ assigned: Type.Integer() }),
-    problems: ['plan_too_large', 'stale_edit', 'task_ended', 'agent_not_approved'],
+    problems: [
+      'plan_too_large',
+      'stale_edit',
+      'task_ended',
+      'agent_not_approved',
+      'agent_unavailable',
+      'agent_not_in_team',
+    ],
   },
 } as const satisfies Endpoints;

@@ -172,8 +172,9 @@ export const officeTaskEndpoints = {
   },
   'GET /office/tasks': {
     summary: 'List tasks, newest first',
+    description: 'With an `externalId` or a `serviceCode`, only the task that has it.',
     access: OFFICE,
-    query: Paging,
+    query: Input({ externalId: Type.Optional(Name), serviceCode: Type.Optional(Name), ...Paging.properties }),
     reply: Type.Object({ tasks: Type.Array(OfficeTask), next: Next }),
   },
   'GET /office/tasks/{id}': { summary: 'One task', access: OFFICE, params: ById, reply: OfficeTask },

@@ -1,19 +1,47 @@
-import { api, type Endpoint, Problem, type ProblemCode, PROBLEMS } from '@field-agent/contract';
+import {
+  Agent,
+  api,
+  type Endpoint,
+  OfficeTask,
+  Problem,
+  type ProblemCode,
+  PROBLEMS,
+  Proof,
+  StatusEvent,
+  Task,
+} from '@field-agent/contract';
 import { API_VERSION } from '@field-agent/contract/client';
 import type { TObject } from 'typebox';
+
+const GENERAL_PROBLEMS: ProblemCode[] = [
+  'malformed_request',
+  'password_change_required',
+  'too_large',
+  'unsupported_media_type',
+  'rate_limited',
+  'internal_error',
+  'unavailable',
+  'storage_full',
+];
 
 const INTRODUCTION = `
 Send \`Authorization: Bearer\` with an access token or an API key. Times are ISO 8601, and money is a decimal string.
 
 The WebSocket at \`/events\` takes \`{"token": "…"}\` as its first message, then says when there is something to fetch.
 
-Errors are RFC 9457 problems. Branch on their \`code\`, which is stable; each endpoint lists its own.`;
+Errors are RFC 9457 problems. Branch on their \`code\`, which is stable; each endpoint lists its own.
+Any request may also get one of these:
+
+${GENERAL_PROBLEMS.map((code) => `- ${PROBLEMS[code][0]} ${describeProblem(code)}`).join('\n')}`;
+
+/** These are written once, so a generated client has one type for each. */
+const NAMED_SCHEMAS = { Agent, Task, OfficeTask, StatusEvent, Proof, Problem };
 
 export function describeApi(): object {
   const paths: Record<string, Record<string, object>> = {};
   for (const [route, endpoint] of Object.entries<Endpoint>(api)) {
     const [method = '', path = ''] = route.split(' ');
-    paths[path] = { ...paths[path], [method.toLowerCase()]: describeEndpoint(path, endpoint) };
+    paths[path] = { ...paths[path], [method.toLowerCase()]: describeEndpoint(method, path, endpoint) };
   }
   return {
     openapi: '3.1.0',
@@ -23,15 +51,30 @@ export function describeApi(): object {
       description: INTRODUCTION,
       license: { name: 'MIT', identifier: 'MIT' },
     },
-    paths,
-    components: { schemas: { Problem }, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    paths: withReferences(paths),
+    components: { schemas: NAMED_SCHEMAS, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
   };
 }
 
-function describeEndpoint(path: string, endpoint: Endpoint): object {
+function withReferences(paths: object): unknown {
+  const names = new Map<unknown, string>(Object.entries(NAMED_SCHEMAS).map(([name, schema]) => [schema, name]));
+  const refer = (_: string, value: unknown): unknown =>
+    names.has(value) ? { $ref: `#/components/schemas/${names.get(value)}` } : value;
+  return JSON.parse(JSON.stringify(paths, refer));
+}
+
+/** `POST /office/tasks/{id}/assign` is `postOfficeTasksByIdAssign`. */
+function operationId(method: string, path: string): string {
+  return (
+    method.toLowerCase() + path.replaceAll('{', 'by-').replace(/\W+(\w?)/g, (_, letter: string) => letter.toUpperCase())
+  );
+}
+
+function describeEndpoint(method: string, path: string, endpoint: Endpoint): object {
   const { summary, description = '', access, params, query, body, reply, statuses = [200] } = endpoint;
   const content = reply === 'bytes' ? { '*/*': {} } : { 'application/json': { schema: reply } };
   return {
+    operationId: operationId(method, path),
     tags: [path.startsWith('/office/') ? `Back office: ${path.split('/')[2]}` : 'Agent and public'],
     summary,
     description: `${description}\n\nAccess: ${access === 'public' ? 'anybody' : access.join(', ')}.`.trim(),
@@ -66,11 +109,15 @@ function describeProblems({ access, params, query, body, problems = [] }: Endpoi
   if (access !== 'public') codes.push('unauthenticated', 'forbidden');
   if (params) codes.push('not_found');
   if (query ?? body) codes.push('invalid_fields');
-  const content = { 'application/problem+json': { schema: { $ref: '#/components/schemas/Problem' } } };
+  const content = { 'application/problem+json': { schema: Problem } };
   return Object.fromEntries(
     [...Map.groupBy(codes, (code) => PROBLEMS[code][0])].map(([status, sharing]) => [
       status,
-      { description: sharing.map((code) => `\`${code}\`: ${PROBLEMS[code][1]}`).join('\n\n'), content },
+      { description: sharing.map(describeProblem).join('\n\n'), content },
     ]),
   );
+}
+
+function describeProblem(code: ProblemCode): string {
+  return `\`${code}\`: ${PROBLEMS[code][1]}`;
 }

@@ -1,5 +1,5 @@
 import { USUAL_PAGE_SIZE } from '@field-agent/contract';
-import { invalidField } from '../refusal.ts';
+import { invalidField, type Refusal } from '../refusal.ts';
 
 export type Paging = { limit?: number; after?: string };
 type OrderedQuery<Row> = { limit(most: number): { execute(): Promise<Row[]> } };
@@ -17,6 +17,10 @@ export async function readPage<Row>(
 /** For a list that falls along a counter. */
 export function readNumberCursor({ after }: Paging): number {
   if (!after) return Number.MAX_SAFE_INTEGER;
-  if (!/^\d{1,15}$/.test(after)) throw invalidField('after', 'is not a cursor that this server gave');
+  if (!/^\d{1,15}$/.test(after)) throw unknownCursor();
   return Number(after);
+}
+
+export function unknownCursor(): Refusal {
+  return invalidField('after', 'is not a cursor that this server gave');
 }

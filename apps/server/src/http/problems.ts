@@ -12,7 +12,6 @@ const NO_FREE_POSTGRES_CONNECTION = 'timeout exceeded when trying to connect';
 const CODES_BY_STATUS: Record<number, ProblemCode> = {
   404: 'not_found',
   413: 'too_large',
-  415: 'unsupported_media_type',
 };
 
 export function sendProblem(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
@@ -37,5 +36,7 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
   if (error.code === 'SQLITE_BUSY' || error.message === NO_FREE_POSTGRES_CONNECTION) return new Refusal('unavailable');
   const { statusCode = 500 } = error;
   if (statusCode >= 500) return new Refusal('internal_error');
+  if (statusCode === 415)
+    return new Refusal('unsupported_media_type', 'Send the header Content-Type: application/json');
   return new Refusal(CODES_BY_STATUS[statusCode] ?? 'malformed_request', error.message);
 }

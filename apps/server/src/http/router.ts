@@ -117,7 +117,8 @@ export async function admit(
   const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const caller = token ? await callers.identify(token) : undefined;
   if (!caller) throw new Refusal('unauthenticated', token ? 'The token is not valid, or has expired' : undefined);
-  if (!roles.includes(caller.role)) throw new Refusal('forbidden');
+  if (!roles.includes(caller.role))
+    throw new Refusal('forbidden', `This needs the role ${roles.join(' or ')}, and the token has ${caller.role}`);
   if (caller.mustChangePassword && !beforePasswordChange) throw new Refusal('password_change_required');
   return caller;
 }

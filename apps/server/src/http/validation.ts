@@ -39,33 +39,50 @@ export function createValidatorCompiler(): FastifySchemaCompiler<object> {
 }
 
 export function createAjv(coerceTypes: boolean): Ajv {
-  const ajv = formats.default(new Ajv({ coerceTypes, allErrors: true, strict: false, validateSchema: false }), [
-    'date',
-  ]);
+  const ajv = formats.default(
+    new Ajv({ coerceTypes, allErrors: true, verbose: true, strict: false, validateSchema: false }),
+    ['date'],
+  );
   for (const [name, { validate }] of Object.entries(FORMATS)) if (validate) ajv.addFormat(name, validate);
   return ajv;
 }
 
 const MOST_FAULTS_SHOWN = 20;
 
-export function refusalFor(errors: Pick<ErrorObject, 'instancePath' | 'keyword' | 'params' | 'message'>[]): Refusal {
+export function refusalFor(
+  errors: Pick<ErrorObject, 'instancePath' | 'keyword' | 'params' | 'message' | 'parentSchema'>[],
+): Refusal {
   return invalidFields(
-    errors.slice(0, MOST_FAULTS_SHOWN).map(({ instancePath, keyword, params, message = 'is not valid' }) => {
-      const {
-        missingProperty,
-        additionalProperty,
-        format = '',
-        allowedValues,
-      } = params as Record<string, string | undefined>;
-      const plainer: Record<string, string | undefined> = {
-        required: 'is required',
-        additionalProperties: 'is not a field of this request',
-        pattern: 'holds a character that cannot be stored',
-        enum: `must be one of ${String(allowedValues).replaceAll(',', ', ')}`,
-        format: FORMATS[format]?.message,
-      };
-      const path = [...instancePath.split('/'), missingProperty ?? additionalProperty].filter(Boolean);
-      return { field: path.join('.') || 'body', message: plainer[keyword] ?? message };
-    }),
+    errors
+      .slice(0, MOST_FAULTS_SHOWN)
+      .map(({ instancePath, keyword, params, parentSchema, message = 'is not valid' }) => {
+        const { missingProperty, additionalProperty, type, limit, allowedValues } = params as Record<
+          string,
+          string | undefined
+        >;
+        const { format = '' } = (parentSchema ?? {}) as { format?: string };
+        const plainer: Record<string, string | undefined> = {
+          required: 'is required',
+          additionalProperties: 'is not a field of this request',
+          pattern: 'holds a character that cannot be stored',
+          enum: `must be one of ${String(allowedValues).replaceAll(',', ', ')}`,
+          format: FORMATS[format]?.message,
+          // A time or an amount of the wrong type is best shown an example.
+          type: (format !== 'filled' && FORMATS[format]?.message) || `must be ${typeInWords(type)}`,
+          maxLength: `must be at most ${limit} characters long`,
+          minLength: 'must not be empty',
+          maxItems: `must hold at most ${limit} items`,
+          minItems: 'must not be empty',
+        };
+        const path = [...instancePath.split('/'), missingProperty ?? additionalProperty].filter(Boolean);
+        return { field: path.join('.') || 'body', message: plainer[keyword] ?? message };
+      }),
   );
+}
+
+function typeInWords(types: string | string[] = []): string {
+  return [types]
+    .flat()
+    .map((type) => (type === 'null' ? type : `${/^[aio]/.test(type) ? 'an' : 'a'} ${type}`))
+    .join(' or ');
 }

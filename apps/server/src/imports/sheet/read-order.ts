@@ -200,6 +200,11 @@ function readEmail(text: string): string {
 
 function readBarcodes(text: string): string[] {
   if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) throw new ValueFault('has lost its digits. Format the column as text');
+  if (/^\d{1,3}([.,])\d{3}(\1\d{3})+$/.test(text)) {
+    throw new ValueFault(
+      'looks like a number with thousands marks. Format the column as text, with ; between barcodes',
+    );
+  }
   return text
     .split(/[,;|\n]/)
     .map((code) => code.trim().replace(/^(\d+)\.0$/, '$1'))

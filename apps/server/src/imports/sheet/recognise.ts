@@ -42,6 +42,8 @@ export function recogniseByName(columns: Sampled[]): SheetField[] {
     if (key === 'to' && most(values, TIME)) return lastResort('end');
     // Whoever pays may live elsewhere, but theirs is often the only phone number.
     if (hasOwnAddress && /^billing(?!phone|email)/.test(key)) return undefined;
+    // WooCommerce's record of the carrier and its charge.
+    if (key === 'shippingitems' && has(/^shippingtotal$/)) return undefined;
     if (key.startsWith('productitem') && has(/^lineitem1$/)) return undefined;
     const meaning = meaningOf(name);
     // Of two columns called "Address", either may be the pickup's.

@@ -1,7 +1,7 @@
 import type { LateEvidence, OfficeTask, QueryOf, ReplyOf, Task } from '@field-agent/contract';
 import { type Action, toIso, toProof } from '@field-agent/domain';
 import type { Reader } from '../../db/database.ts';
-import { readPage } from '../../http/paging.ts';
+import { readPage, unknownCursor } from '../../http/paging.ts';
 import { notFound } from '../../refusal.ts';
 import { assignmentsOf } from '../assignments.ts';
 import { detailsOf, firstPickupOf } from '../details.ts';
@@ -17,9 +17,11 @@ export async function getOfficeTask(db: Reader, id: string): Promise<OfficeTask>
 
 export async function listOfficeTasks(
   db: Reader,
-  { limit, after }: QueryOf<'GET /office/tasks'>,
+  { limit, after, ...named }: QueryOf<'GET /office/tasks'>,
 ): Promise<ReplyOf<'GET /office/tasks'>> {
-  const newestFirst = db.query.selectFrom('tasks').selectAll().orderBy('id', 'desc');
+  const tasks = db.query.selectFrom('tasks').selectAll();
+  if (after && !(await tasks.where('id', '=', after).executeTakeFirst())) throw unknownCursor();
+  const newestFirst = tasks.where((where) => where.and(named)).orderBy('id', 'desc');
   const older = after ? newestFirst.where('id', '<', after) : newestFirst;
   const { rows, next } = await readPage(older, { limit }, ({ id }) => id);
   return { tasks: await toOfficeTasks(db, rows), next };
