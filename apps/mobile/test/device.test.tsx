@@ -1,7 +1,7 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as burnt from 'burnt';
-import { Alert, I18nManager, Linking, NativeModules, Platform } from 'react-native';
+import { AccessibilityInfo, Alert, I18nManager, Linking, NativeModules, Platform } from 'react-native';
 import sharp from 'sharp';
 import { compress } from '../src/device/compress';
 import { layOutFor } from '../src/device/direction';
@@ -10,6 +10,7 @@ import { pickPhotos } from '../src/device/photos';
 import { toast } from '../src/device/toast';
 import { isDue } from '../src/features/duty/position-reports';
 import { StopsMap } from '../src/features/map/StopsMap';
+import { Banner } from '../src/ui/Banner';
 import { imagePicker, takePhoto } from './support/device';
 import { system } from './support/services';
 
@@ -63,6 +64,24 @@ test('a short message is a toast, for as long as the system allows', () => {
     'Profile saved.',
     Platform.select({ ios: 5000, android: ANDROID_LENGTH_LONG }),
   ]);
+});
+
+test('a screen reader hears of a failure', async () => {
+  const announce = AccessibilityInfo.announceForAccessibility.mockClear();
+  await render(<Banner tone="danger" text="Wrong password" />);
+  toast('error', 'Not saved.');
+  expect(announce.mock.calls.flat()).toEqual(
+    Platform.select({ ios: ['Wrong password', 'Not saved.'], android: ['Wrong password'] }),
+  );
+});
+
+test.each([
+  ['https://fleet.example.com/', 'https://fleet.example.com'],
+  ['fleet.example.com', 'https://fleet.example.com'],
+  ['', undefined],
+])('a build whose server is set to "%s" uses %s', (setting, server) => {
+  process.env.EXPO_PUBLIC_SERVER_URL = setting;
+  jest.isolateModules(() => expect(jest.requireActual('../src/device/server-address').builtInServer).toBe(server));
 });
 
 test.each([

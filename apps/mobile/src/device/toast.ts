@@ -1,6 +1,6 @@
 import type * as Burnt from 'burnt';
 import { isRunningInExpoGo } from 'expo';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { system } from './system';
 
 /** An iPhone's toast is one line of some 190 points, and cuts off the rest. */
@@ -13,6 +13,8 @@ export function toast(preset: 'done' | 'error', title: string): void {
   if (isRunningInExpoGo()) return system.alert(title, '');
   const burnt = require('burnt') as typeof Burnt;
   const options = { title, preset, haptic: preset === 'done' ? 'success' : 'error' } as const;
+  // Only Android reads its toasts out.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
   if (Platform.OS === 'ios' && title.length > LETTERS_IN_AN_IPHONE_TOAST) burnt.alert({ ...options, duration: 3 });
   else burnt.toast({ ...options, duration: SECONDS });
 }
