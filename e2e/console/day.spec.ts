@@ -49,7 +49,7 @@ test("a dispatcher's day", async ({ server, desk }) => {
     await press(desk.getByRole('group', { name: 'Ticked tasks' }), 'Assign');
     await choose(desk, /^Agent/, 'Sample Rider 1');
     await server.office.post(`/office/tasks/${gone.id}/cancel`);
-    await press(dialog, 'Send offer');
+    await press(dialog, 'Assign');
 
     await expect(desk.getByText('SRV-10005 is already cancelled')).toBeVisible();
     await press(desk.getByRole('alert').filter({ hasText: '1 task not changed' }), 'Dismiss');
@@ -80,7 +80,7 @@ test("a dispatcher's day", async ({ server, desk }) => {
     await press(panel, 'Reassign');
     await choose(desk, /^Agent/, 'Sample Rider 2');
     await dialog.getByLabel('Handover point').fill('Sample Depot');
-    await press(dialog, 'Send offer');
+    await press(dialog, 'Assign');
     await expect(panel.getByRole('list', { name: 'Stops' })).toContainText('Sample Depot');
     await second.workUntil(carried, 'started');
 

@@ -1,7 +1,7 @@
 import { MINUTE, toIso } from '@field-agent/domain';
 import { expect, test } from 'vitest';
 import { arrange, countGroups, toEntry } from '../src/features/today/arrange.ts';
-import { concernOf, findSilentAgents } from '../src/features/today/concerns.ts';
+import { concernsIn, findSilentAgents } from '../src/features/today/concerns.ts';
 
 const now = Date.parse('2027-03-02T12:00:00Z');
 const inMinutes = (minutes) => toIso(now + minutes * MINUTE);
@@ -38,7 +38,9 @@ test.each([
   [{ status: 'failed', endedAt: inMinutes(-1), scheduledEnd: inMinutes(-9), agentId: 'gone' }, undefined],
 ])('a task with %j has the concern %s', ({ isDispatchManual, ...fields }, concern) => {
   const agents = new Map([['gone', { state: 'deactivated' }]]);
-  expect(concernOf(task(fields), { now, agents, silentAgentIds: new Set(['silent']), isDispatchManual })).toBe(concern);
+  expect(concernsIn({ now, agents, silentAgentIds: new Set(['silent']), isDispatchManual })(task(fields))).toBe(
+    concern,
+  );
 });
 
 test('an agent under way is silent without a position or a step, whatever the office does meanwhile', () => {

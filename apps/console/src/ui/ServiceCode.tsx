@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import classes from './ui.module.css';
 
 type Props = { code: string; taskId?: string | null; tabIndex?: number };
 
-/** A service code in its route shield. With a `taskId` it leads to the task. */
-export function ServiceCode({ code, taskId, tabIndex }: Props): ReactNode {
+/** A service ID in its route shield. With a `taskId` it leads to the task. */
+export const ServiceCode = memo(function ServiceCode({ code, taskId, tabIndex }: Props): ReactNode {
   return taskId ? (
     <Link className={classes.shield} to={`/tasks/${taskId}`} tabIndex={tabIndex}>
       {code}
@@ -13,4 +13,4 @@ export function ServiceCode({ code, taskId, tabIndex }: Props): ReactNode {
   ) : (
     <span className={classes.shield}>{code}</span>
   );
-}
+});

@@ -17,7 +17,12 @@ const variantColorResolver: VariantColorsResolver = (input) =>
     ? { background: '#FFD21F', hover: '#F2C200', color: INK, border: '1px solid transparent' }
     : defaultVariantColorsResolver(input);
 
-const dialog = { closeButtonProps: { 'aria-label': 'Close' }, transitionProps: { duration: 0 } };
+const dialog = {
+  closeButtonProps: { 'aria-label': 'Close' },
+  transitionProps: { duration: 0 },
+  // Hiding the page's scroll bar would restyle all of the page, on opening and again on closing.
+  removeScrollProps: { removeScrollBar: false },
+};
 
 export const theme = createTheme({
   fontFamily,
@@ -42,6 +47,7 @@ export const theme = createTheme({
   components: {
     Anchor: { defaultProps: { underline: 'always' } },
     Badge: { defaultProps: { radius: 4, tt: 'none', variant: 'light' } },
+    Combobox: { defaultProps: { keepMounted: false } },
     Drawer: { defaultProps: { ...dialog, position: 'right' } },
     Modal: { defaultProps: dialog },
     Notification: { defaultProps: { withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } } },

@@ -14,14 +14,14 @@ import {
   Package,
   Undo2,
 } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useSettings } from '../../api/office.ts';
 
 type Status = TaskStatus | 'unassigned';
 
 const STATUS_LOOKS: Record<Status, { label: string; visitLabel?: string; color: string; icon: LucideIcon }> = {
   unassigned: { label: 'Unassigned', color: 'gray', icon: CircleDashed },
-  assigned: { label: 'Offered', color: 'gray', icon: BellRing },
+  assigned: { label: 'Assigned', color: 'gray', icon: BellRing },
   accepted: { label: 'Accepted', color: 'blue', icon: Check },
   started: { label: 'Started', color: 'blue', icon: Navigation },
   arrived_merchant: { label: 'Arrived', color: 'blue', icon: MapPin },
@@ -39,7 +39,9 @@ export function useStatusLabel(templateId: string | null | undefined): (status: 
   return (status) => (isVisit && STATUS_LOOKS[status].visitLabel) || STATUS_LOOKS[status].label;
 }
 
-export function StatusBadge({ status, templateId }: { status: Status; templateId?: string | null }): ReactNode {
+type Props = { status: Status; templateId?: string | null };
+
+export const StatusBadge = memo(function StatusBadge({ status, templateId }: Props): ReactNode {
   const { color, icon: Icon } = STATUS_LOOKS[status];
   const labelOf = useStatusLabel(templateId);
   return (
@@ -47,4 +49,4 @@ export function StatusBadge({ status, templateId }: { status: Status; templateId
       {labelOf(status)}
     </Badge>
   );
-}
+});

@@ -13,7 +13,7 @@ export type Entry = Pick<StatusEvent, 'id' | 'at' | 'receivedAt' | 'lat' | 'lng'
   who?: string;
 };
 
-const END_TITLES = { expired: 'No answer', taken_back: 'Taken back' };
+const END_TITLES = { expired: 'No answer', taken_back: 'Unassigned' };
 
 export function entriesOf({ events, agentName, endReason }: OfficeTask['assignments'][number]): Entry[] {
   return events.map((event) => {

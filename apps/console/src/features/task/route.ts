@@ -11,7 +11,7 @@ export function stopsOf(task: OfficeTask): Stop[] {
 
 export function stopPins(task: OfficeTask): MapPin[] {
   return stopsOf(task).flatMap(({ kind, point, address }) =>
-    point ? [{ ...point, id: task.id, text: STOP_LETTERS[kind], title: address }] : [],
+    point ? [{ ...point, id: kind, text: STOP_LETTERS[kind], title: address, standsOut: true }] : [],
   );
 }
 

@@ -41,9 +41,10 @@ export const BoardMap = memo(function BoardMap({
   const agents = useBoardAgents();
   const positions = usePositions();
   const isInTeam = useIsInTeam(teamId);
-  const pins = useMemo(() => shown.flatMap(taskPin).reverse(), [shown]);
+  const pins = useMemo(() => shown.flatMap(taskPin), [shown]);
   const stops = useMemo(() => (selected ? stopPins(selected) : []), [selected]);
   const lines = useMemo(() => [{ points: stops }], [stops]);
+  const holderId = selected?.agentId;
   const riders = useMemo(
     () =>
       [...positions.values()]
@@ -51,10 +52,10 @@ export const BoardMap = memo(function BoardMap({
         .map((position) => {
           const name = agents.get(position.agentId)?.name ?? '';
           const age = now - Date.parse(position.at);
-          const pin = agentPin(position.agentId, name, position);
+          const pin = { ...agentPin(position.agentId, name, position), standsOut: position.agentId === holderId };
           return age < SILENT_AFTER ? pin : { ...pin, color: MAP_COLORS.gray, title: `${name}, ${duration(age)} ago` };
         }),
-    [positions, agents, withAgents, onlyAgentId, isInTeam, now],
+    [positions, agents, withAgents, onlyAgentId, isInTeam, now, holderId],
   );
   const movingPins = useMemo(() => [...riders, ...stops], [riders, stops]);
 
@@ -65,9 +66,12 @@ export const BoardMap = memo(function BoardMap({
       pins={pins}
       movingPins={movingPins}
       lines={lines}
-      frame={stops.length > 0 ? [...stops, ...riders.filter(({ id }) => id === selected?.agentId)] : undefined}
+      frame={stops.length > 0 ? [...stops, ...riders.filter(({ id }) => id === holderId)] : undefined}
       frameKey={`${selected?.id} ${onlyAgentId}`}
-      onPinClick={(id) => setFilters(agents.has(id) ? { agent: id, task: undefined } : { task: id })}
+      onPinClick={(id) => {
+        if (agents.has(id)) setFilters({ agent: id, task: undefined });
+        else if (!stops.some((stop) => stop.id === id)) setFilters({ task: id });
+      }}
     />
   );
 });
@@ -77,6 +81,7 @@ const LEGEND = {
   'With an agent': MAP_COLORS.blue,
   Done: MAP_COLORS.green,
   Other: MAP_COLORS.gray,
+  Agent: MAP_COLORS.ink,
 };
 
 export function MapLegend(): ReactNode {
@@ -95,5 +100,5 @@ function taskPin({ task, stage, concern }: TaskEntry): MapPin[] {
   const { id, dropLat: lat, dropLng: lng } = task;
   if (lat === null || lng === null) return [];
   const color = MAP_COLORS[concern ? CONCERN_LOOKS[concern].color : (STAGE_COLORS[stage] ?? 'gray')];
-  return [{ id, lat, lng, color, title: `${task.serviceCode}, ${customerOf(task)}` }];
+  return [{ id, lat, lng, color, title: `${task.serviceCode}, ${customerOf(task)}`, standsOut: concern !== undefined }];
 }

@@ -1,5 +1,5 @@
 import type { BoardAgent } from '@field-agent/contract';
-import { Anchor, Avatar, Badge, NavLink, Text, Title } from '@mantine/core';
+import { Anchor, Badge, Text, Title } from '@mantine/core';
 import { memo, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useBoardAgents, useOpenTaskCounts } from '../../api/board.ts';
@@ -11,16 +11,10 @@ import classes from './today.module.css';
 
 const MOST_LISTED = 30;
 
+type Props = { selectedId?: string; teamId?: string; setFilters: SetFilters };
+
 /** Those who are available or hold a task, the least busy first. */
-export const OnDuty = memo(function OnDuty({
-  selectedId,
-  teamId,
-  setFilters,
-}: {
-  selectedId?: string;
-  teamId?: string;
-  setFilters: SetFilters;
-}): ReactNode {
+export const OnDuty = memo(function OnDuty({ selectedId, teamId, setFilters }: Props): ReactNode {
   const isInTeam = useIsInTeam(teamId);
   const openTasks = useOpenTaskCounts();
   const loadOf = ({ id }: BoardAgent): number => openTasks.get(id) ?? 0;
@@ -60,21 +54,20 @@ type LineProps = { agent: BoardAgent; load: number; isSelected: boolean; setFilt
 
 const AgentLine = memo(function AgentLine({ agent, load, isSelected, setFilters }: LineProps): ReactNode {
   return (
-    <NavLink
-      component="button"
-      px={6}
-      py={4}
-      active={isSelected}
+    <button
+      type="button"
+      className={classes.agent}
       aria-pressed={isSelected}
-      label={<b>{agent.name}</b>}
-      description={`${agent.available ? 'Available' : 'Unavailable'}, ${agent.vehicleType}`}
-      leftSection={
-        <Avatar size={30} variant="filled" color="gray.9" aria-hidden>
-          {initialsOf(agent.name)}
-        </Avatar>
-      }
-      rightSection={<Badge color={load > 0 ? 'blue' : 'sign'}>{load > 0 ? counted(load, 'task') : 'Free'}</Badge>}
       onClick={() => setFilters({ agent: isSelected ? undefined : agent.id })}
-    />
+    >
+      <span className={classes.initials} aria-hidden>
+        {initialsOf(agent.name)}
+      </span>
+      <b className={classes.line}>{agent.name}</b>
+      <span className={classes.quiet}>
+        {agent.available ? 'Available' : 'Unavailable'}, {agent.vehicleType}
+      </span>
+      <Badge color={load > 0 ? 'blue' : 'sign'}>{load > 0 ? counted(load, 'task') : 'Free'}</Badge>
+    </button>
   );
 });

@@ -1,7 +1,7 @@
 import type { OfficeTask } from '@field-agent/contract';
 import { Anchor, Box, CloseButton, Group, Stack, Title } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { Activity, memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { Link } from 'react-router';
 import { Facts } from '../../ui/Facts.tsx';
 import { Loaded } from '../../ui/Loaded.tsx';
@@ -28,7 +28,7 @@ export function Side({ board, filters: { task: id, agent, team, day, q }, setFil
       <Box flex={1} mih={0} pos="relative">
         <BoardMap
           shown={useDeferredValue(board.shown)}
-          selected={id ? route.data : undefined}
+          selected={useDeferredValue(id ? route.data : undefined)}
           onlyAgentId={agent}
           teamId={team}
           withAgents={!day && !q}
@@ -37,10 +37,12 @@ export function Side({ board, filters: { task: id, agent, team, day, q }, setFil
         />
         {board.shown.length > 0 && <MapLegend />}
       </Box>
-      {id && <SelectedTask key={id} id={id} setFilters={setFilters} />}
-      <Activity mode={id ? 'hidden' : 'visible'}>
-        <OnDuty selectedId={agent} teamId={team} setFilters={setFilters} />
-      </Activity>
+      <div className={classes.panels}>
+        <div data-covered={id ? true : undefined}>
+          <OnDuty selectedId={agent} teamId={team} setFilters={setFilters} />
+        </div>
+        {id && <SelectedTask key={id} id={id} setFilters={setFilters} />}
+      </div>
     </div>
   );
 }

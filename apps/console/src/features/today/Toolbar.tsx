@@ -160,7 +160,7 @@ function SearchField({ q, onChange }: { q: string; onChange: (q: string) => void
       role="searchbox"
       aria-label="Search tasks"
       aria-keyshortcuts="/"
-      placeholder="Code, name, address or phone, on any day"
+      placeholder="Service ID, name, address or phone, on any day"
       flex="3 1 16rem"
       maxLength={200}
       leftSection={<Search size={16} />}

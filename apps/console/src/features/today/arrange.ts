@@ -4,7 +4,7 @@ import { type Concern, CONCERNS } from './concerns.ts';
 export const GROUPS = {
   attention: 'Needs a person',
   unassigned: 'Unassigned',
-  assigned: 'Assigned',
+  assigned: 'Not started',
   under_way: 'Under way',
   successful: 'Successful',
   failed: 'Failed',

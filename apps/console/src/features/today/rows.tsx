@@ -76,7 +76,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
   );
 });
 
-function ConcernBadge({ concern, lateBy }: { concern: Concern; lateBy: number }): ReactNode {
+const ConcernBadge = memo(function ConcernBadge({ concern, lateBy }: { concern: Concern; lateBy: number }): ReactNode {
   const { label, color } = CONCERN_LOOKS[concern];
   const Icon = color === 'red' ? OctagonAlert : TriangleAlert;
   return (
@@ -84,7 +84,7 @@ function ConcernBadge({ concern, lateBy }: { concern: Concern; lateBy: number })
       {concern === 'late' ? `${label} ${duration(lateBy)}` : label}
     </Badge>
   );
-}
+});
 
 export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const { icon, title, detail, to } = wordingOf(notice);

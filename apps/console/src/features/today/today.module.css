@@ -19,11 +19,69 @@
   border-inline-start: 1px solid var(--rule);
 }
 
-.panel {
+.panels {
+  position: relative;
   flex: 0 0 46%;
+  border-top: 1px solid var(--rule);
+  contain: strict;
+
+  > * {
+    position: absolute;
+    inset: 0;
+  }
+
+  /* Unlike `display: none` it keeps its layout, and so comes back at once. */
+  [data-covered] {
+    content-visibility: hidden;
+  }
+}
+
+.panel {
+  height: 100%;
   overflow-y: auto;
   padding: 0.9rem 1rem;
-  border-top: 1px solid var(--rule);
+}
+
+.agent {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr) auto 4.5rem;
+  align-items: center;
+  gap: 0.6rem;
+  width: 100%;
+  height: 2.25rem;
+  padding: 0 0.4rem;
+  border: 0;
+  border-radius: 5px;
+  background: none;
+  color: inherit;
+  font-size: var(--mantine-font-size-sm);
+  text-align: start;
+  cursor: pointer;
+  content-visibility: auto;
+
+  &:hover {
+    background: var(--ground);
+  }
+
+  &[aria-pressed='true'] {
+    background: var(--mantine-color-sign-light);
+  }
+
+  > :last-child {
+    justify-self: end;
+  }
+}
+
+.initials {
+  width: 1.65rem;
+  border: 1px solid var(--rule);
+  border-radius: 50%;
+  background: var(--ink);
+  color: white;
+  font-size: 0.6875rem;
+  font-weight: 700;
+  line-height: 1.55rem;
+  text-align: center;
 }
 
 @media (width < 62em) {
@@ -128,6 +186,7 @@
     position: absolute;
     inset-inline: 0;
     border-bottom: 1px solid var(--rule);
+    contain: strict;
   }
 }
 

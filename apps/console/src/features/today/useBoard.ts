@@ -8,7 +8,7 @@ import { useApi } from '../../api/queries.ts';
 import { useNow } from '../../ui/format.ts';
 import { useIsInTeam } from '../teams/useTeams.ts';
 import { arrange, countGroups, type Group, type Notice, type Row, type TaskEntry, toEntry } from './arrange.ts';
-import { concernOf, findSilentAgents, SILENT_AFTER } from './concerns.ts';
+import { concernsIn, findSilentAgents, SILENT_AFTER } from './concerns.ts';
 import type { Filters } from './useFilters.ts';
 
 export type Board = {
@@ -31,11 +31,11 @@ export function useBoard(tasks: BoardTask[], { day, q, show, agent, template, te
 
   const entries = useMemo(() => {
     const silentAgentIds = heard ? findSilentAgents(tasks, heard.locatedIds, now) : new Set<string>();
-    const situation = { now, agents, silentAgentIds, isDispatchManual };
+    const concernOf = concernsIn({ now, agents, silentAgentIds, isDispatchManual });
     return tasks
       .filter((task) => (!agent || task.agentId === agent) && (!template || task.templateId === template))
       .filter(({ teamId, agentId }) => !team || (teamId ? teamId === team : isInTeam(agentId ?? '')))
-      .map((task) => toEntry(task, concernOf(task, situation)));
+      .map((task) => toEntry(task, concernOf(task)));
   }, [tasks, heard, now, agents, isDispatchManual, agent, template, team, isInTeam]);
 
   return useMemo(() => {

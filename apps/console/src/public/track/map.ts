@@ -3,7 +3,8 @@ import type { Tracking } from '@field-agent/contract';
 import { MapLibreMap, Marker, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { MAP_COLORS, type MapPin } from '../../ui/map/content.ts';
-import { addLayers, drawPins, framePoints, veilStreets } from '../../ui/map/layers.ts';
+import { addLayers, framePoints, veilStreets } from '../../ui/map/layers.ts';
+import { drawPins } from '../../ui/map/pins.ts';
 import { TEXTS } from './texts.ts';
 
 type Ride = NonNullable<Tracking['ride']>;

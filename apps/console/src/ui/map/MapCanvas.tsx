@@ -13,7 +13,8 @@ import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useApi } from '../../api/queries.ts';
 import type { MapContent } from './content.ts';
-import { addLayers, drawLines, drawPins, framePoints, pinAt, veilStreets } from './layers.ts';
+import { addLayers, drawLines, framePoints, veilStreets } from './layers.ts';
+import { drawPins, markAt } from './pins.ts';
 
 setWorkerUrl(workerUrl);
 
@@ -32,15 +33,16 @@ export function MapCanvas(content: MapContent): ReactNode {
   const isDark = useComputedColorScheme() === 'dark';
 
   const onClick = useEffectEvent(({ target, point, lngLat }: MapMouseEvent) => {
-    const pin = onPinClick && pinAt(target, point);
+    const mark = markAt(target, point);
     const { lat, lng } = lngLat.wrap();
-    if (pin) onPinClick(pin.id);
+    if (mark?.cluster) target.easeTo({ center: lngLat, zoom: target.getZoom() + 2 });
+    else if (mark?.id && onPinClick) onPinClick(mark.id);
     else onMapClick?.({ lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) });
   });
   const onHover = useEffectEvent(({ target, point, lngLat }: MapMouseEvent, tip: Popup) => {
-    const pin = pinAt(target, point);
-    target.getCanvas().style.cursor = pin && onPinClick ? 'pointer' : onMapClick ? 'crosshair' : '';
-    if (pin?.title) tip.setLngLat(lngLat).setText(pin.title).addTo(target);
+    const mark = markAt(target, point);
+    target.getCanvas().style.cursor = mark?.cluster || (mark && onPinClick) ? 'pointer' : onMapClick ? 'crosshair' : '';
+    if (mark?.title) tip.setLngLat(lngLat).setText(mark.title).addTo(target);
     else tip.remove();
   });
 

@@ -10,6 +10,7 @@ export const MAP_COLORS = {
 } as const;
 
 export type MapPin = Point & {
+  /** No two pins of a list share one. */
   id: string;
   /** Green when left out. */
   color?: string;
@@ -17,6 +18,8 @@ export type MapPin = Point & {
   text?: string;
   /** Shown while the pointer is on the pin. */
   title?: string;
+  /** It lies above the others. In a crowd it keeps its size, or rings its cluster in yellow. */
+  standsOut?: boolean;
 };
 
 export type MapLine = { points: Point[]; color?: string };

@@ -14,7 +14,7 @@ export function AssignDialog(props: ActionProps): ReactNode {
   const { taskTemplates } = useSettings();
   const [agentId, setAgentId] = useState<string | null>(null);
   const [place, setPlace] = useState(NO_PLACE);
-  const bulk = useBulk(props, 'Offered');
+  const bulk = useBulk(props, 'Assigned');
   const needsHandover = tasks.some((task) => hasGoodsOnBoard(task, taskTemplates));
   const handover = needsHandover ? { address: place.address, ...toPoint(place.lat, place.lng) } : undefined;
   const first = useTask(tasks[0]?.id ?? '').data;
@@ -22,7 +22,7 @@ export function AssignDialog(props: ActionProps): ReactNode {
   return (
     <ConfirmDialog
       title={`Assign ${nameOf(tasks)}`}
-      confirmLabel="Send offer"
+      confirmLabel="Assign"
       pending={bulk.isPending}
       onConfirm={() => agentId && bulk.mutate({ assign: { agentId, handover } })}
       onClose={onClose}
@@ -52,13 +52,13 @@ export function AssignDialog(props: ActionProps): ReactNode {
 }
 
 export function UnassignDialog(props: ActionProps): ReactNode {
-  const bulk = useBulk(props, 'Took back');
+  const bulk = useBulk(props, 'Unassigned');
   const isOfferedAgain =
     useSettings().dispatchMode === 'automatic' && props.tasks.some(({ kind }) => kind === 'on_demand');
   return (
     <ConfirmDialog
       title={`Unassign ${nameOf(props.tasks)}?`}
-      confirmLabel="Take back"
+      confirmLabel="Unassign"
       pending={bulk.isPending}
       onConfirm={() => bulk.mutate({ unassign: {} })}
       onClose={props.onClose}

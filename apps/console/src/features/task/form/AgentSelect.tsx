@@ -43,7 +43,7 @@ export function AgentSelect({ onDemand, near, teamId, ...props }: Props): ReactN
       label="Agent"
       searchable
       selectFirstOptionOnChange
-      limit={40}
+      limit={15}
       nothingFoundMessage="No approved agent matches"
       data={choices}
       onDropdownOpen={() => holdPositions(livePositions)}
