@@ -81,6 +81,9 @@ export const OfficeTask = Type.Object({
   cancellation: Nullable(Type.Object({ at: Time, byName: Type.String(), reason: Type.String() })),
   firstPickup: Task.properties.firstPickup,
   goodsDestination: Task.properties.goodsDestination,
+  cashStillDue: Type.Optional(
+    Type.String({ ...Amount, description: 'What is left of `cashToCollect` to collect. A retry asks for this.' }),
+  ),
   failureOpen: Type.Boolean({ description: 'It failed, and nobody has retried or dismissed it yet.' }),
   retryOfId: Nullable(Type.String({ description: 'The attempt before this one.' })),
   retriedAsId: Nullable(Type.String({ description: 'The attempt after this one.' })),

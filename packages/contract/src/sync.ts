@@ -24,13 +24,34 @@ const SyncPage = Type.Object({
 });
 export type SyncPage = Static<typeof SyncPage>;
 
+export type OfficeTopic =
+  | 'agents'
+  | 'backups'
+  | 'cash'
+  | 'chat'
+  | 'deliveries'
+  | 'devices'
+  | 'keys'
+  | 'messages'
+  | 'pay'
+  | 'paydays'
+  | 'places'
+  | 'positions'
+  | 'settings'
+  | 'staff'
+  | 'tasks'
+  | 'teams'
+  | 'webhooks';
+
+/** The ids that changed, by topic. */
+export type OfficeChanges = Partial<Record<OfficeTopic, string[]>>;
+
 /** What the server sends on the `/events` WebSocket. A message only says what to fetch, so losing one loses nothing. */
 export type SocketMessage =
   | { title: 'Ready' | 'Pong'; data: Record<string, never> }
   /** With a `version`, that task alone changed, and whoever holds it in that version need not fetch. */
   | { title: 'New task' | 'Changed'; data: { taskId?: string; version?: number } }
-  /** To the office: the ids that changed, by topic, such as `tasks` and `agents`. */
-  | { title: 'Office changed'; data: Record<string, string[]> };
+  | { title: 'Office changed'; data: OfficeChanges };
 
 export const syncEndpoints = {
   'GET /sync': {

@@ -67,6 +67,10 @@ export function dropOf(task: TaskPlaces): Stop {
   return { kind: 'drop', name: task.customerName, phone: task.customerPhone, address: task.customerAddress, point };
 }
 
+export function stopsOf(task: TaskPlaces): Stop[] {
+  return [pickupOf(task), dropOf(task)].filter((stop) => stop !== null);
+}
+
 export function nextStop(task: TaskPlaces & { status: TaskStatus }): Stop {
   return (hasReached(task.status, 'picked_up') ? null : pickupOf(task)) ?? dropOf(task);
 }

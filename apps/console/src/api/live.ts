@@ -1,13 +1,14 @@
+import type { OfficeChanges, OfficeTopic } from '@field-agent/contract';
 import { keepSocketOpen, openWebSocket, setRealTimer } from '@field-agent/contract/client';
 import type { Query } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { storedTokens } from './client.ts';
-import { queryClient } from './queries.ts';
+import { queryClient, type Topic } from './queries.ts';
 
 const REST_BETWEEN_READS = 300;
 
-/** The ids that changed by topic, or nothing after a gap in which anything may have. */
-type Changes = Record<string, string[]> | undefined;
+/** Nothing after a gap, in which anything may have changed. */
+type Changes = OfficeChanges | undefined;
 
 const listeners = new Set<(changes: Changes) => void>();
 
@@ -44,13 +45,12 @@ export function useLiveUpdates(): boolean {
 function spread(changes: Changes): void {
   for (const listener of listeners) listener(changes);
   for (const query of queryClient.getQueryCache().getAll()) {
-    const topics = (query.meta?.topics ?? []) as string[];
-    if (topics.some((topic) => isAffected(topic, changes))) void readAgain(query);
+    if (query.meta?.topics.some((topic) => isAffected(topic, changes))) void readAgain(query);
   }
 }
 
-function isAffected(topic: string, changes: Changes): boolean {
-  const [name = '', id] = topic.split(':');
+function isAffected(topic: Topic, changes: Changes): boolean {
+  const [name, id] = topic.split(':') as [OfficeTopic, string?];
   return !changes || (id === undefined ? name in changes : Boolean(changes[name]?.includes(id)));
 }
 

@@ -1,8 +1,17 @@
-import type { ReplyOf, RequestOf, Route } from '@field-agent/contract';
+import type { OfficeTopic, ReplyOf, RequestOf, Route } from '@field-agent/contract';
 import type { CallOptions } from '@field-agent/contract/client';
 import { notifications } from '@mantine/notifications';
 import { QueryClient, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type ApiError, call } from './client.ts';
+
+/** Any row of a topic (`tasks`), or one (`tasks:ID`). */
+export type Topic = OfficeTopic | `${OfficeTopic}:${string}`;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { topics: Topic[] };
+  }
+}
 
 // The socket says when something is stale.
 export const queryClient = new QueryClient({
@@ -12,11 +21,11 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Reads an endpoint, and again whenever one of `topics` changes: any row (`tasks`), or one (`tasks:ID`). */
+/** Reads an endpoint, and again whenever one of `topics` changes. */
 export function useApi<R extends Route>(
   route: R,
   request: RequestOf<R> & CallOptions,
-  topics: string[],
+  topics: Topic[],
 ): UseQueryResult<ReplyOf<R>, ApiError> {
   return useQuery({ queryKey: [route, request], queryFn: () => call(route, request), meta: { topics } });
 }

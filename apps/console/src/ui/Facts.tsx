@@ -1,18 +1,21 @@
 import { Fragment, type ReactNode } from 'react';
 import classes from './ui.module.css';
 
-/** Values by their names. An empty one is left out. */
-export function Facts({ facts }: { facts: Record<string, ReactNode> }): ReactNode {
+type Fact = [name: string, value: ReactNode];
+
+/** Values by their names, or as a list where users choose the names and may repeat one. An empty value is left out. */
+export function Facts({ facts }: { facts: Record<string, ReactNode> | Fact[] }): ReactNode {
   return (
     <dl className={classes.facts}>
-      {Object.entries(facts)
-        .filter(([, value]) => Boolean(value))
-        .map(([name, value]) => (
-          <Fragment key={name}>
-            <dt>{name}</dt>
-            <dd>{value}</dd>
-          </Fragment>
-        ))}
+      {(Array.isArray(facts) ? facts : Object.entries(facts)).map(
+        ([name, value], index) =>
+          Boolean(value) && (
+            <Fragment key={index}>
+              <dt>{name}</dt>
+              <dd>{value}</dd>
+            </Fragment>
+          ),
+      )}
     </dl>
   );
 }

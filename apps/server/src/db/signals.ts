@@ -1,7 +1,9 @@
+import type { OfficeTopic } from '@field-agent/contract';
+
 /** Word of a commit, to every node. Signals only make things sooner: timers and syncs catch what a lost one misses. */
 export type Signal =
   | { kind: 'agent'; agentId: string; taskId?: string; isRequest?: boolean; version?: number }
-  | { kind: 'office'; topic: string; id: string }
+  | { kind: 'office'; topic: OfficeTopic; id: string }
   /** A user's logins, keys or state changed. */
   | { kind: 'access'; userId: string }
   | { kind: 'settings' }

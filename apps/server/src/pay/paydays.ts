@@ -84,7 +84,7 @@ async function takeVersions(tx: Transaction, agentIds: string[]): Promise<(agent
   const versions = new Map(agents.map((agent) => [agent.id, nextVersion(agent)]));
   await saveAgents(tx, agents);
   for (const agentId of agentIds) tx.announce({ kind: 'agent', agentId });
-  for (const topic of ['pay', 'paydays']) tx.announce({ kind: 'office', topic, id: '' });
+  for (const topic of ['pay', 'paydays'] as const) tx.announce({ kind: 'office', topic, id: '' });
   return (agentId) => versions.get(agentId) ?? 0;
 }
 

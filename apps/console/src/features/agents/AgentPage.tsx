@@ -3,6 +3,7 @@ import { Anchor, Button, SimpleGrid, Stack, Text } from '@mantine/core';
 import { Signpost } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link, useParams } from 'react-router';
+import { usePositions } from '../../api/board.ts';
 import { useMe } from '../../api/office.ts';
 import { useApi } from '../../api/queries.ts';
 import { useFormat } from '../../ui/format.ts';
@@ -10,6 +11,7 @@ import { Loaded } from '../../ui/Loaded.tsx';
 import { Page, Section } from '../../ui/Page.tsx';
 import { StreetMap } from '../../ui/StreetMap.tsx';
 import { AgentDevice } from '../messages/AgentDevice.tsx';
+import { agentPin } from '../task/route.ts';
 import { actionsFor, type AgentAction } from './actions.tsx';
 import { AgentFacts } from './AgentFacts.tsx';
 import { AgentState } from './AgentState.tsx';
@@ -17,7 +19,7 @@ import { ApproveButton } from './ApproveButton.tsx';
 
 export function AgentPage(): ReactNode {
   const { id = '' } = useParams();
-  const query = useApi('GET /office/agents/{id}', { params: { id } }, [`agents:${id}`, 'positions']);
+  const query = useApi('GET /office/agents/{id}', { params: { id } }, [`agents:${id}`]);
   return <Loaded query={query}>{(agent) => <AgentView agent={agent} />}</Loaded>;
 }
 
@@ -59,7 +61,7 @@ function AgentView({ agent }: { agent: Agent }): ReactNode {
         </Section>
         <Stack gap="xl">
           <AgentDevice agentId={agent.id} />
-          <LastPosition agent={agent} />
+          <Position agent={agent} />
         </Stack>
       </SimpleGrid>
       {chosen && <chosen.Dialog agent={agent} onClose={() => setChosen(undefined)} />}
@@ -67,21 +69,17 @@ function AgentView({ agent }: { agent: Agent }): ReactNode {
   );
 }
 
-function LastPosition({ agent: { id, name, lastLat, lastLng, lastPositionAt } }: { agent: Agent }): ReactNode {
+function Position({ agent: { id, name } }: { agent: Agent }): ReactNode {
   const format = useFormat();
+  const position = usePositions().get(id);
   return (
-    <Section title="Last position" actions={lastPositionAt && <Text size="sm">{format.when(lastPositionAt)}</Text>}>
-      {lastLat === null || lastLng === null ? (
-        <Text c="dimmed" size="sm">
-          None yet. A phone reports its position only while its agent is available or on a task.
-        </Text>
+    <Section title="Position" actions={position && <Text size="sm">{format.when(position.at)}</Text>}>
+      {position ? (
+        <StreetMap label={`Where ${name} last was`} h={280} pins={[agentPin(id, name, position)]} frameKey={id} />
       ) : (
-        <StreetMap
-          label={`Where ${name} last was`}
-          h={280}
-          pins={[{ id, lat: lastLat, lng: lastLng, title: name }]}
-          frameKey={id}
-        />
+        <Text c="dimmed" size="sm">
+          It shows only while they are available or on a task, and their phone reports it.
+        </Text>
       )}
     </Section>
   );

@@ -1,4 +1,5 @@
 import type { Agent, AgentGroup } from '@field-agent/contract';
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { Button, Group, Pagination, Tabs, TextInput } from '@mantine/core';
 import { useDebouncedCallback, useSetState } from '@mantine/hooks';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
@@ -74,7 +75,7 @@ export function AgentsPage(): ReactNode {
             type="search"
             aria-label="Search agents"
             placeholder="Name, email, number or plate"
-            maxLength={200}
+            maxLength={TEXT_LIMITS.line}
             w="18rem"
             leftSection={<Search size={16} />}
             onChange={(event) => searchFor(event.target.value)}

@@ -5,6 +5,7 @@ import { upperFirst } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useSettings } from '../../api/office.ts';
 import { useWrite } from '../../api/queries.ts';
+import { changedValues } from '../../ui/changed-values.ts';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 import { fromWallClock, wallClock } from '../../ui/wall-clock.ts';
 import type { AgentDialogProps } from './AgentDialogs.tsx';
@@ -28,11 +29,11 @@ export function EditAgentDialog({ agent, onClose }: AgentDialogProps): ReactNode
 
   function submit(values: typeof form.values): void {
     const before = form.getInitialValues();
-    const { shiftEndsAt, templateAnswers, ...profile } = changesTo(before, values);
+    const { shiftEndsAt, templateAnswers, ...profile } = changedValues(before, values);
     const body = {
       ...profile,
       templateAnswers:
-        templateAnswers && (changesTo(before.templateAnswers, templateAnswers) as typeof templateAnswers),
+        templateAnswers && (changedValues(before.templateAnswers, templateAnswers) as typeof templateAnswers),
       shiftEndsAt: shiftEndsAt === '' ? null : shiftEndsAt && fromWallClock(shiftEndsAt, timeZone),
     };
     save.mutate({ params: { id: agent.id }, body });
@@ -79,11 +80,4 @@ export function EditAgentDialog({ agent, onClose }: AgentDialogProps): ReactNode
       })}
     </ConfirmDialog>
   );
-}
-
-/** Sending only these leaves alone what the agent changed on their phone meanwhile. */
-function changesTo<Values extends object>(before: Values, after: Values): Partial<Values> {
-  const isChanged = ([key, value]: [string, unknown]): boolean =>
-    JSON.stringify(value) !== JSON.stringify(before[key as keyof Values]);
-  return Object.fromEntries(Object.entries(after).filter(isChanged)) as Partial<Values>;
 }

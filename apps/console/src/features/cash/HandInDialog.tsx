@@ -1,4 +1,5 @@
 import type { CashHolder } from '@field-agent/contract';
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { SegmentedControl, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { randomId } from '@mantine/hooks';
@@ -43,7 +44,12 @@ export function HandInDialog({
         currency={values.currency}
         {...form.getInputProps('amount')}
       />
-      <TextInput label="Note" description="The agent sees it." maxLength={200} {...form.getInputProps('note')} />
+      <TextInput
+        label="Note"
+        description="The agent sees it."
+        maxLength={TEXT_LIMITS.line}
+        {...form.getInputProps('note')}
+      />
     </ConfirmDialog>
   );
 }

@@ -1,3 +1,4 @@
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { SegmentedControl, Select, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { randomId } from '@mantine/hooks';
@@ -40,7 +41,7 @@ export function AdjustmentDialog({ onClose }: { onClose: () => void }): ReactNod
         label="Reason"
         description="The agent sees it in Earnings, on today's date."
         required
-        maxLength={200}
+        maxLength={TEXT_LIMITS.line}
         {...form.getInputProps('reason')}
       />
     </ConfirmDialog>

@@ -1,4 +1,5 @@
 import type { CustomerTask } from '@field-agent/contract';
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { Button, Checkbox, Group, Table, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useDisclosure, useSet } from '@mantine/hooks';
@@ -22,7 +23,7 @@ export function EraseCustomer(): ReactNode {
             label="Whole name, phone, email or service ID"
             required
             w={360}
-            maxLength={200}
+            maxLength={TEXT_LIMITS.line}
             {...form.getInputProps('typed')}
           />
           <Button type="submit" variant="default">

@@ -1,3 +1,4 @@
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useSettings } from '../../api/office.ts';
@@ -26,7 +27,11 @@ export function FailureReasonsPage(): ReactNode {
           newItem={() => ''}
         >
           {(index) => (
-            <TextInput aria-label="Reason" maxLength={200} {...form.getInputProps(`failureReasons.${index}`)} />
+            <TextInput
+              aria-label="Reason"
+              maxLength={TEXT_LIMITS.line}
+              {...form.getInputProps(`failureReasons.${index}`)}
+            />
           )}
         </ListEditor>
       </SettingsForm>

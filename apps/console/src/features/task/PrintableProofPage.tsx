@@ -1,4 +1,5 @@
 import type { OfficeTask } from '@field-agent/contract';
+import { distanceMetres, stopsOf, toPoint } from '@field-agent/domain';
 import { Button, Text } from '@mantine/core';
 import { Printer } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -9,13 +10,27 @@ import { useFormat } from '../../ui/format.ts';
 import { Loaded } from '../../ui/Loaded.tsx';
 import { Page, Section } from '../../ui/Page.tsx';
 import { Proof } from './Proof.tsx';
-import { entriesOf, Timeline } from './Timeline.tsx';
+import { entriesOf, type Entry, Timeline } from './Timeline.tsx';
 import { useTask } from './useTask.ts';
 import classes from './task.module.css';
+
+const NEAR_A_STOP_METRES = 300;
 
 export function PrintableProofPage(): ReactNode {
   const { id = '' } = useParams();
   return <Loaded query={useTask(id)}>{(task) => <Sheet task={task} />}</Loaded>;
+}
+
+/** A step taken away from the stops may have been taken at the agent's home, and an early note may name their fee. */
+function forOutsiders({ lat, lng, note, ...entry }: Entry, task: OfficeTask): Entry {
+  const place = toPoint(lat ?? null, lng ?? null);
+  const isOnTheWay = entry.status === 'accepted' || entry.status === 'started';
+  const isAtStop = stopsOf(task).some(({ kind, point }) =>
+    point
+      ? place && distanceMetres(place, point) < NEAR_A_STOP_METRES
+      : kind === 'drop' && entry.status === 'delivered',
+  );
+  return isOnTheWay ? entry : { ...entry, note, ...(isAtStop && place) };
 }
 
 /** For a merchant or a customer, so it leaves out the fee, the office's notes and the other agents who were asked. */
@@ -64,7 +79,9 @@ function Sheet({ task }: { task: OfficeTask }): ReactNode {
           <Timeline
             withDates
             task={task}
-            entries={entriesOf(assignment).filter(({ status }) => status !== 'assigned')}
+            entries={entriesOf(assignment)
+              .filter(({ status }) => status !== 'assigned')
+              .map((entry) => forOutsiders(entry, task))}
           />
         </Section>
         <Text size="xs" c="dimmed">

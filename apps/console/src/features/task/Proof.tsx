@@ -23,19 +23,19 @@ export function Proof({ proof, task }: { proof: ProofContent; task?: OfficeTask 
   return (
     <>
       <Facts
-        facts={{
-          'Why it failed': proof.failureReason,
-          'Cash paid': cash && format.money(cash),
-          'Why it differs': cash?.reason,
-          'Received by': proof.recipientName,
-          "Customer's PIN": task?.pinConfirmed && task.proof?.id === proof.id && 'Confirmed',
-          ...Object.fromEntries(Object.entries(answers).map(([key, answer]) => [labelOf(key), answer])),
-          "Agent's notes": proof.notes,
-        }}
+        facts={[
+          ['Why it failed', proof.failureReason],
+          ['Cash paid', cash && format.money(cash)],
+          ['Why it differs', cash?.reason],
+          ['Received by', proof.recipientName],
+          ["Customer's PIN", task?.pinConfirmed && task.proof?.id === proof.id && 'Confirmed'],
+          ...Object.entries(answers).map(([key, answer]): [string, string] => [labelOf(key), answer]),
+          ["Agent's notes", proof.notes],
+        ]}
       />
       <Group gap="xs">
-        {pictures.map((picture) => (
-          <UnstyledButton key={picture.alt} maw="100%" onClick={() => enlarge(picture)}>
+        {pictures.map((picture, index) => (
+          <UnstyledButton key={index} maw="100%" onClick={() => enlarge(picture)}>
             <UploadedImage
               {...picture}
               h={170}

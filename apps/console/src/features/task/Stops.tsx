@@ -1,7 +1,8 @@
 import type { OfficeTask } from '@field-agent/contract';
+import { stopsOf } from '@field-agent/domain';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { STOP_LETTERS, stopsOf } from './route.ts';
+import { STOP_LETTERS } from './route.ts';
 import classes from './task.module.css';
 
 /** Where the task goes, on a direction sign. */

@@ -39,6 +39,8 @@ export function TaskFacts({ task, tracking }: { task: OfficeTask; tracking?: Rea
         'Goods ready': task.readyAt && format.when(task.readyAt),
         Fee: format.money({ amount: task.fee, currency: task.currency }),
         'Cash to collect': due && format.money(due),
+        'Still due':
+          due && task.cashStillDue !== due.amount && format.money({ ...due, amount: task.cashStillDue ?? '0' }),
         Barcodes: task.barcodes?.join(', '),
         'Goods came from': task.firstPickup?.pickupAddress,
         Notes: task.dispatchNotes,
@@ -46,7 +48,7 @@ export function TaskFacts({ task, tracking }: { task: OfficeTask; tracking?: Rea
         Template: template?.name,
         'Customer email': task.customerEmail,
         Tracking: tracking,
-        'External id': task.externalId,
+        'External ID': task.externalId,
         'Attempt before': task.retryOfId && <LinkedTask id={task.retryOfId} />,
         'Next attempt': task.retriedAsId && <LinkedTask id={task.retriedAsId} />,
       }}

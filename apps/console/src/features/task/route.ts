@@ -1,13 +1,9 @@
 import type { OfficeTask } from '@field-agent/contract';
-import { dropOf, pickupOf, type Point, type Stop } from '@field-agent/domain';
+import { type Point, type Stop, stopsOf } from '@field-agent/domain';
 import { MAP_COLORS, type MapPin } from '../../ui/StreetMap.tsx';
 import { initialsOf } from './wording.ts';
 
 export const STOP_LETTERS: Record<Stop['kind'], string> = { pickup: 'P', drop: 'D' };
-
-export function stopsOf(task: OfficeTask): Stop[] {
-  return [pickupOf(task), dropOf(task)].filter((stop) => stop !== null);
-}
 
 export function stopPins(task: OfficeTask): MapPin[] {
   return stopsOf(task).flatMap(({ kind, point, address }) =>

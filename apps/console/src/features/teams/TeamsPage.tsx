@@ -1,4 +1,5 @@
 import type { Team } from '@field-agent/contract';
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { Button, Group, MultiSelect, Table, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { UsersRound } from 'lucide-react';
@@ -97,7 +98,7 @@ function TeamDialog({ team, onClose }: { team?: Team; onClose: () => void }): Re
       onConfirm={() => (team ? change.mutate({ params: { id: team.id }, body }) : add.mutate({ body }))}
       onClose={onClose}
     >
-      <TextInput data-autofocus label="Name" required maxLength={200} {...form.getInputProps('name')} />
+      <TextInput data-autofocus label="Name" required maxLength={TEXT_LIMITS.line} {...form.getInputProps('name')} />
       <MultiSelect
         label="Members"
         nothingFoundMessage="No approved agent to add"

@@ -1,5 +1,5 @@
 import type { BoardAgent } from '@field-agent/contract';
-import { addDays } from '@field-agent/domain';
+import { addDays, TEXT_LIMITS } from '@field-agent/domain';
 import { ActionIcon, Button, CloseButton, Group, Select, Stack, TextInput, Title } from '@mantine/core';
 import { useDebouncedCallback, useDisclosure } from '@mantine/hooks';
 import { ChevronLeft, ChevronRight, Search } from 'lucide-react';
@@ -162,7 +162,7 @@ function SearchField({ q, onChange }: { q: string; onChange: (q: string) => void
       aria-keyshortcuts="/"
       placeholder="Service ID, name, address or phone, on any day"
       flex="3 1 16rem"
-      maxLength={200}
+      maxLength={TEXT_LIMITS.line}
       leftSection={<Search size={16} />}
       rightSection={q && <CloseButton aria-label="Clear the search" onClick={() => search('')} />}
       value={typed ?? q}

@@ -1,4 +1,5 @@
 import type { Task } from '@field-agent/contract';
+import { stopsOf } from '@field-agent/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +12,7 @@ import { Shield } from '../../ui/Shield';
 import { Sign } from '../../ui/Sign';
 import { Text } from '../../ui/Text';
 import { CashPlate } from '../cash/CashPlate';
-import { distanceBetween, stopsOf } from '../tasks/facts';
+import { distanceBetween } from '../tasks/facts';
 import { STOP_GLYPHS } from '../tasks/glyphs';
 import { addressOf, stopLabel } from '../tasks/wording';
 

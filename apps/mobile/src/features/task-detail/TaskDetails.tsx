@@ -1,4 +1,4 @@
-import { cashDue, hasReached, isOpen, nextStop } from '@field-agent/domain';
+import { cashDue, hasReached, isOpen, nextStop, stopsOf } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -21,7 +21,6 @@ import { useHasChat } from '../chat/useChat';
 import { StopsMap } from '../map/StopsMap';
 import { RecordedProof } from '../proof/RecordedProof';
 import { listRequirements } from '../proof/wording';
-import { stopsOf } from '../tasks/facts';
 import { reasonLabel } from '../tasks/reasons';
 import { statusLabel } from '../tasks/wording';
 import { TaskStops } from './TaskStops';

@@ -1,5 +1,5 @@
 import type { Task } from '@field-agent/contract';
-import { isOpen, type Stop } from '@field-agent/domain';
+import { isOpen, type Stop, stopsOf } from '@field-agent/domain';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
@@ -15,7 +15,6 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useRoute } from '../map/useRoute';
-import { stopsOf } from '../tasks/facts';
 import { STOP_GLYPHS } from '../tasks/glyphs';
 import { addressOf, stopLabel } from '../tasks/wording';
 

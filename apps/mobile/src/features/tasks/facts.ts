@@ -1,9 +1,5 @@
 import type { Task } from '@field-agent/contract';
-import { distanceMetres, dropOf, nextStop, pickupOf, type Point, type Stop } from '@field-agent/domain';
-
-export function stopsOf(task: Task): Stop[] {
-  return [pickupOf(task), dropOf(task)].filter((stop) => stop !== null);
-}
+import { distanceMetres, nextStop, type Point } from '@field-agent/domain';
 
 /** In a straight line. Without both points there is none. */
 export function distanceBetween(from: Point | null | undefined, to: Point | null): number | null {

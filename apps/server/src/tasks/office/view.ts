@@ -1,5 +1,6 @@
 import type { LateEvidence, OfficeTask, QueryOf, ReplyOf, Task } from '@field-agent/contract';
 import { type Action, toIso, toProof } from '@field-agent/domain';
+import { collectedFor, lessCollected } from '../../cash/unpaid.ts';
 import type { Reader } from '../../db/database.ts';
 import { readPage, unknownCursor } from '../../http/paging.ts';
 import { notFound } from '../../refusal.ts';
@@ -38,7 +39,14 @@ async function toOfficeTasks(db: Reader, rows: TaskRow[]): Promise<OfficeTask[]>
     .execute();
   const nameOf = await agentNames(db, [...[...assignments.values()].flat(), ...evidence]);
   const evidenceByTask = Map.groupBy(evidence, (row) => row.taskId);
-  return rows.map((row) => toOfficeTask(row, assignments.get(row.id) ?? [], evidenceByTask.get(row.id) ?? [], nameOf));
+  const collected = await collectedFor(
+    db,
+    rows.flatMap((row) => (row.cashToCollect === null ? [] : row.id)),
+  );
+  return rows.map((row) => ({
+    ...toOfficeTask(row, assignments.get(row.id) ?? [], evidenceByTask.get(row.id) ?? [], nameOf),
+    cashStillDue: detailsOf(lessCollected(row, collected)).cashToCollect,
+  }));
 }
 
 export async function agentNames(db: Reader, rows: { agentId: string }[]): Promise<NameOf> {

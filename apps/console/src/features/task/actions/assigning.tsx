@@ -1,4 +1,4 @@
-import { nextStop, toPoint } from '@field-agent/domain';
+import { nextStop, toPoint, TEXT_LIMITS } from '@field-agent/domain';
 import { type ReactNode, useState } from 'react';
 import { useSettings } from '../../../api/office.ts';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog.tsx';
@@ -42,7 +42,7 @@ export function AssignDialog(props: ActionProps): ReactNode {
           required
           label="Handover point"
           description="The goods have been picked up. Both agents are sent here."
-          maxLength={200}
+          maxLength={TEXT_LIMITS.line}
           value={place}
           onChange={setPlace}
         />

@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { useSettings } from '../../../api/office.ts';
 import { AmountInput } from '../../../ui/AmountInput.tsx';
+import { changedValues } from '../../../ui/changed-values.ts';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog.tsx';
 import { Loaded } from '../../../ui/Loaded.tsx';
 import { AgentSelect } from '../form/AgentSelect.tsx';
 import { EditTaskDialog } from '../form/EditTaskDialog.tsx';
 import { NewTaskDialog } from '../form/NewTaskDialog.tsx';
 import { fieldOf, type TaskForm, TimeField, useTaskForm } from '../form/TaskFields.tsx';
-import { changedValues, EMPTY_TASK, toTaskEdit } from '../form/values.ts';
+import { EMPTY_TASK, toTaskEdit } from '../form/values.ts';
 import { useTask } from '../useTask.ts';
 import { type ActionProps, nameOf, useBulk } from './useBulk.tsx';
 
@@ -57,7 +58,7 @@ function WithWholeTask({ id, onClose, children }: WholeTaskProps): ReactNode {
 
 function EditManyDialog(props: ActionProps): ReactNode {
   const { timeZone, currency } = useSettings();
-  const form = useTaskForm(EMPTY_TASK);
+  const form = useTaskForm(EMPTY_TASK, { hasStops: false });
   const bulk = useBulk(props, 'Edited');
   const save = form.onSubmit((values) => {
     const edit = toTaskEdit(changedValues(EMPTY_TASK, values), timeZone);
@@ -81,7 +82,7 @@ function EditManyDialog(props: ActionProps): ReactNode {
 
 function RetryManyDialog(props: ActionProps): ReactNode {
   const { timeZone } = useSettings();
-  const form = useTaskForm(EMPTY_TASK);
+  const form = useTaskForm(EMPTY_TASK, { hasStops: false });
   const bulk = useBulk(props, 'Retried');
   const retry = form.onSubmit(({ scheduledStart, scheduledEnd, agentId }) => {
     const kind = scheduledStart ? 'scheduled' : undefined;

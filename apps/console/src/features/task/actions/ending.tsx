@@ -1,4 +1,5 @@
 import type { BoardTask } from '@field-agent/contract';
+import { TEXT_LIMITS } from '@field-agent/domain';
 import { Autocomplete, Radio, Stack, Text, TextInput, type TextInputProps } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
@@ -24,7 +25,7 @@ export function CancelDialog(props: ActionProps): ReactNode {
         data-autofocus
         label="Reason"
         description="The agent sees it."
-        maxLength={1000}
+        maxLength={TEXT_LIMITS.note}
         {...form.getInputProps('reason')}
       />
       <GoodsField tasks={tasks} {...form.getInputProps('goodsDestination')} />
@@ -65,7 +66,7 @@ export function CloseDialog(props: ActionProps): ReactNode {
         required
         label="Reason"
         description={status === 'successful' && 'It stands in place of proof. Say how you know.'}
-        maxLength={200}
+        maxLength={TEXT_LIMITS.line}
         data={status === 'failed' ? [...new Set(failureReasons)] : []}
         {...form.getInputProps('reason')}
       />
@@ -97,7 +98,7 @@ function GoodsField({ tasks, ...input }: TextInputProps & { tasks: BoardTask[] }
       label="Where the goods go"
       description="They have been picked up."
       placeholder="Back to the pickup"
-      maxLength={500}
+      maxLength={TEXT_LIMITS.address}
       {...input}
     />
   );

@@ -5,10 +5,11 @@ import { type ReactNode, useState } from 'react';
 import { type ApiError, call } from '../../../api/client.ts';
 import { useSettings } from '../../../api/office.ts';
 import { useWrite } from '../../../api/queries.ts';
+import { changedValues } from '../../../ui/changed-values.ts';
 import { Facts } from '../../../ui/Facts.tsx';
 import { FormDialog } from './FormDialog.tsx';
 import { StopFields, useTaskForm, WorkFields } from './TaskFields.tsx';
-import { changedValues, LABELS, type TaskValues, toTaskEdit, valuesOf } from './values.ts';
+import { LABELS, type TaskValues, toTaskEdit, valuesOf } from './values.ts';
 
 export function EditTaskDialog({ task, onClose }: { task: OfficeTask; onClose: () => void }): ReactNode {
   const { timeZone } = useSettings();

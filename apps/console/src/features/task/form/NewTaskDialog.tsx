@@ -3,6 +3,7 @@ import { randomId } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
 import { useSettings } from '../../../api/office.ts';
 import { useWrite } from '../../../api/queries.ts';
+import { changedValues } from '../../../ui/changed-values.ts';
 import { FormDialog } from './FormDialog.tsx';
 import { StopFields, useTaskForm, WorkFields } from './TaskFields.tsx';
 import { EMPTY_TASK, retryValuesOf, type TaskValues, toNewTask } from './values.ts';
@@ -23,9 +24,10 @@ export function NewTaskDialog({ retryOf, onCreated, onClose }: Props): ReactNode
   const retry = useWrite('POST /office/tasks/{id}/retry', { form, onSuccess });
 
   function submit(values: TaskValues): void {
-    const body = toNewTask(values, timeZone);
-    if (retryOf) retry.mutate({ params: { id: retryOf.id }, body });
-    else create.mutate({ body: { ...body, actionId } });
+    if (!retryOf) return create.mutate({ body: { ...toNewTask(values, timeZone), actionId } });
+    // The server fills in the rest from what it knows by then, such as cash that an agent has just reported.
+    const changes = { ...changedValues(form.getInitialValues(), values), kind: values.kind };
+    retry.mutate({ params: { id: retryOf.id }, body: toNewTask(changes, timeZone) });
   }
 
   return (

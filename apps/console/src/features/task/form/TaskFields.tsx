@@ -13,12 +13,14 @@ import { LABELS, type TaskValues } from './values.ts';
 
 export type TaskForm = UseFormReturnType<TaskValues>;
 
-export function useTaskForm(initialValues: TaskValues): TaskForm {
+/** A form that acts on many tasks has no stops. */
+export function useTaskForm(initialValues: TaskValues, { hasStops = true } = {}): TaskForm {
   return useForm<TaskValues>({
     initialValues,
     validate: {
       scheduledEnd: (end, { scheduledStart }) => (end && end < scheduledStart ? 'This is before the start' : null),
-      customerAddress: ({ address, lat }) => (!address.trim() && lat === null ? 'Give an address or set a pin' : null),
+      customerAddress: ({ address, lat }) =>
+        hasStops && !address.trim() && lat === null ? 'Give an address or set a pin' : null,
     },
   });
 }

@@ -28,9 +28,8 @@ export const EMPTY_TASK = {
 
 /** Named as the API names them, so that a refusal finds its field. Times are the business's wall clock. */
 export type TaskValues = typeof EMPTY_TASK;
-type Field = keyof TaskValues;
 
-export const LABELS: Record<Field, string> = {
+export const LABELS: Record<keyof TaskValues, string> = {
   kind: 'When',
   agentId: 'Agent',
   templateId: 'Template',
@@ -75,20 +74,14 @@ export function valuesOf(task: OfficeTask, timeZone: string): TaskValues {
   };
 }
 
-/** The next attempt starts where the goods were left, and needs a window of its own. */
+/** The next attempt starts where the goods were left, asks for the cash that is left, and needs a window of its own. */
 export function retryValuesOf(task: OfficeTask, timeZone: string): TaskValues {
   return {
-    ...valuesOf({ ...task, ...whereGoodsAre(task) }, timeZone),
+    ...valuesOf({ ...task, ...whereGoodsAre(task), cashToCollect: task.cashStillDue }, timeZone),
     scheduledStart: '',
     scheduledEnd: '',
     readyAt: '',
   };
-}
-
-export function changedValues(before: TaskValues, after: TaskValues): Partial<TaskValues> {
-  return Object.fromEntries(
-    Object.entries(after).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field as Field])),
-  );
 }
 
 /** An empty window or fee is left out, for the server to fill in. */
@@ -118,7 +111,7 @@ export function toTaskEdit(values: Partial<TaskValues>, timeZone: string): TaskE
   };
 }
 
-export function toNewTask(values: TaskValues, timeZone: string): NewTask {
+export function toNewTask(values: Partial<TaskValues> & Pick<TaskValues, 'kind'>, timeZone: string): NewTask {
   const { kind, agentId } = values;
   const shown = kind === 'scheduled' ? values : { ...values, scheduledStart: '', scheduledEnd: '' };
   return { ...toTaskEdit(shown, timeZone), kind, agentId };
