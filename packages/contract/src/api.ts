@@ -21,32 +21,40 @@ import { trackingEndpoints } from './tracking.ts';
 import { uploadEndpoints } from './uploads.ts';
 import { webhookEndpoints } from './webhooks.ts';
 
-/** Every endpoint. Validation, access, OpenAPI and the client's types all come from here. */
-export const api = {
-  ...accountEndpoints,
-  ...agentEndpoints,
-  ...syncEndpoints,
-  ...taskEndpoints,
-  ...uploadEndpoints,
-  ...settingsEndpoints,
-  ...officeTaskEndpoints,
-  ...payEndpoints,
-  ...cashEndpoints,
-  ...chatEndpoints,
-  ...teamEndpoints,
-  ...messageEndpoints,
-  ...webhookEndpoints,
-  ...trackingEndpoints,
-  ...importEndpoints,
-  ...placeEndpoints,
-  ...dispatchEndpoints,
-  ...boardEndpoints,
-  ...staffEndpoints,
-  ...privacyEndpoints,
-  ...operationEndpoints,
+/** In the order of the reference, and under its headings. */
+export const SUBJECTS = {
+  Tasks: officeTaskEndpoints,
+  Tracking: trackingEndpoints,
+  Webhooks: webhookEndpoints,
+  Imports: importEndpoints,
+  Board: boardEndpoints,
+  Planning: dispatchEndpoints,
+  Places: placeEndpoints,
+  Agents: agentEndpoints,
+  Teams: teamEndpoints,
+  Pay: payEndpoints,
+  Cash: cashEndpoints,
+  Chat: chatEndpoints,
+  Accounts: accountEndpoints,
+  Steps: taskEndpoints,
+  Sync: syncEndpoints,
+  Uploads: uploadEndpoints,
+  Messages: messageEndpoints,
+  Settings: settingsEndpoints,
+  Staff: staffEndpoints,
+  Privacy: privacyEndpoints,
+  Operations: operationEndpoints,
 };
 
-export type Api = typeof api;
+type Merged<Each> = (Each extends unknown ? (each: Each) => void : never) extends (all: infer All) => void
+  ? { [Key in keyof All]: All[Key] }
+  : never;
+
+export type Api = Merged<(typeof SUBJECTS)[keyof typeof SUBJECTS]>;
+
+/** Every endpoint. Validation, access, OpenAPI and the client's types all come from here. */
+export const api = Object.assign({}, ...Object.values(SUBJECTS)) as Api;
+
 export type Route = keyof Api;
 
 type Part<R extends Route, Key extends 'params' | 'query' | 'body'> =

@@ -111,6 +111,7 @@ function taskDescriber(timeZone: string): (task: ImportedTask) => string {
       task.dropLat !== null && `${task.dropLat},${task.dropLng}`,
       task.pickupAddress && `from ${task.pickupAddress}`,
       `${task.fee} ${task.currency}`,
+      task.cashToCollect && `collect ${task.cashToCollect} ${task.cashCurrency}`,
       task.dispatchNotes,
     ]
       .filter(Boolean)

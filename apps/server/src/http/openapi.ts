@@ -1,6 +1,5 @@
 import {
   Agent,
-  api,
   type Endpoint,
   OfficeTask,
   Problem,
@@ -8,6 +7,7 @@ import {
   PROBLEMS,
   Proof,
   StatusEvent,
+  SUBJECTS,
   Task,
 } from '@field-agent/contract';
 import { API_VERSION } from '@field-agent/contract/client';
@@ -39,9 +39,12 @@ const NAMED_SCHEMAS = { Agent, Task, OfficeTask, StatusEvent, Proof, Problem };
 
 export function describeApi(): object {
   const paths: Record<string, Record<string, object>> = {};
-  for (const [route, endpoint] of Object.entries<Endpoint>(api)) {
-    const [method = '', path = ''] = route.split(' ');
-    paths[path] = { ...paths[path], [method.toLowerCase()]: describeEndpoint(method, path, endpoint) };
+  for (const [subject, endpoints] of Object.entries(SUBJECTS)) {
+    for (const [route, endpoint] of Object.entries<Endpoint>(endpoints)) {
+      const [method = '', path = ''] = route.split(' ');
+      const operation = { operationId: operationId(method, path), tags: [subject], ...describeEndpoint(endpoint) };
+      paths[path] = { ...paths[path], [method.toLowerCase()]: operation };
+    }
   }
   return {
     openapi: '3.1.0',
@@ -51,6 +54,7 @@ export function describeApi(): object {
       description: INTRODUCTION,
       license: { name: 'MIT', identifier: 'MIT' },
     },
+    tags: Object.keys(SUBJECTS).map((name) => ({ name })),
     paths: withReferences(paths),
     components: { schemas: NAMED_SCHEMAS, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
   };
@@ -70,12 +74,10 @@ function operationId(method: string, path: string): string {
   );
 }
 
-function describeEndpoint(method: string, path: string, endpoint: Endpoint): object {
+function describeEndpoint(endpoint: Endpoint): object {
   const { summary, description = '', access, params, query, body, reply, statuses = [200] } = endpoint;
   const content = reply === 'bytes' ? { '*/*': {} } : { 'application/json': { schema: reply } };
   return {
-    operationId: operationId(method, path),
-    tags: [path.startsWith('/office/') ? `Back office: ${path.split('/')[2]}` : 'Agent and public'],
     summary,
     description: `${description}\n\nAccess: ${access === 'public' ? 'anybody' : access.join(', ')}.`.trim(),
     security: access === 'public' ? [] : [{ bearer: [] }],
