@@ -13,7 +13,7 @@ import { messageFor } from '../apps/server/src/sync/sockets.ts';
 /** Never looked up: requests are handed to the server in memory. */
 export const ADDRESS = 'http://fleet.invalid';
 export const PASSWORD = 'sample-password-1';
-const OFFICE_API_KEY = 'a-key-that-is-only-for-the-simulation';
+export const OFFICE_API_KEY = 'a-key-that-is-only-for-the-simulation';
 
 export type Request = { method: string; path: string; headers: Record<string, string>; body?: string | Buffer };
 

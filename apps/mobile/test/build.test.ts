@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, globSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
+import { satisfies } from 'semver';
 import { device } from './support/device';
 
 const APP = join(__dirname, '..');
@@ -68,9 +69,16 @@ test('the build asks for exactly the permissions that the app uses', () => {
   );
 });
 
-test('one version of each native module is linked', () => {
+test('one version of each native module is linked, and it is one that this Expo SDK and its peers take', () => {
   expect(linked.duplicates).toEqual([]);
   expect(linked.dependencies.map(({ name }) => name)).toEqual(expect.arrayContaining(['expo-asset', 'react-native']));
+
+  const versions = new Map(linked.dependencies.map(({ name, version }) => [name, version]));
+  const wanted = [
+    require('expo/bundledNativeModules.json'),
+    ...inLinkedModules('package.json').map((text) => JSON.parse(text).peerDependencies ?? {}),
+  ].flatMap(Object.entries);
+  expect(wanted.filter(([name, range]) => versions.has(name) && !satisfies(versions.get(name), range))).toEqual([]);
 });
 
 if (Platform.OS === 'android') {

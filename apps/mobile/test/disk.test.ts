@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, globSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openDisk } from '../src/device/disk';
 import { device, sqlite } from './support/device';
@@ -43,4 +43,13 @@ test('a damaged queue is left as it is', async () => {
   const bytes = await givenDamaged('queue', 0);
   await expect(openDisk('queue')).rejects.toThrow('not a database');
   expect(readFileSync(join(device.folder, 'queue.db')).equals(bytes)).toBe(true);
+});
+
+const FORMATS = join(__dirname, '../../../formats');
+
+test.each(globSync('*/phone/queue.db', { cwd: FORMATS }))('the kept queue %s opens whole', async (kept) => {
+  copyFileSync(join(FORMATS, kept), join(device.folder, 'queue.db'));
+  const actions = await (await openDisk('queue')).read('actions', '', 100);
+  const kinds = actions.map(({ json }) => JSON.parse(json).kind);
+  expect(new Set(kinds)).toEqual(new Set(['status', 'proof', 'profile', 'chat', 'read']));
 });

@@ -146,7 +146,7 @@ test('a command beside the server neither makes nor migrates its database', asyn
   expect(await schemaVersion(engine.query)).toBeUndefined();
 
   await migrate(engine);
-  onTestFinished(() => void delete MIGRATIONS['9999-later']);
+  onTestFinished(() => void Reflect.deleteProperty(MIGRATIONS, '9999-later'));
   MIGRATIONS['9999-later'] = addTable;
   await expect(checkStoredData(readConfig(env))).rejects.toThrow('Restart the server');
 });
