@@ -7,16 +7,21 @@ async function givenAvailableAgent(server) {
   return server.givenAgent({ available: true });
 }
 
-test('the helmet reads out the request that the sheet shows, also when one runs out offline', async ({
-  server,
-  phone,
-}) => {
+async function givenAgentWithHelmet(server, phone) {
   const agent = await givenAvailableAgent(server);
   await phone.clock.install();
   await phone.addInitScript(() => (speechSynthesis.speak = ({ text }) => (window.spoken = text)));
   await logIn(phone, server, agent);
   await openMenuItem(phone, 'Headset');
   await phone.getByRole('switch').click();
+  return agent;
+}
+
+test('the helmet reads out the request that the sheet shows, also when one runs out offline', async ({
+  server,
+  phone,
+}) => {
+  const agent = await givenAgentWithHelmet(server, phone);
   async function offer(offerSeconds, customerAddress) {
     await succeeded(server.office.patch('/office/settings', { offerSeconds }));
     await server.givenTask({ agent, kind: 'on_demand', customerAddress });
@@ -33,6 +38,26 @@ test('the helmet reads out the request that the sheet shows, also when one runs 
   await phone.context().setOffline(true);
   await phone.clock.fastForward(120_000);
   await expectFirst('Patient Street');
+});
+
+test('an agent whose Accept got through with no reply hears so, after the sheet has run out', async ({
+  server,
+  phone,
+}) => {
+  const agent = await givenAgentWithHelmet(server, phone);
+  await server.givenTask({ agent, kind: 'on_demand' });
+  await button(phone, 'Accept').waitFor();
+  await phone.route('**/sync*', (route) => route.abort());
+  await phone.route('**/status', (route) => route.fetch().then(() => route.abort()));
+  await takeStep(phone, 'Accept');
+  await expect(shown(phone, 'No connection. Try again.')).toBeVisible();
+  await phone.clock.fastForward(60_000);
+  await expect(button(phone, 'Accept')).toBeHidden();
+
+  await phone.unrouteAll();
+  await phone.clock.fastForward(20_000);
+
+  await expect.poll(() => phone.evaluate(() => window.spoken)).toContain('The task for Sample Customer is yours');
 });
 
 test('Accept and the availability switch each say why they did not work', async ({ server, phone }) => {

@@ -1,4 +1,4 @@
-import { succeeded } from '../../apps/server/test/support/fleet.ts';
+import { PASSWORD, succeeded } from '../../apps/server/test/support/fleet.ts';
 import {
   addPhoto,
   button,
@@ -14,7 +14,7 @@ import {
   takeStep,
 } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { givenBusiness } from './sample-day.ts';
+import { givenBusiness, givenSignupTemplate, NO_PICKUP } from './sample-day.ts';
 
 test.beforeEach(({ phone }) => phone.setViewportSize({ width: 320, height: 568 }));
 
@@ -89,6 +89,27 @@ test('with chat on, dispatch is one tap away, and news on a task comes into sigh
   await button(phone, 'Mark failed').scrollIntoViewIfNeeded();
   await succeeded(server.office.post(`/office/tasks/${task.id}/cancel`));
   await expect(shown(phone, 'Dispatch cancelled this task.')).toBeInViewport();
+});
+
+test('sign-up scrolls to a list that was left unanswered', async ({ server, phone }) => {
+  await givenSignupTemplate(server);
+  await phone.goto(`${server.url}/app/sign-up`);
+  const passwords = { Password: PASSWORD, 'Confirm password': PASSWORD };
+  await fillIn(phone, { 'Licence no.': '1', ...passwords, 'Email or mobile number': 'a@example.com', Name: 'Sample' });
+
+  await button(phone, 'Create account').click();
+
+  await expect(button(phone, 'Zone: Choose')).toBeInViewport();
+});
+
+test('a delivery with no pickup and a long code of its own reads well', async ({ server, phone }) => {
+  const serviceCode = 'WORKORDER2027000123456789NORTHDEPOT';
+  await givenOpenTask({ server, phone }, { ...NO_PICKUP, status: 'arrived_merchant', serviceCode });
+  await expect(button(phone, 'Unsent work: 0')).toBeInViewport({ ratio: 1 });
+  await takeStep(phone, 'Goods in hand');
+  await button(phone, 'Back').click();
+
+  await expect(phone.getByTestId('next-stop').getByText(serviceCode)).toBeInViewport({ ratio: 1 });
 });
 
 test('a browser lets go of a photo once it no longer shows', async ({ server, phone }) => {

@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: 640, alignSelf: 'center' },
   header: { gap: 0, paddingVertical: SPACE.xs, flexWrap: 'wrap' },
   titleRow: { gap: 0, flexGrow: 1000, flexShrink: 1, minHeight: TARGET.other },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, minWidth: 0 },
   alone: { marginStart: SPACE.l },
   trailing: { flexGrow: 1, flexShrink: 1, marginHorizontal: SPACE.l },
   content: { padding: SPACE.l, paddingTop: SPACE.xs, gap: SPACE.l },

@@ -17,6 +17,7 @@ export function Shield({ code, colour = 'text' }: { code: string; colour?: Colou
 
 const styles = StyleSheet.create({
   shield: {
+    flexShrink: 1,
     paddingHorizontal: SPACE.s,
     paddingTop: 3,
     paddingBottom: 1,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePhone } from '../../phone/context';
-import { explainFailure, reportError, showDone } from '../../phone/errors';
+import { explainSignInFailure, reportError, showDone } from '../../phone/errors';
 import { Button } from '../../ui/Button';
 import { goBack } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -21,7 +21,7 @@ export function ChangePasswordScreen(): ReactNode {
     if (result.kind === 'refused' && result.problem.code === 'wrong_password') {
       return form.setError('password', { message: t('This is not your current password') }, { shouldFocus: true });
     }
-    if (result.kind !== 'ok') return explainFailure(result);
+    if (result.kind !== 'ok') return explainSignInFailure(result);
     showDone(t('Password changed.'));
     goBack();
   }
@@ -46,7 +46,7 @@ export function FirstPasswordScreen(): ReactNode {
     // The sync brings the news that lets the agent in, also when the reply above was lost.
     phone.resume();
     await phone.sync();
-    if (result.kind !== 'ok') return explainFailure(result);
+    if (result.kind !== 'ok') return explainSignInFailure(result);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { SECOND } from '@field-agent/domain';
+import { isRequest, SECOND } from '@field-agent/domain';
 import type { ShownTask, View } from '@field-agent/sync';
 import { useEffect } from 'react';
 import { chime } from '../../device/sound';
@@ -6,6 +6,7 @@ import { i18n } from '../../i18n';
 import { usePhone, useView } from '../../phone/context';
 import { formatFee } from '../../ui/format';
 import { useFirstRequest } from '../requests/open-requests';
+import { hasExpired } from '../tasks/facts';
 import { announce } from './announce';
 
 /** Long enough for two addresses to be read out between chimes. */
@@ -18,11 +19,14 @@ function describeRequest({ fee, currency, pickupAddress, customerAddress }: Show
     : i18n.t('New task for {{fee}}, at {{drop}}.', values);
 }
 
-function describeChanges(before: ShownTask, after: ShownTask | undefined): string[] {
+function describeChanges(before: ShownTask, after: ShownTask | undefined, now: number): string[] {
   const name = before.customerName || before.serviceCode;
   if (after?.status === 'cancelled' && before.status !== 'cancelled')
     return [i18n.t('The task for {{name}} is cancelled.', { name })];
   if (!after || after.endedAt) return [];
+  // The reply to Accept was lost, and the sheet has closed as if the request had been missed.
+  if (isRequest(before) && hasExpired(before, now) && after.status === 'accepted')
+    return [i18n.t('Your answer arrived in time. The task for {{name}} is yours.', { name })];
   return [
     after.pickupAddress !== before.pickupAddress &&
       i18n.t('New pickup address for {{name}}: {{address}}.', { name, address: after.pickupAddress }),
@@ -37,7 +41,7 @@ function describeNews(before: readonly ShownTask[], view: View): string[] {
     .currentTasks()
     .some((task) => task.kind === 'scheduled' && task.status === 'assigned' && !known.has(task.assignmentId));
   return [
-    ...before.flatMap((task) => describeChanges(task, view.task(task.assignmentId))),
+    ...before.flatMap((task) => describeChanges(task, view.task(task.assignmentId), view.serverNow())),
     ...(scheduled ? [i18n.t('You have new scheduled work.')] : []),
   ];
 }

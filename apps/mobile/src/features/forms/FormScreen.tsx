@@ -9,8 +9,11 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { type Reveal, useScroller } from '../../ui/useScroller';
 
 const Submit = createContext(() => {});
+
+export const RevealField = createContext<Reveal>(() => {});
 
 /** For a form's last field, whose return key submits. */
 export function useSubmitKey(): TextInputProps {
@@ -34,6 +37,7 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
   const { t } = useTranslation();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const [leaving, setLeaving] = useState<{ repeat: () => void }>();
+  const { scrollRef, reveal } = useScroller();
   usePreventRemove(askBeforeLeaving && isDirty && !isSubmitting && !isSubmitSuccessful, setLeaving);
 
   function submit(): void {
@@ -62,9 +66,11 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
     </>
   );
   return (
-    <Screen title={title} leading={leading} footer={footer}>
+    <Screen title={title} leading={leading} footer={footer} scrollRef={scrollRef}>
       <FormProvider {...form}>
-        <Submit value={submit}>{children}</Submit>
+        <Submit value={submit}>
+          <RevealField value={reveal}>{children}</RevealField>
+        </Submit>
       </FormProvider>
       {leaving && (
         <Sheet

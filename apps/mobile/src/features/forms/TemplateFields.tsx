@@ -1,12 +1,14 @@
 import type { Business } from '@field-agent/contract';
 import { type AnswerFault, checkAnswer, type TemplateField, TEXT_LIMITS } from '@field-agent/domain';
 import type { TFunction } from 'i18next';
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, use } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Dropdown } from '../../ui/Dropdown';
 import { TextField } from '../../ui/TextField';
 import { answerName } from './answers';
+import { RevealField } from './FormScreen';
 import { PhotoField } from './PhotoField';
 
 const KEYPADS = { text: 'text', number: 'decimal', phone: 'tel' } as const;
@@ -40,15 +42,14 @@ function Answer({ field, region }: { field: TemplateField; region: string }): Re
       },
     },
   });
+  const reveal = use(RevealField);
+  const shared = { field, error: fieldState.error?.message, value, onChange, onBlur };
+  if (field.type in KEYPADS) return <AnswerInput {...shared} ref={ref} />;
+  // The form focuses its first faulty field. These take no focus, so they are scrolled to.
   return (
-    <AnswerInput
-      field={field}
-      error={fieldState.error?.message}
-      ref={ref}
-      value={value}
-      onChange={onChange}
-      onBlur={onBlur}
-    />
+    <View collapsable={false} ref={(view) => void ref(view && { focus: () => reveal(view) })}>
+      <AnswerInput {...shared} />
+    </View>
   );
 }
 

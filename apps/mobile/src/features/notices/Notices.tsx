@@ -76,6 +76,11 @@ function describeMishap(t: TFunction, mishap: Mishap, code: string): string {
         '{{code}}: your work arrived after the task had ended. The office has it as late evidence and can still pay you.',
         { code },
       );
+    case 'agent_deactivated':
+      return t(
+        '{{code}}: your work arrived after your account was deactivated. The office has it and can still pay you.',
+        { code },
+      );
     case 'wrong_pin':
       return t('{{code}}: the PIN was wrong. The office has your proof. Enter the right PIN, or ask dispatch.', {
         code,

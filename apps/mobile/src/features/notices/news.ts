@@ -12,6 +12,7 @@ export type Notice = { ids: string[] } & (
 
 export type Mishap =
   | 'late_evidence'
+  | 'agent_deactivated'
   | 'not_accepted'
   | 'proof_unreadable'
   | 'file_left_out'
@@ -72,6 +73,7 @@ function mishapOf(action: SentAction): Mishap | undefined {
   if (action.refusal === 'proof_required') return 'proof_unreadable';
   if (action.refusal === 'wrong_pin' || action.refusal === 'pin_locked') return action.refusal;
   if (action.refusal === 'proof_incomplete' || action.refusal === 'scan_required') return 'proof_incomplete';
-  if (action.outcome === 'late_evidence') return 'late_evidence';
+  if (action.outcome === 'late_evidence')
+    return action.refusal === 'agent_deactivated' ? action.refusal : 'late_evidence';
   return action.payload.step.status === 'accepted' ? 'not_accepted' : undefined;
 }

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { useIsReadOnly } from '../../phone/context';
 import { reportError, showDone } from '../../phone/errors';
-import type { Scroller } from '../../ui/AboveKeyboard';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
@@ -16,6 +15,7 @@ import { StepButton } from '../../ui/StepButton';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { SPACE } from '../../ui/theme';
+import { useScroller } from '../../ui/useScroller';
 import { EndBanner } from '../notices/EndBanner';
 import { LoginEndedBanner } from '../notices/LoginEndedBanner';
 import { countedLabel, TogetherList } from '../parcels/TogetherList';
@@ -51,17 +51,10 @@ export function ClosingScreen(props: Props): ReactNode {
   // The draft lags behind the keyboard, and a field that followed it would drop letters.
   const [earlierNotes] = useState(editor.draft.notes);
 
-  const scrollRef = useRef<Scroller>(null);
+  const { scrollRef, reveal } = useScroller();
   const top = useRef<ViewInstance>(null);
   const photos = useRef<ViewInstance>(null);
   const afterwards = useRef<ViewInstance>(null);
-
-  function reveal({ part }: Lack): void {
-    const target = { beforePhotos: top, photos, afterPhotos: afterwards }[part];
-    top.current?.measureInWindow((_x, start) =>
-      target.current?.measureInWindow((_left, y) => scrollRef.current?.scrollTo({ y: y - start })),
-    );
-  }
 
   async function end(): Promise<void> {
     await editor.saved();
@@ -69,7 +62,7 @@ export function ClosingScreen(props: Props): ReactNode {
     if (recorded.kind === 'refused') {
       setRefused(true);
       onRefused?.();
-      return ending.lack && reveal(ending.lack);
+      return ending.lack && reveal({ beforePhotos: top, photos, afterPhotos: afterwards }[ending.lack.part].current);
     }
     router.dismissTo('/');
     if (ending.status === 'successful') showDone(t('Task completed.'));

@@ -28,8 +28,8 @@ import { TaskStops } from './TaskStops';
 export const TaskDetails = memo(function TaskDetails({ task }: { task: ShownTask }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  // On the way to the drop it is on the sign.
-  const due = (!isOpen(task.status) || nextStop(task).kind === 'pickup') && cashDue(task);
+  // On the way to the drop it is on the sign, and afterwards in the proof.
+  const due = (!isOpen(task.status) || nextStop(task).kind === 'pickup') && !task.proof?.cash && cashDue(task);
   const needed = task.requires && isOpen(task.status) ? listRequirements(t, task.requires) : '';
   return (
     <>

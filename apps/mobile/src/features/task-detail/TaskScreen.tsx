@@ -75,7 +75,7 @@ function Task({ task }: { task: ShownTask }): ReactNode {
       {task.unsent === 'stuck' && <StuckBanner />}
       {open && (
         <>
-          <StopSign task={task} />
+          <StopSign task={task} named={task.status === 'assigned'} />
           <StopTiles
             address={stop.address}
             phone={stop.phone}

@@ -19,7 +19,7 @@ import { addressOf, stopLabel } from './wording';
 /** Beside the arrow, a small phone would break it in two. */
 const LONG_WORD = /[^\s-]{14}/;
 
-/** Where a task goes next. Away from the task's own screen, `named` adds which task it is and when. */
+/** Where a task goes next. `named` adds which task it is and when. */
 export function StopSign({ task, named = false }: { task: Task; named?: boolean }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
