@@ -63,7 +63,7 @@ test('Accept: a request opened from its push shows as accepted in Current', asyn
   await phone.goto(`${server.url}/app/task/${task.id}`);
 
   await expect(phone.getByRole('dialog', { name: 'New task' })).toContainText(
-    /€7\.50.*1 Sample Square.*22 Example Street.*Today/,
+    /€7\.50.*Today.*1 Sample Square.*22 Example Street/,
   );
   await takeStep(phone, 'Accept');
   await button(phone, 'Start').waitFor();

@@ -1,3 +1,4 @@
+import { toIso } from '@field-agent/domain';
 import { succeeded } from '../../apps/server/test/support/fleet.ts';
 import { button, logIn, openMenuItem, shown, takeStep } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -54,7 +55,11 @@ test('an agent whose Accept got through with no reply hears so, after the sheet 
   await phone.clock.fastForward(60_000);
   await expect(button(phone, 'Accept')).toBeHidden();
 
-  await phone.unrouteAll();
+  await phone.route('**/sync*', async (route) => {
+    const response = await route.fetch();
+    // The same time has passed for the server.
+    await route.fulfill({ response, json: { ...(await response.json()), serverTime: toIso(Date.now() + 80_000) } });
+  });
   await phone.clock.fastForward(20_000);
 
   await expect.poll(() => phone.evaluate(() => window.spoken)).toContain('The task for Sample Customer is yours');

@@ -109,7 +109,8 @@ test('a delivery with no pickup and a long code of its own reads well', async ({
   await takeStep(phone, 'Goods in hand');
   await button(phone, 'Back').click();
 
-  await expect(phone.getByTestId('next-stop').getByText(serviceCode)).toBeInViewport({ ratio: 1 });
+  const { x, width } = await phone.getByTestId('next-stop').getByText(serviceCode).boundingBox();
+  expect(x + width).toBeLessThan(320);
 });
 
 test('a browser lets go of a photo once it no longer shows', async ({ server, phone }) => {

@@ -11,6 +11,7 @@ import { toast } from '../src/device/toast';
 import { isDue } from '../src/features/duty/position-reports';
 import { StopsMap } from '../src/features/map/StopsMap';
 import { Banner } from '../src/ui/Banner';
+import { Field } from '../src/ui/Field';
 import { imagePicker, takePhoto } from './support/device';
 import { system } from './support/services';
 
@@ -64,6 +65,12 @@ test('a short message is a toast, for as long as the system allows', () => {
     'Profile saved.',
     Platform.select({ ios: 5000, android: ANDROID_LENGTH_LONG }),
   ]);
+});
+
+test("a screen reader hears a field's error", async () => {
+  const announce = AccessibilityInfo.announceForAccessibility.mockClear();
+  await render(<Field label="Name" error="Required" />);
+  expect(announce.mock.calls).toEqual([['Name: Required']]);
 });
 
 test('a screen reader hears of a failure', async () => {

@@ -2,12 +2,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { RADIUS, SPACE, type Tone, useColours } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const GLYPHS = { good: CircleCheck, info: Info, warning: TriangleAlert, danger: OctagonX };
 
@@ -15,8 +16,7 @@ type Props = { tone: Tone; title?: string; text: string; children?: ReactNode };
 
 export function Banner({ tone, title, text, children }: Props): ReactNode {
   const colours = useColours();
-  // The role alone speaks only in a browser.
-  useEffect(() => (tone === 'danger' ? AccessibilityInfo.announceForAccessibility(text) : undefined), [tone, text]);
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colours[`${tone}Ground`] }]}>
       <Row style={styles.message}>

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from './Text';
 import { RADIUS, SPACE, TARGET, useColours } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export type FieldProps = { label: string; hint?: string; error?: string };
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <Text type="strong">{label}</Text>

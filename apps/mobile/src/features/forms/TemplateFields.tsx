@@ -47,7 +47,7 @@ function Answer({ field, region }: { field: TemplateField; region: string }): Re
   if (field.type in KEYPADS) return <AnswerInput {...shared} ref={ref} />;
   // The form focuses its first faulty field. These take no focus, so they are scrolled to.
   return (
-    <View collapsable={false} ref={(view) => void ref(view && { focus: () => reveal(view) })}>
+    <View collapsable={false} ref={(view) => ref(view && { focus: () => reveal(view) })}>
       <AnswerInput {...shared} />
     </View>
   );

@@ -18,6 +18,7 @@ import { goBack, Screen } from '../../ui/Screen';
 import { StepButton } from '../../ui/StepButton';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { EndBanner } from '../notices/EndBanner';
 import { useStep } from '../tasks/useStep';
 import { WithTask } from '../tasks/WithTask';
@@ -47,6 +48,8 @@ function Scan({ task }: { task: Task }): ReactNode {
   const [namedId, setNamedId] = useState(task.assignmentId);
   const unlisted = tasks.filter((each) => parcelsOf(each).length === 0);
   const named = unlisted.find((each) => each.assignmentId === namedId) ?? unlisted[0];
+  const progress = t('{{done}} of {{all}} scanned', { done, all });
+  useAnnouncement(all > 0 ? progress : undefined);
 
   async function take(text: string): Promise<void> {
     const code = toWesternDigits(text).trim();
@@ -80,7 +83,7 @@ function Scan({ task }: { task: Task }): ReactNode {
     <Screen title={t('Scan parcels')} footer={footer}>
       <Row spread>
         <Text role="status" type="title">
-          {t('{{done}} of {{all}} scanned', { done, all })}
+          {progress}
         </Text>
         {latest !== undefined && <Chip glyph={CircleCheck} tone="good" label={latest} />}
       </Row>

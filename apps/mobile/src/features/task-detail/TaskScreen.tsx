@@ -60,7 +60,9 @@ function Task({ task }: { task: ShownTask }): ReactNode {
   const stop = nextStop(task);
   const scrollRef = useRef<Scroller>(null);
   // A new stop, an edit and a cancellation all show at the top.
-  useEffect(() => void scrollRef.current?.scrollTo({ y: 0 }), [stop.kind, task.edits.length, open]);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [stop.kind, task.edits.length, open]);
   return (
     <Screen
       title={task.serviceCode}
