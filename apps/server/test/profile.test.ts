@@ -50,3 +50,21 @@ test("an agent's pushToken is the one that was registered last", async () => {
 
   expect((await agent.get('/me')).body.pushToken).toBe('a-token');
 });
+
+test("the office sees an agent's position only while they are on duty", async () => {
+  const { office, givenAgent, givenTask, services } = await givenServer();
+  const agent = await givenAgent({ position: { lat: 1, lng: 2 } });
+  await services().positions.flush();
+  const path = `/office/agents/${agent.id}`;
+  const seen = async () =>
+    [
+      (await office.get(path)).body,
+      (await office.patch(path, {})).body,
+      (await office.get('/office/roster')).body.agents[0],
+    ].map(({ lastLat }) => lastLat);
+
+  expect(await seen()).toEqual([null, null, null]);
+  expect((await agent.get('/me')).body.lastLat).toBe(1);
+  await givenTask({ agent, status: 'started' });
+  expect(await seen()).toEqual([1, 1, 1]);
+});

@@ -45,7 +45,7 @@ export const Agent = Type.Object({
   shiftEndsAt: Nullable(Time),
   timeZone: Type.String(),
   language: OneOf(LANGUAGES, 'Pushes are written in it.'),
-  lastLat: Nullable(Type.Number()),
+  lastLat: Nullable(Type.Number({ description: 'The office sees the position only while the agent is on duty.' })),
   lastLng: Nullable(Type.Number()),
   lastPositionAt: Nullable(Time),
   pushToken: Nullable(Type.String({ description: 'The latest from `PUT /me/push-token`.' })),

@@ -12,7 +12,7 @@ import { checkOfficeEdit } from './fixed-fields.ts';
 import { changeAgent } from './locks.ts';
 import { readPastedList } from './pasted-list.ts';
 import { editProfile } from './profile.ts';
-import { getAgent, insertAgent } from './queries.ts';
+import { getAgentForOffice, insertAgent } from './queries.ts';
 import { lockAgentUser } from './standing.ts';
 
 const LONGEST_LIST = 1000;
@@ -35,7 +35,7 @@ export async function inviteAgent(needs: InviteNeeds, form: BodyOf<'POST /office
     });
     await insertAgent(tx, { id, timeZone, templateId: signupTemplate.id, templateAnswers: '{}' });
     const invite = await sendInvite(tx, needs, user);
-    return { ...(await getAgent(tx, id)), invite };
+    return { ...(await getAgentForOffice(tx, id)), invite };
   });
 }
 
@@ -68,7 +68,7 @@ export function inviteAgain(needs: InviteNeeds, agentId: string): Promise<Invite
     const invite = await sendInvite(tx, needs, user);
     await endLogins(tx, agentId);
     await changeAgent(tx, agentId, { available: 0 });
-    return { ...(await getAgent(tx, agentId)), invite };
+    return { ...(await getAgentForOffice(tx, agentId)), invite };
   });
 }
 
@@ -90,11 +90,11 @@ export function editAgent(
 ): Promise<Agent> {
   return db.write(async (tx) => {
     const user = await lockAgentUser(tx, agentId);
-    const stored = await getAgent(tx, agentId);
+    const stored = await getAgentForOffice(tx, agentId);
     checkOfficeEdit(edit, stored);
     await editProfile(tx, settings.current, stored, { ...edit, available: undefined });
     if ('email' in edit || 'phone' in edit)
       await moveToAddresses(tx, user, readAddresses({ ...user, ...edit }, settings.current.region));
-    return getAgent(tx, agentId);
+    return getAgentForOffice(tx, agentId);
   });
 }

@@ -1,7 +1,9 @@
 import type { Agent } from '@field-agent/contract';
-import { toIso } from '@field-agent/domain';
+import { isUnderWay, STATUS_ORDER, toIso } from '@field-agent/domain';
+import { expressionBuilder, type ExpressionWrapper, type SqlBool } from 'kysely';
 import type { Reader, Transaction } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
+import type { Tables } from '../db/tables.ts';
 import { notFound } from '../refusal.ts';
 import { announceAgent, MISSES_BEFORE_UNAVAILABLE } from './locks.ts';
 import type { AgentRow } from './tables.ts';
@@ -54,9 +56,28 @@ const selectAgents = ({ query }: Reader) =>
     .orderBy('agents.id');
 const selectById = prepared((db, id: string) => selectAgents(db).where('agents.id', '=', id));
 
+/** Where somebody went off duty may be their home, so the office sees a position only while this holds. */
+export function isOnDuty(db: Reader): ExpressionWrapper<Tables, 'agents', SqlBool> {
+  const holders = db.query
+    .selectFrom('assignments')
+    .select('assignments.agentId')
+    .where('endedAt', 'is', null)
+    .where('status', 'in', STATUS_ORDER.filter(isUnderWay));
+  const eb = expressionBuilder<Tables, 'agents'>();
+  return eb.or([eb('available', '=', 1), eb('agents.id', 'in', holders)]);
+}
+
+/** As the office sees them. */
 export async function listAgents(db: Reader, ids?: string[]): Promise<Agent[]> {
-  const everyone = selectAgents(db);
-  return (await (ids ? everyone.where(db.isAnyOf('agents.id', ids)) : everyone).execute()).map(toAgent);
+  const everyone = selectAgents(db).select(isOnDuty(db).as('onDuty'));
+  const rows = await (ids ? everyone.where(db.isAnyOf('agents.id', ids)) : everyone).execute();
+  return rows.map((row) => toAgent(row.onDuty ? row : { ...row, lat: null, lng: null, at: null }));
+}
+
+export async function getAgentForOffice(db: Reader, id: string): Promise<Agent> {
+  const [agent] = await listAgents(db, [id]);
+  if (!agent) throw notFound('agent');
+  return agent;
 }
 
 function toAgent(row: Awaited<ReturnType<typeof selectById>>[number]): Agent {

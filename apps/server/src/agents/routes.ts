@@ -5,7 +5,7 @@ import { confirmAddressChange, requestAddressChange } from './addresses.ts';
 import { deleteAccount } from './deletion.ts';
 import { editAgent, inviteAgain, inviteAgent, inviteList, makeSignInCode } from './office.ts';
 import { changeOwnProfile } from './profile.ts';
-import { getAgent, listAgents } from './queries.ts';
+import { getAgent, getAgentForOffice, listAgents } from './queries.ts';
 import { searchRoster } from './roster.ts';
 import { approveAgent, deactivateAgent } from './standing.ts';
 
@@ -24,7 +24,7 @@ export function agentRoutes(route: Router, services: Services): void {
   route('GET /office/roster', ({ query }) => searchRoster(services.db, query));
   route('POST /office/agents', ({ body }) => inviteAgent(services, body));
   route('POST /office/invites', ({ body }) => inviteList(services, body.list));
-  route('GET /office/agents/{id}', ({ params }) => getAgent(services.db, params.id));
+  route('GET /office/agents/{id}', ({ params }) => getAgentForOffice(services.db, params.id));
   route('PATCH /office/agents/{id}', ({ params, body }) => editAgent(services, params.id, body));
   route('DELETE /office/agents/{id}', ({ params }) => deleteAccount(services, params.id));
   route('POST /office/agents/{id}/invite', ({ params }) => inviteAgain(services, params.id));

@@ -11,7 +11,7 @@ import type { Change } from '../tasks/door.ts';
 import { actionNow, type Actor, step } from '../tasks/moves.ts';
 import type { AssignmentRow } from '../tasks/tables.ts';
 import { changeAgent } from './locks.ts';
-import { getAgent } from './queries.ts';
+import { getAgentForOffice } from './queries.ts';
 
 export async function lockAgentUser(tx: Transaction, id: string): Promise<UserRow> {
   const user = await lockUser(tx, id);
@@ -25,7 +25,7 @@ export function approveAgent({ db }: Needs<'db'>, agentId: string): Promise<Agen
     await lockAgentUser(tx, agentId);
     await changeUser(tx, agentId, { state: 'approved', wasApproved: 1 });
     await changeAgent(tx, agentId, {});
-    return getAgent(tx, agentId);
+    return getAgentForOffice(tx, agentId);
   });
 }
 
@@ -33,7 +33,7 @@ export function deactivateAgent(needs: Needs<'db' | 'door'>, agentId: string, ac
   return afterReleasingTasks(needs, agentId, actor, async (tx, startedTaskIds) => {
     await shutOut(tx, agentId, 'deactivated');
     for (const id of startedTaskIds) tx.announce({ kind: 'office', topic: 'tasks', id });
-    return getAgent(tx, agentId);
+    return getAgentForOffice(tx, agentId);
   });
 }
 

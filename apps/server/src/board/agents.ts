@@ -1,5 +1,6 @@
 import type { AgentPosition, BoardAgent } from '@field-agent/contract';
-import { isUnderWay, STATUS_ORDER, toIso } from '@field-agent/domain';
+import { toIso } from '@field-agent/domain';
+import { isOnDuty } from '../agents/queries.ts';
 import type { Reader } from '../db/database.ts';
 
 export async function boardAgents(db: Reader): Promise<BoardAgent[]> {
@@ -12,18 +13,12 @@ export async function boardAgents(db: Reader): Promise<BoardAgent[]> {
   return rows.map((row) => ({ ...row, available: row.available === 1 }));
 }
 
-/** Where somebody went off duty may be their home, so the map does not show it. */
 export async function positionsOnDuty(db: Reader): Promise<AgentPosition[]> {
-  const holders = db.query
-    .selectFrom('assignments')
-    .select('assignments.agentId')
-    .where('endedAt', 'is', null)
-    .where('status', 'in', STATUS_ORDER.filter(isUnderWay));
   const rows = await db.query
     .selectFrom('positions')
     .innerJoin('agents', 'agents.id', 'positions.agentId')
     .select(['agentId', 'lat', 'lng', 'at'])
-    .where((eb) => eb.or([eb('available', '=', 1), eb('agentId', 'in', holders)]))
+    .where(isOnDuty(db))
     .orderBy('agentId')
     .execute();
   return rows.map((row) => ({ ...row, at: toIso(row.at) }));

@@ -46,7 +46,7 @@ export function unassignTask(taskId: string, { assignmentId }: Seen, actor: Acto
     if (!held) return undefined;
     if (carriesGoods(held)) return new Refusal('goods_picked_up');
     step(ledger, task, held, actionNow(ledger, 'cancelled', actor), { endReason: 'taken_back' });
-    ledger.changeTask(task, { dispatchReason: `Taken back by ${actor.byName}.` });
+    ledger.changeTask(task, { dispatchReason: `Unassigned by ${actor.byName}.` });
     return undefined;
   });
 }
