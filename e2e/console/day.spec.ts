@@ -204,3 +204,31 @@ test('the board works by keyboard alone, in the dark, and says when the server i
   await desk.setViewportSize({ width: 340, height: 700 });
   await expect(desk.locator('html')).toHaveJSProperty('scrollWidth', 340);
 });
+
+test('a silent agent is flagged with their number, and is not offered their own task again', async ({
+  server,
+  desk,
+}) => {
+  await openConsole(desk, server);
+  const [silent] = [
+    await server.givenAgent({ name: 'Sample Rider 1' }),
+    await server.givenAgent({ name: 'Sample Rider 2' }),
+  ];
+  await server.office.patch(`/office/agents/${silent.id}`, { phone: '+493023125009' });
+  await server.givenTask({ agent: silent, status: 'started' });
+  await expect(rowOf(desk, 'Started')).not.toContainText('Agent silent');
+
+  // The command's clock cannot be moved, so this reply stands for 20 minutes with no word.
+  await desk.route('**/office/board/positions', async (route) => {
+    const json = { positions: [], serverTime: new Date(Date.now() + 20 * 60_000).toISOString() };
+    await route.fulfill({ response: await route.fetch(), json });
+  });
+  await rowOf(desk, 'Agent silent').getByRole('button').click();
+
+  const panel = desk.getByRole('region', { name: 'Selected task' });
+  await expect(panel.getByRole('link', { name: 'Call the agent' })).toHaveAttribute('href', 'tel:+493023125009');
+  await expectAccessible(desk);
+  await press(panel, 'Reassign');
+  await expect(desk.getByRole('option')).toHaveText([/Sample Rider 2/]);
+  await desk.unrouteAll({ behavior: 'wait' });
+});

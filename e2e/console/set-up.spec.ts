@@ -2,7 +2,7 @@ import { succeeded } from '../../apps/server/test/support/fleet.ts';
 import { expectAccessible } from '../support/axe.ts';
 import { openConsole } from '../support/desk.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { press } from './support.ts';
+import { press, rowOf } from './support.ts';
 
 test('the checklist says that phones cannot reach the server, and ends with a request ringing', async ({
   server,
@@ -83,4 +83,29 @@ test('an owner changes each setting, and a dispatcher cannot', async ({ server, 
   await desk.reload();
   await expect(desk.getByText('Only an owner can open this page')).toBeVisible();
   await expect(desk.getByRole('link', { name: 'Staff' })).toBeHidden();
+});
+
+test('with one pickup and one template, a task takes only its address', async ({ server, desk }) => {
+  await desk.setViewportSize({ width: 1280, height: 680 });
+  await openConsole(desk, server, 'settings/templates');
+  await press(desk, 'Add a template');
+  await desk.keyboard.type('Prescription');
+  await desk.getByLabel('Base fee').fill('3.50');
+  await press(desk, 'Save');
+  await expect(desk.getByText('Saved', { exact: true })).toBeVisible();
+  await succeeded(server.office.post('/office/merchants', { name: 'Sample Pharmacy', address: '1 Sample Square' }));
+  await desk.getByRole('link', { name: 'Places' }).click();
+  await expect(desk.getByRole('cell', { name: '1 Sample Square' })).toBeVisible();
+  await desk.getByRole('link', { name: 'Today' }).click();
+
+  await press(desk, 'New task');
+  await expect(desk.getByRole('button', { name: 'Create task' })).toBeInViewport({ ratio: 1 });
+  await expect(desk.getByLabel('Customer address')).toBeFocused();
+  await desk.keyboard.type('22 Example Street');
+  await desk.keyboard.press('Enter');
+
+  await expect(rowOf(desk, '22 Example Street')).toContainText('Nobody found');
+  await expect(desk).toHaveTitle(/^\(1\) Today/);
+  const panel = desk.getByRole('region', { name: 'Selected task' });
+  await expect(panel).toContainText(/No available agent is left to ask.*1 Sample Square.*€3\.50/);
 });

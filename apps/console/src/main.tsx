@@ -14,7 +14,7 @@ import { cssVariables, theme } from './ui/theme.ts';
 createRoot(document.querySelector('#root') as HTMLElement).render(
   <MantineProvider theme={theme} cssVariablesResolver={cssVariables} defaultColorScheme="auto">
     <QueryClientProvider client={queryClient}>
-      <Notifications />
+      <Notifications position="bottom-left" containerWidth={400} />
       <RouterProvider router={router} />
     </QueryClientProvider>
   </MantineProvider>,

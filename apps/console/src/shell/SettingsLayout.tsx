@@ -20,7 +20,7 @@ export function SettingsLayout(): ReactNode {
       <nav ref={nav} aria-label="Settings">
         {groups.map(({ title, pages }) => (
           <Fragment key={title}>
-            <Text visibleFrom="md" size="xs" fw={800} c="dimmed" px="sm" pt="md" pb={4}>
+            <Text visibleFrom="md" size="xs" fw={800} c="dimmed" px="sm" pt="sm" pb={2}>
               {title}
             </Text>
             {pages.map(({ path, label, icon: Icon }) => (

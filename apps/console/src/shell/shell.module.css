@@ -53,6 +53,7 @@
 .skip:not(:focus) {
   position: absolute;
   top: -10rem;
+  background: var(--sign);
 }
 
 .offline {
@@ -75,12 +76,12 @@
   min-height: calc(100dvh - var(--gantry-height) - var(--banner-height, 0px));
 
   > nav {
-    padding: 1rem 0.75rem;
+    padding: 0 0.75rem 0.5rem;
     border-inline-end: 1px solid var(--rule);
     background: var(--ground);
 
     a {
-      padding-block: 0.3rem;
+      padding-block: 0.15rem;
       border-radius: 5px;
       font-weight: 600;
       white-space: nowrap;
@@ -98,6 +99,7 @@
       a {
         flex: none;
         width: auto;
+        padding-block: 0.4rem;
       }
     }
   }

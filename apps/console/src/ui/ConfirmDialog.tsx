@@ -1,5 +1,6 @@
-import { Button, Group, Modal, Stack } from '@mantine/core';
+import { Button, Modal, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { ButtonRow } from './ButtonRow.tsx';
 import { useFocusReturn } from './useFocusReturn.ts';
 
 type Props = {
@@ -29,14 +30,14 @@ export function ConfirmDialog(props: Props): ReactNode {
       >
         <Stack>
           {children}
-          <Group justify="end" gap="xs">
+          <ButtonRow>
             <Button variant="default" onClick={onClose}>
               Go back
             </Button>
             <Button type="submit" color={danger ? 'red' : undefined} loading={pending}>
               {confirmLabel}
             </Button>
-          </Group>
+          </ButtonRow>
         </Stack>
       </form>
     </Modal>

@@ -48,3 +48,9 @@ input.mantine-Input-input {
 .mantine-Alert-root {
   border-inline-start: 4px solid currentColor;
 }
+
+/* Whatever takes the focus is scrolled clear of the bars that stick above and below it. */
+html,
+.mantine-Modal-content {
+  scroll-padding-block: 5rem;
+}

@@ -37,6 +37,10 @@
   line-height: 1.25;
   text-decoration: none;
   white-space: nowrap;
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  vertical-align: middle;
 
   &:any-link:hover {
     border-color: var(--sign);
@@ -83,4 +87,14 @@
     overflow-wrap: anywhere;
     white-space: pre-line;
   }
+}
+
+.buttonRow {
+  position: sticky;
+  bottom: 0;
+  z-index: 3;
+  margin-bottom: -0.75rem;
+  padding-block: 0.75rem;
+  border-top: 1px solid var(--rule);
+  background: var(--mantine-color-body);
 }

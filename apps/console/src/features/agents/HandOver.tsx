@@ -25,24 +25,25 @@ export function HandOver({ title, secret, large, onClose, children }: Props): Re
           </Code>
         )}
         <Group justify="end" gap="xs">
-          {/* A browser offers its clipboard only over HTTPS and on this computer. */}
-          {secret && isSecureContext && (
-            <CopyButton value={secret}>
-              {({ copied, copy }) => (
-                <Button
-                  variant="default"
-                  leftSection={copied ? <Check size={16} /> : <Copy size={16} />}
-                  onClick={copy}
-                >
-                  {copied ? 'Copied' : 'Copy'}
-                </Button>
-              )}
-            </CopyButton>
-          )}
+          {secret && <CopyText text={secret} />}
           <Button onClick={onClose}>Done</Button>
         </Group>
       </Stack>
     </Modal>
+  );
+}
+
+export function CopyText({ text, label = 'Copy' }: { text: string; label?: string }): ReactNode {
+  // A browser offers its clipboard only over HTTPS and on this computer.
+  if (!isSecureContext) return null;
+  return (
+    <CopyButton value={text}>
+      {({ copied, copy }) => (
+        <Button variant="default" leftSection={copied ? <Check size={16} /> : <Copy size={16} />} onClick={copy}>
+          {copied ? 'Copied' : label}
+        </Button>
+      )}
+    </CopyButton>
   );
 }
 

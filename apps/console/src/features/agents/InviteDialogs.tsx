@@ -1,12 +1,12 @@
 import type { ReplyOf } from '@field-agent/contract';
 import { MINUTE } from '@field-agent/domain';
-import { Alert, List, Stack, Text, Textarea, TextInput } from '@mantine/core';
+import { Alert, Group, List, Stack, Text, Textarea, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../api/queries.ts';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 import { counted } from '../../ui/format.ts';
-import { HandOver, InviteOutcome } from './HandOver.tsx';
+import { CopyText, HandOver, InviteOutcome } from './HandOver.tsx';
 
 type Props = { onClose: () => void };
 
@@ -92,9 +92,12 @@ function ListOutcome({ agents, rejected, onClose }: ReplyOf<'POST /office/invite
         {byHand.length > 0 && (
           <Text>
             {counted(byHand.length, 'invite')} to pass on by hand, because no mail or SMS that reaches them is set up.
-            This is shown only now.
+            This is shown only now. Each holds a password, so send each person only their own.
           </Text>
         )}
+        <Group gap="xs">
+          {agents.map(({ id, name, invite }) => invite.text && <CopyText key={id} text={invite.text} label={name} />)}
+        </Group>
       </Stack>
     </HandOver>
   );

@@ -25,7 +25,7 @@ export function FirstRunPage(): ReactNode {
 }
 
 function Checklist({ publicUrl }: { publicUrl: string }): ReactNode {
-  const { support } = useSettings();
+  const { support, taskTemplates } = useSettings();
   const agents = [...useBoardAgents().values()];
   const available = agents.filter((agent) => agent.state === 'approved' && agent.available);
   const tasks = useBoardTasks({}).data?.tasks;
@@ -44,7 +44,24 @@ function Checklist({ publicUrl }: { publicUrl: string }): ReactNode {
           .
         </Text>
       </Step>
-      <Step number={2} title="Set up mail or SMS, now or later" isDone={useCanWriteToPeople()}>
+      <Step
+        number={2}
+        title="Say what a task pays"
+        isDone={taskTemplates.some(({ baseFee, feePerKm }) => baseFee ?? feePerKm)}
+      >
+        <Text>
+          Give a{' '}
+          <Anchor component={Link} to="/settings/templates">
+            task template
+          </Anchor>{' '}
+          a fee, and{' '}
+          <Anchor component={Link} to="/settings/places">
+            save your pickup
+          </Anchor>
+          . A new task then needs only the customer's address.
+        </Text>
+      </Step>
+      <Step number={3} title="Set up mail or SMS, now or later" isDone={useCanWriteToPeople()}>
         <Text>
           Without either, you pass on invites and sign-in codes by hand. See{' '}
           <Anchor component={Link} to="/settings/messages">
@@ -53,10 +70,10 @@ function Checklist({ publicUrl }: { publicUrl: string }): ReactNode {
           .
         </Text>
       </Step>
-      <Step number={3} title="Give the server an HTTPS address" isDone={reach === 'https'}>
+      <Step number={4} title="Give the server an HTTPS address" isDone={reach === 'https'}>
         <ReachAdvice reach={reach} publicUrl={publicUrl} />
       </Step>
-      <Step number={4} title="Sign up as an agent" isDone={agents.length > 0}>
+      <Step number={5} title="Sign up as an agent" isDone={agents.length > 0}>
         <Group>
           <QRCodeSVG value={installLink} size={148} marginSize={4} title={`QR code for ${installLink}`} />
           <Text flex="1 1 14rem">
@@ -68,10 +85,10 @@ function Checklist({ publicUrl }: { publicUrl: string }): ReactNode {
           </Text>
         </Group>
       </Step>
-      <Step number={5} title="Approve them, and turn on availability in the app" isDone={available.length > 0}>
+      <Step number={6} title="Approve them, and turn on availability in the app" isDone={available.length > 0}>
         <Approvals agents={agents} />
       </Step>
-      <Step number={6} title="Send a test request" isDone={wasAnswered}>
+      <Step number={7} title="Send a test request" isDone={wasAnswered}>
         <TestRequest agents={available} />
       </Step>
     </ol>

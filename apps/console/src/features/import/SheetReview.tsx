@@ -102,6 +102,11 @@ export function SheetReview({ file, onClose }: { file: File; onClose: () => void
               />
             </Grid.Col>
             <Grid.Col span={{ base: 12, md: 9 }}>
+              {!typed.fee && reply.tasks.some(({ fee }) => Number(fee) === 0) && (
+                <Alert color="yellow" role="status" mb="md" py="xs">
+                  Tasks with no fee pay their agent nothing. Give a fee for all rows, or a template that has one.
+                </Alert>
+              )}
               <ReadingTabs reply={reply}>
                 <Spelling
                   reply={reply}

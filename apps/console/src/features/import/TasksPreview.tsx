@@ -1,3 +1,4 @@
+import { cashDue, type CashTask } from '@field-agent/domain';
 import { Table, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Empty } from '../../ui/Empty.tsx';
@@ -17,7 +18,12 @@ function twoLines(main: string, quiet: (string | null)[]): ReactNode {
 
 export function TasksPreview({ reply: { tasks, counts } }: { reply: ImportReply }): ReactNode {
   const format = useFormat();
+  function cashOf(task: CashTask): string {
+    const due = cashDue(task);
+    return due ? format.money(due) : 'None';
+  }
   if (tasks.length === 0) return <Empty title="No new tasks">The other tabs say what became of each row.</Empty>;
+  const hasCash = tasks.some(cashDue);
   return (
     <Table
       style={{ overflowWrap: 'anywhere' }}
@@ -25,7 +31,7 @@ export function TasksPreview({ reply: { tasks, counts } }: { reply: ImportReply 
       data={{
         caption:
           counts.tasks > tasks.length ? `The first ${tasks.length} of ${counted(counts.tasks, 'task')}` : undefined,
-        head: ['Row', 'Customer', 'Address', 'Time window', "Agent's fee"],
+        head: ['Row', 'Customer', 'Address', 'Time window', "Agent's fee", ...(hasCash ? ['Cash to collect'] : [])],
         body: tasks.map((task) => [
           task.row,
           twoLines(task.customerName, [task.customerPhone, task.externalId]),
@@ -35,6 +41,7 @@ export function TasksPreview({ reply: { tasks, counts } }: { reply: ImportReply 
           ]),
           format.window(task.scheduledStart, task.scheduledEnd),
           format.money({ amount: task.fee, currency: task.currency }),
+          ...(hasCash ? [cashOf(task)] : []),
         ]),
       }}
     />

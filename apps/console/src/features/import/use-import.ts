@@ -41,7 +41,7 @@ export function useImport(file: File): {
   const run = useMutation<ImportReply, ApiError, ImportOptions>({
     mutationFn: (options) =>
       call('POST /office/imports', {
-        query: { ...options, progressId, limit: 0 },
+        query: { ...options, progressId, limit: 1 },
         body: asForm(file),
         timeout: 6 * HOUR,
       }),

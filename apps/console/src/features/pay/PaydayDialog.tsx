@@ -1,7 +1,8 @@
 import type { UnpaidTrip } from '@field-agent/contract';
-import { Button, Group, Modal, Stack, Table, Text, TextInput } from '@mantine/core';
+import { Button, Modal, Stack, Table, Text, TextInput } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useApi, useWrite } from '../../api/queries.ts';
+import { ButtonRow } from '../../ui/ButtonRow.tsx';
 import { counted, useFormat } from '../../ui/format.ts';
 import { Loaded } from '../../ui/Loaded.tsx';
 import { Section } from '../../ui/Page.tsx';
@@ -65,7 +66,7 @@ export function PaydayDialog({ onClose }: { onClose: () => void }): ReactNode {
                   <Text>Everything up to this day is on a statement already.</Text>
                 )}
               </Section>
-              <Group justify="end">
+              <ButtonRow>
                 <Button
                   disabled={agents.length === 0}
                   loading={close.isPending}
@@ -73,7 +74,7 @@ export function PaydayDialog({ onClose }: { onClose: () => void }): ReactNode {
                 >
                   Close and export {counted(agents.length, 'statement')}
                 </Button>
-              </Group>
+              </ButtonRow>
             </>
           )}
         </Loaded>

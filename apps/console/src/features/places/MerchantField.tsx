@@ -2,11 +2,11 @@ import type { Merchant } from '@field-agent/contract';
 import { Select } from '@mantine/core';
 import { Store } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useApi } from '../../api/queries.ts';
+import { useMerchants } from './useMerchants.ts';
 
 /** Fills a pickup from a saved merchant. Shows nothing while none is saved. */
 export function MerchantField({ onPick }: { onPick: (merchant: Merchant) => void }): ReactNode {
-  const merchants = useApi('GET /office/merchants', {}, ['places']).data?.merchants ?? [];
+  const merchants = useMerchants();
   if (merchants.length === 0) return null;
   return (
     <Select

@@ -4,15 +4,15 @@ import { useMutation } from '@tanstack/react-query';
 import { MapPin } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { type ApiError, call } from '../../api/client.ts';
-import { useApi } from '../../api/queries.ts';
 import { StreetMap } from '../../ui/StreetMap.tsx';
+import { useMerchants } from './useMerchants.ts';
 
 type Props = { address: string; point: Point | null; onPick: (point: Point) => void };
 
 /** Finds a point by a pasted link, by look-up or by a click on the map. */
 export function PinPicker({ address, point, onPick }: Props): ReactNode {
   const [typed, setTyped] = useState('');
-  const merchants = useApi('GET /office/merchants', {}, ['places']).data?.merchants ?? [];
+  const merchants = useMerchants();
   const home = merchants.flatMap(({ lat, lng }) => (lat === null || lng === null ? [] : { lat, lng }));
   const find = useMutation({
     mutationFn: (text: string) => call('GET /office/places', { query: { text } }),

@@ -3,8 +3,8 @@ import { SECOND } from '@field-agent/domain';
 import { Button, Group, MultiSelect, TextInput } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { CalendarCheck, Route } from 'lucide-react';
-import { type ReactNode, useState } from 'react';
-import { Link } from 'react-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { Link, useSearchParams } from 'react-router';
 import { useBoardAgents, useBoardTasks } from '../../api/board.ts';
 import { useWrite } from '../../api/queries.ts';
 import { Empty } from '../../ui/Empty.tsx';
@@ -18,7 +18,8 @@ const MOST_AGENTS: typeof PLAN_LIMITS.agents = 200;
 
 export function PlanPage(): ReactNode {
   const format = useFormat();
-  const [day, setDay] = useState(format.today);
+  const [search] = useSearchParams();
+  const [day, setDay] = useState(search.get('day') ?? format.today());
   const [agentIds, setAgentIds] = useState<string[]>([]);
   const agents = useBoardAgents();
   const board = useBoardTasks({ day: day || format.today() });
@@ -33,7 +34,12 @@ export function PlanPage(): ReactNode {
   const approved = [...agents.values()].filter(({ state }) => state === 'approved');
   const choices = approved.map(({ id, name }) => ({ value: id, label: name }));
   const unassigned = board.data?.tasks.filter(({ kind, status }) => kind === 'scheduled' && status === 'unassigned');
-  const rounds = preview.data?.rounds;
+  const planned = preview.data?.rounds;
+  // Those who are not needed come last.
+  const rounds = useMemo(
+    () => planned?.toSorted((a, b) => Number(!a.stops.length) - Number(!b.stops.length)),
+    [planned],
+  );
 
   function choose(change: { day?: string; agentIds?: string[] }): void {
     setDay(change.day ?? day);

@@ -1,7 +1,8 @@
 import { ActionIcon, Box, Button, Group, Stack, Text } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { ArrowDown, ArrowUp, Plus, Trash2 } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import { flushSync } from 'react-dom';
 
 type Props<Values> = {
   form: UseFormReturnType<Values>;
@@ -18,8 +19,13 @@ type Props<Values> = {
 export function ListEditor<Values>({ form, path, noun, most, whenEmpty, newItem, children }: Props<Values>): ReactNode {
   const { length } = form.getInputProps(path).value as unknown[];
   const button = { variant: 'subtle', color: 'gray', size: 'input-sm' };
+  const list = useRef<HTMLDivElement>(null);
+  function add(): void {
+    flushSync(() => form.insertListItem(path, newItem() as never));
+    list.current?.querySelector<HTMLElement>(':scope > [role=group]:last-of-type input')?.focus();
+  }
   return (
-    <Stack gap="sm" align="start">
+    <Stack ref={list} gap="sm" align="start">
       {length === 0 && <Text c="dimmed">{whenEmpty}</Text>}
       {Array.from({ length }, (_, index) => {
         const name = `${noun} ${index + 1}`;
@@ -62,12 +68,7 @@ export function ListEditor<Values>({ form, path, noun, most, whenEmpty, newItem,
           </Group>
         );
       })}
-      <Button
-        variant="default"
-        leftSection={<Plus size={16} />}
-        disabled={length >= most}
-        onClick={() => form.insertListItem(path, newItem() as never)}
-      >
+      <Button variant="default" leftSection={<Plus size={16} />} disabled={length >= most} onClick={add}>
         Add a {noun}
       </Button>
     </Stack>

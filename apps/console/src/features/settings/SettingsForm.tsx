@@ -1,10 +1,11 @@
-import { Alert, Button, Group, Stack, Text } from '@mantine/core';
+import { Alert, Button, Stack, Text } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { useWindowEvent } from '@mantine/hooks';
 import { notifications } from '@mantine/notifications';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useBlocker } from 'react-router';
 import { queryClient } from '../../api/queries.ts';
+import { ButtonRow } from '../../ui/ButtonRow.tsx';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 
 type Props<Values> = {
@@ -53,16 +54,16 @@ export function SettingsForm<Values>({ form, stored, save, maw = '36rem', childr
             Saving replaces their changes. Discard yours to see them.
           </Alert>
         )}
-        <Group gap="xs">
-          <Button type="submit" loading={form.submitting}>
-            Save
-          </Button>
+        <ButtonRow>
           {isDirty && (
             <Button variant="default" onClick={() => load(stored)}>
               Discard changes
             </Button>
           )}
-        </Group>
+          <Button type="submit" loading={form.submitting}>
+            Save
+          </Button>
+        </ButtonRow>
       </Stack>
       {leaving.state === 'blocked' && (
         <ConfirmDialog

@@ -27,13 +27,13 @@ export function AuditPage(): ReactNode {
     <Text key="at" inherit style={{ whiteSpace: 'nowrap' }}>
       {format.when(entry.at)}
     </Text>,
-    <Anchor key="who" component={Link} to={`?actorId=${entry.actorId}`} inherit>
+    <Anchor key="who" component={Link} to={`?actorId=${entry.actorId}`} inherit display="block" miw="7rem">
       {entry.actorName}
     </Anchor>,
     <div key="what">
       <b>{entry.summary}</b>
       {!entry.finished && ' (not finished: it may be done only in part, or not at all)'}
-      <Text size="xs" c="dimmed" maw="32rem">
+      <Text size="xs" c="dimmed" maw="32rem" lineClamp={2} title={entry.fields.map(inWords).join(', ')}>
         {entry.fields.map(inWords).join(', ')}
       </Text>
     </div>,

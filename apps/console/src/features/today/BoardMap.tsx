@@ -67,7 +67,7 @@ export const BoardMap = memo(function BoardMap({
       movingPins={movingPins}
       lines={lines}
       frame={stops.length > 0 ? [...stops, ...riders.filter(({ id }) => id === holderId)] : undefined}
-      frameKey={`${selected?.id} ${onlyAgentId}`}
+      frameKey={`${selected?.id} ${onlyAgentId} ${pins.length > 0}`}
       onPinClick={(id) => {
         if (agents.has(id)) setFilters({ agent: id, task: undefined });
         else if (!stops.some((stop) => stop.id === id)) setFilters({ task: id });
@@ -77,7 +77,7 @@ export const BoardMap = memo(function BoardMap({
 });
 
 const LEGEND = {
-  'Needs a person': MAP_COLORS.yellow,
+  'Needs a person': `linear-gradient(90deg, ${MAP_COLORS.yellow} 50%, ${MAP_COLORS.red} 50%)`,
   'With an agent': MAP_COLORS.blue,
   Done: MAP_COLORS.green,
   Other: MAP_COLORS.gray,

@@ -11,10 +11,12 @@ import { Stops } from '../task/Stops.tsx';
 import { TaskFacts } from '../task/TaskFacts.tsx';
 import { taskQuery, useTask } from '../task/useTask.ts';
 import { BoardMap, MapLegend } from './BoardMap.tsx';
+import type { Concern } from './concerns.ts';
 import { OnDuty } from './OnDuty.tsx';
 import type { Board } from './useBoard.ts';
 import type { Filters, SetFilters } from './useFilters.ts';
 import { useShortcuts } from './useShortcuts.ts';
+import { WhatToDo } from './WhatToDo.tsx';
 import classes from './today.module.css';
 
 type Props = { board: Board; filters: Filters; setFilters: SetFilters };
@@ -41,25 +43,34 @@ export function Side({ board, filters: { task: id, agent, team, day, q }, setFil
         <div data-covered={id ? true : undefined}>
           <OnDuty selectedId={agent} teamId={team} setFilters={setFilters} />
         </div>
-        {id && <SelectedTask key={id} id={id} setFilters={setFilters} />}
+        {id && (
+          <SelectedTask
+            key={id}
+            id={id}
+            concern={board.shown.find(({ key }) => key === id)?.concern}
+            setFilters={setFilters}
+          />
+        )}
       </div>
     </div>
   );
 }
 
-const SelectedTask = memo(function SelectedTask({ id, setFilters }: { id: string; setFilters: SetFilters }): ReactNode {
+type SelectedProps = { id: string; concern: Concern | undefined; setFilters: SetFilters };
+
+const SelectedTask = memo(function SelectedTask({ id, concern, setFilters }: SelectedProps): ReactNode {
   const close = (): void => setFilters({ task: undefined });
   useShortcuts({ Escape: close });
   return (
     <section className={classes.panel} aria-label="Selected task">
-      <Loaded query={useTask(id)}>{(task) => <Summary task={task} onClose={close} />}</Loaded>
+      <Loaded query={useTask(id)}>{(task) => <Summary task={task} concern={concern} onClose={close} />}</Loaded>
     </section>
   );
 });
 
-function Summary({ task, onClose }: { task: OfficeTask; onClose: () => void }): ReactNode {
+function Summary({ task, concern, onClose }: { task: OfficeTask; concern?: Concern; onClose: () => void }): ReactNode {
   return (
-    <Stack gap="sm">
+    <Stack gap="xs">
       <Group gap="xs">
         <Title order={2} size="h4" pt={3}>
           {task.serviceCode}
@@ -70,11 +81,12 @@ function Summary({ task, onClose }: { task: OfficeTask; onClose: () => void }): 
         </Anchor>
         <CloseButton aria-label="Deselect" onClick={onClose} />
       </Group>
+      {concern && <WhatToDo task={task} concern={concern} />}
       <Group gap={6}>
         <TaskActions size="xs" tasks={[task]} />
       </Group>
       <Stops task={task} />
-      <Facts facts={{ 'Why it failed': task.proof?.failureReason }} />
+      <Facts facts={{ 'Why it failed': !concern && task.proof?.failureReason }} />
       <TaskFacts task={task} />
     </Stack>
   );

@@ -38,7 +38,13 @@ export function TodayPage(): ReactNode {
   return (
     <div className={classes.today}>
       <div className={classes.board} aria-busy={query.isPlaceholderData}>
-        <Toolbar {...scope} today={useFormat().today()} agents={board.agents} setFilters={setFilters} />
+        <Toolbar
+          {...scope}
+          today={useFormat().today()}
+          needsPerson={board.counts.attention}
+          agents={board.agents}
+          setFilters={setFilters}
+        />
         <Loaded query={query}>
           {({ more }) => (
             <>

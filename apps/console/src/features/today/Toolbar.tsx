@@ -7,6 +7,7 @@ import { memo, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useSettings } from '../../api/office.ts';
 import { useFormat } from '../../ui/format.ts';
 import { usePageTitle } from '../../ui/Page.tsx';
+import { useMerchants } from '../places/useMerchants.ts';
 import { NewTaskDialog } from '../task/form/NewTaskDialog.tsx';
 import { TeamSelect } from '../teams/TeamSelect.tsx';
 import type { Filters, SetFilters } from './useFilters.ts';
@@ -14,6 +15,7 @@ import { useShortcuts } from './useShortcuts.ts';
 
 type Props = Omit<Filters, 'show' | 'task'> & {
   today: string;
+  needsPerson: number;
   agents: Map<string, BoardAgent>;
   setFilters: SetFilters;
 };
@@ -25,14 +27,16 @@ export const Toolbar = memo(function Toolbar({
   agent,
   template,
   team,
+  needsPerson,
   agents,
   setFilters,
 }: Props): ReactNode {
   const format = useFormat();
   const { taskTemplates } = useSettings();
+  const merchants = useMerchants();
   const [isCreating, creation] = useDisclosure();
   const title = q ? 'Search' : day ? format.day(day) : 'Today';
-  usePageTitle(title);
+  usePageTitle(needsPerson > 0 ? `(${needsPerson.toLocaleString()}) ${title}` : title);
   useShortcuts({ n: creation.open });
   const agentChoices = useMemo(
     () =>
@@ -93,7 +97,13 @@ export const Toolbar = memo(function Toolbar({
           />
         )}
       </Group>
-      {isCreating && <NewTaskDialog onCreated={({ id }) => setFilters({ task: id })} onClose={creation.close} />}
+      {isCreating && (
+        <NewTaskDialog
+          merchants={merchants}
+          onCreated={({ id }) => setFilters({ task: id })}
+          onClose={creation.close}
+        />
+      )}
     </Stack>
   );
 });

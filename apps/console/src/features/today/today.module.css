@@ -226,6 +226,10 @@
     box-shadow: inset 4px 0 var(--mantine-color-sign-text);
   }
 
+  > * {
+    min-width: 0;
+  }
+
   a,
   input {
     position: relative;

@@ -21,7 +21,7 @@ export function AssignDialog(props: ActionProps): ReactNode {
 
   return (
     <ConfirmDialog
-      title={`Assign ${nameOf(tasks)}`}
+      title={`${tasks.every((task) => task.agentId) ? 'Reassign' : 'Assign'} ${nameOf(tasks)}`}
       confirmLabel="Assign"
       pending={bulk.isPending}
       onConfirm={() => agentId && bulk.mutate({ assign: { agentId, handover } })}
@@ -34,6 +34,7 @@ export function AssignDialog(props: ActionProps): ReactNode {
         onDemand={tasks.some(({ kind }) => kind === 'on_demand')}
         teamId={tasks.find(({ teamId }) => teamId)?.teamId}
         near={toPoint(place.lat, place.lng) ?? (first && nextStop({ ...first, status: 'assigned' }).point)}
+        exceptId={tasks.every((task) => task.agentId === tasks[0]?.agentId) ? tasks[0]?.agentId : null}
         value={agentId}
         onChange={setAgentId}
       />

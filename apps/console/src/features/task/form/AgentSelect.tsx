@@ -5,10 +5,12 @@ import { useBoardAgents, useOpenTaskCounts, usePositions } from '../../../api/bo
 import { counted } from '../../../ui/format.ts';
 import { useIsInTeam } from '../../teams/useTeams.ts';
 
-type Props = SelectProps & { onDemand: boolean; near?: Point | null; teamId?: string | null };
+const byName = new Intl.Collator(undefined, { numeric: true }).compare;
+
+type Props = SelectProps & { onDemand: boolean; near?: Point | null; teamId?: string | null; exceptId?: string | null };
 
 /** The approved agents: the available ones first, and of those the nearest. */
-export function AgentSelect({ onDemand, near, teamId, ...props }: Props): ReactNode {
+export function AgentSelect({ onDemand, near, teamId, exceptId, ...props }: Props): ReactNode {
   const isInTeam = useIsInTeam(teamId);
   const agents = useBoardAgents();
   const openTasks = useOpenTaskCounts();
@@ -20,16 +22,14 @@ export function AgentSelect({ onDemand, near, teamId, ...props }: Props): ReactN
   const choices = useMemo(
     () =>
       [...agents.values()]
-        .filter(({ id, state }) => state === 'approved' && isInTeam(id))
+        .filter(({ id, state }) => state === 'approved' && id !== exceptId && isInTeam(id))
         .map(({ id, name, available }) => {
           const position = positions.get(id);
           const metres = near && position ? distanceMetres(position, near) : Infinity;
           return { value: id, label: name, disabled: onDemand && !available, available, metres };
         })
-        .sort(
-          (a, b) => Number(b.available) - Number(a.available) || a.metres - b.metres || a.label.localeCompare(b.label),
-        ),
-    [agents, positions, near, onDemand, isInTeam],
+        .sort((a, b) => Number(b.available) - Number(a.available) || a.metres - b.metres || byName(a.label, b.label)),
+    [agents, positions, near, onDemand, isInTeam, exceptId],
   );
 
   function describe(id: string): string {

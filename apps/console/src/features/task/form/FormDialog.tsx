@@ -1,6 +1,7 @@
-import { Button, Group, Modal, Stack } from '@mantine/core';
+import { Button, Modal, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
+import { ButtonRow } from '../../../ui/ButtonRow.tsx';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog.tsx';
 import { useFocusReturn } from '../../../ui/useFocusReturn.ts';
 import type { TaskForm } from './TaskFields.tsx';
@@ -27,14 +28,14 @@ export function FormDialog({ title, submitLabel, form, pending, onSubmit, onClos
         <form autoComplete="off" onSubmit={form.onSubmit(onSubmit)}>
           <Stack gap="lg">
             {children}
-            <Group justify="end" gap="xs">
+            <ButtonRow>
               <Button variant="default" onClick={leave}>
                 Go back
               </Button>
               <Button type="submit" loading={pending}>
                 {submitLabel}
               </Button>
-            </Group>
+            </ButtonRow>
           </Stack>
         </form>
       </Modal>

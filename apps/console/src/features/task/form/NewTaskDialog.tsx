@@ -1,4 +1,4 @@
-import type { OfficeTask } from '@field-agent/contract';
+import type { Merchant, OfficeTask } from '@field-agent/contract';
 import { randomId } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
 import { useSettings } from '../../../api/office.ts';
@@ -6,14 +6,21 @@ import { useWrite } from '../../../api/queries.ts';
 import { changedValues } from '../../../ui/changed-values.ts';
 import { FormDialog } from './FormDialog.tsx';
 import { StopFields, useTaskForm, WorkFields } from './TaskFields.tsx';
-import { EMPTY_TASK, retryValuesOf, type TaskValues, toNewTask } from './values.ts';
+import { retryValuesOf, type TaskValues, toNewTask, usualValues } from './values.ts';
 
-type Props = { retryOf?: OfficeTask; onCreated: (task: OfficeTask) => void; onClose: () => void };
+type Props = {
+  retryOf?: OfficeTask;
+  merchants?: Merchant[];
+  onCreated: (task: OfficeTask) => void;
+  onClose: () => void;
+};
 
-export function NewTaskDialog({ retryOf, onCreated, onClose }: Props): ReactNode {
+export function NewTaskDialog({ retryOf, merchants = [], onCreated, onClose }: Props): ReactNode {
   const { timeZone, taskTemplates } = useSettings();
   const templateId = taskTemplates.find(({ id }) => id === retryOf?.templateId)?.id ?? null;
-  const form = useTaskForm(retryOf ? { ...retryValuesOf(retryOf, timeZone), templateId } : EMPTY_TASK);
+  const form = useTaskForm(
+    retryOf ? { ...retryValuesOf(retryOf, timeZone), templateId } : usualValues(taskTemplates, merchants),
+  );
   // So that pressing the button again after a lost reply makes no second task.
   const [actionId] = useState(() => randomId(`${Date.now()}-`));
   function onSuccess(task: OfficeTask): void {

@@ -9,7 +9,7 @@ import { MerchantField } from '../../places/MerchantField.tsx';
 import { PlaceField } from '../../places/PlaceField.tsx';
 import { TeamSelect } from '../../teams/TeamSelect.tsx';
 import { AgentSelect } from './AgentSelect.tsx';
-import { LABELS, type TaskValues } from './values.ts';
+import { LABELS, pickupValuesOf, type TaskValues } from './values.ts';
 
 export type TaskForm = UseFormReturnType<TaskValues>;
 
@@ -52,20 +52,23 @@ export function TimeField({ form, field, required }: TimeFieldProps): ReactNode 
 
 export function StopFields({ form }: { form: TaskForm }): ReactNode {
   const { pickupAddress, customerAddress } = form.getValues();
+  const hadPickup = form.getInitialValues().pickupAddress.address !== '';
   return (
     <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="xl">
       <Section title="Pickup, if any">
-        <MerchantField
-          onPick={({ name, phone, address, lat, lng }) =>
-            form.setValues({ merchantName: name, merchantPhone: phone, pickupAddress: { address, lat, lng } })
-          }
+        <MerchantField onPick={(merchant) => form.setValues(pickupValuesOf(merchant))} />
+        <PlaceField
+          data-autofocus={hadPickup ? undefined : true}
+          {...fieldOf(form, 'pickupAddress')}
+          value={pickupAddress}
         />
-        <PlaceField data-autofocus {...fieldOf(form, 'pickupAddress')} value={pickupAddress} />
-        <TextInput {...fieldOf(form, 'merchantName')} />
-        <TextInput type="tel" {...fieldOf(form, 'merchantPhone')} />
+        <SimpleGrid cols={2} spacing="sm">
+          <TextInput {...fieldOf(form, 'merchantName')} />
+          <TextInput type="tel" {...fieldOf(form, 'merchantPhone')} />
+        </SimpleGrid>
       </Section>
       <Section title="Drop">
-        <PlaceField withAsterisk {...fieldOf(form, 'customerAddress')} value={customerAddress} />
+        <PlaceField data-autofocus withAsterisk {...fieldOf(form, 'customerAddress')} value={customerAddress} />
         <TextInput {...fieldOf(form, 'customerName')} />
         <SimpleGrid cols={2} spacing="sm">
           <TextInput type="tel" {...fieldOf(form, 'customerPhone')} />

@@ -1,4 +1,4 @@
-import type { NewTask, OfficeTask, TaskEdit } from '@field-agent/contract';
+import type { Merchant, NewTask, OfficeTask, TaskEdit, TaskTemplate } from '@field-agent/contract';
 import { whereGoodsAre } from '@field-agent/domain';
 import { fromWallClock, wallClock } from '../../../ui/wall-clock.ts';
 import type { Place } from '../../places/PlaceField.tsx';
@@ -49,6 +49,17 @@ export const LABELS: Record<keyof TaskValues, string> = {
   teamId: 'Team',
   dispatchNotes: 'Notes for the agent',
 };
+
+export function pickupValuesOf({ name, phone, address, lat, lng }: Merchant): Partial<TaskValues> {
+  return { merchantName: name, merchantPhone: phone, pickupAddress: { address, lat, lng } };
+}
+
+/** A business with one template, or one place to pick up, is not asked to choose it for every task. */
+export function usualValues(templates: TaskTemplate[], merchants: Merchant[]): TaskValues {
+  const template = templates.length === 1 ? templates[0] : undefined;
+  const merchant = merchants.length === 1 && !template?.serviceVisit ? merchants[0] : undefined;
+  return { ...EMPTY_TASK, templateId: template?.id ?? null, ...(merchant && pickupValuesOf(merchant)) };
+}
 
 export function valuesOf(task: OfficeTask, timeZone: string): TaskValues {
   const { kind, templateId, merchantName, merchantPhone, customerName, customerPhone, customerEmail } = task;
