@@ -55,6 +55,8 @@ const SupportInfo = Type.Object({
 });
 export type SupportInfo = Static<typeof SupportInfo>;
 
+const Speed = Type.Number({ minimum: 1, maximum: 120 });
+
 /** What the app knows of the business, also before anybody logs in. */
 export const Business = Type.Object({
   name: Text(TEXT_LIMITS.line),
@@ -65,20 +67,18 @@ export const Business = Type.Object({
   signupTemplate: SignupTemplate,
   failureReasons: Type.Array(Name, { maxItems: 30 }),
   chatEnabled: Type.Boolean({ description: 'Whether agents and dispatch can write to each other.' }),
+  vehicleSpeeds: Type.Object(
+    { bike: Speed, scooter: Speed, car: Speed, van: Speed },
+    { additionalProperties: false, description: 'Kilometres an hour through town, along the straight line.' },
+  ),
   mapStyleUrl: Type.String(),
 });
 export type Business = Static<typeof Business>;
-
-const Speed = Type.Number({ minimum: 1, maximum: 120 });
 
 const Settings = Type.Object({
   ...Type.Omit(Business, ['mapStyleUrl']).properties,
   offerSeconds: Type.Integer({ minimum: 1, maximum: 3600, description: 'How long an on-demand request waits.' }),
   dispatchMode: OneOf(['automatic', 'manual'], 'Whether on-demand tasks are offered without a dispatcher.'),
-  vehicleSpeeds: Type.Object(
-    { bike: Speed, scooter: Speed, car: Speed, van: Speed },
-    { additionalProperties: false, description: 'Kilometres an hour through town, along the straight line.' },
-  ),
   sendTrackingLinks: Type.Boolean({ description: 'Whether customers get their tracking link by SMS or mail.' }),
   retentionDays: Nullable(
     Type.Integer({ minimum: 3, maximum: 3650, description: "Days after a task's end until its customer is erased." }),

@@ -9,7 +9,8 @@ import { stopsLeft, toProblem } from '../src/routing/stops.ts';
 
 const now = timeOf(0);
 const SPEED = (USUAL_SPEEDS.van * 1000) / 60;
-const order = (tasks, position = TOWN_CENTRE) => orderStops({ position, now, vehicle: 'van', tasks });
+const order = (tasks, position = TOWN_CENTRE) =>
+  orderStops({ position, now, vehicle: 'van', speeds: USUAL_SPEEDS, tasks });
 const named = (stops) => stops.map(({ kind, task }) => `${kind} ${task.id}`);
 const plan = (tasks, agents) => planDay({ startsAt: now, speeds: USUAL_SPEEDS, agents, tasks });
 

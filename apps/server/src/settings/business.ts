@@ -12,6 +12,7 @@ export function describeBusiness({ settings, config }: Needs<'settings' | 'confi
     signupTemplate,
     failureReasons,
     chatEnabled,
+    vehicleSpeeds: settings.current.vehicleSpeeds,
     mapStyleUrl: config.mapStyleUrl,
   };
 }

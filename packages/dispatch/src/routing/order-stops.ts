@@ -1,4 +1,4 @@
-import { hasReached, isOpen, pickupOf, type Point, USUAL_SPEEDS, type VehicleType } from '@field-agent/domain';
+import { hasReached, isOpen, pickupOf, type Point, type VehicleSpeeds, type VehicleType } from '@field-agent/domain';
 import { metresPerMinute } from '../travel.ts';
 import { exactRoute } from './exact.ts';
 import { searchRoutes } from './search.ts';
@@ -8,12 +8,18 @@ const EXACT_UP_TO = 12;
 const EFFORT = { beforeExact: 2000, perStopCubed: 28, most: 200_000 };
 const TOLERANCES = { firstTolerance: 3, lastTolerance: 0.6 };
 
-type AgentDay<Task> = { position: Point | null; now: number; vehicle: VehicleType; tasks: readonly Task[] };
+type AgentDay<Task> = {
+  position: Point | null;
+  now: number;
+  vehicle: VehicleType;
+  speeds: VehicleSpeeds;
+  tasks: readonly Task[];
+};
 
 /** The stops that an agent has left, in the best order. One that they are still at comes first. */
 export function orderStops<Task extends RoutedTask>(day: AgentDay<Task>): OrderedStop<Task>[] {
-  const { position, now, vehicle, tasks } = day;
-  const start = { position, metresPerMinute: metresPerMinute(vehicle, USUAL_SPEEDS), shiftEndsAt: null };
+  const { position, now, vehicle, speeds, tasks } = day;
+  const start = { position, metresPerMinute: metresPerMinute(vehicle, speeds), shiftEndsAt: null };
   const atTheDoor = tasks.filter(isAtTheDoor).flatMap(stopsLeft);
   const ahead = tasks.filter((task) => isOpen(task.status) && !isAtTheDoor(task)).map(stopsLeft);
   const { problem, located } = toProblem(ahead, [start], now);

@@ -1,5 +1,5 @@
 import { type OrderedStop, orderStops } from '@field-agent/dispatch';
-import { canFail, isRequest, isUnderWay } from '@field-agent/domain';
+import { canFail, isRequest, isUnderWay, USUAL_SPEEDS } from '@field-agent/domain';
 import type { ShownTask } from '@field-agent/sync';
 import { useDeferredValue, useMemo } from 'react';
 import { useHere, usePhone, useToday, useView } from '../../phone/context';
@@ -23,18 +23,19 @@ export function useRound(): Round {
   const today = useToday();
   const current = useDeferredValue(useView(() => view.currentTasks()));
   const vehicle = useView(() => view.agent()?.vehicleType ?? 'bike');
+  const speeds = useView(() => view.business()?.vehicleSpeeds ?? USUAL_SPEEDS);
   return useMemo(() => {
     const byTime = current.filter((task) => !isRequest(task)).sort(earliestFirst);
     const accepted = byTime.filter((task) => canFail(task.status));
     const dueBy = (day: string): ShownTask[] =>
       accepted.filter((task) => isUnderWay(task.status) || dayOf(task.scheduledStart) <= day);
     const tasks = accepted[0] && dueBy(today).length === 0 ? dueBy(dayOf(accepted[0].scheduledStart)) : dueBy(today);
-    const stops = orderStops({ position, now: view.serverNow(), vehicle, tasks });
+    const stops = orderStops({ position, now: view.serverNow(), vehicle, speeds, tasks });
     return {
       stops,
       next: stops[0]?.task,
       offered: byTime.filter((task) => task.status === 'assigned'),
       listed: [...new Set([...stops.map((stop) => stop.task), ...byTime])],
     };
-  }, [current, position, today, vehicle, view]);
+  }, [current, position, today, vehicle, speeds, view]);
 }
