@@ -53,7 +53,7 @@ export class Device {
     for (const { tabs } of [this.queue, this.cache]) tabs.clear();
   }
 
-  async openApp(): Promise<App> {
+  async openApp(firstScreenDrawn?: Promise<void>): Promise<App> {
     const life = this.#life.signal;
     const whileAlive = <Value>(promise: Promise<Value>): Promise<Value> =>
       promise.then(
@@ -82,6 +82,7 @@ export class Device {
         if (life.aborted) opened.close();
         return opened;
       },
+      firstScreenDrawn,
       queueDisk: this.#disk('queue', touch),
       cacheDisk: this.#disk('cache', touch),
       secrets: {

@@ -22,28 +22,36 @@ export class DurableStore<Tables extends Record<string, object>> {
   // Unchanged rows and tables keep their identity, which is how screens know not to draw again.
   readonly #decoded = new Map<string, Map<string, object>>();
   readonly #lists = new Map<string, readonly object[]>();
+  readonly #listeners = new Set<() => void>();
+  #isLoading = false;
 
   constructor(disk: Disk) {
     this.#disk = disk;
     this.#store.addRowListener(null, null, (_, table, id) => {
       this.#decodedOf(table).delete(id);
-      this.#lists.delete(table);
+      if (!this.#isLoading) this.#lists.delete(table);
     });
+    this.#store.addTablesListener(() => this.#isLoading || this.#announce());
     disk.onOtherWrite?.((write) => void this.#inTurn(() => this.#showOtherTabs(write)));
   }
 
+  /** The table's list changes, and listeners hear, only at the end: else each part would draw the screens again. */
   async load(table: keyof Tables & string): Promise<void> {
     for (let afterId: string | undefined = ''; afterId !== undefined;) {
       afterId = await this.#inTurn(async (from: string) => {
         const rows = await this.#disk.read(table, from, ROWS_PER_READ);
         // Decoded first, so that a damaged row fails the load and not a screen.
         const decoded = rows.map(({ id, json }) => [id, JSON.parse(json ?? '') as object] as const);
+        this.#isLoading = true;
         this.#show({ clearFirst: false, rows });
+        this.#isLoading = false;
         const known = this.#decodedOf(table);
         for (const [id, row] of decoded) if (!known.has(id)) known.set(id, row);
         return rows.at(ROWS_PER_READ - 1)?.id;
       }, afterId).catch(failWith('Could not read the storage'));
     }
+    this.#lists.delete(table);
+    this.#announce();
   }
 
   get<Table extends keyof Tables & string>(table: Table, id: string): Tables[Table] | undefined {
@@ -81,8 +89,12 @@ export class DurableStore<Tables extends Record<string, object>> {
   }
 
   subscribe(listener: () => void): () => void {
-    const id = this.#store.addTablesListener(listener);
-    return () => void this.#store.delListener(id);
+    this.#listeners.add(listener);
+    return () => void this.#listeners.delete(listener);
+  }
+
+  #announce(): void {
+    this.#listeners.forEach((listener) => listener());
   }
 
   #decodedOf(table: string): Map<string, object> {

@@ -56,6 +56,7 @@ export async function openPhone(platform: Platform, onError: (error: unknown) =>
   const sender = createSender(stores, () => session, onError);
   let cancelTidying = (): void => {};
   let cancelForgetting = (): void => {};
+  let isClosed = false;
   let filesAtStart: string[] | undefined;
 
   function notify(): void {
@@ -136,7 +137,7 @@ export async function openPhone(platform: Platform, onError: (error: unknown) =>
   await eraseIfSignedOut(stores).catch(onError);
   const subscriptions = [queue.subscribe(followQueue), cache.subscribe(notify)];
   followQueue();
-  tidyAfter(0);
+  void Promise.resolve(platform.firstScreenDrawn).then(() => isClosed || tidyAfter(0));
 
   return {
     view,
@@ -177,6 +178,7 @@ export async function openPhone(platform: Platform, onError: (error: unknown) =>
       sender.retryNow();
     },
     close() {
+      isClosed = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());
       cancelTidying();
       cancelForgetting();

@@ -50,4 +50,6 @@ export type Platform = {
   cacheDisk: Disk;
   secrets: Secrets;
   files: Files;
+  /** History is read only after this, so that the first screen never waits for it. */
+  firstScreenDrawn?: Promise<void>;
 };

@@ -7,6 +7,7 @@ import { files } from '../device/files';
 import { newId } from '../device/ids';
 import { secrets } from '../device/secrets';
 import { reportError } from './errors';
+import { firstScreenDrawn } from './first-screen';
 
 let shared: Promise<Phone> | undefined;
 let holders = 0;
@@ -50,6 +51,7 @@ async function connectToDevice(): Promise<Phone> {
       cacheDisk,
       secrets,
       files,
+      firstScreenDrawn,
     },
     reportError,
   );

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { InSight } from '../../phone/context';
+import { noteScreenDrawn } from '../../phone/first-screen';
 
 /** A navigator's `screenLayout`. */
 export function pauseWhenCovered({ children }: { children: ReactNode }): ReactElement {
@@ -12,5 +13,6 @@ function PauseWhenCovered({ children }: { children: ReactNode }): ReactNode {
   // Pausing draws the covered screen once more, which can wait until the new one shows.
   const [wasFocused, setWasFocused] = useState(focused);
   useEffect(() => startTransition(() => setWasFocused(focused)), [focused]);
+  useEffect(() => noteScreenDrawn(), []);
   return <InSight value={focused || wasFocused}>{children}</InSight>;
 }
