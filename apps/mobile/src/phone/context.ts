@@ -1,7 +1,6 @@
 import type { Point } from '@field-agent/domain';
 import type { Phone } from '@field-agent/sync';
 import { createContext, use, useSyncExternalStore } from 'react';
-import { dayOf } from '../ui/format';
 
 export const PhoneContext = createContext<Phone | null>(null);
 
@@ -10,6 +9,9 @@ export const InSight = createContext(true);
 
 /** One watch on the position serves every row and sign. */
 export const Here = createContext<Point | null>(null);
+
+/** The date on this phone's calendar, by the server's clock. */
+export const Today = createContext('');
 
 export const NO_SUBSCRIPTION = (): (() => void) => () => {};
 
@@ -29,10 +31,8 @@ export function useHere(): Point | null {
   return use(Here);
 }
 
-/** It never pauses, so a list's rows need not draw again when their screen is covered or shown. */
 export function useToday(): string {
-  const { subscribe, view } = usePhone();
-  return useSyncExternalStore(subscribe, () => dayOf(view.serverNow()));
+  return use(Today);
 }
 
 /** After the server has ended a login, what the phone holds can still be read. */

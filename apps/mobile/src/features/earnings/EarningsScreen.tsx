@@ -1,8 +1,9 @@
 import { totalsByCurrency } from '@field-agent/domain';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday, useView } from '../../phone/context';
+import { useChosenDay } from '../../phone/useChosenDay';
 import { formatMoney } from '../../ui/format';
 import { Rows } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
@@ -18,10 +19,7 @@ import { WeekChart } from './WeekChart';
 export function EarningsScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  // Null follows the clock past midnight.
-  const [chosenDay, setChosenDay] = useState<string | null>(null);
-  const day = chosenDay ?? today;
-  const setDay = (chosen: string): void => setChosenDay(chosen === today ? null : chosen);
+  const [day, setDay] = useChosenDay();
   const all = useView((view) => view.payLines());
   const currency = useView((view) => (view.hasHistory() ? view.business()?.currency : undefined));
   const paidDays = useMemo(() => new Set(all.map((line) => line.date)), [all]);

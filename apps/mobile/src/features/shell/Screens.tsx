@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { usePosition } from '../../device/position';
-import { Here, useView } from '../../phone/context';
+import { Here, Today, useView } from '../../phone/context';
 import { HeaderStatus } from '../../ui/Screen';
 import { useColours } from '../../ui/theme';
 import { ChatButton } from '../chat/ChatButton';
@@ -12,6 +12,7 @@ import { useChosenServer } from '../sign-in/chosen-server';
 import { UnsentCount } from '../unsent/UnsentCount';
 import { useAllSentToast } from '../unsent/useAllSentToast';
 import { pauseWhenCovered } from './PauseWhenCovered';
+import { useDate } from './useDate';
 
 const AT_WORK = [
   '(menu)',
@@ -82,7 +83,9 @@ function OnEveryScreen({ children }: { children: ReactNode }): ReactNode {
   useAllSentToast();
   return (
     <Here value={usePosition()}>
-      <Requests>{children}</Requests>
+      <Today value={useDate()}>
+        <Requests>{children}</Requests>
+      </Today>
     </Here>
   );
 }
