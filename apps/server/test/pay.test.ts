@@ -78,6 +78,27 @@ test('payday first lists the unpaid trips, each only once', async () => {
   expect(await unpaid()).toEqual([]);
 });
 
+test('a trip that syncs months after its payday is listed on the next', async () => {
+  const { office, agent, givenTask, passTime, now, today } = await givenPayroll();
+  const [failed, cancelled] = [
+    await givenTask({ agent, status: 'started' }),
+    await givenTask({ agent, status: 'accepted' }),
+  ];
+  await office.post(`/office/tasks/${cancelled.id}/cancel`);
+  const at = toIso(now());
+  await passTime(70 * DAY);
+  const lastDay = addDays(today, 70);
+  await givenTask({ agent, status: 'successful' });
+  await succeeded(office.post('/office/paydays', { lastDay }));
+  await passTime(DAY);
+
+  await agent.step(failed, 'failed', { at, proof: { failureReason: 'Wrong address' } });
+  await agent.step(cancelled, 'started', { at, actionId: 'late-start' });
+
+  const { unpaidTrips } = await succeeded(office.get(`/office/paydays/next?lastDay=${addDays(lastDay, 1)}`));
+  expect(unpaidTrips.map(({ taskId }) => taskId).sort()).toEqual([failed.id, cancelled.id].sort());
+});
+
 test('work that syncs after its period closed goes on the next statement', async () => {
   const { office, agent, givenTask, passTime, now, today } = await givenPayroll();
   await givenTask({ agent, status: 'successful' });

@@ -50,7 +50,8 @@ const selectAgents = ({ query }: Reader) =>
         .select('token')
         .whereRef('pushTokens.agentId', '=', 'agents.id')
         .orderBy('registeredAt', 'desc')
-        .limit(1)
+        // With a bound limit, SQLite would prepare the statement anew at each call.
+        .limit(eb.lit(1))
         .as('pushToken'),
     )
     .orderBy('agents.id');

@@ -1,6 +1,8 @@
 import type { ReplyOf, StoredPayLine, Task, UnpaidTrip } from '@field-agent/contract';
-import { type Action, DAY, feeLineId, localDate } from '@field-agent/domain';
+import { type Action, feeLineId, localDate } from '@field-agent/domain';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Reader, Transaction } from '../db/database.ts';
+import type { Tables } from '../db/tables.ts';
 import { notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { newestOf, parseAssignment } from '../tasks/assignments.ts';
@@ -12,8 +14,6 @@ import { getPayLine } from './lines.ts';
 import { ENDED_WITHOUT_FEE } from './tables.ts';
 
 const MOST_EVIDENCE_LISTED = 1000;
-/** How long before the last payday a trip may have ended, and still be listed because it synced after it. */
-const LONGEST_SPELL_OFFLINE = 60 * DAY;
 
 type Work = { taskId: string; agentId: string };
 
@@ -112,15 +112,7 @@ export async function listUnpaidTrips(db: Reader, lastDay: string): Promise<Unpa
         .as('lastEvidence'),
     )
     .where(ENDED_WITHOUT_FEE)
-    .where('endedAt', '>', previous ? Date.parse(previous.lastDay) - LONGEST_SPELL_OFFLINE : 0)
-    // Spares reading the two months of trips that were surely listed.
-    .where((eb) => {
-      const updatedAt = eb.selectFrom('tasks').select('updatedAt').whereRef('tasks.id', '=', 'assignments.taskId');
-      const evidence = eb.selectFrom('lateEvidence').select('lateEvidence.id');
-      return eb(updatedAt, '>', newsSince).or(
-        eb.exists(evidence.whereRef('lateEvidence.taskId', '=', 'assignments.taskId')),
-      );
-    })
+    .where('assignments.id', 'in', assignmentsWithNews(db, newsSince))
     .orderBy('endedAt')
     .execute();
 
@@ -155,6 +147,19 @@ export async function listUnpaidTrips(db: Reader, lastDay: string): Promise<Unpa
     .execute();
   for (const { id } of paid) trips.delete(id);
   return [...trips.values()];
+}
+
+/** By when the server heard of it, however long the phone was offline before. */
+function assignmentsWithNews(
+  { query }: Reader,
+  since: number,
+): SelectQueryBuilder<Tables, 'assignments', { id: string }> {
+  return query
+    .selectFrom('assignments')
+    .select('id')
+    .where(ENDED_WITHOUT_FEE)
+    .where('updatedAt', '>', since)
+    .unionAll(query.selectFrom('lateEvidence').select('assignmentId as id').where('receivedAt', '>', since));
 }
 
 function hasEvent({ events }: Task, status: Task['status']): boolean {

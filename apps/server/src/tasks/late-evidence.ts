@@ -48,7 +48,13 @@ export function keepAsEvidence(
   };
   // The same step from the agent's other phone is kept too, but asks nobody for a decision.
   const resolution = assignment && !action.proof && hasTaken(assignment, action.status) ? 'dismissed' : null;
-  ledger.lateEvidence.push({ id: ledger.newId(), ...whose, action: JSON.stringify(kept), resolution });
+  ledger.lateEvidence.push({
+    id: ledger.newId(),
+    ...whose,
+    action: JSON.stringify(kept),
+    resolution,
+    receivedAt: ledger.now,
+  });
 }
 
 const settleOwnEvidence = prepared((db, taskIds: string[]) =>

@@ -164,7 +164,7 @@ export class Ledger {
   async save(): Promise<void> {
     const tx = this.#tx;
     const onlyMoved = [...this.#movedTasks.difference(this.#rewrittenTasks)];
-    const rows = [...this.#changedAssignments.values()].map(toAssignmentRow);
+    const rows = [...this.#changedAssignments.values()].map((assignment) => toAssignmentRow(assignment, this.now));
     const { added = [], changed = [] } = Object.groupBy(rows, ({ id }) =>
       this.#newAssignmentIds.has(id) ? 'added' : 'changed',
     );
@@ -202,7 +202,7 @@ function stateOf({ id, status, agentId, assignmentId, updatedAt, endedAt }: Task
   return { id, status, agentId, assignmentId, updatedAt, endedAt };
 }
 
-function toAssignmentRow(assignment: Task): AssignmentRow {
+function toAssignmentRow(assignment: Task, updatedAt: number): AssignmentRow {
   const { assignmentId, id, agentId, status, endedAt, endReason, version } = assignment;
   const ended = endedAt === null ? null : Date.parse(endedAt);
   return {
@@ -212,6 +212,7 @@ function toAssignmentRow(assignment: Task): AssignmentRow {
     status,
     endedAt: ended,
     endReason,
+    updatedAt,
     version,
     task: JSON.stringify(assignment),
   };

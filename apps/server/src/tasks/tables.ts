@@ -67,6 +67,7 @@ export type AssignmentRow = {
   status: TaskStatus;
   endedAt: number | null;
   endReason: Task['endReason'];
+  updatedAt: number;
   version: number;
   /** The `Task` that the agent sees, as JSON: the details as they were offered or edited, the events and the proof. */
   task: string;
@@ -91,6 +92,7 @@ export type LateEvidenceRow = {
   /** The refused `Action`, as JSON. */
   action: string;
   resolution: LateEvidence['resolution'];
+  receivedAt: number;
 };
 
 export type TaskTables = {

@@ -94,8 +94,9 @@ function toOfficeTask(row: TaskRow, assignments: Task[], evidence: LateEvidenceR
 export function toLateEvidence({ action: json, ...row }: LateEvidenceRow, nameOf: NameOf): LateEvidence {
   const { proof, ...action } = JSON.parse(json) as Action;
   return {
-    ...action,
     ...row,
+    ...action,
+    receivedAt: toIso(row.receivedAt),
     id: action.id,
     agentName: nameOf(row.agentId),
     proof: proof ? toProof(proof, { id: action.id, taskId: row.taskId, createdAt: action.at }) : null,

@@ -23,7 +23,7 @@ export async function createPayTables({ schema, key }: SchemaTools): Promise<voi
   await schema
     .createIndex('assignmentsWithoutFee')
     .on('assignments')
-    .column('endedAt')
+    .column('updatedAt')
     .where(sql<boolean>`status in ('failed', 'cancelled')`)
     .execute();
 

@@ -66,6 +66,7 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('status', 'text', required)
     .addColumn('endedAt', 'bigint')
     .addColumn('endReason', 'text')
+    .addColumn('updatedAt', 'bigint', required)
     .addColumn('version', 'bigint', required)
     .addColumn('task', 'text', required)
     .execute();
@@ -91,7 +92,9 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('agentId', key, required)
     .addColumn('action', 'text', required)
     .addColumn('resolution', 'text')
+    .addColumn('receivedAt', 'bigint', required)
     .execute();
+  await schema.createIndex('lateEvidenceByTime').on('lateEvidence').column('receivedAt').execute();
   await schema.createIndex('lateEvidenceByTask').on('lateEvidence').column('taskId').execute();
   await schema
     .createIndex('unresolvedLateEvidence')
