@@ -1,4 +1,5 @@
-import { MINUTE, SECOND } from '@field-agent/domain';
+import { readFileSync } from 'node:fs';
+import { HOUR, MINUTE, SECOND } from '@field-agent/domain';
 import { expect, test } from 'vitest';
 import { followUp } from '../src/tasks/follow-ups.ts';
 import { cancelTask } from '../src/tasks/office/assign.ts';
@@ -83,13 +84,14 @@ test('of all the errors of APNs, only 410 clears a token', async () => {
     [400, 'BadDeviceToken'],
     [400, 'DeviceTokenNotForTopic'],
     [403, 'InvalidProviderToken'],
+    [403, 'BadEnvironmentKeyIdInToken', '. The key in APNS_KEY_FILE'],
     [413, 'PayloadTooLarge'],
     [503, 'ServiceUnavailable'],
   ];
-  for (const [status, reason] of errors) {
+  for (const [status, reason, hint = ''] of errors) {
     await request({ status, body: { reason } });
     expect((await device()).push).toMatchObject([
-      { channel: 'ios', state: 'failing', cause: expect.stringContaining(reason) },
+      { channel: 'ios', state: 'failing', cause: expect.stringContaining(reason + hint) },
     ]);
     expect(await waitingJobs(server, 'send_push')).toEqual([]);
   }
@@ -106,6 +108,7 @@ test('of all the errors of APNs, only 410 clears a token', async () => {
 test.each([
   [403, 'ExpiredProviderToken', true],
   [429, 'TooManyProviderTokenUpdates', false],
+  [400, 'IdleTimeout', false],
 ])('after %i %s, APNs gets the push again under the same collapse id', async (status, reason, renews) => {
   const { vendor, server, request } = await givenPhone(givenApns);
   await request({ status, body: { reason } });
@@ -120,14 +123,19 @@ test.each([
 test('an Android phone hears of a request, an edit and a cancellation, and nothing of the customer', async () => {
   const { vendor, server, agent, request } = await givenPhone(givenFcm);
   const task = await request();
-  expect(await vendor.next()).toMatchObject({
+  expect(await vendor.next(), 'a data message, which FCM neither collapses nor throttles').toEqual({
     token: vendor.registration.token,
-    data: { kind: 'request', taskId: task.id },
-    android: {
-      priority: 'high',
-      ttl: expect.stringMatching(/^[45]\ds$/),
-      notification: { channel_id: 'requests', sound: 'request.wav' },
+    data: {
+      kind: 'request',
+      agentId: agent.id,
+      taskId: task.id,
+      title: 'New task',
+      message: 'Tap to accept or decline SRV-10001.',
+      channelId: 'requests',
+      sound: 'request.wav',
+      tag: expect.any(String),
     },
+    android: { priority: 'high', ttl: expect.stringMatching(/^[45]\ds$/) },
   });
 
   await agent.workUntil(task, 'picked_up');
@@ -143,6 +151,12 @@ test('an Android phone hears of a request, an edit and a cancellation, and nothi
   expect(vendor.received).toHaveLength(3);
   expect(JSON.stringify(vendor.received)).not.toMatch(/Customer|Example|\+49/);
   expect(vendor.grants()).toBe(1);
+});
+
+test("the app's version of expo-notifications still shows a data message by itself", () => {
+  const app = JSON.parse(readFileSync(new URL('../../mobile/package.json', import.meta.url), 'utf8'));
+  const remedy = 'From 59 on, requests would be silent on Android. See Push in docs/messages.md';
+  expect(Number.parseInt(app.dependencies['expo-notifications']), remedy).toBeLessThan(59);
 });
 
 test("FCM's errors are final, wait or clear the token, each as documented", async () => {
@@ -188,6 +202,7 @@ test('a browser can decrypt its push, signed with the key it subscribed with bef
   expect(first).toMatchObject({
     serverKey: publicKey,
     urgency: 'high',
+    topic: undefined,
     payload: { title: 'New task', data: { kind: 'request', agentId: agent.id, taskId: task.id } },
   });
   expect(again.payload).toEqual(first.payload);
@@ -195,6 +210,18 @@ test('a browser can decrypt its push, signed with the key it subscribed with bef
 
   await request({ status: 410 });
   expect((await device()).push).toEqual([]);
+});
+
+test('a push service gets one signature for hours, and a new one before that expires', async () => {
+  const { vendor, server, agent } = await givenPhone(givenWebPush);
+  const signatures = [];
+  for (const wait of [0, HOUR, 6 * HOUR]) {
+    await server.passTime(wait);
+    await succeeded(server.office.post(`/office/agents/${agent.id}/device/test`));
+    signatures.push((await vendor.next()).jwt);
+  }
+  expect(signatures[1]).toBe(signatures[0]);
+  expect(signatures[2]).not.toBe(signatures[0]);
 });
 
 test('a subscription that is broken, or leads to a private address, is refused with the cause', async () => {

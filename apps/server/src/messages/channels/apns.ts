@@ -10,10 +10,13 @@ import { type Push, ringOf, type Sender } from './senders.ts';
 
 type Reply = { status: number; reason?: string; timestamp?: number };
 
+const KEY_OF_OTHER_ENVIRONMENT = '. The key in APNS_KEY_FILE was made for the other of sandbox and production';
 const HINTS: Record<string, string> = {
   BadDeviceToken:
     '. Development builds need APNS_URL=https://api.sandbox.push.apple.com, and store builds must not have it',
-  BadEnvironmentKeyInToken: '. The key in APNS_KEY_FILE was made for the other of sandbox and production',
+  // Apple documents the first spelling, and has been seen to send the second.
+  BadEnvironmentKeyIdInToken: KEY_OF_OTHER_ENVIRONMENT,
+  BadEnvironmentKeyInToken: KEY_OF_OTHER_ENVIRONMENT,
   DeviceTokenNotForTopic: ". APNS_BUNDLE_ID is not this app's",
   InvalidProviderToken: '. Check APNS_KEY_FILE, APNS_KEY_ID and APNS_TEAM_ID',
 };
@@ -78,9 +81,9 @@ export function apnsSender(
 
     const cause = `APNs ${status} ${reason}${HINTS[reason] ?? ''}`;
     if (status === 410) return { kind: 'gone', cause, since: timestamp };
-    if (reason !== 'ExpiredProviderToken') return failureByStatus(status, cause, status >= 500 ? 15 * MINUTE : 0);
-    bearer.discard(token);
-    return { kind: 'later', cause };
+    if (reason === 'ExpiredProviderToken') bearer.discard(token);
+    if (reason === 'ExpiredProviderToken' || reason === 'IdleTimeout') return { kind: 'later', cause };
+    return failureByStatus(status, cause, status >= 500 ? 15 * MINUTE : 0);
   }
 
   return {

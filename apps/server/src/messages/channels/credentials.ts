@@ -11,7 +11,7 @@ export function readKeyFile<Key>(setting: string, path: string, expected: string
   }
 }
 
-type Bearer = { get(): Promise<string>; discard(refused: Promise<string>): void };
+export type Bearer = { get(): Promise<string>; discard(refused: Promise<string>): void };
 
 /** One token for all sends, made anew when it is old or has been refused. */
 export function cachedBearer(clock: Clock, lifetime: number, make: () => Promise<string>): Bearer {

@@ -1,11 +1,15 @@
-import { ECDH, hash } from 'node:crypto';
+import { ECDH } from 'node:crypto';
 import type { WebPushPayload } from '@field-agent/contract';
-import { type Clock, SECOND } from '@field-agent/domain';
+import { type Clock, HOUR, SECOND } from '@field-agent/domain';
 import type { PushSubscription, VapidKeys } from 'web-push';
 import type { Reader } from '../../db/database.ts';
+import { type Bearer, cachedBearer } from './credentials.ts';
 import { ACCEPTED, failureByStatus, retryAfter } from './outcome.ts';
 import type { Outside } from './outside.ts';
 import type { Push, Sender } from './senders.ts';
+
+/** There are only a few push services, but a subscription may name any. */
+const MOST_SIGNATURES = 100;
 
 /** Made at first use and kept, since every subscription is tied to them. */
 export async function webPushKeys(db: Reader): Promise<VapidKeys> {
@@ -35,17 +39,36 @@ export function readSubscription(token: string): PushSubscription | undefined {
 }
 
 export function webPushSender(outside: Outside, clock: Clock): Sender<Push> {
+  const signatures = new Map<string, Bearer>();
+
+  /** Apple asks for no more than one new signature an hour. Each is valid for 12. */
+  function signature(db: Reader, service: string, subject: string): Promise<string> {
+    if (signatures.size > MOST_SIGNATURES) signatures.clear();
+    const key = `${service} ${subject}`;
+    const bearer =
+      signatures.get(key) ??
+      cachedBearer(clock, 6 * HOUR, async () => {
+        const { getVapidHeaders } = await import('web-push');
+        const { publicKey, privateKey } = await webPushKeys(db);
+        return getVapidHeaders(service, subject, publicKey, privateKey, 'aes128gcm').Authorization;
+      });
+    signatures.set(key, bearer);
+    return bearer.get();
+  }
+
   return {
     async send(token, { title, body, data, collapseId, expiresAt }, { db, settings, publicUrl }) {
+      const subscription = JSON.parse(token) as PushSubscription;
       const payload: WebPushPayload = { title, body, tag: collapseId, data };
       const { email } = settings.current.support;
       const subject = email ? `mailto:${email}` : `https://${new URL(publicUrl()).host}`;
       const { generateRequestDetails } = await import('web-push');
-      const request = generateRequestDetails(JSON.parse(token) as PushSubscription, JSON.stringify(payload), {
-        vapidDetails: { subject, ...(await webPushKeys(db)) },
-        TTL: Math.max(0, Math.floor((expiresAt - clock()) / SECOND)),
+      // No `topic`: Chrome's service would delay such pushes by minutes after a burst. The tag merges a repeat.
+      const request = generateRequestDetails(subscription, JSON.stringify(payload), {
+        headers: { Authorization: await signature(db, new URL(subscription.endpoint).origin, subject) },
+        // Apple refuses 0.
+        TTL: Math.max(1, Math.floor((expiresAt - clock()) / SECOND)),
         urgency: 'high',
-        topic: hash('sha256', collapseId, 'base64url').slice(0, 32),
       });
       const { status, headers } = await outside.post(request.endpoint, request.headers, request.body);
       if (status < 300) return ACCEPTED;
