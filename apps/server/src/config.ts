@@ -94,8 +94,10 @@ function readBackups(env: Env, dataDir: string): Config['backups'] {
   // Each backup holds every photo, so few are kept on the data's own disk.
   const nightsKept = Number(nights ?? (place ? 7 : 2));
   if (!place) return { to: join(dataDir, 'backups'), nightsKept };
+  if (!isBucketAddress(place)) return { to: resolve(place), nightsKept };
   const prefix = env.BACKUP_S3_ACCESS_KEY_ID || env.BACKUP_S3_SECRET_ACCESS_KEY ? 'BACKUP_S3' : 'S3';
-  return { to: isBucketAddress(place) ? readBucket(env, place, prefix) : resolve(place), nightsKept };
+  const bucket = readBucket(env, place, prefix);
+  return { to: { ...bucket, region: env.BACKUP_S3_REGION?.trim() || bucket.region }, nightsKept };
 }
 
 function isProxyList(value: string): boolean {

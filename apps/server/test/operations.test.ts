@@ -67,6 +67,11 @@ test('a proxy, a bucket or a place for backups that is set wrongly is named', ()
     bucket: undefined,
     backups: { to: { url: 'https://files.example.com/fleet', accessKeyId: 'id' }, nightsKept: 7 },
   });
+  const regions = { S3_REGION: 'one', BACKUP_S3_REGION: 'another' };
+  expect(readConfig({ ...keys, ...regions, S3_URL, BACKUP_TO: S3_URL })).toMatchObject({
+    bucket: { region: 'one' },
+    backups: { to: { region: 'another' } },
+  });
 });
 
 test('every setting that the server reads is in the manual', () => {

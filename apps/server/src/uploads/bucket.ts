@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@field-agent/domain';
 import { AwsClient } from 'aws4fetch';
 import type { BucketConfig } from '../config.ts';
@@ -8,6 +9,10 @@ import type { FileStore } from './file-store.ts';
 /** S3 takes 10,000 parts, so an object can have 320 GB. Some compatible stores want all but the last of one size. */
 export const PART_BYTES = 32_000_000;
 const TIME_FOR = { file: 30 * SECOND, part: 10 * MINUTE };
+const RETRY_WAITS = [100, 400, 1600];
+const PASSING_CODES = new Set<string | undefined>(['InternalError', 'SlowDown', 'RequestTimeout']);
+
+type Call = { method: string; path: string; body?: Buffer; timeout?: number };
 
 type Bucket = FileStore & {
   /** The object appears whole or not at all. */
@@ -17,42 +22,47 @@ type Bucket = FileStore & {
 
 /** A bucket of S3, or of a store that is compatible with it. */
 export function openBucket({ url, ...credentials }: BucketConfig): Bucket {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: 3 });
+  const client = new AwsClient({ ...credentials, service: 's3' });
 
-  async function send(method: string, path: string, body?: Buffer, timeout?: number): Promise<Response> {
-    const response = await client
-      .fetch(`${url}/${path}`, {
-        method,
-        body,
-        // With the hash signed, the store refuses bytes that changed on the way.
-        headers: { 'x-amz-content-sha256': hash('sha256', body ?? '') },
-        redirect: 'manual',
-        signal: timeout ? AbortSignal.timeout(timeout) : undefined,
-      })
-      .catch((error: Error) => {
-        throw new Error(`${url} cannot be reached (${errorMessage(error.cause ?? error)})`);
-      });
-    if (!response.ok) throw failure(response.status, await response.text());
-    return response;
+  /** Tries again what AWS's own clients do: a broken connection, a 429, a 5xx, and an error inside a POST's 200. */
+  async function send<Result>(
+    { method, path, body, timeout }: Call,
+    read: (response: Response) => Promise<Result>,
+  ): Promise<Result> {
+    // With the hash signed, the store refuses bytes that changed on the way.
+    const headers = { 'x-amz-content-sha256': hash('sha256', body ?? '') };
+    const signal = timeout ? AbortSignal.timeout(timeout) : undefined;
+    for (let tries = 0; ; tries++) {
+      try {
+        const response = await fetch(
+          await client.sign(`${url}/${path}`, { method, body, headers, redirect: 'manual', signal }),
+        );
+        if (!response.ok) throw new BucketError(url, response.status, await response.text());
+        return await read(response);
+      } catch (error) {
+        const isAnswer = error instanceof BucketError;
+        const wait = RETRY_WAITS[tries];
+        if (isAnswer && !(wait && error.mayPass)) throw error;
+        if (!wait || signal?.aborted)
+          throw new Error(`${url} cannot be reached (${errorMessage((error as Error).cause ?? error)})`);
+        await setTimeout(wait * (1 + Math.random()));
+      }
+    }
   }
 
-  function failure(status: number, xml: string): Error {
-    const code = element('Code', xml);
-    const error = new Error(`${url} answered ${status} ${code ?? 'in a way that S3 does not'}`);
-    return Object.assign(error, { code: code === 'NoSuchKey' ? 'ENOENT' : code });
+  /** Success is the presence of the `wanted` element. */
+  function post(path: string, body: string, wanted: string): Promise<string> {
+    return send({ method: 'POST', path, body: Buffer.from(body), timeout: TIME_FOR.part }, async (response) => {
+      const xml = await response.text();
+      const value = element(wanted, xml);
+      if (!value) throw new BucketError(url, response.status, xml);
+      return value;
+    });
   }
 
-  /** S3 may answer a POST with 200 and an error inside, so success is the presence of the `wanted` element. */
-  async function post(path: string, body: string, wanted: string): Promise<string> {
-    const response = await send('POST', path, Buffer.from(body), TIME_FOR.part);
-    const xml = await response.text();
-    const value = element(wanted, xml);
-    if (!value) throw failure(response.status, xml);
-    return value;
-  }
-
-  async function exchange(method: string, path: string, body?: Buffer): Promise<Buffer> {
-    return Buffer.from(await (await send(method, path, body, TIME_FOR.file)).arrayBuffer());
+  function exchange(method: string, path: string, body?: Buffer): Promise<Buffer> {
+    const call = { method, path, body, timeout: TIME_FOR.file };
+    return send(call, async (response) => Buffer.from(await response.arrayBuffer()));
   }
 
   return {
@@ -60,16 +70,17 @@ export function openBucket({ url, ...credentials }: BucketConfig): Bucket {
     get: (key) => exchange('GET', key),
     remove: (key) => exchange('DELETE', key).then(() => {}),
     async *getStream(key) {
-      yield* (await send('GET', key)).body ?? [];
+      yield* await send({ method: 'GET', path: key }, async ({ body }) => body ?? []);
     },
     async putStream(key, chunks) {
       const upload = `${key}?uploadId=${encodeURIComponent(await post(`${key}?uploads`, '', 'UploadId'))}`;
       try {
         const parts: string[] = [];
-        for await (const part of inParts(chunks)) {
+        for await (const body of inParts(chunks)) {
           const number = parts.length + 1;
-          const { headers } = await send('PUT', `${upload}&partNumber=${number}`, part, TIME_FOR.part);
-          parts.push(`<Part><PartNumber>${number}</PartNumber><ETag>${headers.get('etag')}</ETag></Part>`);
+          const call = { method: 'PUT', path: `${upload}&partNumber=${number}`, body, timeout: TIME_FOR.part };
+          const tag = await send(call, async ({ headers }) => headers.get('etag'));
+          parts.push(`<Part><PartNumber>${number}</PartNumber><ETag>${tag}</ETag></Part>`);
         }
         await post(upload, `<CompleteMultipartUpload>${parts.join('')}</CompleteMultipartUpload>`, 'ETag');
       } catch (error) {
@@ -79,6 +90,20 @@ export function openBucket({ url, ...credentials }: BucketConfig): Bucket {
       }
     },
   };
+}
+
+class BucketError extends Error {
+  code: string | undefined;
+  mayPass: boolean;
+
+  constructor(url: string, status: number, xml: string) {
+    const [code, message] = [element('Code', xml), element('Message', xml)];
+    // The message names the right region or address.
+    const advice = message ? ` (${message.replace(/\.$/, '')})` : '';
+    super(`${url} answered ${status} ${code ?? 'in a way that S3 does not'}${advice}`);
+    this.code = code === 'NoSuchKey' ? 'ENOENT' : code;
+    this.mayPass = status === 429 || status >= 500 || PASSING_CODES.has(code);
+  }
 }
 
 function element(name: string, xml: string): string | undefined {
