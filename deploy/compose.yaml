@@ -1,15 +1,25 @@
 # Put DOMAIN=fleet.example.com and any other settings in deploy/.env. The image has not been built: see docs/deploy.md.
 name: field-agent
 
+# Docker's default keeps every line, until the disk is full.
+x-logging: &rotated
+  driver: local
+
 services:
   server:
     build:
       context: ..
       dockerfile: deploy/Dockerfile
     restart: unless-stopped
+    logging: *rotated
+    # As process 1, a command would ignore Ctrl-C.
+    init: true
     env_file: .env
     environment:
       PUBLIC_URL: https://${DOMAIN:?Set DOMAIN in .env}
+      # Where Caddy and the health check look, whatever .env says.
+      HOST: 0.0.0.0
+      PORT: 4000
       # Caddy calls from Docker's private network. Nobody else can, since the port is not published.
       TRUSTED_PROXIES: uniquelocal
     volumes:
@@ -21,6 +31,7 @@ services:
   caddy:
     image: caddy:2
     restart: unless-stopped
+    logging: *rotated
     environment:
       DOMAIN: ${DOMAIN}
       NODES: server:4000
