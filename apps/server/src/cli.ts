@@ -1,13 +1,14 @@
-import { existsSync } from 'node:fs';
 import { enableCompileCache } from 'node:module';
 import { join } from 'node:path';
+import manifest from '../../../package.json' with { type: 'json' };
 import { restartWithLeanHeap } from './heap.ts';
+import { loadEnvFile } from './operations/env-file.ts';
 import { OperatorError } from './operator-error.ts';
 
 // Beside the program, since in the shared temporary folder another user could plant code.
 enableCompileCache(join(import.meta.dirname, '../.cache/compiled'));
 
-type Command = { summary: string; load(): Promise<{ run(args: string[]): Promise<void> }> };
+type Command = { takes?: string; summary: string; load(): Promise<{ run(args: string[]): Promise<void> }> };
 
 const commands: Record<string, Command> = {
   serve: { summary: 'Serve the API, the app and the console (the default)', load: () => import('./commands/serve.ts') },
@@ -15,11 +16,24 @@ const commands: Record<string, Command> = {
     summary: 'Serve a throw-away business with simulated agents at work',
     load: () => import('./commands/demo.ts'),
   },
-  import: { summary: 'Create tasks from a CSV or XLSX order sheet', load: () => import('./commands/import.ts') },
-  backup: { summary: 'Write the database and files to one archive', load: () => import('./commands/backup.ts') },
-  restore: { summary: 'Fill an empty installation from an archive', load: () => import('./commands/restore.ts') },
+  import: {
+    takes: 'FILE [options]',
+    summary: 'Create tasks from a CSV or XLSX sheet. See import --help',
+    load: () => import('./commands/import.ts'),
+  },
+  backup: {
+    takes: '[FILE or FOLDER]',
+    summary: 'Write the database and files to one archive',
+    load: () => import('./commands/backup.ts'),
+  },
+  restore: {
+    takes: '[--check] ARCHIVE',
+    summary: 'Fill an empty installation from an archive',
+    load: () => import('./commands/restore.ts'),
+  },
   doctor: { summary: 'Check the installation, and say what to fix', load: () => import('./commands/doctor.ts') },
   'reset-password': {
+    takes: 'EMAIL',
     summary: 'Give an owner or dispatcher a new password',
     load: () => import('./commands/reset-password.ts'),
   },
@@ -29,11 +43,13 @@ const [name = 'serve', ...args] = process.argv.slice(2);
 if (['serve', 'backup', 'restore'].includes(name)) restartWithLeanHeap();
 
 try {
-  if (existsSync('.env')) process.loadEnvFile();
   const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
-  if (command) await (await command.load()).run(args);
-  else if (['help', '--help', '-h'].includes(name)) printHelp();
-  else throw new OperatorError(`"${name}" is not a command. Try ${Object.keys(commands).join(', ')} or help.`);
+  if (name === '--version') console.log(manifest.version);
+  else if (['help', '--help', '-h'].includes(name) || (name !== 'import' && args.includes('--help'))) printHelp();
+  else if (command) {
+    loadEnvFile();
+    await (await command.load()).run(args);
+  } else throw new OperatorError(`"${name}" is not a command. Try ${Object.keys(commands).join(', ')} or help.`);
 } catch (error) {
   if (!(error instanceof OperatorError)) throw error;
   console.error(`field-agent: ${error.message}`);
@@ -41,6 +57,8 @@ try {
 }
 
 function printHelp(): void {
-  console.log('Usage: field-agent [command]\n');
-  for (const [key, { summary }] of Object.entries(commands)) console.log(`  ${key.padEnd(16)}${summary}`);
+  console.log('Usage: field-agent [command], or field-agent --version\n');
+  for (const [key, { takes = '', summary }] of Object.entries(commands))
+    console.log(`  ${`${key} ${takes}`.padEnd(27)}${summary}`);
+  console.log('\nSettings come from the environment, and from .env in this folder.');
 }

@@ -1,10 +1,11 @@
-import { type Config, readConfig } from '../config.ts';
+import type { Config } from '../config.ts';
 import { type Check, CHECKS, type Finding } from '../operations/checks.ts';
 import { errorMessage, OperatorError } from '../operator-error.ts';
+import { readSettings } from './settings.ts';
 
 export async function run(args: string[]): Promise<void> {
   if (args.length > 0) throw new OperatorError('Usage: field-agent doctor');
-  const config = readConfig(process.env);
+  const config = readSettings();
   print('Settings', ['ok', 'Each has a valid form.']);
   for (const check of CHECKS) print(check.name, await examine(check, config));
 }

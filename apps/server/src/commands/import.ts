@@ -2,7 +2,6 @@ import { readFile, stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 import { IMPORT_LIMITS, type ImportedTask, ImportOptions, type ImportReport } from '@field-agent/contract';
-import { readConfig } from '../config.ts';
 import { announceThroughServer } from '../imports/announce.ts';
 import { importSheet } from '../imports/import-sheet.ts';
 import { howToAnswer } from '../imports/questions.ts';
@@ -12,6 +11,7 @@ import { checkStoredData } from '../operations/stored-data.ts';
 import { errorCode, errorMessage, OperatorError } from '../operator-error.ts';
 import { Refusal } from '../refusal.ts';
 import { openServices } from '../services.ts';
+import { readSettings } from './settings.ts';
 import { typedPath } from './typed-path.ts';
 
 type Arguments = { file: string; options: ImportOptions; dryRun: boolean; json: boolean };
@@ -69,7 +69,7 @@ async function readSheetFile(file: string): Promise<Buffer> {
 
 async function importFile({ file, options, dryRun, json }: Arguments): Promise<void> {
   const bytes = await readSheetFile(typedPath(file));
-  const config = readConfig(process.env);
+  const config = readSettings();
   if ((await checkStoredData(config)) === 'none') {
     console.error('Starting a new database. If your server has one, check DATA_DIR and DATABASE_URL.');
   }

@@ -2,19 +2,19 @@ import { normaliseEmail } from '@field-agent/domain';
 import { INVITE_DAYS, setInvitePassword } from '../accounts/invites.ts';
 import { endLogins } from '../accounts/logins.ts';
 import { findUser } from '../accounts/users.ts';
-import { readConfig } from '../config.ts';
 import { checkStoredData, NO_DATA } from '../operations/stored-data.ts';
 import { OperatorError } from '../operator-error.ts';
 import { openServices } from '../services.ts';
 import { auditWithin } from '../staff/audit.ts';
 import { listStaff } from '../staff/members.ts';
+import { readSettings } from './settings.ts';
 
 const COMMAND_LINE = { id: 'command-line', name: 'Command line' };
 
 export async function run([typed = '', ...rest]: string[]): Promise<void> {
   const email = normaliseEmail(typed);
   if (!email || rest.length > 0) throw new OperatorError('Usage: field-agent reset-password EMAIL');
-  const config = readConfig(process.env);
+  const config = readSettings();
   if ((await checkStoredData(config)) === 'none') throw new OperatorError(NO_DATA);
   const services = await openServices(config, { publicUrl: () => '' });
   try {

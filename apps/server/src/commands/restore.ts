@@ -1,10 +1,11 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { basename } from 'node:path';
+import { basename, join } from 'node:path';
 import { toIso } from '@field-agent/domain';
 import { addressOf, openPlace } from '../backups/places.ts';
 import { type Contents, restore, type Source, verify } from '../backups/restore.ts';
-import { type Config, readConfig } from '../config.ts';
+import type { Config } from '../config.ts';
 import { errorMessage, OperatorError } from '../operator-error.ts';
+import { readSettings } from './settings.ts';
 import { typedPath } from './typed-path.ts';
 
 export async function run(args: string[]): Promise<void> {
@@ -12,7 +13,7 @@ export async function run(args: string[]): Promise<void> {
   const [typed, ...rest] = args.filter((arg) => arg !== '--check');
   if (!typed || typed.startsWith('-') || rest.length > 0)
     throw new OperatorError('Usage: field-agent restore [--check] ARCHIVE');
-  const config = readConfig(process.env);
+  const config = readSettings();
   const source = await findArchive(config, typed);
 
   const reading: Promise<Contents & { leftOut?: string[] }> = onlyChecks
@@ -24,7 +25,10 @@ export async function run(args: string[]): Promise<void> {
     files,
     leftOut = [],
   } = await reading.catch((error: unknown) => {
-    throw error instanceof OperatorError ? error : new OperatorError(`Nothing was restored: ${errorMessage(error)}.`);
+    if (error instanceof OperatorError) throw error;
+    throw new OperatorError(
+      `${onlyChecks ? 'The archive cannot be read' : 'Nothing was restored'}: ${errorMessage(error)}.`,
+    );
   });
   for (const table of leftOut) console.log(`Left out the table ${table}, which is not this program's.`);
   const contents = `backup of ${toIso(at)} (tasks: ${tasks}, files: ${files})`;
@@ -39,7 +43,10 @@ export async function run(args: string[]): Promise<void> {
 async function findArchive({ backups }: Config, typed: string): Promise<Source> {
   const [path, name] = [typedPath(typed), basename(typed)];
   const namesStoredArchive = [name, `${addressOf(backups.to)}/${name}`].includes(typed);
-  if (existsSync(path) || !namesStoredArchive) return () => createReadStream(path);
+  if (existsSync(path)) return () => createReadStream(path);
+  if (!namesStoredArchive) throw new OperatorError(`There is no file ${path}.`);
+  if (typeof backups.to === 'string' && !existsSync(join(backups.to, name)))
+    throw new OperatorError(`There is no ${name} here or in ${backups.to}. Give the archive's path.`);
   const place = await openPlace(backups.to);
   return () => place.getStream(name);
 }

@@ -1,11 +1,14 @@
 import { issueSetupToken } from '../accounts/setup.ts';
-import { readConfig } from '../config.ts';
+import { beOnlyServer } from '../operations/only-server.ts';
 import { OperatorError } from '../operator-error.ts';
 import { startServer } from '../server.ts';
+import { readSettings } from './settings.ts';
 
 export async function run(args: string[]): Promise<void> {
   if (args.length > 0) throw new OperatorError('serve takes no arguments. Settings come from the environment or .env.');
-  const server = await startServer(readConfig(process.env));
+  const config = readSettings();
+  await beOnlyServer(config);
+  const server = await startServer(config);
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => void server.stop());
 
   const url = server.services.publicUrl();

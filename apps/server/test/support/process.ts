@@ -6,8 +6,8 @@ import { fileURLToPath } from 'node:url';
 const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 
 /** The `field-agent` command as a process of its own, with only the given settings. */
-export function runCommand(env, args = []) {
-  return watchCommand(spawn(process.execPath, [CLI, ...args], { env, cwd: tmpdir() }));
+export function runCommand(env, args = [], cwd = tmpdir()) {
+  return watchCommand(spawn(process.execPath, [CLI, ...args], { env, cwd }));
 }
 
 export function watchCommand(child) {
