@@ -102,7 +102,10 @@ export const positionsQuery = queryOptions({
   refetchInterval: 3 * SECOND,
 });
 
+const byAgent = ({ positions }: Positions): Map<string, AgentPosition> =>
+  new Map(positions.map((position) => [position.agentId, position]));
+const NO_POSITIONS = new Map<string, AgentPosition>();
+
 export function usePositions(): Map<string, AgentPosition> {
-  const positions = useQuery({ ...positionsQuery, select: (reply) => reply.positions }).data;
-  return useMemo(() => new Map(positions?.map((position) => [position.agentId, position])), [positions]);
+  return useQuery({ ...positionsQuery, select: byAgent }).data ?? NO_POSITIONS;
 }

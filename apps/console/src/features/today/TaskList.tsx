@@ -43,8 +43,9 @@ export function TaskList({ board, ticks, view, selectedId, onSelect }: Props): R
   });
 
   useEffect(() => {
-    scroller.current?.scrollTo({ top: 0 });
-  }, [view]);
+    // Scrolling lays the page out at once, even with nowhere to go.
+    if (virtualizer.scrollOffset) virtualizer.scrollToOffset(0);
+  }, [virtualizer, view]);
   const revealSelected = useEffectEvent((id: string) => {
     if (selectedIndex >= 0) virtualizer.scrollToIndex(selectedIndex);
     if (!scroller.current?.contains(document.activeElement)) return;

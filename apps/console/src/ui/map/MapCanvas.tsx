@@ -85,7 +85,7 @@ export function MapCanvas(content: MapContent): ReactNode {
     <>
       <div ref={container} />
       {(streets.isError || !canDraw) && (
-        <Text pos="absolute" bottom={6} left={10} size="xs" c="dimmed">
+        <Text pos="absolute" bottom={0} left={0} px={10} py={4} bg="var(--ground)" size="xs" c="dimmed">
           {canDraw ? 'The street map cannot be loaded. Pins still show.' : 'A map needs a browser with WebGL.'}
         </Text>
       )}

@@ -1,5 +1,4 @@
-import { shallowEqual } from '@mantine/hooks';
-import type { ExpressionSpecification, GeoJSONSource, MapLibreMap, PointLike } from 'maplibre-gl';
+import type { ExpressionSpecification, GeoJSONSource, GeoJSONSourceDiff, MapLibreMap, PointLike } from 'maplibre-gl';
 import { MAP_COLORS, type MapPin } from './content.ts';
 
 type PinList = 'pins' | 'movingPins';
@@ -96,40 +95,48 @@ export function drawPins(map: MapLibreMap, list: PinList, pins: MapPin[] = []): 
   const isCrowd = pins.length > CROWD;
   const cluster = isCrowd && list === 'pins';
   if (source.getClusterOptions().cluster !== cluster) void source.setClusterOptions({ cluster });
-  const marks = pins.map((pin) => toMark(pin, isCrowd && !cluster));
-  sendChanges(source, marks);
+  const shrinks = isCrowd && !cluster;
+  sendChanges(source, pins, shrinks);
   sendChanges(
     lettering,
-    marks.filter(({ text }) => text),
+    pins.filter(({ text }) => text),
+    shrinks,
   );
 }
 
-type Mark = Required<Omit<MapPin, 'standsOut'>> & { lettering: string; order: number; isInCrowd: boolean };
-
-function toMark(pin: MapPin, shrinks: boolean): Mark {
-  const { id, lat, lng, color = MAP_COLORS.green, text = '', title = '', standsOut } = pin;
-  const lettering = color === MAP_COLORS.yellow ? MAP_COLORS.ink : '#FFFFFF';
-  return { id, lat, lng, color, text, title, lettering, order: standsOut ? 1 : 0, isInCrowd: shrinks && !standsOut };
-}
-
-const sent = new WeakMap<GeoJSONSource, Map<string, Mark>>();
+const sent = new WeakMap<GeoJSONSource, { pins: Map<string, MapPin>; shrinks: boolean }>();
 
 /** Sending thousands of pins to the map's worker stalls the page, and most updates change few of them or none. */
-function sendChanges(source: GeoJSONSource, marks: Mark[]): void {
-  const before = sent.get(source) ?? new Map<string, Mark>();
-  const now = new Map(marks.map((mark) => [mark.id, mark]));
-  sent.set(source, now);
-  const remove = [...before.keys()].filter((id) => !now.has(id));
-  const changed = marks.filter((mark) => !shallowEqual(mark, before.get(mark.id)));
-  if (remove.length + changed.length === 0) return;
-  void source.updateData({
-    remove,
-    add: changed.map(({ lat, lng, ...properties }) => ({
-      type: 'Feature',
-      geometry: { type: 'Point', coordinates: [lng, lat] },
-      properties,
-    })),
-  });
+function sendChanges(source: GeoJSONSource, pins: MapPin[], shrinks: boolean): void {
+  const before = sent.get(source);
+  const now = new Map<string, MapPin>();
+  for (const pin of pins) now.set(pin.id, pin);
+  sent.set(source, { pins: now, shrinks });
+  const remove = [...(before?.pins.keys() ?? [])].filter((id) => !now.has(id));
+  const changed = before?.shrinks === shrinks ? pins.filter((pin) => !looksSame(pin, before.pins.get(pin.id))) : pins;
+  if (remove.length + changed.length > 0)
+    void source.updateData({ remove, add: changed.map((pin) => toFeature(pin, shrinks)) });
+}
+
+function looksSame(a: MapPin, b: MapPin | undefined): boolean {
+  return (
+    a.lat === b?.lat &&
+    a.lng === b.lng &&
+    a.color === b.color &&
+    a.text === b.text &&
+    a.title === b.title &&
+    a.standsOut === b.standsOut
+  );
+}
+
+function toFeature(pin: MapPin, shrinks: boolean): NonNullable<GeoJSONSourceDiff['add']>[number] {
+  const { id, lat, lng, color = MAP_COLORS.green, text = '', title = '', standsOut } = pin;
+  const lettering = color === MAP_COLORS.yellow ? MAP_COLORS.ink : '#FFFFFF';
+  return {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [lng, lat] },
+    properties: { id, color, text, title, lettering, order: standsOut ? 1 : 0, isInCrowd: shrinks && !standsOut },
+  };
 }
 
 /** The topmost pin or cluster under the pointer. */

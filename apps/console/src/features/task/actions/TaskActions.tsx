@@ -1,7 +1,7 @@
 import type { BoardTask, TaskTemplate } from '@field-agent/contract';
 import { isRequest } from '@field-agent/domain';
 import { Button, type ButtonProps } from '@mantine/core';
-import { type ComponentType, type ReactNode, useState } from 'react';
+import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
 import { useSettings } from '../../../api/office.ts';
 import { AssignDialog, UnassignDialog } from './assigning.tsx';
 import { EditDialog, RetryDialog } from './editing.tsx';
@@ -44,9 +44,13 @@ export function TaskActions({ tasks, size, onDone }: Props): ReactNode {
   const { taskTemplates } = useSettings();
   const [chosen, choose] = useState<TaskAction & { tasks: BoardTask[] }>();
   const close = (): void => choose(undefined);
-  const actions = [tasks.some(({ status }) => status === 'unassigned') ? ASSIGN : REASSIGN, ...OTHER_ACTIONS]
-    .map((action) => ({ ...action, tasks: tasks.filter((task) => action.fits(task, taskTemplates)) }))
-    .filter((action) => action.tasks.length > 0);
+  const actions = useMemo(
+    () =>
+      [tasks.some(({ status }) => status === 'unassigned') ? ASSIGN : REASSIGN, ...OTHER_ACTIONS]
+        .map((action) => ({ ...action, tasks: tasks.filter((task) => action.fits(task, taskTemplates)) }))
+        .filter((action) => action.tasks.length > 0),
+    [tasks, taskTemplates],
+  );
 
   return (
     <>
