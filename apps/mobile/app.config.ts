@@ -110,8 +110,8 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 140, backgroundColor: GREEN }],
   ],
   extra: { eas: { projectId: EAS_PROJECT_ID } },
-  // Set for the web export only: it would also enter the Android bundle's asset paths.
-  experiments: { baseUrl: WEB_BASE_URL },
+  // The base URL is set for the web export only: it would also enter the Android bundle's asset paths.
+  experiments: { reactCompiler: true, baseUrl: WEB_BASE_URL },
 };
 
 export default withOnlyLocationInBackground(withOldProguardFileAllowed(withDocumentsLeftOutOfBackups(config)));

@@ -11,11 +11,13 @@ import { Sheet } from '../../ui/Sheet';
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const [chosen, setChosen] = useState(chosenLanguage);
 
   function choose(choice: string | null): void {
     setOpen(false);
     try {
       chooseLanguage(choice);
+      setChosen(choice);
     } catch (error) {
       reportError(error);
     }
@@ -37,7 +39,7 @@ export function LanguageRow(): ReactNode {
               { value: null, label: t('Same as the phone') },
               ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
             ]}
-            value={chosenLanguage()}
+            value={chosen}
             onChange={choose}
           />
         </Sheet>
