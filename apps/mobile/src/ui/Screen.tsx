@@ -1,4 +1,5 @@
 import { router, useNavigation } from 'expo-router';
+import { CommonActions, DrawerActions } from 'expo-router/react-navigation';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
 import { createContext, memo, type ReactNode, type Ref, use } from 'react';
@@ -95,11 +96,13 @@ export function Screen({
 
 const LeadingButton = memo(function LeadingButton({ kind }: { kind: 'back' | 'menu' }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation<{ openDrawer(): void }>();
+  const navigation = useNavigation();
+  // `dispatch` would wait for a frame.
+  const back = (): void => (router.canGoBack() ? navigation.dispatchSync(CommonActions.goBack()) : goBack());
   return kind === 'menu' ? (
-    <IconButton label={t('Menu')} glyph={Menu} onPress={() => navigation.openDrawer()} />
+    <IconButton label={t('Menu')} glyph={Menu} onPress={() => navigation.dispatchSync(DrawerActions.openDrawer())} />
   ) : (
-    <IconButton label={t('Back')} glyph={ArrowLeft} onPress={goBack} />
+    <IconButton label={t('Back')} glyph={ArrowLeft} onPress={back} />
   );
 });
 

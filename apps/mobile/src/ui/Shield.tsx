@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from './Text';
 import { type Colour, SPACE, useColours } from './theme';
 
@@ -7,11 +7,9 @@ import { type Colour, SPACE, useColours } from './theme';
 export function Shield({ code, colour = 'text' }: { code: string; colour?: Colour }): ReactNode {
   const colours = useColours();
   return (
-    <View style={[styles.shield, { borderColor: colours[colour] }]}>
-      <Text type="label" colour={colour}>
-        {code}
-      </Text>
-    </View>
+    <Text type="label" colour={colour} style={[styles.shield, { borderColor: colours[colour] }]}>
+      {code}
+    </Text>
   );
 }
 
@@ -23,7 +21,7 @@ const styles = StyleSheet.create({
     paddingBottom: 1,
     borderWidth: 2,
     borderRadius: 3,
-    borderBottomStartRadius: 12,
-    borderBottomEndRadius: 12,
+    borderBottomLeftRadius: 12,
+    borderBottomRightRadius: 12,
   },
 });

@@ -1,25 +1,32 @@
-import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { holdSteps } from '../../ui/StepButton';
 import { Tabs } from '../../ui/Tabs';
+import { useOpenTask } from '../tasks/useOpenTask';
 import { AcceptAllButton } from './AcceptAllButton';
 import { AvailabilityToggle } from './Availability';
-import { CalendarTab } from './CalendarTab';
-import { CurrentTab } from './CurrentTab';
+import { type Tab, TabContent } from './TabContent';
 import { useRound } from './useRound';
 
 export function TasksScreen(): ReactNode {
   const { t } = useTranslation();
-  const [tab, setTab] = useState('current');
+  const [tab, setTab] = useState<Tab>('current');
   const round = useRound();
+  const openTask = useOpenTask();
+  const listRef = useRef<LegendListRef>(null);
+
+  function changeTab(chosen: Tab): void {
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setTab(chosen);
+  }
 
   function openNextStop(): void {
     // The task's step button takes this one's place.
     holdSteps();
-    router.navigate(`/task/${round.next?.assignmentId}`);
+    if (round.next) openTask(round.next);
   }
 
   const mainAction = round.next ? (
@@ -35,16 +42,16 @@ export function TasksScreen(): ReactNode {
       scroll="own"
       footer={tab === 'current' && mainAction}
     >
-      <Tabs
+      <Tabs<Tab>
         label={t('Tasks')}
         options={[
           { value: 'current', label: t('Current') },
           { value: 'calendar', label: t('Calendar') },
         ]}
         value={tab}
-        onChange={setTab}
+        onChange={changeTab}
       />
-      {tab === 'current' ? <CurrentTab round={round} /> : <CalendarTab />}
+      <TabContent tab={tab} round={round} listRef={listRef} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { TASK_STATUSES, type TaskStatus } from '@field-agent/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHere, useView } from '../../phone/context';
@@ -14,16 +14,27 @@ import { filtered, nearestFirst, newestFirst, templateNames } from './history';
 
 export function ServicesScreen(): ReactNode {
   const { t } = useTranslation();
+  return (
+    <Screen title={t('Services')} leading="menu" scroll="own">
+      <Services />
+    </Screen>
+  );
+}
+
+function Services(): ReactNode {
+  const { t } = useTranslation();
   const position = useHere();
   const all = useView((view) => view.allTasks());
   const [status, setStatus] = useState<TaskStatus | null>(null);
   const [template, setTemplate] = useState<string | null>(null);
   const [order, setOrder] = useState('time');
 
-  const origin = order === 'distance' ? position : null;
+  // The order by distance is worked out once the screen shows, so that it is ready for a tap.
+  const origin = useDeferredValue(position, null);
   const templates = useMemo(() => templateNames(all), [all]);
   const byTime = useMemo(() => newestFirst(all), [all]);
-  const sorted = useMemo(() => (origin ? nearestFirst(byTime, origin) : byTime), [byTime, origin]);
+  const byDistance = useMemo(() => (origin ? nearestFirst(byTime, origin) : byTime), [byTime, origin]);
+  const sorted = order === 'distance' ? byDistance : byTime;
   const tasks = useMemo(() => filtered(sorted, status, template), [sorted, status, template]);
 
   const header = (
@@ -59,23 +70,21 @@ export function ServicesScreen(): ReactNode {
     </View>
   );
   return (
-    <Screen title={t('Services')} leading="menu" scroll="own">
-      <TaskList
-        tasks={tasks}
-        selection={`${order} ${status} ${template}`}
-        header={all.length > 0 && header}
-        empty={
-          <NothingInHistory
-            glyph={ClipboardList}
-            text={
-              all.length > 0
-                ? t('No services match. Try another filter.')
-                : t('No services yet. Every task that you get is listed here.')
-            }
-          />
-        }
-      />
-    </Screen>
+    <TaskList
+      tasks={tasks}
+      header={all.length > 0 && header}
+      rowsStartAt={200}
+      empty={
+        <NothingInHistory
+          glyph={ClipboardList}
+          text={
+            all.length > 0
+              ? t('No services match. Try another filter.')
+              : t('No services yet. Every task that you get is listed here.')
+          }
+        />
+      }
+    />
   );
 }
 

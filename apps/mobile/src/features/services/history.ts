@@ -22,7 +22,12 @@ export function nearestFirst(tasks: readonly ShownTask[], position: Point): Show
 }
 
 /** Null lets all through. */
-export function filtered(tasks: readonly ShownTask[], status: TaskStatus | null, template: string | null): ShownTask[] {
+export function filtered(
+  tasks: readonly ShownTask[],
+  status: TaskStatus | null,
+  template: string | null,
+): readonly ShownTask[] {
+  if (status === null && template === null) return tasks;
   return tasks.filter(
     (task) => (status === null || task.status === status) && (template === null || task.templateName === template),
   );

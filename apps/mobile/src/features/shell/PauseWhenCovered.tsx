@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
-import { InSight } from '../../phone/context';
+import { Here, InSight, useHere } from '../../phone/context';
 import { noteScreenDrawn } from '../../phone/first-screen';
 
 /** A navigator's `screenLayout`. */
@@ -14,5 +14,13 @@ function PauseWhenCovered({ children }: { children: ReactNode }): ReactNode {
   const [wasFocused, setWasFocused] = useState(focused);
   useEffect(() => startTransition(() => setWasFocused(focused)), [focused]);
   useEffect(() => noteScreenDrawn(), []);
-  return <InSight value={focused || wasFocused}>{children}</InSight>;
+  const inSight = focused || wasFocused;
+  const position = useHere();
+  const [lastShown, setLastShown] = useState(position);
+  if (inSight && lastShown !== position) setLastShown(position);
+  return (
+    <InSight value={inSight}>
+      <Here value={lastShown}>{children}</Here>
+    </InSight>
+  );
 }

@@ -1,4 +1,5 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from 'expo-router/drawer';
+import { CommonActions, DrawerActions } from 'expo-router/react-navigation';
 import Banknote from 'lucide-react-native/icons/banknote';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Headphones from 'lucide-react-native/icons/headphones';
@@ -34,6 +35,7 @@ export function SideMenu({ navigation, state }: DrawerContentComponentProps): Re
     { name: 'headset', label: t('Headset'), glyph: Headphones },
     { name: 'contact-us', label: t('Contact us'), glyph: LifeBuoy },
   ];
+  const shown = state.routes[state.index]?.name;
   if (closed) return null;
   return (
     <SafeAreaView style={styles.fill}>
@@ -53,11 +55,10 @@ export function SideMenu({ navigation, state }: DrawerContentComponentProps): Re
           <Item
             key={name}
             {...place}
-            current={state.routes[state.index]?.name === name}
-            onPress={() => {
-              navigation.navigate(name);
-              navigation.closeDrawer();
-            }}
+            current={name === shown}
+            onPress={() =>
+              navigation.dispatchSync(name === shown ? DrawerActions.closeDrawer() : CommonActions.navigate(name))
+            }
           />
         ))}
         <View style={styles.fill} />

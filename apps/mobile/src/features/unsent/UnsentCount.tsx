@@ -4,7 +4,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useView } from '../../phone/context';
 import { HeaderCount } from '../shell/HeaderCount';
@@ -12,7 +12,8 @@ import { HeaderCount } from '../shell/HeaderCount';
 /** Keeps its place when all is sent, so that nothing moves under a thumb while a step goes out. */
 export function UnsentCount(): ReactNode {
   const { t } = useTranslation();
-  const number = useView((view) => view.unsent().length);
+  // A step shows first, and its count follows.
+  const number = useDeferredValue(useView((view) => view.unsent().length));
   const stuck = useView((view) => view.unsent().some(isStuck));
   const reachable = useView((view) => view.isReachable());
   const tone = stuck ? 'danger' : 'warning';

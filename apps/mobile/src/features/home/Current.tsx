@@ -15,18 +15,19 @@ import { SPACE } from '../../ui/theme';
 import { DutyBanners } from '../duty/DutyBanners';
 import { AllNotices } from '../notices/Notices';
 import { StopSign } from '../tasks/StopSign';
-import { TaskList } from '../tasks/TaskList';
+import { useOpenTask } from '../tasks/useOpenTask';
 import { AcceptAllButton } from './AcceptAllButton';
 import { AccountBanners } from './AccountBanners';
 import { ShiftEndRow } from './Availability';
 import type { Round } from './useRound';
 
-export function CurrentTab({ round: { stops, next, offered, listed } }: { round: Round }): ReactNode {
+export function CurrentHeader({ round: { stops, next, offered } }: { round: Round }): ReactNode {
   const { t } = useTranslation();
   const readOnly = useIsReadOnly();
+  const openTask = useOpenTask();
   const available = useView((view) => view.agent()?.available === true) && !readOnly;
   const fees = formatTotals(totalsByCurrency(offered.map(({ fee, currency }) => ({ amount: fee, currency }))));
-  const header = (
+  return (
     <View style={styles.header}>
       <AccountBanners />
       <AllNotices />
@@ -36,7 +37,7 @@ export function CurrentTab({ round: { stops, next, offered, listed } }: { round:
           testID="next-stop"
           accessible={false}
           tabIndex={-1}
-          onPress={() => router.navigate(`/task/${next.assignmentId}`)}
+          onPress={() => openTask(next)}
           style={({ pressed }) => pressed && styles.pressed}
         >
           <StopSign task={next} named />
@@ -62,12 +63,12 @@ export function CurrentTab({ round: { stops, next, offered, listed } }: { round:
       )}
     </View>
   );
-  return <TaskList tasks={listed} header={header} empty={<NoTasks available={available} />} />;
 }
 
-function NoTasks({ available }: { available: boolean }): ReactNode {
+export function NoTasks(): ReactNode {
   const { t } = useTranslation();
   const readOnly = useIsReadOnly();
+  const available = useView((view) => view.agent()?.available === true);
   const synced = useView((view) => view.hasSynced());
   const reachable = useView((view) => view.isReachable());
   if (readOnly) return null;
