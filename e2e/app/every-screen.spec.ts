@@ -1,5 +1,5 @@
 // With SCREENSHOTS set to a folder, this also saves a picture of each screen there.
-import { addPhoto, button, logIn, openMenuItem, radio, samplePhoto, shown, sign } from '../support/app.ts';
+import { addPhoto, button, logIn, openMenuItem, radio, samplePhoto, shown, sign, takeStep } from '../support/app.ts';
 import { expectAccessible } from '../support/axe.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { givenBusiness, givenSignupTemplate, NO_PICKUP, windowIn } from './sample-day.ts';
@@ -136,6 +136,26 @@ for (const { name, colorScheme, width, height, fontSize } of LOOKS) {
       await press('Decline task');
       await phone.getByRole('tab', { name: 'Calendar' }).click();
       await check('calendar', 'Today');
+    });
+
+    await test.step('parcels and cash', async () => {
+      const { taskTemplates } = (await server.office.get('/office/settings')).body;
+      const scanned = { id: 'scanned', name: 'Scanned', serviceVisit: false, requires: { scan: true } };
+      await server.office.patch('/office/settings', { taskTemplates: [...taskTemplates, scanned] });
+      const fields = { templateId: 'scanned', barcodes: ['RX-1'], cashToCollect: '9' };
+      const parcel = await server.givenTask({ agent, status: 'arrived_merchant', ...fields });
+      await phone.goto(`${server.url}/app/task/${parcel.assignmentId}`);
+      await takeStep(phone, 'Scan parcels');
+      await check('scan', 'Not scanned yet');
+      await press('Back');
+      await press('Add proof');
+      await radio(phone, 'Another amount').click();
+      await check('cash-paid', 'Why it differs');
+      await press('Save for later');
+      await press('Mark failed');
+      await check('cash-kept', 'Cash kept');
+      await press('Back');
+      await press('Back');
     });
 
     await test.step('the side menu', async () => {

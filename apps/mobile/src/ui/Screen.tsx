@@ -56,7 +56,7 @@ export function Screen({
             <Text
               role="heading"
               type="title"
-              mostScale={1.4}
+              mostScale={1.3}
               numberOfLines={2}
               style={[styles.title, leading === 'none' && styles.alone]}
             >

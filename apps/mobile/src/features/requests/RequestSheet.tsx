@@ -107,4 +107,7 @@ export function RequestSheet({ request, waiting }: { request: Task; waiting: num
 }
 
 // Side by side where they fit, which leaves a small phone room for both addresses.
-const styles = StyleSheet.create({ second: { flexGrow: 1, alignSelf: 'stretch' }, main: { flexGrow: 4 } });
+const styles = StyleSheet.create({
+  second: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
+  main: { flexGrow: 4, flexShrink: 1 },
+});
