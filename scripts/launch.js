@@ -12,6 +12,7 @@ const [command, ...args] = process.argv.slice(2);
 const wasTypedHere = `${process.env.INIT_CWD}${sep}`.startsWith(root + sep);
 if (command === 'prepare' && wasTypedHere && !/^(pack|publish|run)/.test(process.env.npm_command)) process.exit();
 
+if (process.env.npm_lifecycle_event) endWithParent();
 const node = findNode();
 const env = { ...process.env };
 const pathKey = Object.keys(env).find((key) => key.toUpperCase() === 'PATH') ?? 'PATH';
@@ -19,6 +20,16 @@ env[pathKey] = [dirname(node), join(root, 'node_modules', '.bin'), env[pathKey]]
 installPackages();
 
 handOver(node, [join(root, 'scripts', 'commands', `${command}.ts`), ...args], env);
+
+/** npm passes a `kill` only to its shell. Debian's then ends alone, and would leave a server running. */
+function endWithParent() {
+  const parent = process.ppid;
+  const watching = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watching);
+    process.kill(process.pid, 'SIGTERM');
+  }, 200).unref();
+}
 
 function installPackages() {
   const stamp = join(root, 'node_modules', '.installed');

@@ -39,6 +39,9 @@ const commands: Record<string, Command> = {
   },
 };
 
+// A DATA_DIR that its owner made is usually open to every user of the machine.
+process.umask(0o077);
+
 const [name = 'serve', ...args] = process.argv.slice(2);
 if (['serve', 'backup', 'restore'].includes(name)) restartWithLeanHeap();
 

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { chownSync, readdirSync, writeFileSync } from 'node:fs';
+import { chownSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { api } from '@field-agent/contract';
@@ -69,6 +69,15 @@ test('a second server on the same SQLite data is refused, until the first is gon
   const next = runCommand(env);
   await next.serving();
   expect(await next.stop()).toMatchObject({ code: 0 });
+});
+
+test("the database is for the server's user alone, whoever made its folder", async () => {
+  const DATA_DIR = emptyFolder();
+  const command = runCommand({ DATA_DIR, PORT: '0' });
+  onTestFinished(() => command.stop());
+  await command.serving();
+
+  expect(statSync(join(DATA_DIR, SQLITE_FILE)).mode & 0o077).toBe(0);
 });
 
 test('.env counts however an editor saved it, the environment wins, and a value is never cut at a #', async () => {
