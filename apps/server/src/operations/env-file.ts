@@ -16,11 +16,10 @@ export function loadEnvFile(): void {
 
 function readText(path: string): string {
   try {
-    const bytes = readFileSync(path);
-    // Windows PowerShell's `>` writes UTF-16.
-    return new TextDecoder(bytes[0] === 0xff ? 'utf-16le' : 'utf-8').decode(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
   } catch (error) {
     if (errorCode(error) === 'ENOENT') return '';
+    if (error instanceof TypeError) throw new OperatorError(`Save ${path} as UTF-8.`);
     throw new OperatorError(`Cannot read ${path} (${errorCode(error)}).`);
   }
 }

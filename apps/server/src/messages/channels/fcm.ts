@@ -67,11 +67,10 @@ function toMessage(token: string, push: Push, now: number): object {
   const { title, body, data, collapseId, expiresAt } = push;
   const { channelId, sound } = ringOf(push);
   const ttl = `${Math.max(0, Math.floor(Math.min(expiresAt - now, LONGEST_TTL) / SECOND))}s`;
-  const android = { priority: 'high', ttl };
-  // FCM keeps only an offline phone's last notification message, and delays those of a burst by minutes.
-  // It does neither to a data message, which expo-notifications shows from these keys.
-  if (data.kind === 'request')
-    return { token, android, data: { ...data, title, message: body, channelId, sound, tag: collapseId } };
-  const notification = { channel_id: channelId, sound, tag: collapseId };
-  return { token, notification: { title, body }, data, android: { ...android, notification } };
+  return {
+    token,
+    notification: { title, body },
+    data,
+    android: { priority: 'high', ttl, notification: { channel_id: channelId, sound, tag: collapseId } },
+  };
 }
