@@ -109,3 +109,13 @@ test('an owner who has lost their password gets back in from the command line', 
   expect((await logIn(passwordIn({ text: done.stdout }))).body.mustChangePassword).toBe(true);
   expect((await server.stranger.post('/auth/refresh', { refreshToken: owner.login.refreshToken })).status).toBe(401);
 });
+
+test.for(['true', 'false'])('dryRun=%s keeps no change out of the audit log', async (dryRun) => {
+  const { office, givenAgent } = await givenServer();
+  const { id } = await givenAgent();
+
+  await succeeded(office.post(`/office/agents/${id}/code?dryRun=${dryRun}`));
+
+  const { entries } = await succeeded(office.get(`/office/audit?subjectId=${id}`));
+  expect(entries[0]).toMatchObject({ action: 'POST /office/agents/{id}/code', finished: true });
+});

@@ -46,7 +46,7 @@ export function createAuditor({ db, clock, newId, log }: Needs<'db' | 'clock' | 
     inNextCommit(write).catch((err: unknown) => log.error({ err }, 'Could not close an audit entry'));
 
   return async ({ id: actorId, name: actorName }, action, { params, query, body }, change) => {
-    if ((query as { dryRun?: boolean }).dryRun) return change();
+    if (isDryRun(api[action], query)) return change();
     const [id, subjectId] = [newId(), idOf(params)];
     const fields = JSON.stringify(describeFields(api[action], body));
     const entry: AuditRow = { id, at: clock(), actorId, actorName, action, subjectId, fields, finished: 0 };
@@ -75,14 +75,22 @@ export function auditWithin(
   ]);
 }
 
+/** An endpoint with no dry run passes over that parameter, and makes its change. */
+function isDryRun({ query: schema }: Endpoint, query: unknown): boolean {
+  return 'dryRun' in fieldsOf(schema) && (query as { dryRun?: boolean }).dryRun === true;
+}
+
+function fieldsOf(schema: unknown): Record<string, FieldSchema> {
+  return (schema as { properties?: Record<string, FieldSchema> } | undefined)?.properties ?? {};
+}
+
 function idOf(holder: unknown): string | null {
   return (holder as { id?: string } | undefined)?.id ?? null;
 }
 
 /** Free text and coordinates may be personal or secret, so the log only names those fields. */
 function describeFields({ body: schema }: Endpoint, body: unknown): string[] {
-  const { properties = {} } = (schema ?? {}) as { properties?: Record<string, FieldSchema> };
-  return Object.entries(properties).flatMap(([name, { type, format = '', enum: choices }]) => {
+  return Object.entries(fieldsOf(schema)).flatMap(([name, { type, format = '', enum: choices }]) => {
     const value = (body as Record<string, string | number | boolean | null | undefined>)[name];
     if (value === undefined) return [];
     const isCountOrFlag = [type].flat().some((each) => each === 'boolean' || each === 'integer');
