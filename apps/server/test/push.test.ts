@@ -213,6 +213,14 @@ test('a push service gets one signature for hours, and a new one before that exp
   expect(signatures[2]).not.toBe(signatures[0]);
 });
 
+test("a subscription's keys are in no reply", async () => {
+  const { vendor, server, agent } = await givenPhone(givenWebPush);
+
+  const seen = [await agent.get('/me'), await server.office.get(`/office/agents/${agent.id}`)];
+
+  for (const { body } of seen) expect(body.pushToken).toBe(vendor.subscription.endpoint);
+});
+
 test('a subscription that is broken, or leads to a private address, is refused with the cause', async () => {
   const { vendor, server, agent } = await givenPhone(givenWebPush);
   const register = async (subscription) =>

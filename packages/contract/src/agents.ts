@@ -48,7 +48,9 @@ export const Agent = Type.Object({
   lastLat: Nullable(Type.Number({ description: 'The office sees the position only while the agent is on duty.' })),
   lastLng: Nullable(Type.Number()),
   lastPositionAt: Nullable(Time),
-  pushToken: Nullable(Type.String({ description: 'The latest from `PUT /me/push-token`.' })),
+  pushToken: Nullable(
+    Type.String({ description: "The latest from `PUT /me/push-token`. Of a browser's, only the endpoint." }),
+  ),
   templateId: Nullable(Type.String()),
   templateAnswers: TemplateAnswers,
   createdAt: Time,

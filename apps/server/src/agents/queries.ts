@@ -81,6 +81,11 @@ export async function getAgentForOffice(db: Reader, id: string): Promise<Agent> 
   return agent;
 }
 
+/** A browser's subscription is stored with the secret that its pushes are encrypted with. */
+function withoutKeys(pushToken: string): string {
+  return /^\{"endpoint":"([^"]+)"/.exec(pushToken)?.[1] ?? pushToken;
+}
+
 function toAgent(row: Awaited<ReturnType<typeof selectById>>[number]): Agent {
   return {
     id: row.id,
@@ -103,7 +108,7 @@ function toAgent(row: Awaited<ReturnType<typeof selectById>>[number]): Agent {
     lastLat: row.lat,
     lastLng: row.lng,
     lastPositionAt: toIso(row.at),
-    pushToken: row.pushToken,
+    pushToken: row.pushToken && withoutKeys(row.pushToken),
     templateId: row.templateId,
     templateAnswers: JSON.parse(row.templateAnswers) as Agent['templateAnswers'],
     createdAt: toIso(row.createdAt),
