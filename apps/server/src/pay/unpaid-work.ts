@@ -122,9 +122,9 @@ export async function listUnpaidTrips(db: Reader, lastDay: string): Promise<Unpa
     const trip = parseAssignment(row);
     const { id, agentId, serviceCode, status, fee, currency, endedAt, events, proof } = trip;
     const date = localDate(Date.parse(endedAt ?? ''), row.timeZone);
-    const lastNews = row.lastEvidence ? (JSON.parse(row.lastEvidence) as Action) : events.at(-1);
-    const wasListed =
-      previous && date <= previous.lastDay && Date.parse(lastNews?.receivedAt ?? '') <= previous.closedAt;
+    const news = [...events.slice(-1), ...(row.lastEvidence ? [JSON.parse(row.lastEvidence) as Action] : [])];
+    const heardAt = Math.max(...news.map(({ receivedAt }) => Date.parse(receivedAt ?? '')));
+    const wasListed = previous && date <= previous.lastDay && heardAt <= previous.closedAt;
     const setOut = status === 'failed' || hasEvent(trip, 'started') || row.lastEvidence !== null;
     if (date > lastDay || wasListed || !setOut) continue;
     const reason = proof?.failureReason ?? events.at(-1)?.note ?? '';
