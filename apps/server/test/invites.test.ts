@@ -117,6 +117,8 @@ test('a pasted list invites each person once, names its bad lines, and can be se
   expect(await names('group=pending')).toEqual([]);
 });
 
+const EXTRA_COLUMN = expect.stringContaining('More than one column');
+
 test.each([
   ['Sample Rider 1, rider@example.com', [{ name, email }]],
   ['rider@example.com;Sample Rider 1;+49 151 2345-6789', [{ name, email, phone: '+49 151 2345-6789' }]],
@@ -129,6 +131,14 @@ test.each([
   ['Sample Rider 1 <rider@example.com>, "Rider, Two" <two@example.com>', [{ name, email }, { name: 'Rider Two' }]],
   ['rider@example.com; two@example.com', [{ name: email }, { email: 'two@example.com' }]],
   ['Sample Rider 1, a@example.com, b@example.com', [{ message: 'More than one email address' }]],
+  ['Sample\t\tRider 1\t\trider@example.com', [{ name, email }]],
+  ['"Rider Two, Sample";rider@example.com', [{ name: 'Rider Two Sample', email }]],
+  ['Sample "Sam" Rider (north), rider@example.com', [{ name: 'Sample Sam Rider north', email }]],
+  ['Sample Rider 1, rider@example.com, Van', [{ message: EXTRA_COLUMN }]],
+  ['Sample\t(202) 555-0101\tVan', [{ message: EXTRA_COLUMN }]],
+  ['Sample Rider 1\tVan\trider@example.com', [{ message: EXTRA_COLUMN }]],
+  ['Sample;Rider;Van;rider@example.com', [{ message: EXTRA_COLUMN }]],
+  ['"rider@example.com","Sample Rider 1","Van"', [{ message: EXTRA_COLUMN }]],
   ['Sample Rider 1', [{ message: 'No email address or number' }]],
 ])('the pasted line %j is understood', (line, entries) => {
   expect(readPastedList(line)).toMatchObject(entries);

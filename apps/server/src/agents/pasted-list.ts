@@ -9,7 +9,8 @@ const LONGEST_ENTRY = 500;
 const EMAIL = /(?<![^\s,;|<>"():])[^\s,;|<>"():@]*@[^\s,;|<>"():]*/g;
 // It starts like a number, so that the 1 of "Sample Rider 1 0151 …" stays with the name.
 const PHONE = /(?:\(?\+\d|\(\d|\b0|\b\d{3}|(?<=^|[,;:|\t] ?)\d)[\d ()./-]{4,}\d/g;
-const SEPARATORS = /[\s,;|<>"()]+/;
+const BETWEEN_CELLS = /[,;|\t]/g;
+const BETWEEN_WORDS = /[\s<>"()]+/;
 const HEADING = /\b(e-?mail|phone|mobile|number)\b/i;
 // A mail program gives all on one line: `A <a@example.com>, B <b@example.com>`, or the bare addresses.
 const BETWEEN_RECIPIENTS = /(?<=>) ?[,;](?=[^@]{1,300}@)|(?<=@[\w.-]{1,250})[,; ]{1,3}(?=[\w.+-]{1,64}@)/;
@@ -36,19 +37,35 @@ function readEntry(line: number, text: string): ListEntry | undefined {
     message,
   });
   if (text.length > LONGEST_ENTRY) return unclear('Too long for one person');
-  const withoutEmails = text.replace(EMAIL, ',');
+  const withoutEmails = text.replace(EMAIL, '\n,');
   const [email, secondEmail] = text.match(EMAIL) ?? [];
   const [phone, secondPhone] = withoutEmails.match(PHONE) ?? [];
-  const words = withoutEmails
-    .replace(PHONE, ',')
+  // The cells before, between and after the addresses.
+  const runs = withoutEmails
+    .replace(PHONE, '\n')
     .replace(/^\d+[.)\t,;]|mailto:/g, '')
-    .split(SEPARATORS);
-  const name = words.filter((word) => /[\p{L}\p{N}]/u.test(word)).join(' ');
+    .replace(/"[^"]*"/g, (quoted) => quoted.replace(BETWEEN_CELLS, ' '))
+    .split('\n')
+    .map(cellsOf)
+    .filter((cells) => cells.length > 0);
+  const name = runs.flat().join(' ');
 
   const address = email ?? phone;
   if (!address) return name === '' || HEADING.test(name) ? undefined : unclear('No email address or number');
   if (secondEmail) return unclear('More than one email address');
   if (secondPhone) return unclear('More than one number');
+  if (runs.length > 1 || !runs.every(isOneName))
+    return unclear('More than one column could be the name. Keep one name, with the email address or number');
   if (name.length > TEXT_LIMITS.line) return unclear('The name is too long');
   return { line, text, kind: 'person', name: name || address, email, phone };
+}
+
+function cellsOf(text: string): string[] {
+  const wordsOf = (cell: string): string[] => cell.split(BETWEEN_WORDS).filter((word) => /[\p{L}\p{N}]/u.test(word));
+  return text.split(BETWEEN_CELLS).flatMap((cell) => wordsOf(cell).join(' ') || []);
+}
+
+/** A first name may have a column of its own. What follows a whole name may as well be a vehicle or a town. */
+function isOneName([first = '', ...others]: string[]): boolean {
+  return others.length === 0 || (others.length === 1 && !first.includes(' '));
 }
