@@ -69,6 +69,7 @@ test('search finds a task however its name, address, number or code is typed', a
 test('search and board stay bounded, yet an old task is found by its code at once and by name a page later', async () => {
   const { office, givenTask, services } = await givenServer();
   await givenTask({ customerName: 'Oldest' });
+  await givenTask({ customerName: 'Own code', serviceCode: 'RX-7' });
   const { db, newId } = services();
   const { row } = draftTask(services(), SAMPLE_TASK);
   const rows = Array.from({ length: 10_000 }, (_, index) => ({ ...row, id: newId(), serviceCode: `X-${index}` }));
@@ -80,6 +81,7 @@ test('search and board stay bounded, yet an old task is found by its code at onc
   expect(byName.tasks).toEqual([]);
   expect(await namesAt(office, `search?text=oldest&after=${byName.next}`)).toEqual(['Oldest']);
   expect(await namesAt(office, 'search?text=SRV-10001')).toEqual(['Oldest']);
+  expect(await namesAt(office, 'search?text=rx-7')).toEqual(['Own code']);
   expect(await namesAt(office, 'search?text=sample')).toHaveLength(200);
   expect([board.tasks.length, board.more]).toEqual([10_000, true]);
 });

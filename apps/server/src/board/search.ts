@@ -58,11 +58,11 @@ function matcherFor(typed: string): (text: string) => boolean {
 }
 
 async function idsByCode(db: Reader, text: string): Promise<string[]> {
-  const serviceCode = text.replace(/^(SRV[\s-]*)?/i, 'SRV-');
+  const codes = [text, text.toUpperCase(), text.toLowerCase(), text.replace(/^(SRV[\s-]*)?/i, 'SRV-')];
   const rows = await db.query
     .selectFrom('tasks')
     .select('id')
-    .where((eb) => eb.or([eb('serviceCode', 'in', [text, serviceCode]), eb('externalId', '=', text)]))
+    .where((eb) => eb.or([eb('serviceCode', 'in', codes), eb('externalId', '=', text)]))
     .execute();
   return rows.map(({ id }) => id);
 }
