@@ -1,7 +1,8 @@
 import type { OfficeTask } from '@field-agent/contract';
 import { Anchor, Box, CloseButton, Group, Stack, Title } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { Link } from 'react-router';
 import { Facts } from '../../ui/Facts.tsx';
 import { Loaded } from '../../ui/Loaded.tsx';
@@ -19,24 +20,22 @@ import { useShortcuts } from './useShortcuts.ts';
 import { WhatToDo } from './WhatToDo.tsx';
 import classes from './today.module.css';
 
+/** The list answers a click first, because a frame of the map can take longer than all the rest. */
+const MAP_FOLLOWS_AFTER = 50;
+
 type Props = { board: Board; filters: Filters; setFilters: SetFilters };
 
 /** The map, and under it the selected task or else who is on duty. */
 export function Side({ board, filters: { task: id, agent, team, day, q }, setFilters }: Props): ReactNode {
   // The last route stays until the next has come, so that the map does not zoom out in between.
   const route = useQuery({ ...taskQuery(id ?? ''), enabled: id !== undefined, placeholderData: keepPreviousData });
+  const selected = id ? route.data : undefined;
+  const wanted = useMemo(() => ({ shown: board.shown, selected, onlyAgentId: agent }), [board.shown, selected, agent]);
+  const [onMap] = useDebouncedValue(wanted, MAP_FOLLOWS_AFTER);
   return (
     <div className={classes.side}>
       <Box flex={1} mih={0} pos="relative">
-        <BoardMap
-          shown={useDeferredValue(board.shown)}
-          selected={useDeferredValue(id ? route.data : undefined)}
-          onlyAgentId={agent}
-          teamId={team}
-          withAgents={!day && !q}
-          now={board.now}
-          setFilters={setFilters}
-        />
+        <BoardMap {...onMap} teamId={team} withAgents={!day && !q} now={board.now} setFilters={setFilters} />
         {board.shown.length > 0 && <MapLegend />}
       </Box>
       <div className={classes.panels}>
