@@ -5,8 +5,6 @@ import { useBoardAgents, useOpenTaskCounts, usePositions } from '../../../api/bo
 import { counted } from '../../../ui/format.ts';
 import { useIsInTeam } from '../../teams/useTeams.ts';
 
-const byName = new Intl.Collator(undefined, { numeric: true }).compare;
-
 type Props = SelectProps & { onDemand: boolean; near?: Point | null; teamId?: string | null; exceptId?: string | null };
 
 /** The approved agents: the available ones first, and of those the nearest. */
@@ -28,7 +26,9 @@ export function AgentSelect({ onDemand, near, teamId, exceptId, ...props }: Prop
           const metres = near && position ? distanceMetres(position, near) : Infinity;
           return { value: id, label: name, disabled: onDemand && !available, available, metres };
         })
-        .sort((a, b) => Number(b.available) - Number(a.available) || a.metres - b.metres || byName(a.label, b.label)),
+        .sort(
+          (a, b) => Number(b.available) - Number(a.available) || a.metres - b.metres || a.label.localeCompare(b.label),
+        ),
     [agents, positions, near, onDemand, isInTeam, exceptId],
   );
 
