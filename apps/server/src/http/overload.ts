@@ -1,5 +1,6 @@
 import type { Server } from 'node:http';
 import { api, type Route } from '@field-agent/contract';
+import pLimit from 'p-limit';
 import { Refusal } from '../refusal.ts';
 
 export const RETRY_AFTER_SECONDS = 3;
@@ -9,6 +10,8 @@ export const LANE_SIZES = { steps: 2000, agents: 500, office: 500, passwords: 10
 
 const BEGUN_PER_TURN = 16;
 const LONGEST_PAUSE = 20;
+/** Fewer than PostgreSQL's pool has connections, so steps find one. The others wait without holding any rows. */
+const SYNCS_AT_ONCE = 8;
 
 type Lane = keyof typeof LANE_SIZES;
 
@@ -35,6 +38,11 @@ export function laneOf(route: Route): Lane | null {
   if (special !== undefined) return special;
   if (api[route].access === 'public') return 'public';
   return route.includes(' /office/') ? 'office' : 'agents';
+}
+
+/** Runs a request that has its place in a lane. */
+export function runnerFor(route: Route): (work: () => Promise<void>) => Promise<void> {
+  return route === 'GET /sync' ? pLimit(SYNCS_AT_ONCE) : (work) => work();
 }
 
 export function createLanes(server: Server): Lanes {
