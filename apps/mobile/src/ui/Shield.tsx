@@ -15,7 +15,8 @@ export function Shield({ code, colour = 'text' }: { code: string; colour?: Colou
 
 const styles = StyleSheet.create({
   shield: {
-    flexShrink: 1,
+    // On the web, text is otherwise no narrower than its longest word.
+    minWidth: 0,
     paddingHorizontal: SPACE.s,
     paddingTop: 3,
     paddingBottom: 1,
