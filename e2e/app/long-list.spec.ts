@@ -43,3 +43,18 @@ test('a list of several screens holds each task in order, and another tab starts
   await expect(rowsOf(phone).nth(6)).toBeAttached();
   expect(await readAll(phone, 16)).toEqual(codes.toReversed());
 });
+
+test('the sign comes back into sight when a stop is gone', async ({ server, phone }) => {
+  const agent = await server.givenAgent();
+  const tasks = [];
+  for (let count = 0; count < 8; count++) tasks.push(await server.givenTask({ agent, status: 'accepted' }));
+  await logIn(phone, server, agent);
+  const sign = phone.getByText('1 Sample Square, Berlin', { exact: true });
+  await expect(sign).toBeInViewport();
+  await readAll(phone, 8);
+  await expect(sign).not.toBeInViewport();
+
+  await server.office.post(`/office/tasks/${tasks[0].id}/cancel`);
+
+  await expect(sign).toBeInViewport();
+});

@@ -1,5 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
@@ -17,11 +17,9 @@ export function TasksScreen(): ReactNode {
   const round = useRound();
   const openTask = useOpenTask();
   const listRef = useRef<LegendListRef>(null);
-
-  function changeTab(chosen: Tab): void {
-    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    setTab(chosen);
-  }
+  // After a stop is done, the sign for the next one must be in sight. Riding reorders stops, and moves nothing.
+  const stopsLeft = tab === 'current' && round.stops.length;
+  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [stopsLeft]);
 
   function openNextStop(): void {
     // The task's step button takes this one's place.
@@ -49,7 +47,7 @@ export function TasksScreen(): ReactNode {
           { value: 'calendar', label: t('Calendar') },
         ]}
         value={tab}
-        onChange={changeTab}
+        onChange={setTab}
       />
       <TabContent tab={tab} round={round} listRef={listRef} />
     </Screen>
