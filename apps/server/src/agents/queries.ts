@@ -37,7 +37,7 @@ export async function getAgent(db: Reader, id: string): Promise<Agent> {
   return toAgent(row);
 }
 
-const selectAgents = ({ query }: Reader) =>
+export const selectAgents = ({ query }: Reader) =>
   query
     .selectFrom('agents')
     .innerJoin('users', 'users.id', 'agents.id')
@@ -86,7 +86,7 @@ function withoutKeys(pushToken: string): string {
   return /^\{"endpoint":"([^"]+)"/.exec(pushToken)?.[1] ?? pushToken;
 }
 
-function toAgent(row: Awaited<ReturnType<typeof selectById>>[number]): Agent {
+export function toAgent(row: Awaited<ReturnType<typeof selectById>>[number]): Agent {
   return {
     id: row.id,
     authUserId: row.id,

@@ -1,7 +1,7 @@
 import { crc32 } from 'node:zlib';
 import type { SyncPage } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
-import { getAgent } from '../agents/queries.ts';
+import { selectAgents, toAgent } from '../agents/queries.ts';
 import { cashBetween } from '../cash/queries.ts';
 import { chatBetween, chatForAgent } from '../chat/queries.ts';
 import type { Reader } from '../db/database.ts';
@@ -23,7 +23,7 @@ type Rows = Pick<SyncPage, 'payLines' | 'statements' | 'cash' | 'chat'> & { task
 
 /** Most pages hold no pay, cash or chat, and the newest versions spare them those queries. */
 type Counters = {
-  agentId: string;
+  id: string;
   newestPayLine: number;
   newestStatement: number;
   newestCash: number;
@@ -33,19 +33,17 @@ type Counters = {
 /** Each of its tasks is JSON already. */
 type Page = Omit<SyncPage, 'tasks'> & { tasks: string[] };
 
-const countersOf = prepared(({ query }, agentId: string) => {
+const agentWithCounters = prepared((db, agentId: string) => {
   const newestIn = (table: 'payLines' | 'statements' | 'cashEntries' | 'chatMessages') =>
-    query
+    db.query
       .selectFrom(table)
       .select(({ fn, lit }) => fn.coalesce(fn.max('version'), lit(0)).as('newest'))
       .where('agentId', '=', agentId)
       .$asScalar();
-  return query
-    .selectFrom('agents')
-    .select(['id as agentId', 'changeCounter', 'version'])
+  return selectAgents(db)
     .select([newestIn('payLines').as('newestPayLine'), newestIn('statements').as('newestStatement')])
     .select([newestIn('cashEntries').as('newestCash'), newestIn('chatMessages').as('newestChat')])
-    .where('id', '=', agentId);
+    .where('agents.id', '=', agentId);
 });
 const openAssignments = prepared(({ query }, agentId: string) =>
   query
@@ -81,7 +79,7 @@ export async function readSyncPage(
   const epoch = shortEpoch(settings);
   const given = after ? parseCursor(after) : undefined;
   // Read before the rows: whatever commits in between has a higher version, and comes with the next page.
-  const [counters] = await countersOf(db, agentId);
+  const [counters] = await agentWithCounters(db, agentId);
   if (!counters) throw notFound('agent');
   const { changeCounter, version } = counters;
   const known = given?.epoch === epoch && given.newest <= changeCounter ? given : undefined;
@@ -89,7 +87,7 @@ export async function readSyncPage(
   const business = describeBusiness(needs);
   const checksum = crc32(JSON.stringify(business));
   const next: Cursor = { newest: changeCounter, oldest: changeCounter, ...known, epoch, business: checksum };
-  const agent = !known || version > known.newest ? await getAgent(db, agentId) : undefined;
+  const agent = !known || version > known.newest ? toAgent(counters) : undefined;
   let rows: Rows;
   if (known && known.newest < changeCounter) {
     next.newest = Math.min(changeCounter, known.newest + VERSIONS_PER_PAGE);
@@ -123,7 +121,7 @@ function parseCursor(text: string): Cursor {
 
 async function rowsBetween(db: Reader, counters: Counters, above: number, upTo: number): Promise<Rows> {
   if (upTo <= above) return { tasks: [], payLines: [], statements: [] };
-  const { agentId, newestPayLine, newestStatement, newestCash, newestChat } = counters;
+  const { id: agentId, newestPayLine, newestStatement, newestCash, newestChat } = counters;
   return {
     payLines: newestPayLine > above ? (await payLinesBetween(db, agentId, above, upTo)).map(toStoredPayLine) : [],
     statements: newestStatement > above ? await statementsBetween(db, agentId, above, upTo) : [],
@@ -146,8 +144,7 @@ async function historyBetween(
   const ended = tasks.filter((task) => task.endedAt !== null);
   if (!withOpenTasks) return { tasks: ended, ...pay };
 
-  const open =
-    above === 0 ? tasks.filter((task) => task.endedAt === null) : await openAssignments(db, counters.agentId);
+  const open = above === 0 ? tasks.filter((task) => task.endedAt === null) : await openAssignments(db, counters.id);
   return { tasks: [...open, ...ended], ...pay };
 }
 
