@@ -6,12 +6,21 @@ import { Refusal } from '../refusal.ts';
 export const RETRY_AFTER_SECONDS = 3;
 
 /** How many requests of a kind a node works on at once: what it gets through well before a phone gives up on one. */
-export const LANE_SIZES = { steps: 2000, agents: 500, office: 500, passwords: 100, public: 200, sockets: 500 };
+export const LANE_SIZES = {
+  steps: 2000,
+  agents: 500,
+  firstSyncs: 500,
+  office: 500,
+  passwords: 100,
+  public: 200,
+  sockets: 500,
+};
 
-const BEGUN_PER_TURN = 16;
+/** An agent sees an offer only by syncing, so their light requests must keep up with steps when turns grow long. */
+const BEGUN_PER_TURN: Partial<Record<Lane, number>> & { others: number } = { steps: Infinity, agents: 128, others: 16 };
 const LONGEST_PAUSE = 20;
 /** Fewer than PostgreSQL's pool has connections, so steps find one. The others wait without holding any rows. */
-const SYNCS_AT_ONCE = 8;
+const FIRST_SYNCS_AT_ONCE = 8;
 
 type Lane = keyof typeof LANE_SIZES;
 
@@ -33,29 +42,26 @@ const SPECIAL_LANES: Partial<Record<Route, Lane | null>> = {
   'POST /uploads': null,
 };
 
-export function laneOf(route: Route): Lane | null {
+export function laneOf(route: Route, query: unknown): Lane | null {
+  if (route === 'GET /sync' && !(query as { after?: string }).after) return 'firstSyncs';
   const special = SPECIAL_LANES[route];
   if (special !== undefined) return special;
   if (api[route].access === 'public') return 'public';
   return route.includes(' /office/') ? 'office' : 'agents';
 }
 
-/** Runs a request that has its place in a lane. */
-export function runnerFor(route: Route): (work: () => Promise<void>) => Promise<void> {
-  return route === 'GET /sync' ? pLimit(SYNCS_AT_ONCE) : (work) => work();
-}
-
 export function createLanes(server: Server): Lanes {
   const room = { ...LANE_SIZES };
   const busy = new Refusal('unavailable');
   const turnIn = createTurns(server);
+  const fewAtOnce = pLimit(FIRST_SYNCS_AT_ONCE);
 
   return async (lane, work) => {
     if (room[lane] === 0) throw busy;
     room[lane]--;
     try {
       await turnIn(lane);
-      return await work();
+      return await (lane === 'firstSyncs' ? fewAtOnce(work) : work());
     } finally {
       room[lane]++;
     }
@@ -76,9 +82,11 @@ function createTurns(server: Server): (lane: Lane) => Promise<void> {
     if (!pauses) {
       pausesUntil = 0;
       for (const [lane, queue] of waiting) {
-        if (lane === 'steps') for (const begin of queue.splice(0)) begin();
-        // One after the other, so that they do not all hold their rows at once.
-        else for (const begin of queue.splice(0, BEGUN_PER_TURN)) setImmediate(begin);
+        for (const begin of queue.splice(0, BEGUN_PER_TURN[lane] ?? BEGUN_PER_TURN.others)) {
+          // Steps share a commit. The others go one after the other, and so do not all hold their rows at once.
+          if (lane === 'steps') begin();
+          else setImmediate(begin);
+        }
         if (queue.length === 0) waiting.delete(lane);
       }
     }

@@ -17,7 +17,7 @@ import { invalidField, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { createAuditor, isAudited } from '../staff/audit.ts';
 import { compressText } from './compression.ts';
-import { createLanes, laneOf, runnerFor } from './overload.ts';
+import { createLanes, laneOf } from './overload.ts';
 
 type Call<R extends Route> = Omit<RequestOf<R>, Api[R] extends { body: 'file' } ? 'body' : never> & {
   caller: Api[R]['access'] extends 'public' ? undefined : Caller;
@@ -47,7 +47,6 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
     const takesJson = body !== undefined && body !== 'file';
     const addsRows = access !== 'public' && ['POST', 'PATCH'].includes(method) && route !== 'POST /auth/logout';
     const audited = isAudited(route);
-    const [lane, run] = [laneOf(route), runnerFor(route)];
 
     async function serve(request: FastifyRequest, reply: FastifyReply): Promise<void> {
       void reply.code(statuses?.[0] ?? 200);
@@ -92,8 +91,8 @@ export function createRouter(app: FastifyInstance, needs: Needs<'callers' | 'db'
       },
       // After the body is read, so a slow sender takes nobody's place.
       handler(request, reply) {
-        const work = (): Promise<void> => run(() => serve(request, reply));
-        const serving = lane ? inLane(lane, work) : work();
+        const lane = laneOf(route, request.query);
+        const serving = lane ? inLane(lane, () => serve(request, reply)) : serve(request, reply);
         serving.catch((error: unknown) => void reply.send(error));
       },
       serializerCompiler: ({ schema }) => serializerFor(schema as Schema),
