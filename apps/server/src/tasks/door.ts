@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Transaction } from '../db/database.ts';
-import { Refusal } from '../refusal.ts';
+import { sharingCommits } from '../db/shared-commits.ts';
+import type { Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { followUp, type FollowUpNeeds } from './follow-ups.ts';
 import { Ledger, type Reads } from './ledger.ts';
@@ -19,14 +19,7 @@ export type Door = {
   within<Result>(tx: Transaction, changes: Change<Result>[]): Promise<(Result | Refusal)[]>;
 };
 
-type Waiting = { change: Change<unknown>; resolve(result: never): void; reject(error: unknown): void };
-
-const LARGEST_BATCH = 200;
-
 export function createDoor(needs: Needs<'db' | 'newId' | 'settings'> & FollowUpNeeds): Door {
-  const waiting: Waiting[] = [];
-  let draining = 0;
-
   async function within<Result>(tx: Transaction, changes: Change<Result>[]): Promise<(Result | Refusal)[]> {
     const ledger = await Ledger.open(tx, needs, changes);
     const results = changes.map((change) => change.decide(ledger));
@@ -35,42 +28,6 @@ export function createDoor(needs: Needs<'db' | 'newId' | 'settings'> & FollowUpN
     return results;
   }
 
-  async function commit(batch: Waiting[]): Promise<void> {
-    const changes = batch.map(({ change }) => change);
-    let reachedDatabase = false;
-    try {
-      const results = await needs.db.write((tx) => {
-        reachedDatabase = true;
-        return within(tx, changes);
-      });
-      batch.forEach((each, index) => {
-        const result = results[index];
-        if (result instanceof Refusal) each.reject(result);
-        else each.resolve(result as never);
-      });
-    } catch (error) {
-      // One change must not fail its company. But nor should each wait in turn for a database that is down.
-      if (batch.length === 1 || !reachedDatabase) for (const each of batch) each.reject(error);
-      else for (const each of batch) await commit([each]);
-    }
-  }
-
-  async function drain(): Promise<void> {
-    draining++;
-    while (waiting.length > 0) {
-      // Lets in the requests that have already arrived, and waits for no others.
-      await setImmediate();
-      if (waiting.length > 0) await commit(waiting.splice(0, LARGEST_BATCH));
-    }
-    draining--;
-  }
-
-  return {
-    within,
-    submit: (change) =>
-      new Promise((resolve, reject) => {
-        waiting.push({ change, resolve, reject });
-        if (draining < needs.db.parallelCommits) void drain();
-      }),
-  };
+  const submit = sharingCommits<Change<unknown>, unknown>(needs.db, needs.db.parallelCommits, within);
+  return { within, submit: submit as Door['submit'] };
 }

@@ -1,8 +1,5 @@
-import { hash } from 'node:crypto';
 import type { NewTask } from '@field-agent/contract';
-import stringify from 'safe-stable-stringify';
 import type { Transaction } from '../../db/database.ts';
-import { fillRememberedPins } from '../../places/pins.ts';
 import { Refusal } from '../../refusal.ts';
 import type { Needs } from '../../services.ts';
 import { type Membership, readMembership } from '../../teams/membership.ts';
@@ -103,41 +100,6 @@ export async function createTasks(
   const refusal = results.find((result) => result instanceof Refusal);
   if (refusal) throw refusal;
   return creations;
-}
-
-export async function createTask(
-  needs: Needs<'db' | 'door' | 'settings' | 'clock' | 'newId'>,
-  given: NewTask,
-  actor: Actor,
-): Promise<Creation> {
-  const bodyHash = given.actionId && hash('sha256', stringify(given), 'base64url');
-  await fillRememberedPins(needs.db, [given]);
-  const draft = draftTask(needs, given);
-  return needs.db.write(async (tx) => {
-    const request = given.actionId && bodyHash ? { id: given.actionId, bodyHash } : undefined;
-    const earlier = request && (await findCreation(tx, request));
-    if (earlier) return earlier;
-    const [creation] = (await createTasks(tx, needs, [draft], actor)) as [Creation];
-    if (request) await tx.insertRows('taskCreations', [{ ...request, taskId: creation.id }]);
-    return creation;
-  });
-}
-
-async function findCreation(tx: Transaction, request: { id: string; bodyHash: string }): Promise<Creation | undefined> {
-  await lockServiceNumber(tx);
-  const known = await tx.query
-    .selectFrom('taskCreations')
-    .innerJoin('tasks', 'tasks.id', 'taskCreations.taskId')
-    .select(['taskId', 'bodyHash', 'serviceCode'])
-    .where('taskCreations.id', '=', request.id)
-    .executeTakeFirst();
-  if (known && known.bodyHash !== request.bodyHash) {
-    throw new Refusal(
-      'action_id_reused',
-      `An earlier try created ${known.serviceCode} with other values. Edit that task`,
-    );
-  }
-  return known && { id: known.taskId, isNew: false };
 }
 
 function introduce({ row, agentId }: TaskDraft, actor: Actor, isInTeam: Membership): Change<undefined> {

@@ -9,9 +9,10 @@ import { assignTask, cancelTask, unassignTask } from './assign.ts';
 import { actOnMany } from './bulk.ts';
 import { officeActor } from './change.ts';
 import { closeTask } from './close.ts';
-import { createTask, type Creation } from './create.ts';
+import { type Creation } from './create.ts';
 import { editTask } from './edit.ts';
 import { dismissFailure, retryTask } from './retry.ts';
+import { createTask } from './take-order.ts';
 import { getOfficeTask, listOfficeTasks } from './view.ts';
 
 export function officeTaskRoutes(route: Router, services: Services): void {
