@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createTask } from '../src/tasks/office/take-order.ts';
 import { SAMPLE_TASK } from './support/fleet.ts';
 import { givenServer } from './support/server.ts';
 
@@ -103,4 +104,31 @@ test('a task may bring its own service code, which no other task then gets', asy
   expect(await again({ externalId: 'order-1' })).toMatchObject({ status: 200, body: { id: own.id } });
   expect(await again()).toMatchObject({ status: 409, body: { code: 'service_code_taken' } });
   expect((await office.get('/office/erasures/matches?customer=rx/7')).body.tasks).toHaveLength(1);
+});
+
+test('orders that arrive together each get their own answer, whatever their company', async () => {
+  const { services, office } = await givenServer();
+  const order = (fields, byName = 'Sample Shop') =>
+    createTask(services(), { ...SAMPLE_TASK, ...fields }, { by: 'office', byName }).catch(
+      (error) => error.problem.code,
+    );
+
+  const calm = await Promise.all([order({ externalId: 'a' }), order({}, 'Other Shop'), order({ externalId: 'a' })]);
+  const clashing = await Promise.all([
+    order({ actionId: 'once' }),
+    order({ agentId: 'nobody' }),
+    order({ actionId: 'once' }),
+    order({ serviceCode: 'RX-1' }),
+    order({ serviceCode: 'RX-1' }),
+  ]);
+
+  expect(calm).toMatchObject([{ isNew: true }, { isNew: true }, { id: calm[0].id, isNew: false }]);
+  expect(clashing).toMatchObject([
+    { isNew: true },
+    expect.any(String),
+    { id: clashing[0].id, isNew: false },
+    { isNew: true },
+    'service_code_taken',
+  ]);
+  expect((await office.get('/office/tasks')).body.tasks).toHaveLength(4);
 });
