@@ -37,7 +37,7 @@ export async function getAgent(db: Reader, id: string): Promise<Agent> {
   return toAgent(row);
 }
 
-export const selectAgents = ({ query }: Reader) =>
+const selectAgents = ({ query }: Reader) =>
   query
     .selectFrom('agents')
     .innerJoin('users', 'users.id', 'agents.id')
@@ -56,6 +56,20 @@ export const selectAgents = ({ query }: Reader) =>
     )
     .orderBy('agents.id');
 const selectById = prepared((db, id: string) => selectAgents(db).where('agents.id', '=', id));
+
+/** With the newest version in each of their other lists, so that a sync begins with one query. */
+export const agentWithCounters = prepared((db, agentId: string) => {
+  const newestIn = (table: 'payLines' | 'statements' | 'cashEntries' | 'chatMessages') =>
+    db.query
+      .selectFrom(table)
+      .select(({ fn, lit }) => fn.coalesce(fn.max('version'), lit(0)).as('newest'))
+      .where('agentId', '=', agentId)
+      .$asScalar();
+  return selectAgents(db)
+    .select([newestIn('payLines').as('newestPayLine'), newestIn('statements').as('newestStatement')])
+    .select([newestIn('cashEntries').as('newestCash'), newestIn('chatMessages').as('newestChat')])
+    .where('agents.id', '=', agentId);
+});
 
 /** Where somebody went off duty may be their home, so the office sees a position only while this holds. */
 export function isOnDuty(db: Reader): ExpressionWrapper<Tables, 'agents', SqlBool> {

@@ -1,7 +1,7 @@
 import { crc32 } from 'node:zlib';
 import type { SyncPage } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
-import { selectAgents, toAgent } from '../agents/queries.ts';
+import { agentWithCounters, toAgent } from '../agents/queries.ts';
 import { cashBetween } from '../cash/queries.ts';
 import { chatBetween, chatForAgent } from '../chat/queries.ts';
 import type { Reader } from '../db/database.ts';
@@ -33,18 +33,6 @@ type Counters = {
 /** Each of its tasks is JSON already. */
 type Page = Omit<SyncPage, 'tasks'> & { tasks: string[] };
 
-const agentWithCounters = prepared((db, agentId: string) => {
-  const newestIn = (table: 'payLines' | 'statements' | 'cashEntries' | 'chatMessages') =>
-    db.query
-      .selectFrom(table)
-      .select(({ fn, lit }) => fn.coalesce(fn.max('version'), lit(0)).as('newest'))
-      .where('agentId', '=', agentId)
-      .$asScalar();
-  return selectAgents(db)
-    .select([newestIn('payLines').as('newestPayLine'), newestIn('statements').as('newestStatement')])
-    .select([newestIn('cashEntries').as('newestCash'), newestIn('chatMessages').as('newestChat')])
-    .where('agents.id', '=', agentId);
-});
 const openAssignments = prepared(({ query }, agentId: string) =>
   query
     .selectFrom('assignments')
