@@ -1,3 +1,4 @@
+import { startStandIn } from '../../apps/server/test/support/inbox.ts';
 import { openConsole } from '../support/desk.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { press, rowOf } from './support.ts';
@@ -44,4 +45,22 @@ test('a pin dropped on the map is remembered for its address', async ({ server, 
 
   const givenThere = () => server.givenTask({ customerAddress: '5 other street', dropLat: null, dropLng: null });
   await expect.poll(async () => (await givenThere()).dropLng).toBeGreaterThan(13.39);
+});
+
+test('an address that the look-up service knows is pinned as it is typed', async ({ server, desk }) => {
+  const geocoder = await startStandIn(({ url }) => ({
+    message: new URL(url, 'http://127.0.0.1').searchParams.get('q'),
+    reply: { status: 200, body: [{ lat: '52.4', lon: '13.3', place_rank: 30, display_name: 'A sample place' }] },
+  }));
+  await server.kill();
+  await server.startAgain({ GEOCODER_URL: geocoder.url });
+  await openConsole(desk, server);
+  await press(desk, 'New task');
+
+  await desk.getByLabel('Customer address').fill('5 Other Street');
+  await desk.keyboard.press('Tab');
+
+  await expect(desk.getByRole('region', { name: 'Drop', exact: true })).toContainText('Pinned at 52.40000, 13.30000');
+  expect(await geocoder.next()).toBe('5 Other Street');
+  await geocoder.stop();
 });
