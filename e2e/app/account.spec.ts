@@ -191,3 +191,19 @@ test('Earnings shows an adjustment on its own line, and a statement as closed an
   await server.office.post(`/office/paydays/${payday.id}/paid`, { paid: true });
   await expect(phone.getByTestId('statement')).toContainText('Paid on');
 });
+
+test("when a stranger's guesses block passwords on this network, Log in names the other ways in", async ({
+  server,
+  phone,
+}) => {
+  const { email } = await server.givenAgent();
+  const guess = async () =>
+    (await server.stranger.post('/auth/login', { identifier: email, password: 'guess-1234' })).status;
+  await expect.poll(guess, { intervals: [0] }).toBe(429);
+
+  await phone.goto(`${server.url}/app/log-in`);
+  await fillIn(phone, { 'Email or mobile number': email, Password: PASSWORD });
+  await button(phone, 'Log in').click();
+
+  await expect(shown(phone, 'Too many tries. Log in with a code, or use another network.')).toBeVisible();
+});

@@ -1,6 +1,5 @@
 // The whole app against the real server. One file, because each pays for loading the app.
 import { existsSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Vibration } from 'react-native';
 import sharp from 'sharp';
@@ -135,9 +134,9 @@ test('Status order: each step adds its event, with no coordinates when location 
   expect((await server.officeTask(task)).events.filter((event) => 'lat' in event)).toEqual([]);
 });
 
-async function givenOpenProof() {
+async function givenOpenProof(fields = {}) {
   const agent = await server.givenAgent();
-  const task = await server.givenTask({ agent, status: 'delivered' });
+  const task = await server.givenTask({ agent, status: 'delivered', ...fields });
   await logIn(agent);
   await press(row(task));
   await takeStep('Add proof');
@@ -159,6 +158,37 @@ test('Proof required: notes are not enough, and the gallery serves when the came
   expect(existsSync(assets[0].uri)).toBe(false);
 });
 
+/** The camera saves its photo, and the picker has no word of it. Another pick's photo lies in the same folder. */
+async function killAppBehindCamera(button) {
+  await takePhoto();
+  imagePicker.launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
+  await press(button);
+  await waitFor(() => expect(imagePicker.launchCameraAsync).toHaveBeenCalled());
+  await killApp();
+  const { assets } = await takePhoto();
+  if (Platform.OS === 'android') {
+    // With its process kept, the picker stays stuck until the app reloads, which deletes the camera's file.
+    const reload = (globalThis.expo.reloadAppAsync = jest.fn(async () => rmSync(assets[0].uri, { force: true })));
+    await openApp();
+    await waitFor(() => expect(reload).toHaveBeenCalled());
+    await killApp();
+  }
+  await openApp();
+}
+
+test("a photo for a template's question answers it, though the app was killed behind the camera", async () => {
+  const fields = [{ key: 'meter', label: 'Meter', type: 'photo', required: true }];
+  const template = { id: 'meter', name: 'Meter reading', serviceVisit: false, requires: { fields } };
+  await server.office.patch('/office/settings', { taskTemplates: [template] });
+  await givenOpenProof({ templateId: 'meter' });
+
+  await killAppBehindCamera('Meter: Camera');
+
+  await screen.findByLabelText('Meter: Remove');
+  expect(screen.queryByLabelText('Remove photo 1')).toBeNull();
+  await server.office.patch('/office/settings', { taskTemplates: [] });
+});
+
 test('Offline sync: a proof survives the app being killed under the camera, and is uploaded on reconnecting', async () => {
   const task = await givenOpenProof();
   await act(() => setOnline(false));
@@ -166,29 +196,15 @@ test('Offline sync: a proof survives the app being killed under the camera, and 
   await press('Camera');
   await screen.findByLabelText('Remove photo 1');
 
-  imagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
-  await press('Camera');
-  await killApp();
-  rmSync(join(device.folder, 'cache'), { recursive: true });
-  // Only Android hands over the photo that was being taken.
-  const photos = Platform.select({ android: 2, ios: 1 });
-  if (Platform.OS === 'android') {
-    // With its process kept, the picker stays stuck until the app reloads.
-    const reload = (globalThis.expo.reloadAppAsync = jest.fn());
-    await openApp();
-    await waitFor(() => expect(reload).toHaveBeenCalled());
-    await killApp();
-    imagePicker.getPendingResultAsync.mockImplementationOnce(takePhoto);
-  }
-  await openApp();
-  await screen.findByLabelText(`Remove photo ${photos}`);
+  await killAppBehindCamera('Camera');
+  await screen.findByLabelText('Remove photo 2');
 
   await takeStep('Complete');
   await findButton(/Successful.*Pending sync/);
   await act(() => setOnline(true));
   await officeSees(`tasks/${task.id}`, {
     status: 'successful',
-    proof: { photoKeys: Array(photos).fill(expect.any(String)), signatureKey: expect.any(String) },
+    proof: { photoKeys: Array(2).fill(expect.any(String)), signatureKey: expect.any(String) },
   });
 
   const name = (await files.list()).find((each) => each.endsWith('.jpg'));

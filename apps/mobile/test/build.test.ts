@@ -81,6 +81,14 @@ test('one version of each native module is linked, and it is one that this Expo 
   expect(wanted.filter(([name, range]) => versions.has(name) && !satisfies(versions.get(name), range))).toEqual([]);
 });
 
+test("the image picker still writes to the folder in which the app looks for a killed pick's photos", () => {
+  const [source, naming] = Platform.select({
+    android: ['android/src/**/ImagePickerConstants.kt', 'CACHE_DIR_NAME = "ImagePicker"'],
+    ios: ['ios/MediaHandler.swift', '"/" + "ImagePicker"'],
+  });
+  expect(inLinkedModules(source)).toEqual([expect.stringContaining(naming)]);
+});
+
 if (Platform.OS === 'android') {
   test('Gradle allows the old ProGuard file for exactly as long as a library names it', () => {
     const named = inLinkedModules('android/build.gradle*').some((script) => script.includes('proguard-android.txt'));

@@ -6,13 +6,14 @@ import sharp from 'sharp';
 import { compress } from '../src/device/compress';
 import { layOutFor } from '../src/device/direction';
 import { dial, openDirections, openWebsite, sendMail, sendSms } from '../src/device/links';
-import { pickPhotos } from '../src/device/photos';
+import { pickPhotos, recoverPhotos } from '../src/device/photos';
+import { listPickerFiles } from '../src/device/picker';
 import { toast } from '../src/device/toast';
 import { isDue } from '../src/features/duty/position-reports';
 import { StopsMap } from '../src/features/map/StopsMap';
 import { Banner } from '../src/ui/Banner';
 import { Field } from '../src/ui/Field';
-import { imagePicker, takePhoto } from './support/device';
+import { emptyPickerFile, imagePicker, takePhoto } from './support/device';
 import { system } from './support/services';
 
 jest.mock('../settings', () => ({ ...jest.requireActual('../settings'), __esModule: true }));
@@ -55,6 +56,32 @@ test('an unreadable picture is reported, and the rest of the pick is kept', asyn
     expect.objectContaining({ title: 'Photos that could not be added: 1', preset: 'error' }),
   );
   expect(assets.filter(({ uri }) => existsSync(uri))).toEqual([]);
+});
+
+test('when the picker gives up at an item, those before it are kept, and none from an earlier pick', async () => {
+  const earlier = await takePhoto();
+  imagePicker.launchImageLibraryAsync.mockImplementationOnce(async () => {
+    await Promise.all([takePhoto(), takePhoto()]);
+    emptyPickerFile();
+    throw new Error('Failed to read a file');
+  });
+
+  expect((await pickPhotos('gallery', 5)).names).toHaveLength(2);
+  expect(Platform.select({ ios: burnt.alert, android: burnt.toast })).toHaveBeenLastCalledWith(
+    expect.objectContaining({ title: 'Not all photos could be added. Check which are missing.' }),
+  );
+  expect(listPickerFiles()).toEqual([earlier.assets[0].uri]);
+
+  imagePicker.launchImageLibraryAsync.mockRejectedValueOnce(new Error('Failed to read a file'));
+  await expect(pickPhotos('gallery', 5)).rejects.toThrow('Failed to read a file');
+});
+
+test("a picker's pending result counts once, though the camera's own file lies beside it", async () => {
+  await takePhoto();
+  imagePicker.getPendingResultAsync.mockImplementationOnce(takePhoto);
+
+  expect(await recoverPhotos({ earlierFiles: [] }, 5)).toHaveLength(1);
+  expect(listPickerFiles()).toEqual([]);
 });
 
 test('a short message is a toast, for as long as the system allows', () => {

@@ -19,7 +19,9 @@ export const pickImages: typeof Native.pickImages = async (source, most) => {
   return [...(input.files ?? [])].map((file) => URL.createObjectURL(file));
 };
 
-export const reloadIfPickerIsStuck: typeof Native.reloadIfPickerIsStuck = async () => false;
+export const isPickerStuck: typeof Native.isPickerStuck = () => false;
+export const reloadPicker: typeof Native.reloadPicker = async () => {};
+export const listPickerFiles: typeof Native.listPickerFiles = () => [];
 
 /** A page that is reloaded loses its file input. */
 export const takeOrphanedImages: typeof Native.takeOrphanedImages = async () => [];

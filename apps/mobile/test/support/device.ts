@@ -128,6 +128,9 @@ export const fileSystem = {
     },
   },
   Directory: class extends Entry {
+    get exists() {
+      return existsSync(this.uri);
+    }
     create() {
       mkdirSync(this.uri, { recursive: true });
     }
@@ -165,14 +168,21 @@ export const svgView = { toDataURL: (_view, _options, answer) => answer(ONE_PIXE
 
 let photosTaken = 0;
 
-function temporaryFile() {
-  mkdirSync(join(device.folder, 'cache'), { recursive: true });
-  return join(device.folder, 'cache', `${randomUUID()}.jpg`);
+function temporaryFile(folder = '') {
+  mkdirSync(join(device.folder, 'cache', folder), { recursive: true });
+  return join(device.folder, 'cache', folder, `${randomUUID()}.jpg`);
+}
+
+/** Android's picker makes it before there is anything to put in it. */
+export function emptyPickerFile() {
+  const uri = temporaryFile('ImagePicker');
+  writeFileSync(uri, '');
+  return uri;
 }
 
 /** As a camera saves it: lying on its side, with the phone's make. */
 export async function takePhoto({ width = 2400, height = 1800 } = {}) {
-  const uri = temporaryFile();
+  const uri = emptyPickerFile();
   await sampleImage({ width, height, background: `hsl(${++photosTaken * 47}, 50%, 50%)` })
     .withExif({ IFD0: { Make: 'Sample' } })
     .withMetadata({ orientation: 6 })

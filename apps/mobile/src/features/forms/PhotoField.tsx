@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PhotoPurpose } from '../../device/photos';
 import { IconButton } from '../../ui/Button';
 import { Field, type FieldProps } from '../../ui/Field';
 import { Row } from '../../ui/Row';
@@ -10,10 +11,10 @@ import { StoredImage } from '../proof/StoredImage';
 /** Its value is an upload's key, the name of a photo just taken, or empty. */
 export function PhotoField({
   value,
-  isDraft,
+  purpose,
   onChange,
   ...field
-}: FieldProps & { value: string; isDraft?: boolean; onChange: (value: string) => void }): ReactNode {
+}: FieldProps & { value: string; purpose?: PhotoPurpose; onChange: (value: string) => void }): ReactNode {
   const { t } = useTranslation();
   const [taken, setTaken] = useState<string>();
 
@@ -26,7 +27,7 @@ export function PhotoField({
     <Field {...field}>
       {value !== '' && (
         <Row>
-          <StoredImage name={value} draft={isDraft ?? value === taken} label={field.label} />
+          <StoredImage name={value} draft={purpose !== undefined || value === taken} label={field.label} />
           <IconButton
             label={t('{{subject}}: Remove', { subject: field.label })}
             glyph={Trash}
@@ -34,7 +35,7 @@ export function PhotoField({
           />
         </Row>
       )}
-      <PhotoButtons room={1} subject={field.label} onPicked={take} />
+      <PhotoButtons room={1} subject={field.label} purpose={purpose} onPicked={take} />
     </Field>
   );
 }

@@ -5,6 +5,7 @@ import { type ComponentProps, type ReactNode, use } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { PhotoPurpose } from '../../device/photos';
 import { Dropdown } from '../../ui/Dropdown';
 import { TextField } from '../../ui/TextField';
 import { answerName } from './answers';
@@ -56,16 +57,16 @@ function Answer({ field, region }: { field: TemplateField; region: string }): Re
 type InputProps = Pick<ComponentProps<typeof TextField>, 'error' | 'ref' | 'onBlur'> & {
   field: TemplateField;
   value: string;
-  /** Set where a photo's value is always a file on the phone. */
-  isDraft?: boolean;
+  /** Set in a draft, where a photo's value is always a file on the phone. */
+  purpose?: PhotoPurpose;
   onChange: (value: string) => void;
 };
 
-export function AnswerInput({ field, error, value, isDraft, ref, onChange, onBlur }: InputProps): ReactNode {
+export function AnswerInput({ field, error, value, purpose, ref, onChange, onBlur }: InputProps): ReactNode {
   const { t } = useTranslation();
   const shared = { label: field.label, hint: field.required ? undefined : t('Optional'), error, value };
 
-  if (field.type === 'photo') return <PhotoField {...shared} isDraft={isDraft} onChange={onChange} />;
+  if (field.type === 'photo') return <PhotoField {...shared} purpose={purpose} onChange={onChange} />;
   if (field.type === 'dropdown') {
     const options = (field.options ?? []).map((option) => ({ value: option, label: option }));
     return (

@@ -1,6 +1,7 @@
 import type { Task } from '@field-agent/contract';
 import { cashDue } from '@field-agent/domain';
 import { gapsInDraft } from '@field-agent/sync';
+import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useView } from '../../phone/context';
@@ -18,6 +19,7 @@ type Props = { task: Task; editor: DraftEditor; isNamed: boolean; showsGaps: boo
 export function TaskQuestions({ task, editor, isNamed, showsGaps }: Props): ReactNode {
   const { t } = useTranslation();
   const { assignmentId, requires } = task;
+  const path = usePathname();
   const draft = useView((view) => view.draft(assignmentId));
   // The draft lags behind the keyboard, and a field that followed it would drop letters.
   const [answers, setAnswers] = useState(draft.answers);
@@ -66,7 +68,7 @@ export function TaskQuestions({ task, editor, isNamed, showsGaps }: Props): Reac
         return (
           <AnswerInput
             key={key}
-            isDraft
+            purpose={{ assignmentId, path, question: key }}
             field={field}
             error={fault && describeFault(t, fault)}
             value={(type === 'photo' ? draft.answerPhotos : answers)?.[key] ?? ''}

@@ -16,13 +16,17 @@ export function LogInScreen(): ReactNode {
   const form = useForm({ defaultValues: { identifier: known?.email ?? known?.phone ?? '', password: '' } });
   const goTo = (pathname: string): void =>
     router.push({ pathname, params: { identifier: form.getValues('identifier') } });
+
+  async function logIn(body: { identifier: string; password: string }): Promise<string | void> {
+    const result = await client('POST /auth/login', { body });
+    // Someone else on the same Wi-Fi can have used up the tries.
+    if (result.kind === 'refused' && result.problem.code === 'rate_limited')
+      return t('Too many tries. Log in with a code, or use another network.');
+    return enter(result);
+  }
+
   return (
-    <FormScreen
-      form={form}
-      title={t('Log in')}
-      submitLabel={t('Log in')}
-      onSubmit={(body) => client('POST /auth/login', { body }).then(enter)}
-    >
+    <FormScreen form={form} title={t('Log in')} submitLabel={t('Log in')} onSubmit={logIn}>
       <IdentifierField />
       <PasswordField label={t('Password')} />
       <View>
