@@ -1,7 +1,13 @@
-import { getCountries, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  getCountries,
+  isSupportedCountry,
+  isValidPhoneNumber,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/max';
 
 export const REGIONS: string[] = getCountries();
 
+const LONGEST_E164 = 16;
 const EMAIL = /^[^\s@<>(),;:"\\[\]]+@(?:[^\s@<>(),;:"\\[\].]+\.)+[^\s@<>(),;:"\\[\].]{2,}$/;
 
 export function normaliseEmail(typed: string): string | undefined {
@@ -13,8 +19,16 @@ export function normaliseEmail(typed: string): string | undefined {
 export function normalisePhone(typed: string, region: string): string | undefined {
   const defaultCountry = isSupportedCountry(region) ? region : undefined;
   const phone = parsePhoneNumberFromString(typed, { defaultCountry });
-  // Only the length is checked: operators open new ranges faster than the library learns them.
-  return phone?.isPossible() ? phone.number : undefined;
+  // An unknown range passes: operators open new ones faster than the library learns them.
+  return phone?.isPossible() && (phone.isValid() || !isCutShort(phone.number)) ? phone.number : undefined;
+}
+
+/** More digits would make it a number of a known range. Length alone cannot tell, as most countries have several. */
+function isCutShort(number: string): boolean {
+  for (let longer = `${number}5`; longer.length <= LONGEST_E164; longer += '5') {
+    if (isValidPhoneNumber(longer)) return true;
+  }
+  return false;
 }
 
 export type Identifier = { kind: 'email' | 'phone'; value: string };
