@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { readMapPoint } from '../src/places/map-links.ts';
-import { succeeded } from './support/fleet.ts';
+import { fileForm, succeeded } from './support/fleet.ts';
 import { givenGeocoder, nominatimPlace } from './support/geocoder.ts';
 import { givenServer } from './support/server.ts';
 
@@ -82,4 +82,41 @@ test('an address is looked up with the key, which no reply or log shows, and a l
   const { body } = await find(office, 'broken');
   expect(body.code).toBe('look_up_failed');
   expect(JSON.stringify([body, logs])).not.toContain('sample-key');
+});
+
+test('the middle of a street is no pin for a house on it, unless the street is short and has no numbers', async () => {
+  const at = { lat: '52.5', lon: '13.4', address: {} };
+  const street = (name, reach = 0.002) => ({
+    ...at,
+    class: 'highway',
+    display_name: `${name}, Sampleton, 10115`,
+    boundingbox: [52.5 - reach, 52.5 + reach, 13.4, 13.401].map(String),
+  });
+  const missed = {
+    '99 Example Street': { ...street('Example Street'), place_rank: 26 },
+    'Example Street 98a': street('Example Street'),
+    '12 Route 12': street('Route 12'),
+    '97 Example Street': { ...street('Example Street'), type: 'bus_stop', place_rank: 30 },
+    'Long Road': street('Long Road', 0.05),
+    'Sample Estate': { ...at, class: 'landuse', type: 'residential' },
+  };
+  const found = {
+    'Flat 3 at 1 Example Street': { ...at, class: 'building', address: { house_number: '1' } },
+    'Example Lane 10115 Sampleton': street('Example Lane'),
+    '5th Close': street('5th Close'),
+    'Sample Farm': { ...at, class: 'place', type: 'farm', place_rank: 22 },
+  };
+  const places = { ...missed, ...found };
+  const { GEOCODER_URL, requests } = await givenGeocoder((address) => [places[address]]);
+  const { office } = await givenServer({ GEOCODER_URL });
+
+  const sheet = fileForm(['Address', ...Object.keys(places)].join('\n'), 'orders.csv');
+  const { tasks, unlocated } = await succeeded(office.post('/office/imports', sheet));
+
+  expect(tasks.filter((task) => task.dropLat).map((task) => task.customerAddress)).toEqual(Object.keys(found));
+  expect(unlocated).toMatchObject(
+    Object.keys(missed).map((address) => ({ address, message: 'Only its street or area was found' })),
+  );
+  expect((await find(office, '99 Example Street')).body.matches).toEqual([]);
+  expect(requests[0].addressdetails).toBe('1');
 });

@@ -22,8 +22,9 @@ export function orderLocator(
   /** Remembers the pin, or gives the cause of the miss. */
   async function ask(address: string): Promise<string | undefined> {
     try {
-      const [best, ...others] = await lookUp(needs, address);
-      if (!best) return 'Not found';
+      const { matches, foundArea } = await lookUp(needs, address);
+      const [best, ...others] = matches;
+      if (!best) return foundArea ? 'Only its street or area was found' : 'Not found';
       if (others.some((other) => distanceMetres(best, other) > SAME_PLACE_METRES)) return 'Several places match';
       await needs.db.write((tx) => rememberPin(tx, { ...best, address }));
       return undefined;

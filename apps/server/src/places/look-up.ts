@@ -5,18 +5,8 @@ import { invalidField, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
 import { isLink, readMapPoint } from './map-links.ts';
 import { findPins } from './pins.ts';
+import { isPreciseEnough, type NominatimPlace } from './precision.ts';
 
-type NominatimPlace = {
-  lat: string;
-  lon: string;
-  display_name?: string;
-  place_rank?: number;
-  class?: string;
-  type?: string;
-};
-
-/** Nominatim ranks a street 26 or 27 and a house 30. The middle of a town or postcode is no place to deliver to. */
-const RANK_OF_A_STREET = 26;
 const TIME_TO_ANSWER = 8 * SECOND;
 
 export async function findPlace(needs: Needs<'db' | 'config'>, text: string): Promise<PlaceMatch[]> {
@@ -26,27 +16,26 @@ export async function findPlace(needs: Needs<'db' | 'config'>, text: string): Pr
     throw invalidField('text', 'link holds no coordinates. Open it, and copy the long link from the browser');
   }
   const pin = (await findPins(needs.db, [text]))(text);
-  return pin ? [{ ...pin, label: text, source: 'remembered' }] : lookUp(needs, text);
+  return pin ? [{ ...pin, label: text, source: 'remembered' }] : (await lookUp(needs, text)).matches;
 }
 
+type LookUp = { matches: PlaceMatch[]; foundArea: boolean };
+
 /** Asks the Nominatim-compatible service, if one is set up. Best match first. */
-export async function lookUp({ config }: Needs<'config'>, address: string): Promise<PlaceMatch[]> {
-  if (!config.geocoderUrl) return [];
+export async function lookUp({ config }: Needs<'config'>, address: string): Promise<LookUp> {
+  if (!config.geocoderUrl) return { matches: [], foundArea: false };
   const url = new URL(config.geocoderUrl);
   if (!/\/search(?:\.php)?$/.test(url.pathname)) url.pathname = url.pathname.replace(/\/?$/, '/search');
-  const parameters = { format: 'json', limit: '5', q: address, key: config.geocoderKey };
+  const parameters = { format: 'json', addressdetails: '1', limit: '5', q: address, key: config.geocoderKey };
   for (const [name, value] of Object.entries(parameters)) if (value) url.searchParams.set(name, value);
 
-  return (await fetchPlaces(url)).filter(isStreetOrDoor).flatMap(({ lat, lon, display_name = address }) => {
+  const places = await fetchPlaces(url);
+  const precise = places.filter((place) => isPreciseEnough(place, address));
+  const matches = precise.flatMap(({ lat, lon, display_name = address }): PlaceMatch[] => {
     const point = readMapPoint(`geo:${lat},${lon}`);
     return point ? [{ ...point, label: display_name, source: 'look_up' }] : [];
   });
-}
-
-/** Hosted services take only `format=json`, where older versions give no rank. */
-function isStreetOrDoor(place: NominatimPlace): boolean {
-  if (place.place_rank !== undefined) return place.place_rank >= RANK_OF_A_STREET;
-  return place.class === 'place' ? place.type === 'house' : place.class !== 'boundary';
+  return { matches, foundArea: precise.length < places.length };
 }
 
 async function fetchPlaces(url: URL, triesLeft = 2): Promise<NominatimPlace[]> {

@@ -7,6 +7,7 @@ export const nominatimPlace = (lat, lon, rank = 30) => ({
   lon: String(lon),
   place_rank: rank,
   display_name: 'A sample place',
+  address: rank === 30 ? { house_number: '1' } : {},
 });
 
 /** Stands in for Nominatim's /search. `answer` gives the places for an address, or a status to fail with. */
