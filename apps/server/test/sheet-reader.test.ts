@@ -81,6 +81,26 @@ describe('a sheet as people save it', () => {
     expect([tasks.length, rejected]).toMatchObject([2, [{ row: 3, column: 'Id' }, { row: 4 }]]);
   });
 
+  test('every bad cell of an order is named, and named once', async () => {
+    const bad = {
+      Address: '#REF!',
+      Latitude: 'north',
+      Longitude: 'east',
+      Phone: '12',
+      'Pickup phone': '34',
+      Date: 'soon',
+      Start: 'early',
+      End: 'late',
+      Currency: 'beans',
+      Barcode: '4.00638E+12',
+      Template: 'Unknown',
+      Email: 'nobody',
+    };
+    const row = { ...bad, Fee: '5', COD: '7' };
+    const { rejected } = await read([Object.keys(row).join(';'), Object.values(row).join(';')]);
+    expect(rejected.map(({ column }) => column).sort()).toEqual(Object.keys(bad).sort());
+  });
+
   test('too many rows, columns or unzipped bytes are refused', async () => {
     const workbook = await writeXlsx([['Address'], ['x'.repeat(30_000)]]).toBuffer();
     await expect(read(Array(200).fill('a'), { limits: { rows: 100 } })).rejects.toThrow('more than 100 rows');

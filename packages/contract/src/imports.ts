@@ -109,7 +109,9 @@ const ImportReport = Type.Object({
   skipped: Type.Array(Type.Object({ row: Row, message: Type.String() }), {
     description: 'Orders that need no task: imported before, cancelled, delivered, or with nothing to ship.',
   }),
-  rejected: Type.Array(Type.Object({ row: Row, column: Type.String(), message: Type.String() })),
+  rejected: Type.Array(Type.Object({ row: Row, column: Type.String(), message: Type.String() }), {
+    description: 'One for each bad cell. `counts.rejected` counts their rows.',
+  }),
   unlocated: Type.Array(Type.Object({ row: Row, address: Type.String(), message: Type.String() }), {
     description: 'Addresses whose tasks have no pin, each with its first row.',
   }),

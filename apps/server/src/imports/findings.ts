@@ -34,9 +34,15 @@ export class Findings {
 
   /** For a row that breaks a rule of every task. */
   refuse(row: number, { problem }: Refusal): void {
-    const { field: path = '', message = '' } = problem.fields?.[0] ?? {};
-    const [field = ''] = path.split('.');
-    this.reject(row, isSheetField(field) ? field : SOURCES[field], message ? `The value ${message}` : problem.detail);
+    for (const { field: path, message } of problem.fields ?? [{ field: '', message: '' }]) {
+      const [field = ''] = path.split('.');
+      this.reject(row, isSheetField(field) ? field : SOURCES[field], message ? `The value ${message}` : problem.detail);
+    }
+  }
+
+  /** A row can have several bad cells. */
+  get rejectedRows(): number {
+    return new Set(this.rejected.map(({ row }) => row)).size;
   }
 
   report(): ImportReport {
@@ -47,7 +53,7 @@ export class Findings {
     const counts = {
       tasks: taskCount,
       skipped: skipped.length,
-      rejected: rejected.length,
+      rejected: this.rejectedRows,
       unlocated: unlocated.length,
     };
     return { skipped, rejected, unlocated, counts, columns, sheets, notes: [...notes, ...past], questions };

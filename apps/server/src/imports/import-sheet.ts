@@ -52,7 +52,7 @@ export async function importSheet(services: Services, job: ImportJob): Promise<I
     if (stray) throw invalidField('columns', `names column ${stray}, which the sheet does not have`);
     const findings = new Findings(summary);
     await importOrders(services, job, sheet, summary.orderCount, findings);
-    if (!job.dryRun && corrections.size > 0 && findings.rejected.length < summary.orderCount) {
+    if (!job.dryRun && corrections.size > 0 && findings.rejectedRows < summary.orderCount) {
       await db.write((tx) => rememberMapping(tx, summary.mapping));
     }
     return findings.report();

@@ -1,7 +1,7 @@
 import type { SheetField } from '@field-agent/contract';
 import { distanceMetres, isNowhere, type Point } from '@field-agent/domain';
 import { plainFigures } from './cells.ts';
-import { ValueFault } from './faults.ts';
+import { readAll, ValueFault } from './faults.ts';
 import type { Row } from './row.ts';
 
 export type Axes = [lat: SheetField, lng: SheetField];
@@ -41,7 +41,10 @@ export function readPoint(row: Row, [latField, lngField]: Axes): Point | undefin
     if (!(Math.abs(degrees) <= most)) throw new ValueFault(`is not a ${name} from -${most} to ${most}`);
     return degrees;
   };
-  const [lat, lng] = [row.read(latField, within(90, 'latitude')), row.read(lngField, within(180, 'longitude'))];
+  const [lat, lng] = readAll(
+    () => row.read(latField, within(90, 'latitude')),
+    () => row.read(lngField, within(180, 'longitude')),
+  );
   if (isNowhere(lat, lng)) return undefined;
   if (lat === undefined) throw row.fault(lngField, 'has no latitude to go with it');
   if (lng === undefined) throw row.fault(latField, 'has no longitude to go with it');

@@ -3,7 +3,7 @@ import type { ImportOptions, ImportReport, Merchant, NewTask, Settings, SheetFie
 import { addressKey, isSameMoney, type Money, normaliseEmail, toPoint } from '@field-agent/domain';
 import { currencyInHeader, type DecimalMark, readCurrency, readMoney } from './amounts.ts';
 import { keyword } from './cells.ts';
-import { RowFault, ValueFault } from './faults.ts';
+import { readAll, RowFault, ValueFault } from './faults.ts';
 import { describeGoods, reasonToSkip } from './goods.ts';
 import { isPickupRow, type RowGroup } from './group-rows.ts';
 import type { Row } from './row.ts';
@@ -103,23 +103,28 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
   }
 
   function readOrder(lines: Row[], row: Row, pickupRow: Row | undefined): Order {
-    const drop = readStop(row, context);
-    const ownPickup = pickupRow ? readStop(pickupRow, context) : readPickup(row, context);
+    const [drop, ownPickup, { day, ...schedule }, fee, cash, barcodes, template, customerEmail, team] = readAll(
+      () => readStop(row, context),
+      () => (pickupRow ? readStop(pickupRow, context) : readPickup(row, context)),
+      () => context.readSchedule(row, pickupRow),
+      () => money(row, 'fee'),
+      () => cashToCollect(lines),
+      () => lines.flatMap((line) => line.read('barcodes', readBarcodes) ?? []),
+      () => row.read('template', templateId),
+      () => row.read('customerEmail', readEmail),
+      () => row.read('team', teamId),
+    );
     // A task's one stop is its drop, so that is where a collection with no delivery goes.
     const isCollection = isPickupRow(row);
     const pickup = isCollection ? undefined : completePickup(ownPickup);
-    const { day, ...schedule } = context.readSchedule(row, pickupRow);
-    const fee = money(row, 'fee');
-    const cash = cashToCollect(lines);
-    const barcodes = lines.flatMap((line) => line.read('barcodes', readBarcodes) ?? []);
     const notes = [...(pickupRow ? [pickupRow] : []), ...lines].flatMap((line) => line.texts('notes'));
     const task: NewTask = {
       kind: 'scheduled',
       externalId: row.text('orderId').replace(/^(\d+)\.0$/, '$1') || null,
-      templateId: row.read('template', templateId) ?? options.templateId,
+      templateId: template ?? options.templateId,
       customerName: drop.name,
       customerPhone: drop.phone,
-      customerEmail: row.read('customerEmail', readEmail),
+      customerEmail,
       customerAddress: drop.address,
       dropLat: drop.point?.lat,
       dropLng: drop.point?.lng,
@@ -134,7 +139,7 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
       cashToCollect: cash?.amount,
       cashCurrency: cash?.currency,
       barcodes: barcodes.length > 0 ? barcodes : undefined,
-      teamId: row.read('team', teamId),
+      teamId: team,
       dispatchNotes: joined([isCollection ? 'Pick up at this address.' : '', ...notes, describeGoods(lines)], '\n'),
     };
 
@@ -184,7 +189,7 @@ export function orderReader(context: OrderContext): (groups: RowGroup[]) => Orde
         readGroup(group, batch);
       } catch (error) {
         if (!(error instanceof RowFault)) throw error;
-        batch.rejected.push({ row: error.row, column: error.column, message: error.message });
+        batch.rejected.push(...error.cells);
       }
     }
     return batch;

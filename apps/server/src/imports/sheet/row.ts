@@ -56,7 +56,8 @@ export class Row {
 
   fault(field: SheetField, cause: string): RowFault {
     const text = this.text(field);
-    return new RowFault(this.number, this.columnName(field), text ? `"${shortened(text)}" ${cause}` : cause);
+    const message = text ? `"${shortened(text)}" ${cause}` : cause;
+    return new RowFault({ row: this.number, column: this.columnName(field), message });
   }
 
   /** A separator in a value that is not quoted moves every later value into the wrong column. */
@@ -64,7 +65,7 @@ export class Row {
     const { width, usualWidth } = this.#shape;
     if (this.#cells.length <= Math.max(width, usualWidth) && isBlank(this.#cells.slice(width))) return;
     const cause = 'The row has more cells than there are columns. Put quotes around a value that holds the separator';
-    throw new RowFault(this.number, `Column ${columnLetter(width)}`, cause);
+    throw new RowFault({ row: this.number, column: `Column ${columnLetter(width)}`, message: cause });
   }
 
   isTotal(): boolean {

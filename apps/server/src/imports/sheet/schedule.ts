@@ -5,6 +5,7 @@ import { Temporal } from 'temporal-polyfill';
 import { dayBounds } from '../../days.ts';
 import { keyword } from './cells.ts';
 import type { Moment } from './dates.ts';
+import { readAll } from './faults.ts';
 import type { Row } from './row.ts';
 
 export type Schedule = Pick<NewTask, 'scheduledEnd' | 'readyAt'> & { scheduledStart: string; day: string };
@@ -31,6 +32,12 @@ export function scheduleReader({ timeZone, defaultDay, readMoments }: Calendar):
     return row?.read(field, read) ?? [];
   }
 
+  function datesIn(row: Row): Moment[] {
+    const dates = momentsIn(row, 'date');
+    if (dates[0] && !dates[0].date) throw row.fault('date', 'is not a date such as 2027-03-02');
+    return dates;
+  }
+
   function instant(row: Row, field: SheetField, date: string, { seconds = 0, offset }: Moment): number {
     const onTheClock = Date.parse(date) + seconds * SECOND;
     if (offset !== undefined) return onTheClock - offset * MINUTE;
@@ -45,16 +52,17 @@ export function scheduleReader({ timeZone, defaultDay, readMoments }: Calendar):
   }
 
   return (drop, pickup) => {
-    const [dated, datedEnd] = momentsIn(drop, 'date');
-    if (dated && !dated.date) throw drop.fault('date', 'is not a date such as 2027-03-02');
-    const [ownStart, startEnd] = momentsIn(drop, 'start');
-    const ownEnd = momentsIn(drop, 'end').at(-1);
+    const [[dated, datedEnd], [ownStart, startEnd], ownEnd, [ready]] = readAll(
+      () => datesIn(drop),
+      () => momentsIn(drop, 'start'),
+      () => momentsIn(drop, 'end').at(-1),
+      () => (pickup ? momentsIn(pickup, 'start') : momentsIn(drop, 'readyAt')),
+    );
     // Exports write a plain day as its midnight.
     const from = ownStart ?? (dated?.seconds ? dated : {});
     const to = ownEnd ?? startEnd ?? datedEnd;
     const startField = ownStart ? 'start' : 'date';
     const endField = ownEnd ? 'end' : startField;
-    const [ready] = pickup ? momentsIn(pickup, 'start') : momentsIn(drop, 'readyAt');
     const date = from.date ?? dated?.date ?? to?.date ?? ready?.date ?? defaultDay;
 
     const start = instant(drop, startField, date, from);

@@ -4,7 +4,7 @@ import { isLink, readMapPoint } from '../../places/map-links.ts';
 import { plainFigures } from './cells.ts';
 import { type Axes, readPoint } from './coordinates.ts';
 import { countryName } from './countries.ts';
-import { ValueFault } from './faults.ts';
+import { readAll, ValueFault } from './faults.ts';
 import type { Row } from './row.ts';
 
 export type SheetStop = { name: string; phone: string; address: string; point?: Point | null };
@@ -31,27 +31,27 @@ export function readStop(row: Row, geography: Geography): SheetStop {
   // Beside a column of first names, "Name" holds the last name.
   const firstName = person.includes(row.text('firstName')) ? '' : `${row.text('firstName')} `;
   const lastName = person.includes(row.text('lastName')) ? '' : ` ${row.text('lastName')}`;
-  const address = readAddress(row, region);
-  const point = readPoint(row, geography.dropAxes) ?? row.read('mapLink', readLinkedPoint);
-  if (!point && !row.text('address')) {
-    throw row.fault(row.columnName('address') ? 'address' : 'dropLat', 'The address is missing');
-  }
-  return {
-    name: joined([firstName + person + lastName, row.text('company')], ', '),
-    phone: readPhone(row, 'customerPhone', region),
-    address,
-    point,
-  };
+  const [address, point, phone] = readAll(
+    () => readAddress(row, region),
+    () => readPlace(row, geography),
+    () => readPhone(row, 'customerPhone', region),
+  );
+  return { name: joined([firstName + person + lastName, row.text('company')], ', '), phone, address, point };
 }
 
 /** The pickup of a row that holds both stops. */
 export function readPickup(row: Row, { region, pickupAxes }: Geography): SheetStop {
-  return {
-    name: row.text('merchantName'),
-    phone: readPhone(row, 'merchantPhone', region),
-    address: onOneLine(joined(row.texts('pickupAddress'), ', ')),
-    point: readPoint(row, pickupAxes),
-  };
+  const [phone, point] = readAll(
+    () => readPhone(row, 'merchantPhone', region),
+    () => readPoint(row, pickupAxes),
+  );
+  return { name: row.text('merchantName'), phone, address: onOneLine(joined(row.texts('pickupAddress'), ', ')), point };
+}
+
+function readPlace(row: Row, { dropAxes }: Geography): Point | undefined {
+  const point = readPoint(row, dropAxes) ?? row.read('mapLink', readLinkedPoint);
+  if (point || row.text('address')) return point;
+  throw row.fault(row.columnName('address') ? 'address' : 'dropLat', 'The address is missing');
 }
 
 /** A shortened link holds no point, which is no fault of its row. */
