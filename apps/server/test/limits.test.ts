@@ -55,6 +55,19 @@ test.for([
   expect(JSON.stringify(first.body)).not.toContain(cookieOf(first).split('=')[1]);
 });
 
+test('a new device that a neighbour has blocked is told the other ways in, and they work', async () => {
+  const server = await givenServer();
+  const { office, givenAgent, stranger } = server;
+  const { id, email: identifier } = await givenAgent();
+  await givenUses(server, 1000, 'wrongGuessesFromNetwork', '127.0.0.1');
+  const refusalAt = async (path) => (await stranger.post(path, { identifier, password: PASSWORD })).body.detail;
+
+  expect(await refusalAt('/auth/login')).toMatch(/Try again in \d+ min, use another network, or log in with a code$/);
+  expect(await refusalAt('/office/login')).toMatch(/another network, or a browser that you have logged in with$/);
+  const { code } = await succeeded(office.post(`/office/agents/${id}/code`));
+  await succeeded(stranger.post('/auth/login', { identifier, code }));
+});
+
 test('a forwarded address counts only from a trusted proxy', async () => {
   const { strangerFrom } = await givenServer({ TRUSTED_PROXIES: '192.0.2.200' });
   const guess = (index) =>

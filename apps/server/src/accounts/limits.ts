@@ -26,9 +26,9 @@ type LimitName = keyof typeof LIMITS;
 export class RateLimited extends Refusal {
   readonly retryAfterSeconds: number;
 
-  constructor(wait: number) {
+  constructor(wait: number, otherWays?: string) {
     const inWords = wait > HOUR ? `${Math.ceil(wait / HOUR)} hours` : `${Math.ceil(wait / MINUTE)} min`;
-    super('rate_limited', `Too many tries. Try again in ${inWords}`);
+    super('rate_limited', `Too many tries. Try again in ${inWords}${otherWays ? `, ${otherWays}` : ''}`);
     this.retryAfterSeconds = Math.ceil(wait / SECOND);
   }
 }
@@ -45,7 +45,12 @@ function keyOf(name: LimitName, subject: string): string {
 }
 
 /** Counts one use, and gives the refusal if that was one too many. */
-export async function countUse(tx: Transaction, name: LimitName, subject = ''): Promise<RateLimited | undefined> {
+export async function countUse(
+  tx: Transaction,
+  name: LimitName,
+  subject = '',
+  otherWays?: string,
+): Promise<RateLimited | undefined> {
   const { most, within } = LIMITS[name];
   const { used, resetsAt } = await tx.query
     .insertInto('rateLimits')
@@ -65,22 +70,27 @@ export async function countUse(tx: Transaction, name: LimitName, subject = ''): 
     .returning(['used', 'resetsAt'])
     .executeTakeFirstOrThrow();
   if (used === 1) await forgetEndedCounts(tx);
-  return used > most ? new RateLimited(resetsAt - tx.now) : undefined;
+  return used > most ? new RateLimited(resetsAt - tx.now, otherWays) : undefined;
 }
 
-export async function spend(tx: Transaction, name: LimitName, subject: string): Promise<void> {
-  const refusal = await countUse(tx, name, subject);
+export async function spend(tx: Transaction, name: LimitName, subject: string, otherWays?: string): Promise<void> {
+  const refusal = await countUse(tx, name, subject, otherWays);
   if (refusal) throw refusal;
 }
 
-export async function refuseIfSpent(tx: Transaction, name: LimitName, subject: string): Promise<void> {
+export async function refuseIfSpent(
+  tx: Transaction,
+  name: LimitName,
+  subject: string,
+  otherWays?: string,
+): Promise<void> {
   const count = await tx.query
     .selectFrom('rateLimits')
     .selectAll()
     .where('key', '=', keyOf(name, subject))
     .executeTakeFirst();
   if (count && count.used >= LIMITS[name].most && count.resetsAt > tx.now)
-    throw new RateLimited(count.resetsAt - tx.now);
+    throw new RateLimited(count.resetsAt - tx.now, otherWays);
 }
 
 export async function resetCount(db: Reader, name: LimitName, subject: string): Promise<void> {

@@ -19,7 +19,13 @@ type PasswordNeeds = Needs<'db' | 'settings' | 'newId' | 'clock'>;
 type PasswordChange = BodyOf<'POST /auth/password'>;
 
 /** Somebody's claim to an account. An unknown account is counted like a known one, so limits give nothing away. */
-type Claim = { user: UserRow | undefined; guesser: string; network: string };
+type Claim = { user: UserRow | undefined; guesser: string; network: string; otherWays?: string };
+
+/** A stranger on the same network can use up a new device's tries. */
+const OTHER_WAYS_IN = {
+  app: 'use another network, or log in with a code',
+  office: 'use another network, or a browser that you have logged in with',
+};
 
 export async function claimTo(
   { db, settings, clock }: PasswordNeeds,
@@ -32,20 +38,21 @@ export async function claimTo(
   const knownAs = await userOfDevice(db, origin, clock());
   // The account's own devices count apart from the rest of their network, so nobody there can use up their tries.
   const network = knownAs && knownAs === user?.id ? `${origin.network} ${knownAs}` : origin.network;
-  return { user: mayLogIn(user) ? user : undefined, guesser: `${side} ${identifier?.value} ${network}`, network };
+  const guesser = `${side} ${identifier?.value} ${network}`;
+  return { user: mayLogIn(user) ? user : undefined, guesser, network, otherWays: OTHER_WAYS_IN[side] };
 }
 
 /** Does `work` if the password is right, and else gives nothing. */
 export async function withPassword<Result>(
   { db }: Needs<'db'>,
-  { user, guesser, network }: Claim,
+  { user, guesser, network, otherWays }: Claim,
   password: string,
   work: (tx: Transaction, user: UserRow) => Promise<Result>,
 ): Promise<Result | undefined> {
   // Counted first, or guesses sent side by side would all be checked.
   await db.write(async (tx) => {
-    await refuseIfSpent(tx, 'wrongGuessesFromNetwork', network);
-    await spend(tx, 'passwordGuesses', guesser);
+    await refuseIfSpent(tx, 'wrongGuessesFromNetwork', network, otherWays);
+    await spend(tx, 'passwordGuesses', guesser, otherWays);
   });
   const chosenHash = user?.inviteExpiresAt === null ? user.passwordHash : undefined;
   const matches = (user && isInvitePassword(password, user)) || (await isPassword(password, chosenHash));
