@@ -72,7 +72,12 @@ test('search and board stay bounded, yet an old task is found by its code at onc
   await givenTask({ customerName: 'Own code', serviceCode: 'RX-7' });
   const { db, newId } = services();
   const { row } = draftTask(services(), SAMPLE_TASK);
-  const rows = Array.from({ length: 10_000 }, (_, index) => ({ ...row, id: newId(), serviceCode: `X-${index}` }));
+  const rows = Array.from({ length: 10_000 }, (_, index) => ({
+    ...row,
+    id: newId(),
+    serviceCode: `X-${index}`,
+    serviceKey: `X-${index}`,
+  }));
   await db.write((tx) => tx.insertRows('tasks', rows));
 
   const byName = (await office.get('/office/board/search?text=oldest')).body;

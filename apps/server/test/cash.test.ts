@@ -13,6 +13,10 @@ async function givenRound() {
     atDoor: (cashToCollect) => server.givenTask({ agent, status: 'delivered', cashToCollect }),
     complete: (task, cash, rest) =>
       agent.step(task, 'successful', { proof: { photoKeys, cash: cash && { currency: 'EUR', ...cash } }, ...rest }),
+    async tryAgain({ id }, changes = {}) {
+      await succeeded(server.office.post(`/office/tasks/${id}/cancel`));
+      return succeeded(server.office.post(`/office/tasks/${id}/retry`, changes));
+    },
     held: async () => (await server.office.get('/office/cash')).body.agents[0]?.totals[0].amount,
   };
 }
@@ -127,15 +131,11 @@ test("an order's cash comes from any of its rows, and is never a guess", async (
 });
 
 test('cash that arrives after the task was handed on or tried again is not asked for twice', async () => {
-  const { office, atDoor, complete, givenAgent, officeTask, passTime } = await givenRound();
+  const { office, atDoor, complete, givenAgent, officeTask, passTime, tryAgain } = await givenRound();
   const [handedOn, retried, repriced] = [await atDoor('10'), await atDoor('10'), await atDoor('10')];
   const next = await givenAgent();
   const handover = { address: '1 Example Street' };
   await succeeded(office.post(`/office/tasks/${handedOn.id}/assign`, { agentId: next.id, handover }));
-  async function tryAgain({ id }, changes) {
-    await succeeded(office.post(`/office/tasks/${id}/cancel`));
-    return succeeded(office.post(`/office/tasks/${id}/retry`, changes));
-  }
   const third = await tryAgain(await tryAgain(retried, {}), { agentId: next.id });
   const lowered = await tryAgain(repriced, { cashToCollect: '5' });
 
@@ -150,4 +150,43 @@ test('cash that arrives after the task was handed on or tried again is not asked
     });
   }
   expect((await officeTask(lowered)).cashToCollect).toBe('5.00');
+});
+
+test('a corrected late report moves the next attempts either way', async () => {
+  const { atDoor, complete, officeTask, passTime, tryAgain } = await givenRound();
+  const first = await atDoor('10');
+  const third = await tryAgain(await tryAgain(first), { cashToCollect: '10.00' });
+  async function askedAfter(amount) {
+    await complete(first, { amount, reason: 'Counted again' }, { follows: null });
+    await passTime(1);
+    expect((await officeTask(first)).cashWarning).toBeUndefined();
+    return (await officeTask(third)).cashToCollect;
+  }
+
+  expect(await askedAfter('4')).toBe('6.00');
+  expect(await askedAfter('10')).toBeUndefined();
+  expect(await askedAfter('1')).toBe('9.00');
+});
+
+test('the office is warned of late cash that its own amount, or a second payment, does not allow for', async () => {
+  const { office, agent, atDoor, complete, officeTask, passTime, tryAgain } = await givenRound();
+  const firsts = [await atDoor('10'), await atDoor('10'), await atDoor('10')];
+  const raised = await tryAgain(firsts[0], { cashToCollect: '15' });
+  const edited = await tryAgain(firsts[1]);
+  await succeeded(office.patch(`/office/tasks/${edited.id}`, { cashToCollect: '8' }));
+  const paid = await tryAgain(firsts[2], { agentId: agent.id });
+  await agent.workUntil(paid, 'delivered');
+  await succeeded(complete(paid, { amount: '10' }));
+
+  for (const task of firsts) await complete(task, { amount: '4', reason: 'No change' }, { follows: null });
+  await passTime(1);
+
+  const warningOf = async (task) => (await officeTask(task)).cashWarning;
+  expect(await Promise.all(firsts.map(warningOf))).toEqual([
+    `The order was for 10.00 EUR. The customer has paid 4.00 EUR, and ${raised.serviceCode} asks for 15.00 EUR.`,
+    `The order was for 10.00 EUR. The customer has paid 4.00 EUR, and ${edited.serviceCode} asks for 8.00 EUR.`,
+    'The order was for 10.00 EUR. The customer has paid 14.00 EUR.',
+  ]);
+  await succeeded(office.patch(`/office/tasks/${edited.id}`, { cashToCollect: '6' }));
+  expect(await warningOf(firsts[1])).toBeUndefined();
 });

@@ -106,6 +106,20 @@ test('a task may bring its own service code, which no other task then gets', asy
   expect((await office.get('/office/erasures/matches?customer=rx/7')).body.tasks).toHaveLength(1);
 });
 
+test('a service code is the same in any letter case', async () => {
+  const { office, givenTask } = await givenServer();
+  const own = await givenTask({ serviceCode: 'Süd-7' });
+  await givenTask({ serviceCode: 'srv-10001' });
+
+  expect((await office.post('/office/tasks', { ...SAMPLE_TASK, serviceCode: 'SÜD-7' })).body).toMatchObject({
+    code: 'service_code_taken',
+    detail: 'Another task is Süd-7 already',
+  });
+  expect((await givenTask()).serviceCode).toBe('SRV-10002');
+  for (const path of ['/office/tasks?serviceCode=süd-7', '/office/erasures/matches?customer=süd-7'])
+    expect((await office.get(path)).body.tasks).toMatchObject([{ id: own.id, serviceCode: 'Süd-7' }]);
+});
+
 test('orders that arrive together each get their own answer, whatever their company', async () => {
   const { services, office } = await givenServer();
   const order = (fields, byName = 'Sample Shop') =>

@@ -110,6 +110,36 @@ test("an address keeps its pin until its last task is erased, and a merchant's k
   expect(await pinsAfterErasing(current)).toEqual(['3 Sample Square']);
 });
 
+test('erasing a task also erases the pin of an address that it had before an edit', async () => {
+  const { office, givenTask } = await givenServer();
+  await office.put('/office/address-pins', { address: SAMPLE_TASK.customerAddress, lat: 52.51, lng: 13.43 });
+  const { id } = await givenTask();
+  await succeeded(office.patch(`/office/tasks/${id}`, { customerAddress: '9 Other Street' }));
+  await office.post(`/office/tasks/${id}/cancel`);
+  const pins = async () => (await office.get('/office/address-pins')).body.pins;
+  expect(await pins()).toHaveLength(1);
+
+  await succeeded(office.post('/office/erasures', { taskIds: [id] }));
+
+  expect(await pins()).toEqual([]);
+});
+
+test('the retention period ends the pin of an address that no task or merchant has', async () => {
+  const { office, givenTask, restart } = await givenServer();
+  const remember = (address) => succeeded(office.put('/office/address-pins', { address, lat: 52.5, lng: 13.4 }));
+  for (const address of ['1 Never Ordered', '2 Open Drop', '3 Open Pickup']) await remember(address);
+  await office.post('/office/merchants', { name: 'Sample Shop', address: '4 Merchant', lat: 52.5, lng: 13.4 });
+  await givenTask({ customerAddress: '2 open drop', pickupAddress: '3 OPEN PICKUP' });
+  await restart({ downFor: 31 * DAY });
+  await remember('5 Just Set');
+  const pins = async () => (await office.get('/office/address-pins')).body.pins.map(({ address }) => address);
+  expect(await pins()).toHaveLength(5);
+
+  await office.patch('/office/settings', { retentionDays: 30 });
+
+  await expect.poll(pins).toEqual(['2 Open Drop', '3 Open Pickup', '4 Merchant', '5 Just Set']);
+});
+
 test("a deleted agent's picture leaves the storage even if the first try fails", async () => {
   const { givenAgent, services, passTime } = await givenServer();
   const agent = await givenAgent();

@@ -23,7 +23,7 @@ import { ActionId, Barcodes, EndReason, Proof, StatusEvent, Task, TaskDetails, T
 
 export const officeTaskProblems = {
   task_ended: [409, 'This task has ended'],
-  stale_edit: [409, 'Somebody else changed this task in the meantime'],
+  stale_edit: [409, 'Somebody else changed this in the meantime'],
   fee_fixed: [409, 'The fee is fixed once the task is accepted'],
   not_accepted: [409, 'No agent has accepted this task'],
   goods_picked_up: [409, 'The goods have been picked up. Reassign the task with a handover point'],
@@ -84,6 +84,9 @@ export const OfficeTask = Type.Object({
   cashStillDue: Type.Optional(
     Type.String({ ...Amount, description: 'What is left of `cashToCollect` to collect. A retry asks for this.' }),
   ),
+  cashWarning: Type.Optional(
+    Type.String({ description: 'While late evidence waits: its cash leaves the customer paying too much or little.' }),
+  ),
   failureOpen: Type.Boolean({ description: 'It failed, and nobody has retried or dismissed it yet.' }),
   retryOfId: Nullable(Type.String({ description: 'The attempt before this one.' })),
   retriedAsId: Nullable(Type.String({ description: 'The attempt after this one.' })),
@@ -130,7 +133,7 @@ const NewTask = Input({
     Type.String({
       ...Name,
       maxLength: TEXT_LIMITS.short,
-      description: 'One that no task has. The next of `SRV-10001` and on when left out.',
+      description: 'One that no task has, letter case and accents aside. The next of `SRV-10001` and on when left out.',
     }),
   ),
   agentId: Type.Optional(Nullable(Id)),

@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { QueryOf, ReplyOf } from '@field-agent/contract';
 import { sql } from 'kysely';
 import type { Reader } from '../db/database.ts';
-import { plain } from '../plain-text.ts';
+import { nameKey, plain } from '../plain-text.ts';
 import { briefTasks, toBoardTask } from './tasks.ts';
 
 type Search = QueryOf<'GET /office/board/search'>;
@@ -58,11 +58,11 @@ function matcherFor(typed: string): (text: string) => boolean {
 }
 
 async function idsByCode(db: Reader, text: string): Promise<string[]> {
-  const codes = [text, text.toUpperCase(), text.toLowerCase(), text.replace(/^(SRV[\s-]*)?/i, 'SRV-')];
+  const codes = [text, text.replace(/^(SRV[\s-]*)?/i, 'SRV-')].map(nameKey);
   const rows = await db.query
     .selectFrom('tasks')
     .select('id')
-    .where((eb) => eb.or([eb('serviceCode', 'in', codes), eb('externalId', '=', text)]))
+    .where((eb) => eb.or([eb('serviceKey', 'in', codes), eb('externalId', '=', text)]))
     .execute();
   return rows.map(({ id }) => id);
 }

@@ -1,11 +1,11 @@
 // A phone that was offline may report cash after its task went to another agent, or was tried again.
-import type { Reader, Transaction } from '../db/database.ts';
+import type { Transaction } from '../db/database.ts';
 import { type JobHandler, type JobKind, newJob, scheduleJobs } from '../jobs/job.ts';
 import { detailsOf } from '../tasks/details.ts';
-import type { Change } from '../tasks/door.ts';
+import type { Change, Door } from '../tasks/door.ts';
 import { applyEdit, showEdits } from '../tasks/office/edit.ts';
 import type { TaskRow } from '../tasks/tables.ts';
-import { collectedFor, lessCollected } from './unpaid.ts';
+import { asksSameCash, collectedFor, lessCollected } from './unpaid.ts';
 
 // A job, since the step that brings the cash holds no lock on the later attempts.
 const LATE_CASH: JobKind<{ taskId: string }> = { name: 'deduct_late_cash' };
@@ -19,18 +19,20 @@ export const lateCashHandler: JobHandler<{ taskId: string }> = {
   concurrency: 8,
   async run({ db, door }, { taskId }) {
     await door.submit(tellPresentAgent(taskId));
-    const first = await findTask(db, taskId);
-    let attempt = first;
-    while (first && attempt?.retriedAsId) {
-      const unpaid = lessCollected(attempt, await collectedFor(db, [attempt.id]));
-      await door.submit(lowerTo(unpaid, attempt.retriedAsId, first));
-      attempt = await findTask(db, attempt.retriedAsId);
+    let attemptId: string | undefined = taskId;
+    while (attemptId) {
+      const id: string = attemptId;
+      attemptId = await db.write((tx) => carryOver(tx, door, id));
     }
   },
 };
 
-function findTask(db: Reader, id: string): Promise<TaskRow | undefined> {
-  return db.query.selectFrom('tasks').selectAll().where('id', '=', id).executeTakeFirst();
+/** Gives the id of the next attempt. The lock keeps an older report's sum from landing after a newer one's. */
+async function carryOver(tx: Transaction, door: Door, id: string): Promise<string | undefined> {
+  const attempt = await tx.lockRows(tx.query.selectFrom('tasks').selectAll().where('id', '=', id)).executeTakeFirst();
+  if (!attempt?.retriedAsId) return undefined;
+  await door.within(tx, [askFor(lessCollected(attempt, await collectedFor(tx, [id])), attempt.retriedAsId)]);
+  return attempt.retriedAsId;
 }
 
 function tellPresentAgent(taskId: string): Change<void> {
@@ -44,15 +46,14 @@ function tellPresentAgent(taskId: string): Change<void> {
   };
 }
 
-/** An amount that the office has lowered further, or raised above the first, is its own word and stands. */
-function lowerTo({ cashToCollect, cashCurrency }: TaskRow, taskId: string, first: TaskRow): Change<void> {
+/** An amount that the office set may allow for this cash already. It stands, and `cashWarning` tells the office. */
+function askFor(unpaid: TaskRow, taskId: string): Change<void> {
   return {
     taskId,
     decide(ledger) {
       const task = ledger.task(taskId);
-      if (!task?.cashToCollect || task.status === 'successful' || task.cashCurrency !== first.cashCurrency) return;
-      if (task.cashToCollect <= (cashToCollect ?? 0) || task.cashToCollect > (first.cashToCollect ?? 0)) return;
-      applyEdit(ledger, task, { ...task, cashToCollect, cashCurrency });
+      if (!task?.cashFollows || task.status === 'successful' || asksSameCash(task, unpaid)) return;
+      applyEdit(ledger, task, { ...task, cashToCollect: unpaid.cashToCollect, cashCurrency: unpaid.cashCurrency });
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { Reader } from '../db/database.ts';
-import type { TaskRow } from '../tasks/tables.ts';
+import type { DetailColumns, TaskRow } from '../tasks/tables.ts';
 import type { CashEntryRow } from './tables.ts';
 
 export async function collectedFor(db: Reader, taskIds: string[]): Promise<CashEntryRow[]> {
@@ -14,4 +14,8 @@ export function lessCollected(task: TaskRow, entries: CashEntryRow[]): TaskRow {
     .filter(({ taskId, currency }) => taskId === task.id && currency === task.cashCurrency)
     .reduce((due, { amount }) => due - amount, task.cashToCollect);
   return left > 0 ? { ...task, cashToCollect: left } : { ...task, cashToCollect: null, cashCurrency: null };
+}
+
+export function asksSameCash(a: DetailColumns, b: DetailColumns): boolean {
+  return a.cashToCollect === b.cashToCollect && a.cashCurrency === b.cashCurrency;
 }

@@ -11,7 +11,7 @@ type StopFields = (typeof STOPS)[number];
 const PINS_LISTED = 50;
 
 export async function rememberPin(tx: Transaction, { address, lat, lng }: AddressPin): Promise<void> {
-  const pin = { address: address.trim(), lat, lng };
+  const pin = { address: address.trim(), lat, lng, savedAt: tx.now };
   await tx.query
     .insertInto('addressPins')
     .values({ key: addressKey(address), ...pin })
@@ -24,22 +24,6 @@ export async function forgetPins(tx: Transaction, addresses: string[]): Promise<
   await tx.query
     .deleteFrom('addressPins')
     .where(tx.isAnyOf('key', addresses.map(addressKey)))
-    .execute();
-  tx.announce({ kind: 'office', topic: 'places', id: 'pins' });
-}
-
-/** An address that another task or a saved merchant still has is stored anyway, and keeps its pin. */
-export async function forgetUnusedPins(tx: Transaction, addresses: string[]): Promise<void> {
-  const merchants = await tx.query.selectFrom('merchants').select('address').execute();
-  const keys = new Set(addresses.map(addressKey)).difference(
-    new Set(merchants.map(({ address }) => addressKey(address))),
-  );
-  await tx.query
-    .deleteFrom('addressPins')
-    .where(tx.isAnyOf('key', [...keys]))
-    .where((eb) =>
-      eb.not(eb.exists(eb.selectFrom('tasks').select('id').whereRef('addressKey', '=', 'addressPins.key'))),
-    )
     .execute();
   tx.announce({ kind: 'office', topic: 'places', id: 'pins' });
 }

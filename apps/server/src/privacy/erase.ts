@@ -1,7 +1,6 @@
 import { type CustomerTask, MOST_TASKS_PER_ERASURE } from '@field-agent/contract';
 import { parseIdentifier, toIso, withholdCustomerData } from '@field-agent/domain';
 import { eraseFromChat } from '../chat/threads.ts';
-import { forgetUnusedPins } from '../places/pins.ts';
 import { nameKey } from '../plain-text.ts';
 import { notFound, Refusal } from '../refusal.ts';
 import type { Needs } from '../services.ts';
@@ -9,6 +8,7 @@ import type { Change } from '../tasks/door.ts';
 import { eraseTrackingLinks } from '../tracking/links.ts';
 import { eraseFromDeliveries } from '../webhooks/deliveries.ts';
 import { eraseEvidence } from './evidence.ts';
+import { erasePins } from './unused-pins.ts';
 
 const NO_CUSTOMER = {
   customerName: '',
@@ -37,7 +37,7 @@ export async function findCustomerTasks(
     .where((eb) =>
       eb.or([
         eb('customerKey', '=', nameKey(customer) || customer),
-        eb('serviceCode', 'in', [customer, customer.toUpperCase()]),
+        eb('serviceKey', '=', nameKey(customer)),
         ...(contact ? [eb(contact.kind === 'email' ? 'customerEmail' : 'customerPhone', '=', contact.value)] : []),
       ]),
     )
@@ -63,7 +63,7 @@ export function eraseCustomers({ db, door, newId }: Needs<'db' | 'door' | 'newId
       return result;
     });
     await eraseEvidence(tx, taskIds, newId);
-    await forgetUnusedPins(tx, addresses);
+    await erasePins(tx, taskIds, addresses);
     await eraseFromDeliveries(tx, taskIds);
     await eraseTrackingLinks(tx, taskIds);
     await eraseFromChat(tx, taskIds);
@@ -71,7 +71,7 @@ export function eraseCustomers({ db, door, newId }: Needs<'db' | 'door' | 'newId
   });
 }
 
-/** These two give the addresses that they erased. */
+/** Gives the address that it erased. */
 function eraseTask(taskId: string): Change<string[]> {
   return {
     taskId,
@@ -96,8 +96,7 @@ function eraseAgentsCopy({ taskId, agentId }: { taskId: string; agentId: string 
     decide(ledger) {
       const copies = ledger.assignments(taskId).filter((assignment) => assignment.agentId === agentId);
       for (const copy of copies) ledger.putAssignment({ ...withholdCustomerData(copy), customerName: '' });
-      const earlierAddresses = copies.flatMap(({ edits }) => edits.filter(({ field }) => field === 'customerAddress'));
-      return [...copies.map((copy) => copy.customerAddress), ...earlierAddresses.map(({ from }) => String(from))];
+      return [];
     },
   };
 }

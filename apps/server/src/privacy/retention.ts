@@ -3,6 +3,7 @@ import { type Loop, startLoop } from '../jobs/loop.ts';
 import type { Needs } from '../services.ts';
 import { dropOldDeliveries } from '../webhooks/deliveries.ts';
 import { eraseCustomers } from './erase.ts';
+import { eraseOldPins } from './unused-pins.ts';
 
 const TASKS_PER_BATCH = 100;
 const REST = { betweenBatches: 100, whenDone: 10 * MINUTE };
@@ -10,6 +11,7 @@ const REST = { betweenBatches: 100, whenDone: 10 * MINUTE };
 /** Erases customers by age, if the owner has set a retention period. */
 export function startRetention(needs: Needs<'db' | 'door' | 'newId' | 'settings' | 'clock' | 'log'>): Loop {
   const { db, settings, clock, log } = needs;
+  let pinsErasedUpTo = 0;
   const loop = startLoop(log, 'Erasing old customers', async () => {
     // A webhook that has gone quiet does not tidy its own log.
     await db.write((tx) => dropOldDeliveries(tx, 2000));
@@ -17,11 +19,12 @@ export function startRetention(needs: Needs<'db' | 'door' | 'newId' | 'settings'
     await settings.reload();
     const { retentionDays } = settings.current;
     if (retentionDays === null) return REST.whenDone;
+    const cutoff = clock() - retentionDays * DAY;
     const due = await db.query
       .selectFrom('tasks')
       .select('id')
       .where('erasedAt', 'is', null)
-      .where('endedAt', '<=', clock() - retentionDays * DAY)
+      .where('endedAt', '<=', cutoff)
       .limit(TASKS_PER_BATCH)
       .execute();
     if (due.length > 0)
@@ -29,7 +32,13 @@ export function startRetention(needs: Needs<'db' | 'door' | 'newId' | 'settings'
         needs,
         due.map(({ id }) => id),
       );
-    return due.length === TASKS_PER_BATCH ? REST.betweenBatches : REST.whenDone;
+    if (due.length === TASKS_PER_BATCH) return REST.betweenBatches;
+    // It reads every pin, so once a day is enough.
+    if (Math.abs(cutoff - pinsErasedUpTo) >= DAY) {
+      await eraseOldPins(db, cutoff);
+      pinsErasedUpTo = cutoff;
+    }
+    return REST.whenDone;
   });
   db.signals.on('settings', () => loop.wake());
   return loop;

@@ -3,6 +3,7 @@ import type { Transaction } from '../db/database.ts';
 import { queuePushes } from '../messages/task-pushes.ts';
 import { eraseLatecomers } from '../privacy/evidence.ts';
 import { recordProofFiles } from '../privacy/proof-files.ts';
+import { notePinsLeftBehind } from '../privacy/unused-pins.ts';
 import type { Needs } from '../services.ts';
 import { sendTrackingLinks } from '../tracking/links.ts';
 import { queueTaskEvents } from '../webhooks/events.ts';
@@ -22,6 +23,7 @@ export async function followUp(tx: Transaction, ledger: Ledger, needs: FollowUpN
   await recordCollections(tx, ledger);
   await settleMendedProofs(tx, ledger);
   await eraseLatecomers(tx, ledger);
+  await notePinsLeftBehind(tx, ledger);
   await queuePushes(tx, ledger);
   await sendTrackingLinks(tx, ledger, needs);
   await queueTaskEvents(tx, ledger, needs);

@@ -38,6 +38,8 @@ export type TaskState = {
 export type TaskRow = TaskState &
   DetailColumns & {
     serviceCode: string;
+    /** The code's `nameKey`. */
+    serviceKey: string;
     externalId: string | null;
     kind: Task['kind'];
     /** JSON. Set by the first handover. */
@@ -55,6 +57,8 @@ export type TaskRow = TaskState &
     failureOpen: Flag;
     retryOfId: string | null;
     retriedAsId: string | null;
+    /** Its cash is what the attempt before it left unpaid, and no amount of the office's own. */
+    cashFollows: Flag;
     erasedAt: number | null;
     revision: number;
     createdAt: number;

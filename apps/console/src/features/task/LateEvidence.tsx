@@ -15,9 +15,20 @@ const PROOF_FAULTS: Partial<Record<string, string>> = {
 };
 
 export function LateEvidence({ task }: { task: OfficeTask }): ReactNode {
-  return Array.from(
-    Map.groupBy(task.lateEvidence, ({ agentId }) => agentId),
-    ([agentId, steps]) => <AgentsEvidence key={agentId} task={task} agentId={agentId} steps={steps} />,
+  return (
+    <>
+      {task.cashWarning && (
+        <Alert color="red" icon={<TriangleAlert />} title="The cash does not add up">
+          {task.cashWarning}
+        </Alert>
+      )}
+      {Array.from(
+        Map.groupBy(task.lateEvidence, ({ agentId }) => agentId),
+        ([agentId, steps]) => (
+          <AgentsEvidence key={agentId} task={task} agentId={agentId} steps={steps} />
+        ),
+      )}
+    </>
   );
 }
 

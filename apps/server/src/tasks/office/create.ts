@@ -13,7 +13,7 @@ import { lockServiceNumber, withServiceCodes } from './service-codes.ts';
 
 /** A checked task that lacks at most its service code. */
 export type TaskDraft = {
-  row: Omit<TaskRow, 'serviceCode'> & { serviceCode: string | undefined };
+  row: Omit<TaskRow, 'serviceCode' | 'serviceKey'> & { serviceCode: string | undefined };
   agentId: string | undefined;
 };
 export type Creation = { id: string; isNew: boolean };
@@ -44,6 +44,7 @@ export function draftTask(
       failureOpen: 0,
       retryOfId: null,
       retriedAsId: null,
+      cashFollows: 0,
       erasedAt: null,
       revision: 1,
       createdAt: now,

@@ -1,5 +1,6 @@
 import { type BodyOf, type Task, TaskDetails } from '@field-agent/contract';
 import { toIso } from '@field-agent/domain';
+import { asksSameCash } from '../../cash/unpaid.ts';
 import { invalidField, orRefusal, Refusal } from '../../refusal.ts';
 import { drawPinIfNeeded } from '../../tracking/pin.ts';
 import { detailsForAgent, detailsOf, readDetails, requirementsOf } from '../details.ts';
@@ -15,7 +16,12 @@ const MOST_EDITS_KEPT = 50;
 export function editTask(taskId: string, { revision, ...edit }: BodyOf<'PATCH /office/tasks/{id}'>): Change<undefined> {
   return onOpenTask({ taskId }, (ledger, task) => {
     if (revision !== undefined && revision !== task.revision) return new Refusal('stale_edit');
-    const details = orRefusal(() => readDetails(edit, ledger.settings, ledger.now, task));
+    // A request's own deadline, sent back as it was read, is no wish for one.
+    const isEcho =
+      task.kind === 'on_demand' &&
+      ledger.assignments(taskId).some(({ requestExpiresAt }) => requestExpiresAt === edit.requestExpiresAt);
+    const sent = isEcho ? { ...edit, requestExpiresAt: null } : edit;
+    const details = orRefusal(() => readDetails(sent, ledger.settings, ledger.now, task));
     if (details instanceof Refusal) return details;
     const held = ledger.openAssignment(taskId);
     const changesFee = details.fee !== task.fee || details.currency !== task.currency;
@@ -26,6 +32,7 @@ export function editTask(taskId: string, { revision, ...edit }: BodyOf<'PATCH /o
       return invalidField('barcodes', 'cannot change once a task that needs them scanned is accepted');
     }
 
+    if (!asksSameCash(details, task)) ledger.changeTask(task, { cashFollows: 0 });
     applyEdit(ledger, task, details);
     return undefined;
   });

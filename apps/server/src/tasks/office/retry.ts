@@ -1,6 +1,6 @@
 import type { BodyOf, NewTask } from '@field-agent/contract';
 import { type FirstPickup, whereGoodsAre } from '@field-agent/domain';
-import { collectedFor, lessCollected } from '../../cash/unpaid.ts';
+import { asksSameCash, collectedFor, lessCollected } from '../../cash/unpaid.ts';
 import type { Reader } from '../../db/database.ts';
 import { fillRememberedPins } from '../../places/pins.ts';
 import { notFound, Refusal } from '../../refusal.ts';
@@ -41,6 +41,7 @@ export function retryTask(
     await fillRememberedPins(tx, [given]);
     const draft = draftTask(needs, given);
     draft.row.retryOfId = id;
+    draft.row.cashFollows = asksSameCash(draft.row, unpaid) ? 1 : 0;
     await createTasks(tx, needs, [draft], actor);
     return { id: draft.row.id, isNew: true };
   });

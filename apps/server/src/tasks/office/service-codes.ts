@@ -1,4 +1,5 @@
 import type { Transaction } from '../../db/database.ts';
+import { nameKey } from '../../plain-text.ts';
 import { Refusal } from '../../refusal.ts';
 
 const FIRST_SERVICE_NUMBER = 10_001;
@@ -19,7 +20,7 @@ export async function withServiceCodes<Row extends { serviceCode: string | undef
   tx: Transaction,
   rows: Row[],
   next: number,
-): Promise<(Row & { serviceCode: string })[]> {
+): Promise<(Row & { serviceCode: string; serviceKey: string })[]> {
   const brought = rows.flatMap(({ serviceCode }) => serviceCode ?? []);
   const [clash] = await findTaken(tx, brought);
   if (clash) throw new Refusal('service_code_taken', `Another task is ${clash} already`);
@@ -27,11 +28,14 @@ export async function withServiceCodes<Row extends { serviceCode: string | undef
   const free: string[] = [];
   for (let lacking = rows.length - brought.length; lacking > 0; lacking = rows.length - brought.length - free.length) {
     const codes = Array.from({ length: lacking }, () => `SRV-${next++}`);
-    const taken = new Set([...brought, ...(await findTaken(tx, codes))]);
+    const taken = new Set([...brought, ...(await findTaken(tx, codes))].map(nameKey));
     free.push(...codes.filter((code) => !taken.has(code)));
   }
   await tx.query.updateTable('counters').set({ value: next }).where('name', '=', 'serviceCode').execute();
-  return rows.map((row) => ({ ...row, serviceCode: row.serviceCode ?? (free.shift() as string) }));
+  return rows.map((row) => {
+    const serviceCode = row.serviceCode ?? (free.shift() as string);
+    return { ...row, serviceCode, serviceKey: nameKey(serviceCode) };
+  });
 }
 
 async function findTaken(tx: Transaction, codes: string[]): Promise<string[]> {
@@ -39,7 +43,7 @@ async function findTaken(tx: Transaction, codes: string[]): Promise<string[]> {
   const rows = await tx.query
     .selectFrom('tasks')
     .select('serviceCode')
-    .where(tx.isAnyOf('serviceCode', codes))
+    .where(tx.isAnyOf('serviceKey', codes.map(nameKey)))
     .execute();
   return rows.map(({ serviceCode }) => serviceCode);
 }

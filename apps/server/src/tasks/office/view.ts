@@ -1,8 +1,10 @@
 import type { LateEvidence, OfficeTask, QueryOf, ReplyOf, Task } from '@field-agent/contract';
 import { type Action, toIso, toProof } from '@field-agent/domain';
 import { collectedFor, lessCollected } from '../../cash/unpaid.ts';
+import { cashWarning } from '../../cash/warning.ts';
 import type { Reader } from '../../db/database.ts';
 import { readPage, unknownCursor } from '../../http/paging.ts';
+import { nameKey } from '../../plain-text.ts';
 import { notFound } from '../../refusal.ts';
 import { assignmentsOf } from '../assignments.ts';
 import { detailsOf, firstPickupOf } from '../details.ts';
@@ -18,10 +20,11 @@ export async function getOfficeTask(db: Reader, id: string): Promise<OfficeTask>
 
 export async function listOfficeTasks(
   db: Reader,
-  { limit, after, ...named }: QueryOf<'GET /office/tasks'>,
+  { limit, after, externalId, serviceCode }: QueryOf<'GET /office/tasks'>,
 ): Promise<ReplyOf<'GET /office/tasks'>> {
   const tasks = db.query.selectFrom('tasks').selectAll();
   if (after && !(await tasks.where('id', '=', after).executeTakeFirst())) throw unknownCursor();
+  const named = { externalId, serviceKey: serviceCode && nameKey(serviceCode) };
   const newestFirst = tasks.where((where) => where.and(named)).orderBy('id', 'desc');
   const older = after ? newestFirst.where('id', '<', after) : newestFirst;
   const { rows, next } = await readPage(older, { limit }, ({ id }) => id);
@@ -43,10 +46,16 @@ async function toOfficeTasks(db: Reader, rows: TaskRow[]): Promise<OfficeTask[]>
     db,
     rows.flatMap((row) => (row.cashToCollect === null ? [] : row.id)),
   );
-  return rows.map((row) => ({
-    ...toOfficeTask(row, assignments.get(row.id) ?? [], evidenceByTask.get(row.id) ?? [], nameOf),
-    cashStillDue: detailsOf(lessCollected(row, collected)).cashToCollect,
-  }));
+  const tasks: OfficeTask[] = [];
+  for (const row of rows) {
+    const ownEvidence = evidenceByTask.get(row.id) ?? [];
+    tasks.push({
+      ...toOfficeTask(row, assignments.get(row.id) ?? [], ownEvidence, nameOf),
+      cashStillDue: detailsOf(lessCollected(row, collected)).cashToCollect,
+      cashWarning: await cashWarning(db, row, ownEvidence),
+    });
+  }
+  return tasks;
 }
 
 export async function agentNames(db: Reader, rows: { agentId: string }[]): Promise<NameOf> {

@@ -11,7 +11,8 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('assignmentId', key)
     .addColumn('updatedAt', 'bigint', required)
     .addColumn('endedAt', 'bigint')
-    .addColumn('serviceCode', key, (column) => column.notNull().unique())
+    .addColumn('serviceCode', 'text', required)
+    .addColumn('serviceKey', key, (column) => column.notNull().unique())
     .addColumn('externalId', key, (column) => column.unique())
     .addColumn('kind', 'text', required)
     .addColumn('templateId', key)
@@ -38,6 +39,7 @@ export async function createTaskTables({ schema, key }: SchemaTools): Promise<vo
     .addColumn('firstPickup', 'text')
     .addColumn('cashToCollect', 'bigint')
     .addColumn('cashCurrency', 'text')
+    .addColumn('cashFollows', 'integer', required)
     .addColumn('barcodes', 'text')
     .addColumn('teamId', key)
     .addColumn('pin', 'text')
@@ -154,7 +156,10 @@ export async function createPlaceTables({ schema, key }: SchemaTools): Promise<v
     .addColumn('address', 'text', required)
     .addColumn('lat', 'double precision', required)
     .addColumn('lng', 'double precision', required)
+    .addColumn('savedAt', 'bigint', required)
+    .addColumn('formerTaskId', key)
     .execute();
+  await schema.createIndex('pinsByFormerTask').on('addressPins').column('formerTaskId').execute();
 }
 
 export async function createImportTables({ schema, key }: SchemaTools): Promise<void> {
