@@ -95,6 +95,21 @@ test('correcting a mistyped address voids the invite that went there', async () 
 
   expect((await wrongPerson.post('/auth/password', { newPassword: NEW_PASSWORD })).status).toBe(401);
   expect((await logIn()).status).toBe(401);
+  expect((await office.get('/office/board/agents')).body.agents).toMatchObject([{ mustChangePassword: true }]);
+});
+
+test('the agents are listed a page at a time', async () => {
+  const { office } = await givenServer();
+  const list = Array.from({ length: 101 }, (_, index) => `rider${index}@example.com`).join('\n');
+  const ids = (await succeeded(office.post('/office/invites', { list }))).agents.map(({ id }) => id);
+
+  const first = await succeeded(office.get('/office/agents'));
+  const last = await succeeded(office.get(`/office/agents?after=${first.next}`));
+
+  expect([first.agents.length, last.next]).toEqual([100, null]);
+  expect([...first.agents, ...last.agents].map(({ id }) => id)).toEqual(ids.sort());
+  expect((await office.get('/office/agents?limit=1')).body.agents).toHaveLength(1);
+  expect((await office.get('/office/agents?after=unknown')).body.fields).toMatchObject([{ field: 'after' }]);
 });
 
 test('a pasted list invites each person once, names its bad lines, and can be searched', async () => {
@@ -123,7 +138,7 @@ test.each([
   ['Sample Rider 1, rider@example.com', [{ name, email }]],
   ['rider@example.com;Sample Rider 1;+49 151 2345-6789', [{ name, email, phone: '+49 151 2345-6789' }]],
   ['"Sample Rider 1","rider@example.com",""', [{ name, email }]],
-  ['Sample\tRider 1\t(202) 555-0101\n\t\t', [{ name, phone: '(202) 555-0101' }]],
+  ['First name\tLast name\tPhone\nSample\tRider 1\t(202) 555-0101\n\t\t', [{ name, phone: '(202) 555-0101' }]],
   ['12. Sample Rider 1 - 0151 23456789', [{ name, phone: '0151 23456789' }]],
   ['Sample Rider 12 0151 23456789', [{ name: 'Sample Rider 12', phone: '0151 23456789' }]],
   ['Sample Rider 1, 20 12 34 56', [{ name, phone: '20 12 34 56' }]],
@@ -131,7 +146,12 @@ test.each([
   ['Sample Rider 1 <rider@example.com>, "Rider, Two" <two@example.com>', [{ name, email }, { name: 'Rider Two' }]],
   ['rider@example.com; two@example.com', [{ name: email }, { email: 'two@example.com' }]],
   ['Sample Rider 1, a@example.com, b@example.com', [{ message: 'More than one email address' }]],
-  ['Sample\t\tRider 1\t\trider@example.com', [{ name, email }]],
+  ['Given name\t\tSurname\t\tE-mail address\nSample\t\tRider 1\t\trider@example.com', [{ name, email }]],
+  ['first_name,last_name,email\nSample Ann,Rider,rider@example.com', [{ name: 'Sample Ann Rider' }]],
+  ['Rider, Sample <rider@example.com>', [{ name: 'Rider Sample', email }]],
+  ['Sample, Van, rider@example.com', [{ message: EXTRA_COLUMN }]],
+  ['Name;Vehicle;Email\nSample;Van;rider@example.com', [{ message: EXTRA_COLUMN }]],
+  ['First name;Last name;Vehicle;Email\nSample;;Van;rider@example.com', [{ message: EXTRA_COLUMN }]],
   ['"Rider Two, Sample";rider@example.com', [{ name: 'Rider Two Sample', email }]],
   ['Sample "Sam" Rider (north), rider@example.com', [{ name: 'Sample Sam Rider north', email }]],
   ['Sample Rider 1, rider@example.com, Van', [{ message: EXTRA_COLUMN }]],

@@ -10,8 +10,10 @@ import {
   Longitude,
   Maybe,
   Name,
+  Next,
   Nullable,
   OneOf,
+  Paging,
   Phone,
   Text,
   Time,
@@ -131,7 +133,7 @@ export const agentEndpoints = {
     access: AGENT,
     body: Input({ ...AgentEdit.properties, actionId: Type.Optional(ActionId) }),
     reply: Type.Object({ ...Agent.properties, receipt: Type.Optional(Receipt) }),
-    problems: ['action_id_reused', 'upload_missing'],
+    problems: ['action_id_reused', 'upload_missing', 'stale_edit'],
   },
   'PUT /me/position': {
     summary: 'Report where the agent is',
@@ -140,9 +142,10 @@ export const agentEndpoints = {
     reply: Done,
   },
   'GET /office/agents': {
-    summary: 'List the agents',
+    summary: 'List the agents, oldest first',
     access: OFFICE,
-    reply: Type.Object({ agents: Type.Array(Agent) }),
+    query: Paging,
+    reply: Type.Object({ agents: Type.Array(Agent), next: Next }),
   },
   'GET /office/roster': {
     summary: 'Search the agents, a page at a time',
@@ -174,7 +177,10 @@ export const agentEndpoints = {
     summary: 'Invite a list of agents',
     access: OFFICE,
     body: Input({
-      list: Text(200_000, 'Up to 1,000 lines, each with a name and an email address, a number or both, in any order.'),
+      list: Text(
+        200_000,
+        'Up to 1,000 lines, each with a name and an email address, a number or both, in any order. A name in two columns needs the headings "First name" and "Last name".',
+      ),
     }),
     reply: Type.Object({
       agents: Type.Array(InvitedAgent),
@@ -188,7 +194,7 @@ export const agentEndpoints = {
     params: ById,
     body: AgentEdit,
     reply: Agent,
-    problems: ['account_exists', 'upload_missing'],
+    problems: ['account_exists', 'upload_missing', 'stale_edit'],
   },
   'DELETE /office/agents/{id}': {
     summary: "Delete an agent's account",

@@ -30,7 +30,7 @@ export const BoardTask = Type.Pick(OfficeTask, [
 ]);
 export type BoardTask = Static<typeof BoardTask>;
 
-const BoardAgent = Type.Pick(Agent, ['id', 'name', 'state', 'available', 'vehicleType', 'phone']);
+const BoardAgent = Type.Pick(Agent, ['id', 'name', 'state', 'mustChangePassword', 'available', 'vehicleType', 'phone']);
 export type BoardAgent = Static<typeof BoardAgent>;
 
 const AgentPosition = Type.Object({ agentId: Type.String(), lat: Type.Number(), lng: Type.Number(), at: Time });

@@ -41,6 +41,8 @@ export async function moveToAddresses(tx: Transaction, user: UserRow, addresses:
   await changeUser(tx, user.id, addresses);
   await voidCodes(tx, user.id);
   await voidInvite(tx, user);
+  // They have still not joined, and the office must see that they need a new invite.
+  if (user.inviteExpiresAt !== null) await changeUser(tx, user.id, { inviteExpiresAt: tx.now });
   await changeAgent(tx, user.id, {});
 }
 

@@ -93,8 +93,9 @@ export function editAgent(
     const stored = await getAgentForOffice(tx, agentId);
     checkOfficeEdit(edit, stored);
     await editProfile(tx, settings.current, stored, { ...edit, available: undefined });
-    if ('email' in edit || 'phone' in edit)
-      await moveToAddresses(tx, user, readAddresses({ ...user, ...edit }, settings.current.region));
+    const { email = user.email, phone = user.phone } = edit;
+    if (email !== user.email || phone !== user.phone)
+      await moveToAddresses(tx, user, readAddresses({ email, phone }, settings.current.region));
     return getAgentForOffice(tx, agentId);
   });
 }

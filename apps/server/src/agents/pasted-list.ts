@@ -12,6 +12,7 @@ const PHONE = /(?:\(?\+\d|\(\d|\b0|\b\d{3}|(?<=^|[,;:|\t] ?)\d)[\d ()./-]{4,}\d/
 const BETWEEN_CELLS = /[,;|\t]/g;
 const BETWEEN_WORDS = /[\s<>"()]+/;
 const HEADING = /\b(e-?mail|phone|mobile|number)\b/i;
+const NAME_HEADING = /^((first|given|last|family)[ _-]?name|forename|surname|name)$/i;
 // A mail program gives all on one line: `A <a@example.com>, B <b@example.com>`, or the bare addresses.
 const BETWEEN_RECIPIENTS = /(?<=>) ?[,;](?=[^@]{1,300}@)|(?<=@[\w.-]{1,250})[,; ]{1,3}(?=[\w.+-]{1,64}@)/;
 
@@ -22,14 +23,16 @@ export function readPastedList(list: string): ListEntry[] {
     .replace(/[\u200e\u200f\u202a-\u202e\ufeff]/g, '')
     .replace(/\p{Zs}/gu, ' ')
     .replace(/\p{Pd}/gu, '-');
-  return plain.split(/\r\n?|\n/).flatMap((line, index) => {
+  const lines = plain.split(/\r\n?|\n/);
+  const splitsNames = lines.some(headsTwoNameColumns);
+  return lines.flatMap((line, index) => {
     const listsRecipients = line.includes('<') || /^\s*[^\s,;@]+@/.test(line);
     const texts = listsRecipients ? line.split(BETWEEN_RECIPIENTS) : [line];
-    return texts.flatMap((text) => readEntry(index + 1, text.trim()) ?? []);
+    return texts.flatMap((text) => readEntry(index + 1, text.trim(), splitsNames) ?? []);
   });
 }
 
-function readEntry(line: number, text: string): ListEntry | undefined {
+function readEntry(line: number, text: string, splitsNames: boolean): ListEntry | undefined {
   const unclear = (message: string): ListEntry => ({
     line,
     text: text.slice(0, LONGEST_ENTRY),
@@ -54,8 +57,10 @@ function readEntry(line: number, text: string): ListEntry | undefined {
   if (!address) return name === '' || HEADING.test(name) ? undefined : unclear('No email address or number');
   if (secondEmail) return unclear('More than one email address');
   if (secondPhone) return unclear('More than one number');
-  if (runs.length > 1 || !runs.every(isOneName))
-    return unclear('More than one column could be the name. Keep one name, with the email address or number');
+  // A mail program writes `Rider, Sample <…>`.
+  const mostCells = splitsNames || text.includes('<') ? 2 : 1;
+  if (runs.length > 1 || runs.flat().length > mostCells)
+    return unclear('More than one column could be the name. Keep one, or head two as "First name" and "Last name"');
   if (name.length > TEXT_LIMITS.line) return unclear('The name is too long');
   return { line, text, kind: 'person', name: name || address, email, phone };
 }
@@ -65,7 +70,8 @@ function cellsOf(text: string): string[] {
   return text.split(BETWEEN_CELLS).flatMap((cell) => wordsOf(cell).join(' ') || []);
 }
 
-/** A first name may have a column of its own. What follows a whole name may as well be a vehicle or a town. */
-function isOneName([first = '', ...others]: string[]): boolean {
-  return others.length === 0 || (others.length === 1 && !first.includes(' '));
+/** Only a heading tells a last name from a vehicle or a town. */
+function headsTwoNameColumns(line: string): boolean {
+  const others = cellsOf(line).filter((cell) => !HEADING.test(cell));
+  return others.length === 2 && others.every((cell) => NAME_HEADING.test(cell));
 }

@@ -1,9 +1,10 @@
-import type { Agent } from '@field-agent/contract';
+import type { Agent, ReplyOf } from '@field-agent/contract';
 import { isUnderWay, STATUS_ORDER, toIso } from '@field-agent/domain';
 import { expressionBuilder, type ExpressionWrapper, type SqlBool } from 'kysely';
 import type { Reader, Transaction } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import type { Tables } from '../db/tables.ts';
+import { type Paging, readPage, unknownCursor } from '../http/paging.ts';
 import { notFound } from '../refusal.ts';
 import { announceAgent, MISSES_BEFORE_UNAVAILABLE } from './locks.ts';
 import type { AgentRow } from './tables.ts';
@@ -83,10 +84,22 @@ export function isOnDuty(db: Reader): ExpressionWrapper<Tables, 'agents', SqlBoo
 }
 
 /** As the office sees them. */
-export async function listAgents(db: Reader, ids?: string[]): Promise<Agent[]> {
-  const everyone = selectAgents(db).select(isOnDuty(db).as('onDuty'));
-  const rows = await (ids ? everyone.where(db.isAnyOf('agents.id', ids)) : everyone).execute();
+export async function listAgents(db: Reader, ids: string[]): Promise<Agent[]> {
+  const rows = await selectAgents(db).select(isOnDuty(db).as('onDuty')).where(db.isAnyOf('agents.id', ids)).execute();
   return rows.map((row) => toAgent(row.onDuty ? row : { ...row, lat: null, lng: null, at: null }));
+}
+
+export async function pageOfAgents(db: Reader, { limit, after = '' }: Paging): Promise<ReplyOf<'GET /office/agents'>> {
+  const agents = db.query.selectFrom('agents').select('id');
+  if (after && !(await agents.where('id', '=', after).executeTakeFirst())) throw unknownCursor();
+  const { rows, next } = await readPage(agents.where('id', '>', after).orderBy('id'), { limit }, ({ id }) => id);
+  return {
+    agents: await listAgents(
+      db,
+      rows.map(({ id }) => id),
+    ),
+    next,
+  };
 }
 
 export async function getAgentForOffice(db: Reader, id: string): Promise<Agent> {

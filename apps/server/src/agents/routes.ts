@@ -5,7 +5,7 @@ import { confirmAddressChange, requestAddressChange } from './addresses.ts';
 import { deleteAccount } from './deletion.ts';
 import { editAgent, inviteAgain, inviteAgent, inviteList, makeSignInCode } from './office.ts';
 import { changeOwnProfile } from './profile.ts';
-import { getAgent, getAgentForOffice, listAgents } from './queries.ts';
+import { getAgent, getAgentForOffice, pageOfAgents } from './queries.ts';
 import { searchRoster } from './roster.ts';
 import { approveAgent, deactivateAgent } from './standing.ts';
 
@@ -20,7 +20,7 @@ export function agentRoutes(route: Router, services: Services): void {
     return {};
   });
 
-  route('GET /office/agents', async () => ({ agents: await listAgents(services.db) }));
+  route('GET /office/agents', ({ query }) => pageOfAgents(services.db, query));
   route('GET /office/roster', ({ query }) => searchRoster(services.db, query));
   route('POST /office/agents', ({ body }) => inviteAgent(services, body));
   route('POST /office/invites', ({ body }) => inviteList(services, body.list));

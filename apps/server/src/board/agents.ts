@@ -7,10 +7,14 @@ export async function boardAgents(db: Reader): Promise<BoardAgent[]> {
   const rows = await db.query
     .selectFrom('agents')
     .innerJoin('users', 'users.id', 'agents.id')
-    .select(['agents.id', 'name', 'state', 'available', 'vehicleType', 'phone'])
+    .select(['agents.id', 'name', 'state', 'inviteExpiresAt', 'available', 'vehicleType', 'phone'])
     .orderBy('agents.id')
     .execute();
-  return rows.map((row) => ({ ...row, available: row.available === 1 }));
+  return rows.map((row) => ({
+    ...row,
+    available: row.available === 1,
+    mustChangePassword: row.inviteExpiresAt !== null,
+  }));
 }
 
 export async function positionsOnDuty(db: Reader): Promise<AgentPosition[]> {

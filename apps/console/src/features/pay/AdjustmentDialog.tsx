@@ -3,7 +3,8 @@ import { SegmentedControl, Select, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { randomId } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
-import { useApi, useWrite } from '../../api/queries.ts';
+import { useBoardAgents } from '../../api/board.ts';
+import { useWrite } from '../../api/queries.ts';
 import { AmountInput } from '../../ui/AmountInput.tsx';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 
@@ -13,7 +14,7 @@ const DIRECTIONS = [
 ];
 
 export function AdjustmentDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const agents = useApi('GET /office/agents', {}, ['agents']).data?.agents ?? [];
+  const agents = [...useBoardAgents().values()];
   // So that pressing the button again after a lost reply does not pay twice.
   const [actionId] = useState(() => randomId(''));
   const form = useForm({ initialValues: { agentId: '', direction: 'add', amount: '', reason: '' } });
@@ -32,6 +33,7 @@ export function AdjustmentDialog({ onClose }: { onClose: () => void }): ReactNod
         label="Agent"
         required
         searchable
+        limit={50}
         data={agents.filter(({ state }) => state !== 'pending').map(({ id, name }) => ({ value: id, label: name }))}
         {...form.getInputProps('agentId')}
       />
