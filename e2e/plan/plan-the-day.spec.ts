@@ -40,3 +40,21 @@ test("a dispatcher sees a day's rounds, and then assigns them", async ({ server,
   expect([alsoWest, alsoEast]).toEqual([west, east]);
   expect(new Set([west, east])).toEqual(new Set(riders.map(({ id }) => id)));
 });
+
+test('an invited agent is marked, and is not one of everybody', async ({ server, desk }) => {
+  await server.office.post('/office/agents', { name: 'Sample Invitee', email: 'invitee@example.com' });
+  await server.givenAgent({ name: 'Sample Rider' });
+  const task = await server.givenTask();
+  const marked = { name: 'Sample Invitee (not logged in yet)' };
+  await openConsole(desk, server, 'plan');
+
+  await expect(desk.getByText('leaves out 1 invited agent')).toBeVisible();
+  await desk.getByRole('button', { name: 'Everybody' }).click();
+  await desk.getByRole('combobox', { name: 'Agents' }).press('ArrowDown');
+  await expect(desk.getByRole('option')).toHaveText([marked.name]);
+
+  await desk.goto(`${server.url}/console/tasks/${task.id}`);
+  await desk.getByRole('button', { name: 'Assign', exact: true }).click();
+  await desk.getByRole('combobox', { name: 'Agent', exact: true }).fill('Sample');
+  await expect(desk.getByRole('option')).toContainText(['Sample Rider', marked.name]);
+});

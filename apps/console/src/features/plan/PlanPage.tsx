@@ -1,6 +1,6 @@
 import type { PLAN_LIMITS } from '@field-agent/contract';
 import { SECOND } from '@field-agent/domain';
-import { Button, Group, MultiSelect, TextInput } from '@mantine/core';
+import { Button, Group, MultiSelect, Text, TextInput } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { CalendarCheck, Route } from 'lucide-react';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -32,7 +32,12 @@ export function PlanPage(): ReactNode {
   });
 
   const approved = [...agents.values()].filter(({ state }) => state === 'approved');
-  const choices = approved.map(({ id, name }) => ({ value: id, label: name }));
+  const joined = approved.filter(({ mustChangePassword }) => !mustChangePassword);
+  const invited = approved.filter(({ mustChangePassword }) => mustChangePassword);
+  const choices = [
+    ...joined.map(({ id, name }) => ({ value: id, label: name })),
+    ...invited.map(({ id, name }) => ({ value: id, label: `${name} (not logged in yet)` })),
+  ];
   const unassigned = board.data?.tasks.filter(({ kind, status }) => kind === 'scheduled' && status === 'unassigned');
   const planned = preview.data?.rounds;
   // Those who are not needed come last.
@@ -70,8 +75,8 @@ export function PlanPage(): ReactNode {
         />
         <Button
           variant="default"
-          disabled={approved.length > MOST_AGENTS}
-          onClick={() => choose({ agentIds: approved.map(({ id }) => id) })}
+          disabled={joined.length === 0 || joined.length > MOST_AGENTS}
+          onClick={() => choose({ agentIds: joined.map(({ id }) => id) })}
         >
           Everybody
         </Button>
@@ -84,6 +89,11 @@ export function PlanPage(): ReactNode {
           {rounds ? 'Plan again' : 'Plan rounds'}
         </Button>
       </Group>
+      {invited.length > 0 && !rounds && (
+        <Text size="sm" c="dimmed">
+          “Everybody” leaves out {counted(invited.length, 'invited agent')}, not logged in yet.
+        </Text>
+      )}
 
       {rounds ? (
         <Rounds

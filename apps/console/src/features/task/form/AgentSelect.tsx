@@ -7,7 +7,7 @@ import { useIsInTeam } from '../../teams/useTeams.ts';
 
 type Props = SelectProps & { onDemand: boolean; near?: Point | null; teamId?: string | null; exceptId?: string | null };
 
-/** The approved agents: the available ones first, and of those the nearest. */
+/** The approved agents: the available ones first, and of those the nearest. Those who are only invited come last. */
 export function AgentSelect({ onDemand, near, teamId, exceptId, ...props }: Props): ReactNode {
   const isInTeam = useIsInTeam(teamId);
   const agents = useBoardAgents();
@@ -21,13 +21,18 @@ export function AgentSelect({ onDemand, near, teamId, exceptId, ...props }: Prop
     () =>
       [...agents.values()]
         .filter(({ id, state }) => state === 'approved' && id !== exceptId && isInTeam(id))
-        .map(({ id, name, available }) => {
+        .map(({ id, name, available, mustChangePassword: invited }) => {
           const position = positions.get(id);
           const metres = near && position ? distanceMetres(position, near) : Infinity;
-          return { value: id, label: name, disabled: onDemand && !available, available, metres };
+          const label = invited ? `${name} (not logged in yet)` : name;
+          return { value: id, label, disabled: onDemand && !available, available, invited, metres };
         })
         .sort(
-          (a, b) => Number(b.available) - Number(a.available) || a.metres - b.metres || a.label.localeCompare(b.label),
+          (a, b) =>
+            Number(b.available) - Number(a.available) ||
+            Number(a.invited) - Number(b.invited) ||
+            a.metres - b.metres ||
+            a.label.localeCompare(b.label),
         ),
     [agents, positions, near, onDemand, isInTeam, exceptId],
   );
