@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+import { sampleImage } from '../../apps/server/test/support/fleet.ts';
 import { startStandIn } from '../../apps/server/test/support/inbox.ts';
 import { openConsole } from '../support/desk.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -28,7 +30,7 @@ test('a crowd of pins gathers, and the map follows what the list shows', async (
   await expect(desk.getByRole('region', { name: 'Selected task' })).toContainText('Sample Neighbour');
 });
 
-test('a pin dropped on the map is remembered for its address', async ({ server, desk }) => {
+test('a pin dropped on the map, by key or by click, is remembered for its address', async ({ server, desk }) => {
   await server.office.post('/office/merchants', {
     name: 'Sample Shop',
     address: '1 Sample Square',
@@ -40,7 +42,12 @@ test('a pin dropped on the map is remembered for its address', async ({ server, 
   await desk.getByLabel('Customer address').fill('5 Other Street');
   const drop = desk.getByRole('region', { name: 'Drop', exact: true });
   await press(drop, 'Set pin');
-  await drop.getByRole('region', { name: 'Click to drop the pin' }).click({ position: { x: 60, y: 60 } });
+  const map = drop.getByRole('region', { name: 'drop the pin' });
+  await expect(async () => {
+    await map.press('Enter');
+    await expect(drop).toContainText('Pinned at 52.50000, 13.40000', { timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+  await map.click({ position: { x: 60, y: 60 } });
   await expect(drop).toContainText(/Pinned at 52\.50\d+, 13\.39\d+/);
 
   const givenThere = () => server.givenTask({ customerAddress: '5 other street', dropLat: null, dropLng: null });
@@ -63,4 +70,27 @@ test('an address that the look-up service knows is pinned as it is typed', async
   await expect(desk.getByRole('region', { name: 'Drop', exact: true })).toContainText('Pinned at 52.40000, 13.30000');
   expect(await geocoder.next()).toBe('5 Other Street');
   await geocoder.stop();
+});
+
+test('streets from another host are drawn and credited, and a route stands out on them in the dark', async ({
+  server,
+  desk,
+}) => {
+  const task = await server.givenTask();
+  const tiles = { type: 'raster', tiles: ['https://tiles.invalid/{z}/{x}/{y}'], attribution: 'Sample Streets' };
+  const style = { version: 8, sources: { tiles }, layers: [{ id: 'tiles', type: 'raster', source: 'tiles' }] };
+  const body = await sampleImage({ background: 'red' }).png().toBuffer();
+  await desk.route('**/style.json', (route) => route.fulfill({ json: style }));
+  await desk.route('https://tiles.invalid/**', (route) => route.fulfill({ body, contentType: 'image/png' }));
+  await desk.emulateMedia({ colorScheme: 'dark' });
+  await openConsole(desk, server, `?task=${task.id}`);
+  await expect(desk.getByText('Sample Streets')).toBeVisible();
+
+  async function coloursHalfWay() {
+    const { x, y, width, height } = await desk.getByRole('region', { name: /^Map of the tasks/ }).boundingBox();
+    const clip = { x: x + width / 2 - 15, y: y + height / 2 - 15, width: 30, height: 30 };
+    const [red, green] = (await sharp(await desk.screenshot({ clip })).stats()).channels;
+    return { hasStreets: red.mean > 2 * green.mean, hasKeyline: green.max > 240 };
+  }
+  await expect.poll(coloursHalfWay).toEqual({ hasStreets: true, hasKeyline: true });
 });

@@ -9,7 +9,10 @@ import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
 import { queryClient } from './api/queries.ts';
 import { router } from './shell/routes.tsx';
+import { keepFocusOnBusyButtons } from './ui/focus.ts';
 import { cssVariables, theme } from './ui/theme.ts';
+
+keepFocusOnBusyButtons();
 
 createRoot(document.querySelector('#root') as HTMLElement).render(
   <MantineProvider theme={theme} cssVariablesResolver={cssVariables} defaultColorScheme="auto">

@@ -1,26 +1,36 @@
-import { Button, Modal, Stack } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { Button, Stack } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { type ReactNode, useState } from 'react';
 import { ButtonRow } from './ButtonRow.tsx';
-import { useFocusReturn } from './useFocusReturn.ts';
+import { Dialog } from './Dialog.tsx';
 
 type Props = {
-  opened?: boolean;
   title: string;
+  size?: string;
   confirmLabel: string;
   danger?: boolean;
   pending?: boolean;
+  /** Whether leaving would lose anything, where that is more than typed text. */
+  isDirty?: () => boolean;
   onConfirm: () => void;
   onClose: () => void;
   /** What will happen, and any fields that it needs. Enter in a field confirms. */
   children?: ReactNode;
 };
 
+/** Asks before it throws away what was typed. */
 export function ConfirmDialog(props: Props): ReactNode {
-  const { opened = true, title, confirmLabel, danger, pending, onConfirm, onClose, children } = props;
-  useFocusReturn(opened);
+  const [edited] = useState(() => new Set<HTMLInputElement>());
+  const hasTypedText = (): boolean => [...edited].some(({ type, value }) => type !== 'radio' && value !== '');
+  const { title, size, confirmLabel, danger, pending, isDirty = hasTypedText, onConfirm, onClose, children } = props;
+  const [isAsking, question] = useDisclosure();
+  const leave = (): void => (isDirty() ? question.open() : onClose());
   return (
-    <Modal opened={opened} onClose={onClose} title={title} closeOnClickOutside={false}>
+    <Dialog title={title} size={size} onClose={leave} closeOnClickOutside={false}>
       <form
+        ref={startInFirstField}
+        autoComplete="off"
+        onChange={({ target }) => edited.add(target as EventTarget as HTMLInputElement)}
         onSubmit={(event) => {
           event.preventDefault();
           // React would carry the event out of the portal, to a form around the dialog.
@@ -31,7 +41,7 @@ export function ConfirmDialog(props: Props): ReactNode {
         <Stack>
           {children}
           <ButtonRow>
-            <Button variant="default" onClick={onClose}>
+            <Button variant="default" onClick={leave}>
               Go back
             </Button>
             <Button type="submit" color={danger ? 'red' : undefined} loading={pending}>
@@ -40,6 +50,21 @@ export function ConfirmDialog(props: Props): ReactNode {
           </ButtonRow>
         </Stack>
       </form>
-    </Modal>
+      {isAsking && (
+        <ConfirmDialog
+          danger
+          title="Discard what you typed?"
+          confirmLabel="Discard"
+          onConfirm={onClose}
+          onClose={question.close}
+        />
+      )}
+    </Dialog>
   );
+}
+
+/** Unless another field asks for the focus. */
+function startInFirstField(form: HTMLFormElement | null): void {
+  if (!form?.querySelector('[data-autofocus]'))
+    form?.querySelector('input, textarea')?.setAttribute('data-autofocus', '');
 }

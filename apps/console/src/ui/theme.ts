@@ -24,6 +24,8 @@ const dialog = {
   removeScrollProps: { removeScrollBar: false },
 };
 
+const clearButtonProps = { tabIndex: 0, 'aria-hidden': false, 'aria-label': 'Clear' };
+
 export const theme = createTheme({
   fontFamily,
   black: INK,
@@ -51,7 +53,8 @@ export const theme = createTheme({
     Drawer: { defaultProps: { ...dialog, position: 'right' } },
     Modal: { defaultProps: dialog },
     Notification: { defaultProps: { withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } } },
-    Select: { defaultProps: { allowDeselect: false, checkIconPosition: 'right' } },
+    PasswordInput: { defaultProps: { visibilityToggleFocusable: true } },
+    Select: { defaultProps: { allowDeselect: false, checkIconPosition: 'right', clearButtonProps } },
     Table: { defaultProps: { verticalSpacing: 'xs' } },
   },
 });

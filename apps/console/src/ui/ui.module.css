@@ -66,6 +66,33 @@
     font-weight: 700;
     pointer-events: none;
   }
+
+  :global(.maplibregl-canvas):focus-visible {
+    outline: 3px solid var(--mantine-color-text);
+    outline-offset: -3px;
+  }
+}
+
+/* Where Enter would drop the pin. A pointer has no need of it. */
+.sights {
+  display: none;
+  position: absolute;
+  inset: 0;
+  place-items: center;
+  color: var(--ink);
+  pointer-events: none;
+
+  .map:has(canvas:focus-visible) & {
+    display: grid;
+  }
+
+  p {
+    position: absolute;
+    inset: 3px auto auto 3px;
+    padding: 0.25rem 0.5rem 0.1rem;
+    background: var(--ground);
+    color: var(--mantine-color-text);
+  }
 }
 
 .facts {

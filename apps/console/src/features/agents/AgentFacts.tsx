@@ -1,8 +1,9 @@
 import type { Agent } from '@field-agent/contract';
-import { Modal, Table, Text, UnstyledButton } from '@mantine/core';
+import { Table, Text, UnstyledButton } from '@mantine/core';
 import { upperFirst, useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useSettings } from '../../api/office.ts';
+import { Dialog } from '../../ui/Dialog.tsx';
 import { useFormat } from '../../ui/format.ts';
 import { UploadedImage } from '../../ui/UploadedImage.tsx';
 
@@ -56,9 +57,11 @@ function Photo({ uploadKey, label }: { uploadKey: string; label: string }): Reac
       <UnstyledButton display="block" aria-label={`Enlarge ${label}`} style={{ cursor: 'zoom-in' }} onClick={open}>
         <UploadedImage uploadKey={uploadKey} alt={label} h={130} w="auto" maw="100%" fit="contain" radius="sm" />
       </UnstyledButton>
-      <Modal opened={isLarge} onClose={close} title={label} size="xl">
-        <UploadedImage uploadKey={uploadKey} alt={label} mah="75vh" fit="contain" />
-      </Modal>
+      {isLarge && (
+        <Dialog onClose={close} title={label} size="xl">
+          <UploadedImage uploadKey={uploadKey} alt={label} mah="75vh" fit="contain" />
+        </Dialog>
+      )}
     </>
   );
 }

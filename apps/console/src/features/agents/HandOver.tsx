@@ -1,7 +1,8 @@
 import type { Invite } from '@field-agent/contract';
-import { Button, Code, CopyButton, Group, Modal, Stack, Text } from '@mantine/core';
+import { Button, Code, CopyButton, Group, Stack, Text } from '@mantine/core';
 import { Check, Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Dialog } from '../../ui/Dialog.tsx';
 import { useFormat } from '../../ui/format.ts';
 
 type Props = { title: string; secret: string | null; large?: boolean; onClose: () => void; children: ReactNode };
@@ -9,7 +10,7 @@ type Props = { title: string; secret: string | null; large?: boolean; onClose: (
 /** Shows what the server gives only once, for the reader to pass on. */
 export function HandOver({ title, secret, large, onClose, children }: Props): ReactNode {
   return (
-    <Modal opened title={title} size={large || !secret ? 'md' : 'lg'} onClose={onClose} closeOnClickOutside={false}>
+    <Dialog title={title} size={large || !secret ? 'md' : 'lg'} onClose={onClose} closeOnClickOutside={false}>
       <Stack>
         <Text component="div">{children}</Text>
         {secret && (
@@ -29,7 +30,7 @@ export function HandOver({ title, secret, large, onClose, children }: Props): Re
           <Button onClick={onClose}>Done</Button>
         </Group>
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { CashHolder } from '@field-agent/contract';
-import { Anchor, Button, Drawer, Table } from '@mantine/core';
+import { Anchor, Button, Table } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useApi } from '../../api/queries.ts';
+import { Dialog } from '../../ui/Dialog.tsx';
 import { Section } from '../../ui/Page.tsx';
 import { Totals } from '../pay/Totals.tsx';
 import { CashEntries } from './CashEntries.tsx';
@@ -45,15 +46,11 @@ export function CashTable({ holders }: { holders: CashHolder[] }): ReactNode {
           ))}
         </Table.Tbody>
       </Table>
-      <Drawer
-        opened={opened !== undefined}
-        position="right"
-        size="lg"
-        title={opened?.agentName}
-        onClose={() => open(undefined)}
-      >
-        {opened && <CashEntries agentId={opened.agentId} />}
-      </Drawer>
+      {opened && (
+        <Dialog aside size="lg" title={opened.agentName} onClose={() => open(undefined)}>
+          <CashEntries agentId={opened.agentId} />
+        </Dialog>
+      )}
       {handing && <HandInDialog holder={handing} onClose={() => setHanding(undefined)} />}
     </>
   );

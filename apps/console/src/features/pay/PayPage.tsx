@@ -1,11 +1,12 @@
 import type { AgentEarnings } from '@field-agent/contract';
 import { addDays } from '@field-agent/domain';
-import { Button, Drawer, TextInput } from '@mantine/core';
+import { Button, TextInput } from '@mantine/core';
 import { Wallet } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useSearchParams } from 'react-router';
 import { useMe } from '../../api/office.ts';
 import { useApi } from '../../api/queries.ts';
+import { Dialog } from '../../ui/Dialog.tsx';
 import { Empty } from '../../ui/Empty.tsx';
 import { useFormat } from '../../ui/format.ts';
 import { Loaded } from '../../ui/Loaded.tsx';
@@ -73,9 +74,11 @@ function Earnings(): ReactNode {
           )
         }
       </Loaded>
-      <Drawer opened={opened !== undefined} position="right" title={opened?.agentName} onClose={() => open(undefined)}>
-        {opened && <PayLines agentId={opened.agentId} days={days} />}
-      </Drawer>
+      {opened && (
+        <Dialog aside title={opened.agentName} onClose={() => open(undefined)}>
+          <PayLines agentId={opened.agentId} days={days} />
+        </Dialog>
+      )}
     </Section>
   );
 }

@@ -1,8 +1,9 @@
 import type { UnpaidTrip } from '@field-agent/contract';
-import { Button, Modal, Stack, Table, Text, TextInput } from '@mantine/core';
+import { Button, Stack, Table, Text, TextInput } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useApi, useWrite } from '../../api/queries.ts';
 import { ButtonRow } from '../../ui/ButtonRow.tsx';
+import { Dialog } from '../../ui/Dialog.tsx';
 import { counted, useFormat } from '../../ui/format.ts';
 import { Loaded } from '../../ui/Loaded.tsx';
 import { Section } from '../../ui/Page.tsx';
@@ -24,7 +25,7 @@ export function PaydayDialog({ onClose }: { onClose: () => void }): ReactNode {
   });
 
   return (
-    <Modal opened title="Payday" size="xl" onClose={onClose}>
+    <Dialog title="Payday" size="xl" onClose={onClose}>
       <Stack gap="lg">
         <TextInput
           type="date"
@@ -79,7 +80,7 @@ export function PaydayDialog({ onClose }: { onClose: () => void }): ReactNode {
           )}
         </Loaded>
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }
 

@@ -9,7 +9,7 @@ import { useMerchants } from './useMerchants.ts';
 
 type Props = { address: string; point: Point | null; onPick: (point: Point) => void };
 
-/** Finds a point by a pasted link, by look-up or by a click on the map. */
+/** Finds a point by a pasted link, by look-up or on the map. */
 export function PinPicker({ address, point, onPick }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const merchants = useMerchants();
@@ -71,7 +71,7 @@ export function PinPicker({ address, point, onPick }: Props): ReactNode {
       )}
       <StreetMap
         h={220}
-        label="Click to drop the pin"
+        label="Click or press Enter to drop the pin"
         pins={point ? [{ id: 'pin', ...point }] : []}
         frame={matches.length > 0 ? matches : point ? [point] : home}
         frameKey={JSON.stringify(matches)}

@@ -83,17 +83,18 @@ function Choice({ tasks }: { tasks: CustomerTask[] }): ReactNode {
           Erase from {counted(taskIds.length, 'task')}
         </Button>
       </Group>
-      <ConfirmDialog
-        danger
-        opened={confirming}
-        title="Erase this customer?"
-        confirmLabel="Erase for good"
-        pending={erase.isPending}
-        onConfirm={() => erase.mutate({ body: { taskIds } })}
-        onClose={dialog.close}
-      >
-        <Text>Their details and the proof go from {counted(taskIds.length, 'task')}. This cannot be undone.</Text>
-      </ConfirmDialog>
+      {confirming && (
+        <ConfirmDialog
+          danger
+          title="Erase this customer?"
+          confirmLabel="Erase for good"
+          pending={erase.isPending}
+          onConfirm={() => erase.mutate({ body: { taskIds } })}
+          onClose={dialog.close}
+        >
+          <Text>Their details and the proof go from {counted(taskIds.length, 'task')}. This cannot be undone.</Text>
+        </ConfirmDialog>
+      )}
     </>
   );
 }

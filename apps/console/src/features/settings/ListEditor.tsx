@@ -24,12 +24,17 @@ export function ListEditor<Values>({ form, path, noun, most, whenEmpty, newItem,
     flushSync(() => form.insertListItem(path, newItem() as never));
     list.current?.querySelector<HTMLElement>(':scope > [role=group]:last-of-type input')?.focus();
   }
+  /** The focus goes with the item, so that the next press moves it further. */
+  function move(from: number, to: number, direction: 'up' | 'down'): void {
+    flushSync(() => form.reorderListItem(path, { from, to }));
+    const arrows = list.current?.children[to]?.querySelectorAll<HTMLElement>(':scope > * > [data-moves]:enabled') ?? [];
+    ([...arrows].find(({ dataset }) => dataset.moves === direction) ?? arrows[0])?.focus();
+  }
   return (
     <Stack ref={list} gap="sm" align="start">
       {length === 0 && <Text c="dimmed">{whenEmpty}</Text>}
       {Array.from({ length }, (_, index) => {
         const name = `${noun} ${index + 1}`;
-        const moveTo = (to: number) => () => form.reorderListItem(path, { from: index, to });
         return (
           <Group
             key={index}
@@ -48,7 +53,8 @@ export function ListEditor<Values>({ form, path, noun, most, whenEmpty, newItem,
                 aria-label={`Move ${name} up`}
                 disabled={index === 0}
                 bg="none"
-                onClick={moveTo(index - 1)}
+                data-moves="up"
+                onClick={() => move(index, index - 1, 'up')}
               >
                 <ArrowUp size={16} />
               </ActionIcon>
@@ -57,7 +63,8 @@ export function ListEditor<Values>({ form, path, noun, most, whenEmpty, newItem,
                 aria-label={`Move ${name} down`}
                 disabled={index === length - 1}
                 bg="none"
-                onClick={moveTo(index + 1)}
+                data-moves="down"
+                onClick={() => move(index, index + 1, 'down')}
               >
                 <ArrowDown size={16} />
               </ActionIcon>

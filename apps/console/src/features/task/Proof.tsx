@@ -1,8 +1,9 @@
 import type { OfficeTask } from '@field-agent/contract';
 import type { Proof as ProofContent } from '@field-agent/domain';
-import { Group, Modal, UnstyledButton } from '@mantine/core';
+import { Group, UnstyledButton } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useSettings } from '../../api/office.ts';
+import { Dialog } from '../../ui/Dialog.tsx';
 import { Facts } from '../../ui/Facts.tsx';
 import { useFormat } from '../../ui/format.ts';
 import { UploadedImage } from '../../ui/UploadedImage.tsx';
@@ -49,9 +50,11 @@ export function Proof({ proof, task }: { proof: ProofContent; task?: OfficeTask 
           </UnstyledButton>
         ))}
       </Group>
-      <Modal opened={enlarged !== undefined} title={enlarged?.alt} size="auto" onClose={() => enlarge(undefined)}>
-        {enlarged && <UploadedImage {...enlarged} mah="78dvh" fit="contain" bg="white" />}
-      </Modal>
+      {enlarged && (
+        <Dialog title={enlarged.alt} size="auto" onClose={() => enlarge(undefined)}>
+          <UploadedImage {...enlarged} mah="78dvh" fit="contain" bg="white" />
+        </Dialog>
+      )}
     </>
   );
 }

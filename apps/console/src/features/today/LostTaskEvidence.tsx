@@ -17,24 +17,25 @@ export function LostTaskEvidence({ taskId, agentId, agentName }: LateEvidence): 
       <Button size="xs" color="yellow" onClick={dialog.open}>
         Review
       </Button>
-      <ConfirmDialog
-        opened={opened}
-        title={`Late evidence from ${agentName}`}
-        confirmLabel="Mark as settled"
-        pending={dismiss.isPending}
-        onConfirm={() => dismiss.mutate({ params: { id: taskId }, body: { agentId } })}
-        onClose={dialog.close}
-      >
-        <Text>
-          This server has no such task, which happens after a restore from a backup. To pay for the work, add an
-          adjustment under{' '}
-          <Anchor component={Link} to="/pay">
-            Pay
-          </Anchor>{' '}
-          first.
-        </Text>
-        <RecordedWork steps={waiting.filter((step) => step.taskId === taskId && step.agentId === agentId)} />
-      </ConfirmDialog>
+      {opened && (
+        <ConfirmDialog
+          title={`Late evidence from ${agentName}`}
+          confirmLabel="Mark as settled"
+          pending={dismiss.isPending}
+          onConfirm={() => dismiss.mutate({ params: { id: taskId }, body: { agentId } })}
+          onClose={dialog.close}
+        >
+          <Text>
+            This server has no such task, which happens after a restore from a backup. To pay for the work, add an
+            adjustment under{' '}
+            <Anchor component={Link} to="/pay">
+              Pay
+            </Anchor>{' '}
+            first.
+          </Text>
+          <RecordedWork steps={waiting.filter((step) => step.taskId === taskId && step.agentId === agentId)} />
+        </ConfirmDialog>
+      )}
     </>
   );
 }

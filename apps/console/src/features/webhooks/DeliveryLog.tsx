@@ -1,7 +1,8 @@
 import type { Webhook, WebhookDelivery } from '@field-agent/contract';
-import { Anchor, Button, Code, Drawer, Group, SegmentedControl, Table, Text } from '@mantine/core';
+import { Anchor, Button, Code, Group, SegmentedControl, Table, Text } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useApi, useWrite } from '../../api/queries.ts';
+import { Dialog } from '../../ui/Dialog.tsx';
 import { useFormat } from '../../ui/format.ts';
 import { Loaded } from '../../ui/Loaded.tsx';
 import { ServiceCode } from '../../ui/ServiceCode.tsx';
@@ -127,14 +128,14 @@ function Deliveries({ deliveries, canResend }: { deliveries: WebhookDelivery[]; 
         <Table.Tbody>{rows}</Table.Tbody>
       </Table>
       {shown && (
-        <Drawer opened size="lg" title={shown.type} onClose={() => setShown(undefined)}>
+        <Dialog aside size="lg" title={shown.type} onClose={() => setShown(undefined)}>
           <Text size="sm" c="dimmed" mb="xs">
             webhook-id: {shown.id}
           </Text>
           <Code block tabIndex={0}>
             {JSON.stringify(JSON.parse(shown.body), null, 2)}
           </Code>
-        </Drawer>
+        </Dialog>
       )}
     </Table.ScrollContainer>
   );

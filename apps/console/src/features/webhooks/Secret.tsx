@@ -11,7 +11,7 @@ export function Secret({ secret }: { secret: string }): ReactNode {
         value={secret}
         readOnly
         autoComplete="off"
-        visibilityToggleButtonProps={{ 'aria-label': 'Show the secret', tabIndex: 0 }}
+        visibilityToggleButtonProps={{ 'aria-label': 'Show the secret' }}
       />
       <CopyButton value={secret}>
         {({ copied, copy }) => (

@@ -59,27 +59,29 @@ export function WebhookSection({ webhook }: { webhook: Webhook }): ReactNode {
       )}
       <DeliveryLog webhook={webhook} beside={<Secret secret={webhook.secret} />} />
       {dialog === 'address' && <AddressDialog webhook={webhook} onClose={close} />}
-      <ConfirmDialog
-        opened={dialog === 'secret'}
-        title="Replace the secret?"
-        confirmLabel="Replace"
-        pending={replaceSecret.isPending}
-        onConfirm={() => replaceSecret.mutate({ params })}
-        onClose={close}
-      >
-        The present one keeps working for 24 hours. Give your system the new one before then.
-      </ConfirmDialog>
-      <ConfirmDialog
-        opened={dialog === 'remove'}
-        title="Remove this webhook?"
-        confirmLabel="Remove"
-        danger
-        pending={remove.isPending}
-        onConfirm={() => remove.mutate({ params })}
-        onClose={close}
-      >
-        {host} gets no more events, not even those that wait for a retry.
-      </ConfirmDialog>
+      {dialog === 'secret' && (
+        <ConfirmDialog
+          title="Replace the secret?"
+          confirmLabel="Replace"
+          pending={replaceSecret.isPending}
+          onConfirm={() => replaceSecret.mutate({ params })}
+          onClose={close}
+        >
+          The present one keeps working for 24 hours. Give your system the new one before then.
+        </ConfirmDialog>
+      )}
+      {dialog === 'remove' && (
+        <ConfirmDialog
+          title="Remove this webhook?"
+          confirmLabel="Remove"
+          danger
+          pending={remove.isPending}
+          onConfirm={() => remove.mutate({ params })}
+          onClose={close}
+        >
+          {host} gets no more events, not even those that wait for a retry.
+        </ConfirmDialog>
+      )}
     </Section>
   );
 }

@@ -1,9 +1,10 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
+import '../../ui/map/credit.css';
 import type { Tracking } from '@field-agent/contract';
 import { MapLibreMap, Marker, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { MAP_COLORS, type MapPin } from '../../ui/map/content.ts';
-import { addLayers, framePoints, veilStreets } from '../../ui/map/layers.ts';
+import { addLayers, CREDIT, framePoints, veilStreets } from '../../ui/map/layers.ts';
 import { drawPins } from '../../ui/map/pins.ts';
 import { TEXTS } from './texts.ts';
 
@@ -15,9 +16,14 @@ setWorkerUrl(workerUrl);
 
 export function openMap(container: HTMLElement, styleUrl: string): RideMap {
   // Starting with no streets shows the pins at once, and also when the street map never comes.
-  const map = new MapLibreMap({ container, style: { version: 8, sources: {}, layers: [] }, cooperativeGestures: true });
+  const map = new MapLibreMap({
+    container,
+    style: { version: 8, sources: {}, layers: [] },
+    cooperativeGestures: true,
+    attributionControl: CREDIT,
+  });
   // Keeps the pins clear of the map's credits.
-  map.setPadding({ bottom: 32 });
+  map.setPadding({ bottom: 16 });
   const door = new Marker({ color: MAP_COLORS.green });
   let pins: MapPin[] = [];
   let followsRide = true;

@@ -1,7 +1,10 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
+import './credit.css';
 import { Text, useComputedColorScheme } from '@mantine/core';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { Crosshair } from 'lucide-react';
 import {
+  type LngLat,
   MapLibreMap,
   type MapMouseEvent,
   NavigationControl,
@@ -10,11 +13,12 @@ import {
   type StyleSpecification,
 } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type KeyboardEvent, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useApi } from '../../api/queries.ts';
 import type { MapContent } from './content.ts';
-import { addLayers, drawLines, framePoints, veilStreets } from './layers.ts';
+import { addLayers, CREDIT, drawLines, framePoints, veilStreets } from './layers.ts';
 import { drawPins, markAt } from './pins.ts';
+import classes from '../ui.module.css';
 
 setWorkerUrl(workerUrl);
 
@@ -32,12 +36,18 @@ export function MapCanvas(content: MapContent): ReactNode {
   const streets = useStreetStyle();
   const isDark = useComputedColorScheme() === 'dark';
 
+  function pick(place: LngLat): void {
+    const { lat, lng } = place.wrap();
+    onMapClick?.({ lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) });
+  }
+  function pickCentre({ key, target }: KeyboardEvent): void {
+    if (key === 'Enter' && map && target === map.getCanvas()) pick(map.getCenter());
+  }
   const onClick = useEffectEvent(({ target, point, lngLat }: MapMouseEvent) => {
     const mark = markAt(target, point);
-    const { lat, lng } = lngLat.wrap();
     if (mark?.cluster) target.easeTo({ center: lngLat, zoom: target.getZoom() + 2 });
     else if (mark?.id && onPinClick) onPinClick(mark.id);
-    else onMapClick?.({ lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) });
+    else pick(lngLat);
   });
   const onHover = useEffectEvent(({ target, point, lngLat }: MapMouseEvent, tip: Popup) => {
     const mark = markAt(target, point);
@@ -51,6 +61,7 @@ export function MapCanvas(content: MapContent): ReactNode {
     const created = new MapLibreMap({
       container: container.current,
       style: NO_STREETS,
+      attributionControl: CREDIT,
       dragRotate: false,
       fadeDuration: 0,
     });
@@ -83,7 +94,13 @@ export function MapCanvas(content: MapContent): ReactNode {
 
   return (
     <>
-      <div ref={container} />
+      <div ref={container} onKeyDown={pickCentre} />
+      {onMapClick && (
+        <div className={classes.sights}>
+          <Text size="xs">Arrows move, + and − zoom, Enter drops the pin</Text>
+          <Crosshair size={28} />
+        </div>
+      )}
       {(streets.isError || !canDraw) && (
         <Text pos="absolute" bottom={0} left={0} px={10} py={4} bg="var(--ground)" size="xs" c="dimmed">
           {canDraw ? 'The street map cannot be loaded. Pins still show.' : 'A map needs a browser with WebGL.'}

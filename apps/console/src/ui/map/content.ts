@@ -36,5 +36,6 @@ export type MapContent = {
   /** What to frame, if not every pin. */
   frame?: Point[];
   onPinClick?: (id: string) => void;
+  /** Enter on the map gives its centre. */
   onMapClick?: (point: Point) => void;
 };

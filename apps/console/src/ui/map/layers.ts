@@ -3,10 +3,15 @@ import { type GeoJSONSource, LngLatBounds, type MapLibreMap } from 'maplibre-gl'
 import { MAP_COLORS, type MapLine } from './content.ts';
 import { addPinLayers } from './pins.ts';
 
+/** The street map's credit, always in view along the edge. */
+export const CREDIT = { compact: false };
+
 /** Our own layers, on top of whatever style has just loaded. */
 export function addLayers(map: MapLibreMap): void {
   map.addSource('lines', { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
   map.addLayer({ id: 'veil', type: 'background', paint: { 'background-opacity': 0 } });
+  // On dimmed streets, a line's own colour would be lost.
+  map.addLayer({ id: 'keylines', source: 'lines', type: 'line', paint: { 'line-color': '#FFFFFF', 'line-width': 6 } });
   map.addLayer({
     id: 'lines',
     source: 'lines',
@@ -19,7 +24,7 @@ export function addLayers(map: MapLibreMap): void {
 /** Quietens the streets under the pins, and dims a light style in dark mode. */
 export function veilStreets(map: MapLibreMap, isDark: boolean): void {
   map.setPaintProperty('veil', 'background-color', isDark ? '#0D1210' : '#F1F3F0');
-  map.setPaintProperty('veil', 'background-opacity', isDark ? 0.6 : 0.25);
+  map.setPaintProperty('veil', 'background-opacity', isDark ? 0.45 : 0.25);
 }
 
 export function drawLines(map: MapLibreMap, lines: MapLine[] = []): void {

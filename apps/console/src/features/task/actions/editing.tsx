@@ -1,11 +1,12 @@
 import type { OfficeTask } from '@field-agent/contract';
-import { Modal, SimpleGrid, Text, Textarea } from '@mantine/core';
+import { SimpleGrid, Text, Textarea } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { useSettings } from '../../../api/office.ts';
 import { AmountInput } from '../../../ui/AmountInput.tsx';
 import { changedValues } from '../../../ui/changed-values.ts';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog.tsx';
+import { Dialog } from '../../../ui/Dialog.tsx';
 import { Loaded } from '../../../ui/Loaded.tsx';
 import { AgentSelect } from '../form/AgentSelect.tsx';
 import { EditTaskDialog } from '../form/EditTaskDialog.tsx';
@@ -50,9 +51,9 @@ function WithWholeTask({ id, onClose, children }: WholeTaskProps): ReactNode {
   const query = useTask(id);
   if (query.data) return children(query.data);
   return (
-    <Modal opened title="Opening the task" onClose={onClose}>
+    <Dialog title="Opening the task" onClose={onClose}>
       <Loaded query={query}>{children}</Loaded>
-    </Modal>
+    </Dialog>
   );
 }
 

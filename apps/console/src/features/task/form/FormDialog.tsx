@@ -1,9 +1,6 @@
-import { Button, Modal, Stack } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { ButtonRow } from '../../../ui/ButtonRow.tsx';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog.tsx';
-import { useFocusReturn } from '../../../ui/useFocusReturn.ts';
 import type { TaskForm } from './TaskFields.tsx';
 import type { TaskValues } from './values.ts';
 
@@ -17,37 +14,16 @@ type Props = {
   children: ReactNode;
 };
 
-/** Asks before it throws away what was typed. */
-export function FormDialog({ title, submitLabel, form, pending, onSubmit, onClose, children }: Props): ReactNode {
-  const [isAsking, question] = useDisclosure();
-  const leave = (): void => (form.isDirty() ? question.open() : onClose());
-  useFocusReturn(true);
+export function FormDialog({ submitLabel, form, onSubmit, children, ...dialog }: Props): ReactNode {
   return (
-    <>
-      <Modal opened title={title} size="56rem" onClose={leave} closeOnEscape={!isAsking} trapFocus={!isAsking}>
-        <form autoComplete="off" onSubmit={form.onSubmit(onSubmit)}>
-          <Stack gap="lg">
-            {children}
-            <ButtonRow>
-              <Button variant="default" onClick={leave}>
-                Go back
-              </Button>
-              <Button type="submit" loading={pending}>
-                {submitLabel}
-              </Button>
-            </ButtonRow>
-          </Stack>
-        </form>
-      </Modal>
-      {isAsking && (
-        <ConfirmDialog
-          danger
-          title="Discard what you typed?"
-          confirmLabel="Discard"
-          onConfirm={onClose}
-          onClose={question.close}
-        />
-      )}
-    </>
+    <ConfirmDialog
+      {...dialog}
+      size="56rem"
+      confirmLabel={submitLabel}
+      isDirty={form.isDirty}
+      onConfirm={form.onSubmit(onSubmit)}
+    >
+      <Stack gap="lg">{children}</Stack>
+    </ConfirmDialog>
   );
 }
