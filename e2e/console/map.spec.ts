@@ -57,7 +57,7 @@ test('a pin dropped on the map, by key or by click, is remembered for its addres
 test('an address that the look-up service knows is pinned as it is typed', async ({ server, desk }) => {
   const geocoder = await startStandIn(({ url }) => ({
     message: new URL(url, 'http://127.0.0.1').searchParams.get('q'),
-    reply: { status: 200, body: [{ lat: '52.4', lon: '13.3', place_rank: 30, display_name: 'A sample place' }] },
+    reply: { status: 200, body: [{ lat: '52.4', lon: '13.3', place_rank: 30, display_name: '5, Other Street' }] },
   }));
   await server.kill();
   await server.startAgain({ GEOCODER_URL: geocoder.url });
