@@ -43,7 +43,7 @@ const commands: Record<string, Command> = {
 process.umask(0o077);
 
 const [name = 'serve', ...args] = process.argv.slice(2);
-if (['serve', 'backup', 'restore'].includes(name)) restartWithLeanHeap();
+if (['serve', 'import', 'backup', 'restore'].includes(name)) restartWithLeanHeap();
 
 try {
   const command = Object.hasOwn(commands, name) ? commands[name] : undefined;

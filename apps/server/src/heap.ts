@@ -1,7 +1,7 @@
 /** V8 sizes its heap by the machine's memory, and on a large one lets garbage grow to several times what is in use. */
-const HEAP_FLAGS = ['--max-semi-space-size=4', '--heap-growing-percent=30'];
+export const HEAP_FLAGS = ['--max-semi-space-size=4', '--heap-growing-percent=30'];
 /** glibc would keep freed memory apart for each thread. */
-const FEW_ARENAS = { MALLOC_ARENA_MAX: '2' };
+export const FEW_ARENAS = { MALLOC_ARENA_MAX: '2' };
 
 /**
  * V8 takes these flags only at its start, so this puts a fresh Node in this process's place, with the same id.

@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { DAY, HOUR, SECOND } from '@field-agent/domain';
+import { DAY, HOUR, MINUTE, SECOND } from '@field-agent/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { backUpIfDue } from '../src/backups/nightly.ts';
+import { backUpIfDue, startNightlyBackups } from '../src/backups/nightly.ts';
 import { openPlace } from '../src/backups/places.ts';
 import { restore } from '../src/backups/restore.ts';
 import { readConfig } from '../src/config.ts';
@@ -183,6 +183,28 @@ test('a backup is made once a night, and only its own old ones are pruned', asyn
   expect(String(await buffer(place.getStream('another-fleet-nightly.jsonl.gz')))).toBe('theirs');
   const { stdout } = await runCommand(server.env, ['restore', '--check', second.name]).exited;
   expect(stdout).toContain('(tasks: 1, files: 0) is whole');
+});
+
+test('a running server makes the backup by itself, some minutes after its start', async () => {
+  const server = await givenServer({ DATABASE_URL: '', S3_URL: '' });
+  await server.passTime(2 * DAY);
+
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  const nightly = startNightlyBackups(server.services());
+  onTestFinished(() => nightly.stop());
+  await vi.advanceTimersByTimeAsync(6 * MINUTE).finally(() => vi.useRealTimers());
+
+  await expect.poll(async () => (await statusOf(server)).backups).toMatchObject([{ kind: 'nightly', failure: null }]);
+});
+
+test('a nightly backup that the server stops leaves no archive and no failure', async () => {
+  const server = await givenServer({ S3_URL: '' });
+  await server.passTime(2 * DAY);
+
+  await backUpIfDue(server.services(), AbortSignal.abort());
+
+  expect((await statusOf(server)).backups).toEqual([]);
+  expect(fs.globSync('backups/*', { cwd: server.env.DATA_DIR })).toEqual([]);
 });
 
 test('the last archive that holds a file which the storage has lost since is not pruned', async () => {

@@ -2,7 +2,9 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { localDate } from '@field-agent/domain';
 import { parse } from 'csv-parse/sync';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import writeXlsx from 'write-excel-file/node';
 import { fileForm, succeeded } from './support/fleet.ts';
 import { givenGeocoder, nominatimPlace } from './support/geocoder.ts';
 import { runCommand } from './support/process.ts';
@@ -39,6 +41,20 @@ test('a dry run stores nothing, and two imports of one sheet at once store each 
   expect(codes(replies.flatMap(({ tasks }) => tasks))).toEqual(codes(await stored()));
   expect(replies.flatMap(({ tasks }) => tasks)).toHaveLength(249);
   expect(replies.flatMap(({ skipped }) => skipped)).toHaveLength(249);
+});
+
+test('a workbook that fills the memory of its reader is refused, and the next sheet goes in', async () => {
+  const { send } = await givenOffice();
+  const parts = unzipSync(await writeXlsx([['Address'], ['1 Example Street']]).toBuffer());
+  const sheet = 'xl/worksheets/sheet1.xml';
+  const lastCell = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
+  parts[sheet] = strToU8(strFromU8(parts[sheet]).replace('</sheetData>', lastCell));
+
+  expect(await send(zipSync(parts))).toMatchObject({
+    code: 'too_large',
+    detail: expect.stringContaining('many cells'),
+  });
+  expect((await send(['Address', '1 Example Street'])).tasks).toHaveLength(1);
 });
 
 test('what a sheet lacks is given once for all rows, or left at its default', async () => {

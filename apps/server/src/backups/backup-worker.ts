@@ -1,11 +1,16 @@
-// A backup reads every row. In a thread of its own it holds up no request, and its memory goes back afterwards.
-import { parentPort, workerData } from 'node:worker_threads';
+// A backup reads every row. In a process of its own it holds up no request, and its memory goes back afterwards.
 import { errorMessage } from '../operator-error.ts';
+import { answer, nextMessage, takeOrder } from '../workers/in-worker.ts';
 import { backUp, type BackupOrder } from './back-up.ts';
 
+export type BackupOutcome = { failure?: string };
+
+const order = await takeOrder<BackupOrder>();
 const stopping = new AbortController();
-parentPort?.once('message', () => stopping.abort()).unref();
-await backUp(workerData as BackupOrder, stopping.signal).catch((error: unknown) => {
-  // SQLite's own errors would lose their message on the way out of the thread.
-  throw new Error(errorMessage(error));
-});
+void nextMessage<'stop'>().then(() => stopping.abort());
+try {
+  await backUp(order, stopping.signal);
+  answer({} satisfies BackupOutcome);
+} catch (error) {
+  answer({ failure: errorMessage(error) } satisfies BackupOutcome);
+}

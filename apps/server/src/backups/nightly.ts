@@ -1,10 +1,11 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { addAbortListener } from 'node:events';
 import { HOUR, localDate, MINUTE } from '@field-agent/domain';
 import { type Loop, startLoop } from '../jobs/loop.ts';
 import { errorMessage } from '../operator-error.ts';
 import type { Needs } from '../services.ts';
+import { startWorker } from '../workers/start-worker.ts';
 import type { BackupOrder } from './back-up.ts';
+import type { BackupOutcome } from './backup-worker.ts';
 import { addressOf, openPlace } from './places.ts';
 import { archiveName, readHistory } from './status.ts';
 
@@ -61,12 +62,12 @@ async function isDue({ db, settings, clock }: BackupNeeds): Promise<boolean> {
   return last?.failure ? clock() - last.at >= RETRY_AFTER : nightOf(clock()) > nightOf(last?.at ?? installedAt);
 }
 
-async function inWorker(workerData: BackupOrder, signal: AbortSignal): Promise<void> {
-  signal.throwIfAborted();
-  const worker = new Worker(new URL('backup-worker.ts', import.meta.url), { workerData });
-  const stop = (): void => worker.postMessage('stop');
-  signal.addEventListener('abort', stop);
-  await once(worker, 'exit').finally(() => signal.removeEventListener('abort', stop));
+async function inWorker(order: BackupOrder, signal: AbortSignal): Promise<void> {
+  await using worker = await startWorker(new URL('backup-worker.ts', import.meta.url), order);
+  // It is asked, not killed, so that it removes its half-written archive.
+  const listening = addAbortListener(signal, () => worker.send('stop'));
+  const { failure } = await worker.receive<BackupOutcome>().finally(() => listening[Symbol.dispose]());
+  if (failure) throw new Error(failure);
 }
 
 /** Goes by this installation's own record, so it removes nothing that it did not write. Failures never count as kept. */

@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { type BodyOf, PLAN_LIMITS, type PlannedRound } from '@field-agent/contract';
 import type { DayAgent } from '@field-agent/dispatch';
 import { HOUR, toIso, toPoint } from '@field-agent/domain';
@@ -12,6 +10,7 @@ import type { Change } from '../tasks/door.ts';
 import type { Actor } from '../tasks/moves.ts';
 import { assignTask } from '../tasks/office/assign.ts';
 import { type Membership, readMembership } from '../teams/membership.ts';
+import { askWorker } from '../workers/start-worker.ts';
 import type { DayToPlan } from './plan-worker.ts';
 
 const MOST_PLANS_AT_ONCE = 2;
@@ -27,14 +26,12 @@ export async function previewPlan(
   const tasks = await tasksToPlan(needs, day, agentIds);
   const startsAt = Math.max(needs.clock(), tasks[0] ? Date.parse(tasks[0].scheduledStart) : 0);
   const agents = await agentsToPlan(needs.db, agentIds, startsAt);
-  const workerData: DayToPlan = { startsAt, speeds: needs.settings.current.vehicleSpeeds, agents, tasks };
+  const toPlan: DayToPlan = { startsAt, speeds: needs.settings.current.vehicleSpeeds, agents, tasks };
 
   if (plansUnderWay >= MOST_PLANS_AT_ONCE) throw new Refusal('planner_busy');
   plansUnderWay++;
   try {
-    const worker = new Worker(new URL('plan-worker.ts', import.meta.url), { workerData });
-    const [rounds] = (await once(worker, 'message')) as [PlannedRound[]];
-    return rounds;
+    return await askWorker<PlannedRound[]>(new URL('plan-worker.ts', import.meta.url), toPlan);
   } finally {
     plansUnderWay--;
   }

@@ -1,11 +1,12 @@
-import { parentPort, workerData } from 'node:worker_threads';
 import type { PlannedRound } from '@field-agent/contract';
 import { type Day, type DayTask, planDay } from '@field-agent/dispatch';
 import { toIso } from '@field-agent/domain';
+import { answer, takeOrder } from '../workers/in-worker.ts';
 
 export type DayToPlan = Day<DayTask & { id: string; serviceCode: string }>;
 
-const rounds = planDay(workerData as DayToPlan).map(({ agentId, metres, stops }): PlannedRound => ({
+const day = await takeOrder<DayToPlan>();
+const rounds = planDay(day).map(({ agentId, metres, stops }): PlannedRound => ({
   agentId,
   metres: Math.round(metres),
   taskIds: stops.filter(({ kind, task }) => kind === 'drop' && task.agentId === null).map(({ task }) => task.id),
@@ -21,4 +22,4 @@ const rounds = planDay(workerData as DayToPlan).map(({ agentId, metres, stops })
     held: task.agentId !== null,
   })),
 }));
-parentPort?.postMessage(rounds);
+answer(rounds);

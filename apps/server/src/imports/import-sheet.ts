@@ -36,7 +36,7 @@ export async function importSheet(services: Services, job: ImportJob): Promise<I
   // A fault in what is given for all rows is the request's, not each row's.
   readDetails({ ...options, customerAddress: 'any' }, settings, clock());
   const corrections = readCorrections(options.columns);
-  const sheet = openSheet({
+  await using sheet = await openSheet({
     bytes,
     options: { ...options },
     settings,
@@ -46,19 +46,15 @@ export async function importSheet(services: Services, job: ImportJob): Promise<I
     merchants: await listMerchants(db),
     remembered: await rememberedMappings(db),
   });
-  try {
-    const summary = await sheet.summary();
-    const stray = [...corrections.keys()].find((letter) => !summary.columns.some((each) => each.letter === letter));
-    if (stray) throw invalidField('columns', `names column ${stray}, which the sheet does not have`);
-    const findings = new Findings(summary);
-    await importOrders(services, job, sheet, summary.orderCount, findings);
-    if (!job.dryRun && corrections.size > 0 && findings.rejectedRows < summary.orderCount) {
-      await db.write((tx) => rememberMapping(tx, summary.mapping));
-    }
-    return findings.report();
-  } finally {
-    await sheet.close();
+  const summary = await sheet.summary();
+  const stray = [...corrections.keys()].find((letter) => !summary.columns.some((each) => each.letter === letter));
+  if (stray) throw invalidField('columns', `names column ${stray}, which the sheet does not have`);
+  const findings = new Findings(summary);
+  await importOrders(services, job, sheet, summary.orderCount, findings);
+  if (!job.dryRun && corrections.size > 0 && findings.rejectedRows < summary.orderCount) {
+    await db.write((tx) => rememberMapping(tx, summary.mapping));
   }
+  return findings.report();
 }
 
 async function importOrders(

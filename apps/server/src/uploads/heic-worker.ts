@@ -1,6 +1,8 @@
 // The prebuilt sharp cannot decode HEIC. This decoder can, but takes a second of its thread.
-import { parentPort, workerData } from 'node:worker_threads';
 import decode from 'heic-decode';
+import { answer, takeOrder } from '../workers/in-worker.ts';
 
-const { width, height, data } = await decode({ buffer: workerData as Uint8Array });
-parentPort?.postMessage({ width, height, data }, [data.buffer as ArrayBuffer]);
+export type DecodedHeic = { pixels?: { width: number; height: number; data: Uint8ClampedArray } };
+
+const buffer = await takeOrder<Uint8Array>();
+answer({ pixels: await decode({ buffer }).catch(() => undefined) } satisfies DecodedHeic);

@@ -1,9 +1,9 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { UPLOAD_LIMITS } from '@field-agent/contract';
 import { JPEG_QUALITIES, PROOF_LIMITS } from '@field-agent/domain';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { Refusal } from '../refusal.ts';
+import { askWorker } from '../workers/start-worker.ts';
+import type { DecodedHeic } from './heic-worker.ts';
 
 // Only the decoders that phones need, so that a file never reaches those for SVG, TIFF and the rest.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -14,32 +14,30 @@ export type Image = { bytes: Buffer; contentType: string };
 
 /** Upright, within the size limits and with no metadata. A PNG, such as a signature, stays one if it fits. */
 export async function normaliseImage(original: Buffer): Promise<Image> {
-  try {
-    const { format, compression, width, height } = await sharp(original, { limitInputPixels: false }).metadata();
-    if (width * height > UPLOAD_LIMITS.pixels) {
-      throw new Refusal(
-        'too_many_pixels',
-        `${width} × ${height} is more than ${UPLOAD_LIMITS.pixels / 1e6} megapixels`,
-      );
-    }
-    const upright =
-      compression === 'hevc' ? await decodeHeic(original) : sharp(original, { failOn: 'error' }).autoOrient();
-    const { photoEdge } = PROOF_LIMITS;
-    return await encode(
-      upright.resize(photoEdge, photoEdge, { fit: 'inside', withoutEnlargement: true }),
-      format === 'png',
-    );
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('not_an_image');
+  const { format, compression, width, height } = await readHeader(original).catch(refuseImage);
+  if (width * height > UPLOAD_LIMITS.pixels) {
+    throw new Refusal('too_many_pixels', `${width} × ${height} is more than ${UPLOAD_LIMITS.pixels / 1e6} megapixels`);
   }
+  const upright =
+    compression === 'hevc' ? await decodeHeic(original) : sharp(original, { failOn: 'error' }).autoOrient();
+  const { photoEdge } = PROOF_LIMITS;
+  const fitted = upright.resize(photoEdge, photoEdge, { fit: 'inside', withoutEnlargement: true });
+  return encode(fitted, format === 'png').catch(refuseImage);
 }
 
+async function readHeader(original: Buffer): Promise<Metadata> {
+  return sharp(original, { limitInputPixels: false }).metadata();
+}
+
+function refuseImage(error: unknown): never {
+  throw error instanceof Refusal ? error : new Refusal('not_an_image');
+}
+
+/** A worker that dies is the server's fault, not the photo's, so that is no refusal. */
 async function decodeHeic(original: Buffer): Promise<Sharp> {
-  const worker = new Worker(new URL('heic-worker.ts', import.meta.url), { workerData: original });
-  const [{ width, height, data }] = (await once(worker, 'message')) as [
-    { width: number; height: number; data: Uint8Array },
-  ];
-  return sharp(data, { raw: { width, height, channels: 4 } });
+  const { pixels } = await askWorker<DecodedHeic>(new URL('heic-worker.ts', import.meta.url), original);
+  if (!pixels) throw new Refusal('not_an_image');
+  return sharp(pixels.data, { raw: { width: pixels.width, height: pixels.height, channels: 4 } });
 }
 
 async function encode(image: Sharp, preferPng: boolean): Promise<Image> {
