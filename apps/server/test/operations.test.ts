@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../src/config.ts';
 import { migrate, MIGRATIONS, schemaVersion } from '../src/db/migrate.ts';
@@ -140,6 +140,15 @@ test('the doctor names each fault with the setting to fix, and shows no password
   expect(stdout).toMatch(/^FIX +Android push +FCM_SERVICE_ACCOUNT_FILE must name/m);
   expect(stdout).not.toContain('mistyped');
   expect(code).toBe(1);
+});
+
+test('the doctor leaves nothing in a folder where no server has run', async () => {
+  const { DATA_DIR: folder } = await emptyInstallation();
+
+  const { code, stdout } = await runCommand({}, ['doctor'], folder).exited;
+
+  expect(stdout).toMatch(/^note +Storage .*data does not exist/m);
+  expect([code, readdirSync(folder)]).toEqual([0, []]);
 });
 
 test('a command beside the server neither makes nor migrates its database', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import { SERVER_MARK } from '@field-agent/contract/client';
 import { SECOND } from '@field-agent/domain';
@@ -78,7 +79,13 @@ async function checkPostgres({ query }: Engine): Promise<Finding> {
     : ['ok', 'PostgreSQL answers, and commits durably.'];
 }
 
+/** Most likely the wrong folder, where the doctor should leave nothing behind. */
+function hasNeverRun({ dataDir, databaseUrl, bucket }: Config): boolean {
+  return !databaseUrl && !bucket && !existsSync(dataDir);
+}
+
 async function checkStorage(config: Config): Promise<Finding> {
+  if (hasNeverRun(config)) return ['note', `${config.dataDir} does not exist. The server makes it at its first start.`];
   await prepareDataDir(config.dataDir);
   const place = config.bucket?.url ?? config.dataDir;
   const files = await openFiles(config);
@@ -104,6 +111,8 @@ async function checkStorage(config: Config): Promise<Finding> {
 
 async function checkBackups(config: Config): Promise<Finding> {
   const { to, nightsKept } = config.backups;
+  if (hasNeverRun(config) && addressOf(to).startsWith(config.dataDir))
+    return ['note', 'There is nothing to back up yet.'];
   const place = await openPlace(to);
   const probe = `doctor-${randomUUID()}`;
   await place.putStream(probe, Readable.from(Buffer.from(probe)));

@@ -8,7 +8,7 @@ import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { freePort, ROOT } from '../../../../scripts/programs.ts';
 import { fleetAt, PASSWORD } from '../support/fleet.ts';
-import { watchCommand } from '../support/process.ts';
+import { runCommand, watchCommand } from '../support/process.ts';
 import { emptyFolder } from '../support/server.ts';
 import { givenNodes } from './nodes.ts';
 
@@ -34,11 +34,12 @@ async function givenCaddy(nodes) {
 
   await expect.poll(() => caddy.output.stderr).toContain('serving initial configuration');
   const usual = getCACertificates();
-  setDefaultCACertificates([readFileSync(join(HOME, 'caddy/pki/authorities/local/root.crt'))]);
+  const rootCertificate = join(HOME, 'caddy/pki/authorities/local/root.crt');
+  setDefaultCACertificates([readFileSync(rootCertificate)]);
   onTestFinished(() => setDefaultCACertificates(usual));
   const fleet = fleetAt(`https://${DOMAIN}`);
   await expect.poll(() => fleet.stranger.get('/ready')).toMatchObject({ status: 200 });
-  return fleet;
+  return { ...fleet, rootCertificate };
 }
 
 /** Linux answers on all of 127.0.0.0/8, so two clients can have addresses of their own. */
@@ -48,6 +49,18 @@ async function logInFrom(localAddress, url, form, claimedAddress) {
   const [response] = await once(sending, 'response');
   return response.resume().statusCode;
 }
+
+test('the doctor passes the HTTPS address only with a trusted certificate and a server behind it', async () => {
+  const nodes = await givenNodes();
+  const { url: PUBLIC_URL, rootCertificate } = await givenCaddy(nodes);
+  const doctor = async (env) => (await runCommand({ PUBLIC_URL, ...env }, ['doctor'], emptyFolder()).exited).stdout;
+  const trusting = { NODE_EXTRA_CA_CERTS: rootCertificate };
+
+  expect(await doctor(trusting)).toMatch(/^ok +Address .*valid certificate/m);
+  expect(await doctor({})).toMatch(/^FIX +Address .*certificate.*PUBLIC_URL/m);
+  await Promise.all(nodes.map((node) => node.kill()));
+  expect(await doctor(trusting)).toMatch(/^FIX +Address .*PUBLIC_URL/m);
+});
 
 test("behind Caddy, the socket, large uploads and clients' addresses work, and so does losing a node", async () => {
   const nodes = await givenNodes();
