@@ -90,3 +90,14 @@ test('a step does not wait behind the hundreds of requests that came just before
   await Promise.all(others);
   expect(served).toBe(400);
 });
+
+test("agents' syncs keep up in a turn where the office's requests and first syncs are held back", async () => {
+  const inLane = createLanes(createServer());
+  const begun = [];
+  const burst = (lane) => Array.from({ length: 100 }, () => inLane(lane, async () => begun.push(lane)));
+
+  await Promise.all([...burst('office'), ...burst('firstSyncs'), ...burst('agents')]);
+
+  expect(begun.lastIndexOf('agents')).toBeLessThan(140);
+  expect(begun).toHaveLength(300);
+});
