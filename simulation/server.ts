@@ -58,6 +58,11 @@ export class SimulatedServer {
     this.#running = { services, app: await createApp(services) };
   }
 
+  /** For a real browser. Gives its address. */
+  async listen(): Promise<string | undefined> {
+    return this.#running?.app.listen({ host: '127.0.0.1', port: 0 });
+  }
+
   async stop(): Promise<void> {
     const running = this.#running;
     this.#running = undefined;

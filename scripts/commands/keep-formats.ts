@@ -1,9 +1,10 @@
-// `npm run keep-formats` writes formats/VERSION: a database, a backup and a phone, as this version stores them.
+// `npm run keep-formats` writes formats/VERSION: a database, a backup, a phone and a browser, as this version stores them.
 import { cpSync, existsSync, mkdtempDisposableSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { backUp } from '../../apps/server/src/backups/back-up.ts';
 import { readConfig } from '../../apps/server/src/config.ts';
+import { saveBrowser } from '../../formats/browser.ts';
 import { runBusiness } from '../../formats/business.ts';
 import { askOffice, sendQueue } from '../../formats/observe.ts';
 import { savePhone } from '../../formats/phone.ts';
@@ -11,6 +12,7 @@ import manifest from '../../package.json' with { type: 'json' };
 import { Device } from '../../simulation/device.ts';
 import { SimulatedServer } from '../../simulation/server.ts';
 import { Timeline } from '../../simulation/timeline.ts';
+import { installBrowserIfMissing } from '../browser.ts';
 import { fail, ROOT } from '../programs.ts';
 
 const DAYS = 'from=2027-01-01&to=2027-01-31';
@@ -46,6 +48,8 @@ await server.stop();
 const at = time.now;
 cpSync(scratch.path, join(folder, 'server'), { recursive: true });
 savePhone(stage.device, join(folder, 'phone'));
+await installBrowserIfMissing();
+await saveBrowser(stage.device, join(folder, 'browser.json'));
 const order = { config: readConfig(env), to: folder, name: 'backup.jsonl.gz', kind: 'manual', at } as const;
 await backUp(order, new AbortController().signal);
 
