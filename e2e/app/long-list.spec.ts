@@ -1,4 +1,4 @@
-import { logIn, openMenuItem, radio } from '../support/app.ts';
+import { button, heading, logIn, openMenuItem, openTask, radio, takeStep } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { windowIn } from './sample-day.ts';
 
@@ -57,4 +57,29 @@ test('the sign comes back into sight when a stop is gone', async ({ server, phon
   await server.office.post(`/office/tasks/${tasks[0].id}/cancel`);
 
   await expect(sign).toBeInViewport();
+});
+
+test('Services, drawn ahead behind the menu, shows what changed meanwhile and opens its tasks', async ({
+  server,
+  phone,
+}) => {
+  const agent = await server.givenAgent();
+  const task = await server.givenTask({ agent, status: 'accepted' });
+  await logIn(phone, server, agent);
+  await button(phone, 'Menu').click();
+  await expect(phone.getByText('All statuses')).toBeAttached();
+  await button(phone, 'Tasks').click();
+  await openTask(phone, task);
+  await takeStep(phone, 'Start');
+  await button(phone, 'Back').click();
+  await expect(rowsOf(phone)).toContainText('Started');
+
+  await openMenuItem(phone, 'Services');
+  await expect(heading(phone, 'Services')).toBeVisible();
+  await expect(rowsOf(phone)).toContainText('Started');
+  await openTask(phone, task);
+  await phone.goBack();
+  await expect(heading(phone, 'Services')).toBeVisible();
+  await phone.goBack();
+  await expect(heading(phone, 'Tasks')).toBeVisible();
 });

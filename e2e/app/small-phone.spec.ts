@@ -26,7 +26,7 @@ async function givenOpenTask({ server, phone }, fields) {
   return task;
 }
 
-test('a proof scrolls to each thing that it lacks, and a toast lets a tap through', async ({ server, phone }) => {
+test('a proof scrolls to each thing that it lacks, and a toast leaves the header clear', async ({ server, phone }) => {
   const taskTemplates = [{ id: 'signed', name: 'Signed', serviceVisit: false, requires: { signature: true } }];
   await succeeded(server.office.patch('/office/settings', { taskTemplates }));
   await givenOpenTask({ server, phone }, { status: 'delivered', templateId: 'signed', cashToCollect: '1000' });
@@ -44,9 +44,13 @@ test('a proof scrolls to each thing that it lacks, and a toast lets a tap throug
   await sign(phone);
   await takeStep(phone, 'Complete');
 
-  await expect(shown(phone, 'Task completed.')).toBeVisible();
-  await phone.mouse.click(30, 36);
-  await expect(button(phone, 'Earnings')).toBeInViewport();
+  expect((await shown(phone, 'Task completed.').boundingBox()).y).toBeGreaterThan(568 / 2);
+});
+
+test('Mark failed is within one screen of the top of a task', async ({ server, phone }) => {
+  await givenOpenTask({ server, phone }, { status: 'picked_up', dispatchNotes: 'Ring twice' });
+
+  expect((await button(phone, 'Mark failed').boundingBox()).y).toBeLessThan(568);
 });
 
 test('a task that fails after its cash was recorded asks what was kept', async ({ server, phone }) => {

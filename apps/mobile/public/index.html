@@ -29,6 +29,10 @@
       #root {
         display: flex;
       }
+      /* A covered screen is not drawn, and keeps its layout for the way back. */
+      [inert] {
+        content-visibility: hidden;
+      }
       /* The splash, until the app draws. */
       #root:empty {
         background: url('/app/icon-192.png') center / 96px no-repeat;

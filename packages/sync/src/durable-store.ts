@@ -2,7 +2,8 @@ import pLimit from 'p-limit';
 import { createStore } from 'tinybase/store';
 import type { Disk, DiskWrite } from './platform.ts';
 
-const ROWS_PER_READ = 250;
+/** A tap may have to wait for one such read. */
+const ROWS_PER_READ = 100;
 
 /** The phone could not read or write its storage. Nothing was changed. */
 export class StorageError extends Error {}

@@ -66,7 +66,7 @@ export function createView({ platform, queue, cache }: Stores): View {
   const thread = memoizeOne(withQueuedChat);
   const ownSent = memoizeOne(ofAccount<SentAction>);
   const editedAgent = memoizeOne(withProfileEdits);
-  const joined = memoizeOne((current: readonly ShownTask[], ended: readonly Task[]) => [...current, ...ended]);
+  const joined = memoizeOne((current: readonly ShownTask[], ended: readonly Task[]) => current.concat(ended));
   const earned = memoizeOne(withExpectedFees);
   const stepped = memoizeOne(withRecordedSteps);
 

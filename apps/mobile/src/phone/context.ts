@@ -4,16 +4,14 @@ import { createContext, use, useSyncExternalStore } from 'react';
 
 export const PhoneContext = createContext<Phone | null>(null);
 
-/** False on a screen that another covers. It catches up when it shows again, and meanwhile slows no tap. */
-export const InSight = createContext(true);
+/** When a screen hears that the view has changed, which is later while another covers it. */
+export const ScreenChanges = createContext<Phone['subscribe'] | null>(null);
 
 /** One watch on the position serves every row and sign. */
 export const Here = createContext<Point | null>(null);
 
 /** The date on this phone's calendar, by the server's clock. */
 export const Today = createContext('');
-
-export const NO_SUBSCRIPTION = (): (() => void) => () => {};
 
 export function usePhone(): Phone {
   const phone = use(PhoneContext);
@@ -24,7 +22,7 @@ export function usePhone(): Phone {
 /** Draws again when the selected value changes. It must be one of the view's own answers, or a primitive. */
 export function useView<Value>(select: (view: Phone['view']) => Value): Value {
   const { subscribe, view } = usePhone();
-  return useSyncExternalStore(use(InSight) ? subscribe : NO_SUBSCRIPTION, () => select(view));
+  return useSyncExternalStore(use(ScreenChanges) ?? subscribe, () => select(view));
 }
 
 export function useHere(): Point | null {

@@ -1,7 +1,8 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { Activity, type ReactNode, type Ref, useMemo } from 'react';
+import { type ReactNode, type Ref, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useView } from '../../phone/context';
 import { useChosenDay } from '../../phone/useChosenDay';
 import { NothingInHistory } from '../tasks/NothingInHistory';
@@ -15,18 +16,20 @@ export type Tab = 'current' | 'calendar';
 
 type Props = { tab: Tab; round: Round; listRef: Ref<LegendListRef> };
 
-/** The tabs share one list, and the month is drawn ahead in idle time, so a change of tab builds almost nothing. */
+/** The tabs share one list, and the month is drawn ahead and kept, so a change of tab builds almost nothing. */
 export function TabContent({ tab, round, listRef }: Props): ReactNode {
   const { t } = useTranslation();
   const [day, setDay] = useChosenDay();
-  const all = useView((view) => view.allTasks());
+  const all = useDeferredValue(useView((view) => view.allTasks()));
+  const hasMonth = useDeferredValue(true, false) || tab === 'calendar';
   const tasksOn = useMemo(() => indexByDay(all), [all]);
   const header = (
     <>
       {tab === 'current' && <CurrentHeader round={round} />}
-      <Activity mode={tab === 'calendar' ? 'visible' : 'hidden'}>
-        <Calendar day={day} onChange={setDay} tasksOn={tasksOn} />
-      </Activity>
+      {/* An `Activity` would attach every day's handlers again each time that it shows. */}
+      <View style={tab !== 'calendar' && styles.hidden}>
+        {hasMonth && <Calendar day={day} onChange={setDay} tasksOn={tasksOn} />}
+      </View>
     </>
   );
   return tab === 'current' ? (
@@ -47,3 +50,5 @@ export function TabContent({ tab, round, listRef }: Props): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -1,10 +1,11 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { holdSteps } from '../../ui/StepButton';
 import { Tabs } from '../../ui/Tabs';
+import { useOnChange } from '../../ui/useOnChange';
 import { useOpenTask } from '../tasks/useOpenTask';
 import { AcceptAllButton } from './AcceptAllButton';
 import { AvailabilityToggle } from './Availability';
@@ -19,7 +20,7 @@ export function TasksScreen(): ReactNode {
   const listRef = useRef<LegendListRef>(null);
   // After a stop is done, the sign for the next one must be in sight. Riding reorders stops, and moves nothing.
   const stopsLeft = tab === 'current' && round.stops.length;
-  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [stopsLeft]);
+  useOnChange(stopsLeft, () => void listRef.current?.scrollToOffset({ offset: 0, animated: false }));
 
   function openNextStop(): void {
     // The task's step button takes this one's place.

@@ -1,6 +1,8 @@
 import { SECOND } from '@field-agent/domain';
 import { useSyncExternalStore } from 'react';
-import { NO_SUBSCRIPTION, usePhone } from '../../phone/context';
+import { usePhone } from '../../phone/context';
+
+const NO_SUBSCRIPTION = (): (() => void) => () => {};
 
 function tick(onTick: () => void): () => void {
   const timer = setInterval(onTick, SECOND / 4);

@@ -2,7 +2,7 @@ import { Drawer } from 'expo-router/drawer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColours } from '../../ui/theme';
-import { pauseWhenCovered } from './PauseWhenCovered';
+import { pauseInMenu } from './PauseWhenCovered';
 import { SideMenu } from './SideMenu';
 
 export function MenuLayout(): ReactNode {
@@ -11,7 +11,7 @@ export function MenuLayout(): ReactNode {
   return (
     <Drawer
       drawerContent={(props) => <SideMenu {...props} />}
-      screenLayout={pauseWhenCovered}
+      screenLayout={pauseInMenu}
       screenOptions={{
         headerShown: false,
         swipeEnabled: false,

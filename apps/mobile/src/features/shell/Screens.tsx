@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { usePosition } from '../../device/position';
 import { Here, Today, useView } from '../../phone/context';
 import { HeaderStatus } from '../../ui/Screen';
@@ -11,7 +12,7 @@ import { Requests } from '../requests/Requests';
 import { useChosenServer } from '../sign-in/chosen-server';
 import { UnsentCount } from '../unsent/UnsentCount';
 import { useAllSentToast } from '../unsent/useAllSentToast';
-import { pauseWhenCovered } from './PauseWhenCovered';
+import { pauseInStack } from './PauseWhenCovered';
 import { useDate } from './useDate';
 
 const AT_WORK = [
@@ -29,6 +30,8 @@ const AT_WORK = [
   'account/delete',
 ];
 const SIGNING_IN = ['sign-up', 'log-in', 'code', 'forgotten-password'];
+/** In a browser a card would have the screen below it laid out anew at each return. `index.html` hides that screen. */
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 const UNSENT_COUNT = <UnsentCount />;
 const WITH_CHAT = (
   <>
@@ -50,8 +53,12 @@ export function Screens(): ReactNode {
     <HeaderStatus value={atWork && status}>
       <OnEveryScreen>
         <Stack
-          screenLayout={pauseWhenCovered}
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colours.ground } }}
+          screenLayout={pauseInStack}
+          screenOptions={{
+            headerShown: false,
+            presentation: PRESENTATION,
+            contentStyle: { backgroundColor: colours.ground },
+          }}
         >
           <Stack.Protected guard={atWork} redirectTo={start}>
             {AT_WORK.map((name) => (

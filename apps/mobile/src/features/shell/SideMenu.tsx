@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type DrawerContentComponentProps, useDrawerStatus } from 'expo-router/drawer';
 import { CommonActions, DrawerActions } from 'expo-router/react-navigation';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -8,7 +9,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Signpost from 'lucide-react-native/icons/signpost';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -20,12 +21,26 @@ import { SignOutSheet } from '../account/SignOutSheet';
 import { Avatar } from '../profile/Avatar';
 
 export function SideMenu({ navigation, state }: DrawerContentComponentProps): ReactNode {
+  const open = useDrawerStatus() === 'open';
+  // The chosen screen shows first, and the menu follows.
+  const wasOpen = useDeferredValue(open);
+  const current = state.routes[state.index]?.name;
+  const previous = useDeferredValue(current);
+  // The heaviest screen is drawn while the agent reads the menu.
+  useEffect(() => {
+    if (open) router.prefetch('/services');
+  }, [open]);
+  // A closed drawer only lies off the screen, where a keyboard or a screen reader would still find it.
+  return (open || wasOpen) && <Menu shown={open ? current : previous} dispatch={navigation.dispatchSync} />;
+}
+
+type MenuProps = { shown: string | undefined; dispatch: DrawerContentComponentProps['navigation']['dispatchSync'] };
+
+function Menu({ shown, dispatch }: MenuProps): ReactNode {
   const { t } = useTranslation();
   const agent = useView((view) => view.agent());
   const hasCash = useView((view) => view.cash().entries.length > 0);
   const [signingOut, setSigningOut] = useState(false);
-  // A closed drawer only lies off the screen, where a keyboard or a screen reader would still find it.
-  const closed = useDrawerStatus() === 'closed';
   const places = [
     { name: 'index', label: t('Tasks'), glyph: Signpost },
     { name: 'profile', label: t('Profile'), glyph: UserRound },
@@ -35,8 +50,6 @@ export function SideMenu({ navigation, state }: DrawerContentComponentProps): Re
     { name: 'headset', label: t('Headset'), glyph: Headphones },
     { name: 'contact-us', label: t('Contact us'), glyph: LifeBuoy },
   ];
-  const shown = state.routes[state.index]?.name;
-  if (closed) return null;
   return (
     <SafeAreaView style={styles.fill}>
       <ScrollView contentContainerStyle={styles.menu}>
@@ -56,9 +69,7 @@ export function SideMenu({ navigation, state }: DrawerContentComponentProps): Re
             key={name}
             {...place}
             current={name === shown}
-            onPress={() =>
-              navigation.dispatchSync(name === shown ? DrawerActions.closeDrawer() : CommonActions.navigate(name))
-            }
+            onPress={() => dispatch(name === shown ? DrawerActions.closeDrawer() : CommonActions.navigate(name))}
           />
         ))}
         <View style={styles.fill} />

@@ -12,7 +12,6 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../phone/context';
-import { Banner } from '../../ui/Banner';
 import { formatMoment, formatMoney, formatWindow } from '../../ui/format';
 import { ListRow, Rows, RuledRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Row';
@@ -33,7 +32,6 @@ export const TaskDetails = memo(function TaskDetails({ task }: { task: ShownTask
   const needed = task.requires && isOpen(task.status) ? listRequirements(t, task.requires) : '';
   return (
     <>
-      {task.dispatchNotes !== '' && <Banner tone="info" title={t('Notes from dispatch')} text={task.dispatchNotes} />}
       <Rows>
         {due && <ListRow glyph={Banknote} caption={t('Cash to collect')} text={formatMoney(due)} />}
         <ListRow glyph={Clock} caption={t('Time window')} text={formatWindow(task, today)} />
@@ -59,6 +57,9 @@ export const TaskActions = memo(function TaskActions({ assignmentId, canFail, ca
   const open = (page: string): void => router.push(`/task/${assignmentId}/${page}`);
   return (
     <Rows>
+      {canFail && (
+        <ListRow glyph={TriangleAlert} colour="danger" text={t('Mark failed')} onPress={() => open('fail')} />
+      )}
       <ListRow glyph={UserRound} text={t('Customer contact')} onPress={() => open('contact')} />
       {chatEnabled && (
         <ListRow
@@ -68,9 +69,6 @@ export const TaskActions = memo(function TaskActions({ assignmentId, canFail, ca
         />
       )}
       {canAddProof && <ListRow glyph={Camera} text={t('Add proof')} onPress={() => open('proof')} />}
-      {canFail && (
-        <ListRow glyph={TriangleAlert} colour="danger" text={t('Mark failed')} onPress={() => open('fail')} />
-      )}
     </Rows>
   );
 });

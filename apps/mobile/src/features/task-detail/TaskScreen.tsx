@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
-import { memo, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dial, openDirections, sendSms } from '../../device/links';
 import { useIsReadOnly } from '../../phone/context';
@@ -17,6 +17,7 @@ import { Row } from '../../ui/Row';
 import { HeaderStatus, Screen } from '../../ui/Screen';
 import { StepButton } from '../../ui/StepButton';
 import { Text } from '../../ui/Text';
+import { useOnChange } from '../../ui/useOnChange';
 import { CallDispatchButton } from '../chat/CallDispatchButton';
 import { UnreadBanner } from '../chat/UnreadBanner';
 import { EndBanner } from '../notices/EndBanner';
@@ -60,9 +61,7 @@ function Task({ task }: { task: ShownTask }): ReactNode {
   const stop = nextStop(task);
   const scrollRef = useRef<Scroller>(null);
   // A new stop, an edit and a cancellation all show at the top.
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0 });
-  }, [stop.kind, task.edits.length, open]);
+  useOnChange([stop.kind, task.edits.length, open].join(), () => scrollRef.current?.scrollTo({ y: 0 }));
   return (
     <Screen
       title={task.serviceCode}
@@ -98,7 +97,9 @@ function Task({ task }: { task: ShownTask }): ReactNode {
       </Row>
       {settled && (
         <>
-          <TaskDetails task={settled} />
+          {task.dispatchNotes !== '' && (
+            <Banner tone="info" title={t('Notes from dispatch')} text={task.dispatchNotes} />
+          )}
           {!task.withheld && (
             <TaskActions
               assignmentId={task.assignmentId}
@@ -106,6 +107,7 @@ function Task({ task }: { task: ShownTask }): ReactNode {
               canAddProof={workable && task.status !== 'delivered'}
             />
           )}
+          <TaskDetails task={settled} />
           <TaskRecord task={settled} />
         </>
       )}
