@@ -1,3 +1,4 @@
+import { succeeded } from '../../apps/server/test/support/fleet.ts';
 import { button, logIn, openTask, shown, takeStep } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
 
@@ -34,4 +35,24 @@ test('a step outlasts full and unreadable storage, and delivered goods are not a
   await expect(shown(phone, 'Dispatch cancelled this task.')).toBeVisible();
   await expect(button(phone, 'Unsent work: 1')).toBeVisible();
   await expect(shown(phone, 'Take the goods')).toBeHidden();
+});
+
+test('a screen that has nothing to offer says why', async ({ server, phone }) => {
+  await succeeded(server.office.patch('/office/settings', { chatEnabled: true }));
+  const agent = await server.givenAgent();
+  const task = await server.givenTask({ agent, status: 'accepted' });
+  await phone.route('**/sync*', (route) => route.fulfill({ status: 500 }));
+  await logIn(phone, server, agent);
+  await expect(shown(phone, "Can't reach the office.")).toBeVisible();
+  await phone.goto(`${server.url}/app/stops`);
+  await expect(shown(phone, 'Your tasks will load once the office can be reached.')).toBeVisible();
+
+  await phone.unroute('**/sync*');
+  await phone.goto(`${server.url}/app/task/${task.id}/scan`);
+  await expect(shown(phone, 'Nothing needs scanning now.')).toBeVisible();
+
+  await succeeded(server.office.post(`/office/agents/${agent.id}/deactivate`));
+  await expect(button(phone, 'Log in again')).toBeVisible();
+  await phone.goto(`${server.url}/app/chat`);
+  await expect(button(phone, 'Log in again')).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { useIsReadOnly, usePhone, useView } from '../../phone/context';
 import { reportError } from '../../phone/errors';
 import { HeaderStatus, Screen } from '../../ui/Screen';
 import { Interrupted } from '../../ui/Sheet';
+import { LoginEndedBanner } from '../notices/LoginEndedBanner';
 import { NothingInHistory } from '../tasks/NothingInHistory';
 import { UnsentCount } from '../unsent/UnsentCount';
 import { CallDispatchButton } from './CallDispatchButton';
@@ -40,7 +41,7 @@ export function ChatScreen(): ReactNode {
         title={t('Dispatch')}
         action={<CallDispatchButton />}
         scroll="own"
-        footer={chatEnabled && !readOnly && <Composer about={task} />}
+        footer={readOnly ? <LoginEndedBanner /> : chatEnabled && <Composer about={task} />}
       >
         {messages.length === 0 ? (
           <NothingInHistory glyph={MessagesSquare} text={t('No messages yet.')} />

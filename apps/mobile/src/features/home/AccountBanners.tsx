@@ -26,7 +26,9 @@ export function AccountBanners(): ReactNode {
           )}
         />
       )}
-      {!reachable && <Banner tone="warning" text={t('Offline. Your work is saved on this phone and sent later.')} />}
+      {!reachable && (
+        <Banner tone="warning" text={t("Can't reach the office. Your work is saved on this phone and sent later.")} />
+      )}
     </>
   );
 }

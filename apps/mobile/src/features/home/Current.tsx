@@ -1,6 +1,5 @@
 import { totalsByCurrency } from '@field-agent/domain';
 import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Route from 'lucide-react-native/icons/route';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
@@ -8,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useIsReadOnly, useView } from '../../phone/context';
 import { Banner } from '../../ui/Banner';
-import { Empty } from '../../ui/Empty';
 import { formatTotals } from '../../ui/format';
 import { ListRow, Rows } from '../../ui/ListRow';
 import { SPACE } from '../../ui/theme';
@@ -19,6 +17,7 @@ import { useOpenTask } from '../tasks/useOpenTask';
 import { AcceptAllButton } from './AcceptAllButton';
 import { AccountBanners } from './AccountBanners';
 import { ShiftEndRow } from './Availability';
+import { NoneOnceSynced } from './NoneOnceSynced';
 import type { Round } from './useRound';
 
 export function CurrentHeader({ round: { stops, next, offered } }: { round: Round }): ReactNode {
@@ -69,17 +68,9 @@ export function NoTasks(): ReactNode {
   const { t } = useTranslation();
   const readOnly = useIsReadOnly();
   const available = useView((view) => view.agent()?.available === true);
-  const synced = useView((view) => view.hasSynced());
-  const reachable = useView((view) => view.isReachable());
   if (readOnly) return null;
-  if (!synced)
-    return reachable ? (
-      <Empty text={t('Loading your tasks…')} />
-    ) : (
-      <Empty glyph={CloudOff} text={t('Your tasks will load once you are back online.')} />
-    );
   return (
-    <Empty
+    <NoneOnceSynced
       glyph={Signpost}
       text={
         available

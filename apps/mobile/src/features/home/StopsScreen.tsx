@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useToday } from '../../phone/context';
 import { Chip } from '../../ui/Chip';
-import { Empty } from '../../ui/Empty';
 import { formatDistance, formatWindow } from '../../ui/format';
 import { LaneStop } from '../../ui/Lane';
 import { Row } from '../../ui/Row';
@@ -19,6 +18,7 @@ import { Text } from '../../ui/Text';
 import { SPACE, useColours } from '../../ui/theme';
 import { StopsMap } from '../map/StopsMap';
 import { addressOf, stopLabel } from '../tasks/wording';
+import { NoneOnceSynced } from './NoneOnceSynced';
 import { useRound } from './useRound';
 
 export function StopsScreen(): ReactNode {
@@ -44,7 +44,7 @@ export function StopsScreen(): ReactNode {
             )}
           </View>
         }
-        ListEmptyComponent={<Empty glyph={Route} text={t('No stops left. Accepted tasks appear here.')} />}
+        ListEmptyComponent={<NoneOnceSynced glyph={Route} text={t('No stops left. Accepted tasks appear here.')} />}
       />
     </Screen>
   );

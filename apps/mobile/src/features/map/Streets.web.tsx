@@ -1,8 +1,13 @@
 import type * as MapLibre from 'maplibre-gl';
-import { useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { publicUrl } from '../../device/public-url';
 import { useView } from '../../phone/context';
+import { IsDark } from '../../ui/theme';
 import type * as Native from './Streets';
+
+/** The text is the map's credit, which stands on white in the dark too. */
+const FRAME = { position: 'absolute', inset: 0, zIndex: 0, font: '10px/1.2 sans-serif', color: '#000000' } as const;
+const DIMMER = { position: 'absolute', inset: 0, background: '#0D121059', pointerEvents: 'none' } as const;
 
 function loadMapLibre(): Promise<typeof MapLibre> {
   return import(/* @metro-ignore */ publicUrl('maplibre/maplibre-gl.mjs'));
@@ -36,7 +41,8 @@ export const Streets: typeof Native.Streets = ({ centre: [lng, lat], zoom }) => 
   return (
     <>
       {map && <link rel="stylesheet" href={publicUrl('maplibre/maplibre-gl.css')} />}
-      <div ref={element} style={{ position: 'absolute', inset: 0, zIndex: 0, fontSize: 10 }} />
+      <div ref={element} style={FRAME} />
+      {map && use(IsDark) && <div style={DIMMER} />}
     </>
   );
 };

@@ -6,12 +6,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Vibration, View } from 'react-native';
 import { QrScanner } from '../../device/QrScanner';
-import { usePhone, useView } from '../../phone/context';
+import { useIsReadOnly, usePhone, useView } from '../../phone/context';
 import { reportError } from '../../phone/errors';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Choices } from '../../ui/Choices';
+import { Empty } from '../../ui/Empty';
 import { Field } from '../../ui/Field';
 import { Row } from '../../ui/Row';
 import { goBack, Screen } from '../../ui/Screen';
@@ -20,6 +21,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { EndBanner } from '../notices/EndBanner';
+import { LoginEndedBanner } from '../notices/LoginEndedBanner';
 import { useStep } from '../tasks/useStep';
 import { WithTask } from '../tasks/WithTask';
 import { nameOfTask, stepLabel } from '../tasks/wording';
@@ -41,6 +43,7 @@ function Scan({ task }: { task: Task }): ReactNode {
   const tasks = [task, ...chosen].filter((each) => needsScan(each, next));
   const done = useView((view) => countScans(view, tasks).done);
   const all = useView((view) => countScans(view, tasks).all);
+  const readOnly = useIsReadOnly();
   const isFocused = useIsFocused();
   const [typed, setTyped] = useState('');
   const [trouble, setTrouble] = useState<string>();
@@ -61,8 +64,19 @@ function Scan({ task }: { task: Task }): ReactNode {
     if (owner && text === typed) setTyped('');
   }
 
-  if (!next || tasks.length === 0)
-    return <Screen title={t('Scan parcels')}>{!isOpen(task.status) && <EndBanner task={task} />}</Screen>;
+  if (readOnly || !next || tasks.length === 0) {
+    return (
+      <Screen title={t('Scan parcels')}>
+        {readOnly ? (
+          <LoginEndedBanner />
+        ) : isOpen(task.status) ? (
+          <Empty glyph={CircleCheck} text={t('Nothing needs scanning now. Go back to the task.')} />
+        ) : (
+          <EndBanner task={task} />
+        )}
+      </Screen>
+    );
+  }
 
   const finish = async (): Promise<void> => {
     const recorded = await step({ assignmentId: task.assignmentId, alongWith: chosen }, next);

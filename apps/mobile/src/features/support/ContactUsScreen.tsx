@@ -37,7 +37,7 @@ export function ContactUsScreen(): ReactNode {
           text={
             business
               ? t('The office has not published its contact details yet.')
-              : t('The contact details load once you are online.')
+              : t('The contact details will load once the office can be reached.')
           }
         />
       )}

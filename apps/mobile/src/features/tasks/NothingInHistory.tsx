@@ -14,6 +14,6 @@ export function NothingInHistory({ glyph, text }: { glyph: Glyph; text: string }
   return synced || reachable ? (
     <Empty text={t('Loading your history…')} />
   ) : (
-    <Empty glyph={glyph} text={t('Your history will load once you are back online.')} />
+    <Empty glyph={glyph} text={t('Your history will load once the office can be reached.')} />
   );
 }

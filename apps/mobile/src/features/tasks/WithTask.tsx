@@ -37,7 +37,9 @@ function Missing(): ReactNode {
       {asked && hasHistory ? (
         <Empty
           glyph={SearchX}
-          text={reachable ? t('This task is not on this phone.') : t('This task will load once you are back online.')}
+          text={
+            reachable ? t('This task is not on this phone.') : t('This task will load once the office can be reached.')
+          }
         />
       ) : (
         <Empty text={t('Loading the task…')} />

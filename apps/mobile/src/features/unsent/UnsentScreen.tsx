@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { Shield } from '../../ui/Shield';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
+import { LoginEndedBanner } from '../notices/LoginEndedBanner';
 import { RetryButton } from './StuckBanner';
 import { causeOfWait, nameOfWork } from './wording';
 
@@ -33,6 +34,7 @@ export function UnsentScreen(): ReactNode {
             style={styles.fill}
             ListHeaderComponent={
               <View style={styles.intro}>
+                <LoginEndedBanner />
                 <Text colour="quiet">
                   {t('All of this is safe on this phone, and is sent by itself as soon as it can be.')}
                 </Text>
@@ -81,5 +83,5 @@ function UnsentRow({ action }: { action: PendingAction }): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  intro: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
+  intro: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.l, gap: SPACE.m },
 });
