@@ -39,6 +39,15 @@ test('an archive outlives a broken connection, a request to slow down and an err
   expect(store.received).toEqual(['POST /fleet/archive?uploads ', part, part, part, completion, completion]);
 });
 
+test('an upload carries the checksum that a bucket with Object Lock asks for', async () => {
+  const store = await startStandIn(({ headers }) => ({ message: headers['content-md5'], reply: { status: 200 } }));
+  onTestFinished(() => store.stop());
+
+  await openBucket({ url: store.url, accessKeyId: 'id', secretAccessKey: 'secret' }).put('photo', Buffer.from('abc'));
+
+  expect(store.received).toEqual(['kAFQmDzST7DWlj99KOF/cg==']);
+});
+
 test("a refusal is final and gives the store's own words, and a lasting fault ends after four tries", async () => {
   const wrongRegion = error(400, 'AuthorizationHeaderMalformed', "Expecting 'eu-central-1'.");
   const { store, bucket } = await givenBucket([wrongRegion, error(404, 'NoSuchKey'), ...Array(4).fill(BREAK)]);

@@ -30,7 +30,9 @@ export function openBucket({ url, ...credentials }: BucketConfig): Bucket {
     read: (response: Response) => Promise<Result>,
   ): Promise<Result> {
     // With the hash signed, the store refuses bytes that changed on the way.
-    const headers = { 'x-amz-content-sha256': hash('sha256', body ?? '') };
+    const headers = new Headers({ 'x-amz-content-sha256': hash('sha256', body ?? '') });
+    // A bucket with Object Lock takes no upload without it.
+    if (method === 'PUT') headers.set('content-md5', hash('md5', body ?? '', 'base64'));
     const signal = timeout ? AbortSignal.timeout(timeout) : undefined;
     for (let tries = 0; ; tries++) {
       try {
