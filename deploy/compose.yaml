@@ -14,6 +14,9 @@ services:
     logging: *rotated
     # As process 1, a command would ignore Ctrl-C.
     init: true
+    # A worker process that runs out of memory leaves no dump of customers' data.
+    ulimits:
+      core: 0
     env_file: .env
     environment:
       PUBLIC_URL: https://${DOMAIN:?Set DOMAIN in .env}

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
-import { expect, test } from 'vitest';
-import { askWorker, startWorker } from '../src/workers/start-worker.ts';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { askWorker, startWorker } from '../src/workers/start.ts';
 
 const ECHO = new URL('support/echo-worker.ts', import.meta.url);
 
@@ -24,6 +24,13 @@ test('a worker is gone once it has answered', async () => {
   expect(isRunning(reply.pid)).toBe(false);
 });
 
+test('a worker gives its own answer when the server runs under node --watch', async () => {
+  vi.stubEnv('WATCH_REPORT_DEPENDENCIES', '1');
+  onTestFinished(() => void vi.unstubAllEnvs());
+
+  expect(await askWorker(ECHO, 'first')).toMatchObject({ order: 'first' });
+});
+
 test('a worker that is killed or throws fails its own job, with the cause', async () => {
   await using worker = await startWorker(ECHO, 'first');
   process.kill((await worker.receive()).pid, 'SIGKILL');
@@ -43,7 +50,7 @@ test.each(['SIGINT', 'SIGTERM'])('a worker goes on through the %s that stops the
 
 test('a worker ends when its server is killed', async () => {
   const program = `
-    const { startWorker } = await import('${new URL('../src/workers/start-worker.ts', import.meta.url).href}');
+    const { startWorker } = await import('${new URL('../src/workers/start.ts', import.meta.url).href}');
     const worker = await startWorker(new URL('${ECHO.href}'), 'first');
     process.stdout.write(String((await worker.receive()).pid));`;
   const server = spawn(process.execPath, ['--input-type=module', '--eval', program]);

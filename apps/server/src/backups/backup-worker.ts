@@ -1,6 +1,6 @@
 // A backup reads every row. In a process of its own it holds up no request, and its memory goes back afterwards.
 import { errorMessage } from '../operator-error.ts';
-import { answer, nextMessage, takeOrder } from '../workers/in-worker.ts';
+import { answer, nextMessage, takeOrder } from '../workers/inside.ts';
 import { backUp, type BackupOrder } from './back-up.ts';
 
 export type BackupOutcome = { failure?: string };

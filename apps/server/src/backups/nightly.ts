@@ -3,7 +3,7 @@ import { HOUR, localDate, MINUTE } from '@field-agent/domain';
 import { type Loop, startLoop } from '../jobs/loop.ts';
 import { errorMessage } from '../operator-error.ts';
 import type { Needs } from '../services.ts';
-import { startWorker } from '../workers/start-worker.ts';
+import { startWorker } from '../workers/start.ts';
 import type { BackupOrder } from './back-up.ts';
 import type { BackupOutcome } from './backup-worker.ts';
 import { addressOf, openPlace } from './places.ts';

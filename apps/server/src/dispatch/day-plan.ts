@@ -10,7 +10,7 @@ import type { Change } from '../tasks/door.ts';
 import type { Actor } from '../tasks/moves.ts';
 import { assignTask } from '../tasks/office/assign.ts';
 import { type Membership, readMembership } from '../teams/membership.ts';
-import { askWorker } from '../workers/start-worker.ts';
+import { askWorker } from '../workers/start.ts';
 import type { DayToPlan } from './plan-worker.ts';
 
 const MOST_PLANS_AT_ONCE = 2;

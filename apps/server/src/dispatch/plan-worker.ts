@@ -1,7 +1,7 @@
 import type { PlannedRound } from '@field-agent/contract';
 import { type Day, type DayTask, planDay } from '@field-agent/dispatch';
 import { toIso } from '@field-agent/domain';
-import { answer, takeOrder } from '../workers/in-worker.ts';
+import { answer, takeOrder } from '../workers/inside.ts';
 
 export type DayToPlan = Day<DayTask & { id: string; serviceCode: string }>;
 

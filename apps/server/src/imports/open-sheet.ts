@@ -1,6 +1,6 @@
 import { MINUTE } from '@field-agent/domain';
 import { Refusal } from '../refusal.ts';
-import { startWorker, WorkerEnded } from '../workers/start-worker.ts';
+import { startWorker, WorkerEnded } from '../workers/start.ts';
 import type { SheetFault } from './sheet/faults.ts';
 import type { OrderBatch } from './sheet/read-order.ts';
 import type { SheetRequest, SheetSummary } from './sheet/read-sheet.ts';
@@ -13,9 +13,14 @@ export type SheetReader = AsyncDisposable & {
 
 const TIME_TO_PARSE = 2 * MINUTE;
 
+/** In MB. A small file that asks for more than its share is refused before it crowds a small machine. */
+function heapFor(file: Uint8Array): number {
+  return Math.round(Math.min(1024, Math.max(256, (file.length / 1e6) * 40)));
+}
+
 /** Reads a sheet in a process of its own. Hold it with `await using`. */
 export async function openSheet(request: SheetRequest): Promise<SheetReader> {
-  const worker = await startWorker(new URL('sheet-worker.ts', import.meta.url), request);
+  const worker = await startWorker(new URL('sheet-worker.ts', import.meta.url), request, heapFor(request.bytes));
   let tookTooLong = false;
 
   async function receive<Message>(): Promise<Message> {

@@ -1,5 +1,5 @@
 // A large sheet takes seconds to parse, and its memory goes back with this process.
-import { answer, takeOrder } from '../workers/in-worker.ts';
+import { answer, takeOrder } from '../workers/inside.ts';
 import { SheetFault } from './sheet/faults.ts';
 import { readSheet, type SheetRequest } from './sheet/read-sheet.ts';
 

@@ -1,8 +1,15 @@
-// The prebuilt sharp cannot decode HEIC. This decoder can, but takes a second of its thread.
+// The prebuilt sharp cannot decode HEIC. This decoder can, but takes a second of its thread and hundreds of MB.
 import decode from 'heic-decode';
-import { answer, takeOrder } from '../workers/in-worker.ts';
+import sharp, { type OutputInfo } from 'sharp';
+import { answer, takeOrder } from '../workers/inside.ts';
+import { fitted } from './fitted.ts';
 
-export type DecodedHeic = { pixels?: { width: number; height: number; data: Uint8ClampedArray } };
+export type DecodedHeic = { pixels?: { data: Buffer; info: OutputInfo } };
 
-const buffer = await takeOrder<Uint8Array>();
-answer({ pixels: await decode({ buffer }).catch(() => undefined) } satisfies DecodedHeic);
+async function shrink(buffer: Uint8Array): Promise<DecodedHeic['pixels']> {
+  const { width, height, data } = await decode({ buffer });
+  const whole = sharp(data, { raw: { width, height, channels: 4 } });
+  return fitted(whole).raw().toBuffer({ resolveWithObject: true });
+}
+
+answer({ pixels: await shrink(await takeOrder()).catch(() => undefined) } satisfies DecodedHeic);

@@ -2,7 +2,8 @@ import { UPLOAD_LIMITS } from '@field-agent/contract';
 import { JPEG_QUALITIES, PROOF_LIMITS } from '@field-agent/domain';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { Refusal } from '../refusal.ts';
-import { askWorker } from '../workers/start-worker.ts';
+import { askWorker } from '../workers/start.ts';
+import { fitted } from './fitted.ts';
 import type { DecodedHeic } from './heic-worker.ts';
 
 // Only the decoders that phones need, so that a file never reaches those for SVG, TIFF and the rest.
@@ -20,9 +21,7 @@ export async function normaliseImage(original: Buffer): Promise<Image> {
   }
   const upright =
     compression === 'hevc' ? await decodeHeic(original) : sharp(original, { failOn: 'error' }).autoOrient();
-  const { photoEdge } = PROOF_LIMITS;
-  const fitted = upright.resize(photoEdge, photoEdge, { fit: 'inside', withoutEnlargement: true });
-  return encode(fitted, format === 'png').catch(refuseImage);
+  return encode(fitted(upright), format === 'png').catch(refuseImage);
 }
 
 async function readHeader(original: Buffer): Promise<Metadata> {
@@ -37,7 +36,8 @@ function refuseImage(error: unknown): never {
 async function decodeHeic(original: Buffer): Promise<Sharp> {
   const { pixels } = await askWorker<DecodedHeic>(new URL('heic-worker.ts', import.meta.url), original);
   if (!pixels) throw new Refusal('not_an_image');
-  return sharp(pixels.data, { raw: { width: pixels.width, height: pixels.height, channels: 4 } });
+  const { width, height, channels } = pixels.info;
+  return sharp(pixels.data, { raw: { width, height, channels } });
 }
 
 async function encode(image: Sharp, preferPng: boolean): Promise<Image> {

@@ -1,4 +1,4 @@
-import { answer, takeOrder } from '../../src/workers/in-worker.ts';
+import { answer, takeOrder } from '../../src/workers/inside.ts';
 
 for (;;) {
   const order = await takeOrder();

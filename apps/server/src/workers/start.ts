@@ -20,13 +20,12 @@ export class WorkerEnded extends Error {
   }
 }
 
-const HEAP_MEGABYTES = 1024;
-
 /** Runs a `*-worker.ts` file on an order. In a process, since a thread's native crash would end the server too. */
-export async function startWorker(file: URL, order: Serializable): Promise<Worker> {
+export async function startWorker(file: URL, order: Serializable, heapMegabytes = 1024): Promise<Worker> {
   const child = fork(file, {
-    execArgv: [...HEAP_FLAGS, `--max-old-space-size=${HEAP_MEGABYTES}`],
-    env: { ...FEW_ARENAS, ...process.env },
+    execArgv: [...HEAP_FLAGS, `--max-old-space-size=${heapMegabytes}`],
+    // Under `node --watch` the child's loader would send messages of its own, which would pass for answers.
+    env: { ...FEW_ARENAS, ...process.env, WATCH_REPORT_DEPENDENCIES: undefined },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
   });
