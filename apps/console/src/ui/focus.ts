@@ -2,16 +2,23 @@ import { useEffect } from 'react';
 
 const TAB_STOP = ':is(a[href], button, input):not(:disabled, [type=hidden], [tabindex="-1"])';
 
-/** When its component goes, the focus returns to where it was or, if that has gone too, to the nearest control. */
+/** When its component goes, the focus returns to where it was or, if that goes too, to the next control. */
 export function useFocusReturn(): void {
   useEffect(() => {
     const opener = document.activeElement as HTMLElement;
-    const surroundings: HTMLElement[] = [];
-    for (let each = opener.parentElement; each?.closest('#root, [role=dialog]'); each = each.parentElement)
-      surroundings.push(each);
+    const stops = [...(opener.closest('#root, [role=dialog]')?.querySelectorAll<HTMLElement>(TAB_STOP) ?? [])];
+    const at = Math.max(stops.indexOf(opener), 0);
+    const nearestFirst = [opener, ...stops.slice(at), ...stops.slice(0, at).reverse()];
+    function settle(): void {
+      for (const stop of nearestFirst) if (isFocusLost()) stop.focus({ preventScroll: true });
+    }
     return () => {
-      if (isFocusLost()) opener.focus();
-      for (const each of surroundings) if (isFocusLost()) each.querySelector<HTMLElement>(TAB_STOP)?.focus();
+      settle();
+      // What a dialog has removed leaves the page only when the server's news comes.
+      const watcher = new MutationObserver(settle);
+      watcher.observe(document.body, { subtree: true, childList: true });
+      for (const type of ['keydown', 'pointerdown'])
+        addEventListener(type, () => watcher.disconnect(), { once: true, capture: true });
     };
   }, []);
 }

@@ -24,7 +24,7 @@ const dialog = {
   removeScrollProps: { removeScrollBar: false },
 };
 
-const clearButtonProps = { tabIndex: 0, 'aria-hidden': false, 'aria-label': 'Clear' };
+const clearButtonProps = { tabIndex: 0, 'aria-hidden': undefined, 'aria-label': 'Clear' };
 
 export const theme = createTheme({
   fontFamily,

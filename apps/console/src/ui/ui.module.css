@@ -86,6 +86,11 @@
     display: grid;
   }
 
+  svg {
+    border-radius: 50%;
+    background: #ffffff99;
+  }
+
   p {
     position: absolute;
     inset: 3px auto auto 3px;
