@@ -5,7 +5,10 @@ import { STATUS_ORDER } from '@field-agent/domain';
 import { loadBrowser } from '../../formats/browser.ts';
 import { SimulatedServer } from '../../simulation/server.ts';
 import { button, openTask, takeStep } from '../support/app.ts';
-import { expect, test } from '../support/fixtures.ts';
+import { test as base, expect } from '../support/fixtures.ts';
+
+// The server runs in this process, where it turns off most of sharp's formats. So no other file shares the worker.
+const test = base.extend({ ownWorker: [({}, use) => use(), { scope: 'worker', auto: true }] });
 
 const FORMATS = join(import.meta.dirname, '../../formats');
 
