@@ -33,6 +33,10 @@
       [inert] {
         content-visibility: hidden;
       }
+      /* Keeps the map's credit clear of its round corners. */
+      #root .maplibregl-ctrl-attrib {
+        padding: 2px 12px;
+      }
       /* The splash, until the app draws. */
       #root:empty {
         background: url('/app/icon-192.png') center / 96px no-repeat;
