@@ -31,18 +31,21 @@ export const TaskDetails = memo(function TaskDetails({ task }: { task: ShownTask
   const due = (!isOpen(task.status) || nextStop(task).kind === 'pickup') && !task.proof?.cash && cashDue(task);
   const needed = task.requires && isOpen(task.status) ? listRequirements(t, task.requires) : '';
   return (
+    <Rows>
+      {due && <ListRow glyph={Banknote} caption={t('Cash to collect')} text={formatMoney(due)} />}
+      <ListRow glyph={Clock} caption={t('Time window')} text={formatWindow(task, today)} />
+      {task.readyAt !== null && !hasReached(task.status, 'picked_up') && (
+        <ListRow glyph={Package} caption={t('Ready for pickup')} text={formatMoment(task.readyAt, today)} />
+      )}
+      {task.templateName !== null && <ListRow glyph={ClipboardList} caption={t('Template')} text={task.templateName} />}
+      {needed !== '' && <ListRow glyph={Camera} caption={t('Proof needed')} text={needed} />}
+    </Rows>
+  );
+});
+
+export const TaskRoute = memo(function TaskRoute({ task }: { task: ShownTask }): ReactNode {
+  return (
     <>
-      <Rows>
-        {due && <ListRow glyph={Banknote} caption={t('Cash to collect')} text={formatMoney(due)} />}
-        <ListRow glyph={Clock} caption={t('Time window')} text={formatWindow(task, today)} />
-        {task.readyAt !== null && !hasReached(task.status, 'picked_up') && (
-          <ListRow glyph={Package} caption={t('Ready for pickup')} text={formatMoment(task.readyAt, today)} />
-        )}
-        {task.templateName !== null && (
-          <ListRow glyph={ClipboardList} caption={t('Template')} text={task.templateName} />
-        )}
-        {needed !== '' && <ListRow glyph={Camera} caption={t('Proof needed')} text={needed} />}
-      </Rows>
       <StopsMap stops={stopsOf(task)} />
       <TaskStops task={task} />
     </>
@@ -57,9 +60,6 @@ export const TaskActions = memo(function TaskActions({ assignmentId, canFail, ca
   const open = (page: string): void => router.push(`/task/${assignmentId}/${page}`);
   return (
     <Rows>
-      {canFail && (
-        <ListRow glyph={TriangleAlert} colour="danger" text={t('Mark failed')} onPress={() => open('fail')} />
-      )}
       <ListRow glyph={UserRound} text={t('Customer contact')} onPress={() => open('contact')} />
       {chatEnabled && (
         <ListRow
@@ -69,6 +69,9 @@ export const TaskActions = memo(function TaskActions({ assignmentId, canFail, ca
         />
       )}
       {canAddProof && <ListRow glyph={Camera} text={t('Add proof')} onPress={() => open('proof')} />}
+      {canFail && (
+        <ListRow glyph={TriangleAlert} colour="danger" text={t('Mark failed')} onPress={() => open('fail')} />
+      )}
     </Rows>
   );
 });

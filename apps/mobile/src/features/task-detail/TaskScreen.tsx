@@ -36,7 +36,7 @@ import { stepLabel } from '../tasks/wording';
 import { StuckBanner } from '../unsent/StuckBanner';
 import { UnsentCount } from '../unsent/UnsentCount';
 import { DeclineButton } from './DeclineButton';
-import { TaskActions, TaskDetails, TaskRecord } from './TaskDetails';
+import { TaskActions, TaskDetails, TaskRecord, TaskRoute } from './TaskDetails';
 
 // The call to dispatch takes the chat's place in the header, which has no room for both.
 const UNSENT_COUNT = <UnsentCount />;
@@ -100,6 +100,7 @@ function Task({ task }: { task: ShownTask }): ReactNode {
           {task.dispatchNotes !== '' && (
             <Banner tone="info" title={t('Notes from dispatch')} text={task.dispatchNotes} />
           )}
+          <TaskDetails task={settled} />
           {!task.withheld && (
             <TaskActions
               assignmentId={task.assignmentId}
@@ -107,7 +108,7 @@ function Task({ task }: { task: ShownTask }): ReactNode {
               canAddProof={workable && task.status !== 'delivered'}
             />
           )}
-          <TaskDetails task={settled} />
+          <TaskRoute task={settled} />
           <TaskRecord task={settled} />
         </>
       )}
